@@ -1,0 +1,1985 @@
+# Code generated from spec/*.yaml by `npm run generate`. DO NOT EDIT.
+components:
+  parameters:
+    Cursor:
+      in: query
+      name: cursor
+      schema:
+        maxLength: 2000
+        type: string
+    ExpectedVersion:
+      in: query
+      name: version
+      required: true
+      schema:
+        $ref: '#/components/schemas/Version'
+    IdempotencyKey:
+      description: A request that repeats the key of a successful one changes nothing and succeeds.
+      in: header
+      name: Idempotency-Key
+      schema:
+        maxLength: 100
+        type: string
+    Limit:
+      in: query
+      name: limit
+      schema:
+        maximum: 500
+        minimum: 1
+        type: integer
+    RecordId:
+      in: path
+      name: id
+      required: true
+      schema:
+        $ref: '#/components/schemas/Uuid'
+    Search:
+      description: Words that must all occur, ignoring letter case, accents and order.
+      in: query
+      name: search
+      schema:
+        maxLength: 200
+        type: string
+  responses:
+    Problem:
+      content:
+        application/problem+json:
+          schema:
+            $ref: '#/components/schemas/ProblemDetails'
+      description: The request failed
+  schemas:
+    Account:
+      allOf:
+        - $ref: '#/components/schemas/AccountInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - number
+            - name
+            - type
+            - id
+            - createdAt
+            - updatedAt
+          type: object
+    AccountInput:
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        number:
+          maxLength: 20
+          minLength: 1
+          type: string
+        type:
+          $ref: '#/components/schemas/AccountType'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - number
+        - name
+        - type
+      type: object
+    AccountPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Account'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    AccountType:
+      enum:
+        - asset
+        - liability
+        - equity
+        - revenue
+        - expense
+        - tax
+      type: string
+    Address:
+      properties:
+        city:
+          $ref: '#/components/schemas/ShortText'
+        country:
+          $ref: '#/components/schemas/CountryCode'
+        street:
+          $ref: '#/components/schemas/ShortText'
+        zip:
+          $ref: '#/components/schemas/ShortText'
+      type: object
+    AddressType:
+      enum:
+        - billing
+        - delivery
+        - other
+      type: string
+    Amount:
+      pattern: ^-?[0-9]{1,15}(\.[0-9]{1,2})?$
+      type: string
+      x-go-type: decimal.Decimal
+      x-go-type-import:
+        path: github.com/shopspring/decimal
+    BundleItem:
+      properties:
+        productId:
+          $ref: '#/components/schemas/Uuid'
+        qtyPerUnit:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - productId
+        - qtyPerUnit
+      type: object
+    Change:
+      properties:
+        entityType:
+          description: The schema name of the record in lower camel case.
+          type: string
+        id:
+          $ref: '#/components/schemas/Uuid'
+        isDeleted:
+          type: boolean
+        record:
+          nullable: true
+          type: object
+          x-go-type: any
+      required:
+        - entityType
+        - id
+        - isDeleted
+        - record
+      type: object
+    ChangePage:
+      properties:
+        changes:
+          items:
+            $ref: '#/components/schemas/Change'
+          type: array
+        hasMore:
+          type: boolean
+        nextCursor:
+          type: string
+        remainingCount:
+          description: Number of changes after this page.
+          type: integer
+      required:
+        - changes
+        - nextCursor
+        - hasMore
+        - remainingCount
+      type: object
+    ChartTemplate:
+      enum:
+        - none
+        - general
+        - skr03
+        - skr04
+      type: string
+    Company:
+      allOf:
+        - $ref: '#/components/schemas/CompanyInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            isSetupComplete:
+              type: boolean
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - name
+            - tagline
+            - ownerName
+            - taxId
+            - email
+            - phone
+            - website
+            - address
+            - bankName
+            - iban
+            - bic
+            - bankAccountNumber
+            - bankCode
+            - currency
+            - locale
+            - timeZone
+            - defaultVat
+            - taxTreatment
+            - paymentTermDays
+            - offerValidityDays
+            - logoUrl
+            - dunningLevels
+            - units
+            - chartTemplate
+            - lockDate
+            - ignoredOpeningArea
+            - id
+            - createdAt
+            - updatedAt
+            - isSetupComplete
+          type: object
+    CompanyInput:
+      properties:
+        address:
+          $ref: '#/components/schemas/Address'
+        bankAccountNumber:
+          $ref: '#/components/schemas/ShortText'
+        bankCode:
+          allOf:
+            - $ref: '#/components/schemas/ShortText'
+          description: Sort code or routing number.
+        bankName:
+          $ref: '#/components/schemas/ShortText'
+        bic:
+          $ref: '#/components/schemas/ShortText'
+        chartTemplate:
+          $ref: '#/components/schemas/ChartTemplate'
+        currency:
+          pattern: ^[A-Z]{3}$
+          type: string
+        defaultVat:
+          description: The first rate is the default.
+          items:
+            $ref: '#/components/schemas/Percentage'
+          maxItems: 20
+          type: array
+        dunningLevels:
+          items:
+            $ref: '#/components/schemas/DunningLevel'
+          maxItems: 9
+          type: array
+        email:
+          $ref: '#/components/schemas/ShortText'
+        iban:
+          $ref: '#/components/schemas/ShortText'
+        ignoredOpeningArea:
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: Openings up to this size in square metres are not deducted.
+        locale:
+          description: Language, number format and date format of documents.
+          pattern: ^(en|de)-[A-Z]{2}$
+          type: string
+        lockDate:
+          allOf:
+            - $ref: '#/components/schemas/NullableDate'
+          description: Nothing posts on or before this date.
+        logoUrl:
+          $ref: '#/components/schemas/NullableMediaUrl'
+        name:
+          $ref: '#/components/schemas/Name'
+        offerValidityDays:
+          maximum: 365
+          minimum: 1
+          type: integer
+        ownerName:
+          $ref: '#/components/schemas/ShortText'
+        paymentTermDays:
+          maximum: 365
+          minimum: 0
+          type: integer
+          x-go-type-skip-optional-pointer: false
+        phone:
+          $ref: '#/components/schemas/ShortText'
+        tagline:
+          $ref: '#/components/schemas/ShortText'
+        taxId:
+          allOf:
+            - $ref: '#/components/schemas/ShortText'
+          description: VAT ID or tax number.
+        taxTreatment:
+          $ref: '#/components/schemas/TaxTreatment'
+        timeZone:
+          allOf:
+            - $ref: '#/components/schemas/ShortText'
+          description: IANA name.
+        units:
+          items:
+            $ref: '#/components/schemas/Unit'
+          maxItems: 100
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+        website:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - version
+        - name
+      type: object
+    Contact:
+      allOf:
+        - $ref: '#/components/schemas/ContactInput'
+        - properties:
+            archivedAt:
+              $ref: '#/components/schemas/NullableTimestamp'
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - name
+            - roles
+            - email
+            - phone
+            - persons
+            - addresses
+            - attributes
+            - vatId
+            - buyerReference
+            - paymentTermDays
+            - taxTreatment
+            - id
+            - createdAt
+            - updatedAt
+            - archivedAt
+          type: object
+    ContactAddress:
+      properties:
+        city:
+          $ref: '#/components/schemas/ShortText'
+        country:
+          $ref: '#/components/schemas/CountryCode'
+        street:
+          $ref: '#/components/schemas/ShortText'
+        type:
+          $ref: '#/components/schemas/AddressType'
+        zip:
+          $ref: '#/components/schemas/ShortText'
+      type: object
+    ContactInput:
+      properties:
+        addresses:
+          items:
+            $ref: '#/components/schemas/ContactAddress'
+          maxItems: 100
+          type: array
+        attributes:
+          $ref: '#/components/schemas/TextMap'
+        buyerReference:
+          $ref: '#/components/schemas/ShortText'
+        email:
+          $ref: '#/components/schemas/ShortText'
+        name:
+          $ref: '#/components/schemas/Name'
+        paymentTermDays:
+          description: Null selects the company default.
+          maximum: 365
+          minimum: 0
+          nullable: true
+          type: integer
+          x-go-type-skip-optional-pointer: false
+        persons:
+          items:
+            $ref: '#/components/schemas/Person'
+          maxItems: 100
+          type: array
+        phone:
+          $ref: '#/components/schemas/ShortText'
+        roles:
+          items:
+            $ref: '#/components/schemas/ContactRole'
+          maxItems: 3
+          type: array
+        taxTreatment:
+          allOf:
+            - $ref: '#/components/schemas/NullableTaxTreatment'
+          description: Null selects the company default.
+        vatId:
+          $ref: '#/components/schemas/ShortText'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - name
+      type: object
+    ContactPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Contact'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    ContactRole:
+      enum:
+        - prospect
+        - supplier
+        - customer
+      type: string
+    CountryCode:
+      pattern: ^([A-Z]{2})?$
+      type: string
+    Date:
+      format: date
+      type: string
+      x-go-type: civil.Date
+      x-go-type-import:
+        path: corbel/server/internal/civil
+    Decimal:
+      pattern: ^-?[0-9]{1,12}(\.[0-9]{1,4})?$
+      type: string
+      x-go-type: decimal.Decimal
+      x-go-type-import:
+        path: github.com/shopspring/decimal
+    Delivery:
+      properties:
+        completedAt:
+          $ref: '#/components/schemas/NullableTimestamp'
+        id:
+          $ref: '#/components/schemas/Uuid'
+        queuedAt:
+          $ref: '#/components/schemas/Timestamp'
+        recipients:
+          items:
+            $ref: '#/components/schemas/EmailAddress'
+          type: array
+        status:
+          $ref: '#/components/schemas/DeliveryStatus'
+      required:
+        - id
+        - recipients
+        - status
+        - queuedAt
+        - completedAt
+      type: object
+    DeliveryStatus:
+      enum:
+        - queued
+        - sent
+        - failed
+      type: string
+    DiscountTier:
+      properties:
+        minQty:
+          $ref: '#/components/schemas/Decimal'
+        percent:
+          $ref: '#/components/schemas/Percentage'
+      required:
+        - minQty
+        - percent
+      type: object
+    Document:
+      allOf:
+        - $ref: '#/components/schemas/DocumentInput'
+        - properties:
+            adjustmentNet:
+              $ref: '#/components/schemas/Amount'
+            archivedAt:
+              $ref: '#/components/schemas/NullableTimestamp'
+            balance:
+              $ref: '#/components/schemas/Amount'
+            cancelledAt:
+              $ref: '#/components/schemas/NullableTimestamp'
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            creditedTotal:
+              $ref: '#/components/schemas/Amount'
+            deliveries:
+              items:
+                $ref: '#/components/schemas/Delivery'
+              type: array
+            dunningLevel:
+              type: integer
+            feeTotal:
+              allOf:
+                - $ref: '#/components/schemas/Amount'
+              description: Reminder fees, less those waived.
+            finalizedAt:
+              $ref: '#/components/schemas/NullableTimestamp'
+            grossTotal:
+              $ref: '#/components/schemas/Amount'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            itemCount:
+              type: integer
+            netTotal:
+              $ref: '#/components/schemas/Amount'
+            number:
+              nullable: true
+              type: string
+              x-go-type-skip-optional-pointer: false
+            orderId:
+              allOf:
+                - $ref: '#/components/schemas/NullableUuid'
+              description: The nearest order up the sourceDocId chain.
+            paidTotal:
+              $ref: '#/components/schemas/Amount'
+            pdfUrl:
+              nullable: true
+              type: string
+              x-go-type-skip-optional-pointer: false
+            sentAt:
+              $ref: '#/components/schemas/NullableTimestamp'
+            status:
+              $ref: '#/components/schemas/DocumentStatus'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+            vatBreakdown:
+              items:
+                $ref: '#/components/schemas/VatAmount'
+              type: array
+            vatTotal:
+              $ref: '#/components/schemas/Amount'
+            writtenOffTotal:
+              $ref: '#/components/schemas/Amount'
+          required:
+            - version
+            - type
+            - contactId
+            - siteId
+            - sourceDocId
+            - date
+            - dueDate
+            - serviceStartDate
+            - serviceEndDate
+            - subject
+            - introText
+            - closingText
+            - buyerReference
+            - taxTreatment
+            - priceMode
+            - fixedPrice
+            - id
+            - createdAt
+            - updatedAt
+            - number
+            - status
+            - orderId
+            - itemCount
+            - adjustmentNet
+            - vatBreakdown
+            - netTotal
+            - vatTotal
+            - grossTotal
+            - paidTotal
+            - creditedTotal
+            - writtenOffTotal
+            - feeTotal
+            - balance
+            - dunningLevel
+            - finalizedAt
+            - sentAt
+            - cancelledAt
+            - archivedAt
+            - pdfUrl
+            - deliveries
+          type: object
+    DocumentInput:
+      properties:
+        buyerReference:
+          $ref: '#/components/schemas/ShortText'
+        closingText:
+          $ref: '#/components/schemas/LongText'
+        contactId:
+          allOf:
+            - $ref: '#/components/schemas/NullableUuid'
+          description: Required to finalize.
+        date:
+          $ref: '#/components/schemas/Date'
+        dueDate:
+          allOf:
+            - $ref: '#/components/schemas/NullableDate'
+          description: For an offer, the last day of its validity.
+        fixedPrice:
+          $ref: '#/components/schemas/NullableAmount'
+        introText:
+          $ref: '#/components/schemas/LongText'
+        positions:
+          description: Flat. Absent from the items of a list.
+          items:
+            $ref: '#/components/schemas/Position'
+          maxItems: 20000
+          type: array
+        priceMode:
+          $ref: '#/components/schemas/PriceMode'
+        serviceEndDate:
+          $ref: '#/components/schemas/NullableDate'
+        serviceStartDate:
+          $ref: '#/components/schemas/NullableDate'
+        siteId:
+          $ref: '#/components/schemas/NullableUuid'
+        sourceDocId:
+          $ref: '#/components/schemas/NullableUuid'
+        subject:
+          $ref: '#/components/schemas/ShortText'
+        taxTreatment:
+          $ref: '#/components/schemas/TaxTreatment'
+        type:
+          $ref: '#/components/schemas/DocumentType'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - type
+      type: object
+    DocumentPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Document'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    DocumentStatus:
+      enum:
+        - draft
+        - final
+        - sent
+        - partlyPaid
+        - paid
+        - cancelled
+        - archived
+      type: string
+    DocumentType:
+      enum:
+        - inquiry
+        - offer
+        - order
+        - purchaseOrder
+        - deliveryNote
+        - invoice
+        - partialInvoice
+        - finalInvoice
+        - creditNote
+        - hourlyReport
+        - repairOrder
+        - reminder
+      type: string
+    DunningLevel:
+      properties:
+        days:
+          description: Days after the due date.
+          maximum: 999
+          minimum: 0
+          type: integer
+        fee:
+          $ref: '#/components/schemas/Amount'
+        level:
+          minimum: 1
+          type: integer
+        templateId:
+          $ref: '#/components/schemas/NullableUuid'
+      required:
+        - level
+        - days
+        - fee
+      type: object
+    EmailAddress:
+      maxLength: 254
+      minLength: 3
+      type: string
+    FieldError:
+      properties:
+        field:
+          type: string
+        message:
+          type: string
+      required:
+        - field
+        - message
+      type: object
+    FinalizeRequest:
+      properties:
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+      type: object
+    JournalEntry:
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        description:
+          type: string
+        documentId:
+          $ref: '#/components/schemas/NullableUuid'
+        id:
+          $ref: '#/components/schemas/Uuid'
+        lines:
+          items:
+            $ref: '#/components/schemas/JournalLine'
+          type: array
+      required:
+        - id
+        - date
+        - description
+        - documentId
+        - lines
+      type: object
+    JournalEntryPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/JournalEntry'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    JournalLine:
+      properties:
+        accountId:
+          $ref: '#/components/schemas/Uuid'
+        credit:
+          $ref: '#/components/schemas/Amount'
+        debit:
+          $ref: '#/components/schemas/Amount'
+      required:
+        - accountId
+        - debit
+        - credit
+      type: object
+    LongText:
+      maxLength: 20000
+      type: string
+    MediaSize:
+      enum:
+        - full
+        - thumbnail
+      type: string
+    MediaUpload:
+      properties:
+        url:
+          $ref: '#/components/schemas/MediaUrl'
+      required:
+        - url
+      type: object
+    MediaUrl:
+      description: Path of an uploaded image, relative to the server URL.
+      pattern: ^/media/[0-9a-f-]{36}$
+      type: string
+    Name:
+      maxLength: 200
+      minLength: 1
+      type: string
+    NextCursor:
+      nullable: true
+      type: string
+      x-go-type-skip-optional-pointer: false
+    NullableAmount:
+      nullable: true
+      pattern: ^-?[0-9]{1,15}(\.[0-9]{1,2})?$
+      type: string
+      x-go-type: decimal.Decimal
+      x-go-type-import:
+        path: github.com/shopspring/decimal
+      x-go-type-skip-optional-pointer: false
+    NullableDate:
+      format: date
+      nullable: true
+      type: string
+      x-go-type: civil.Date
+      x-go-type-import:
+        path: corbel/server/internal/civil
+      x-go-type-skip-optional-pointer: false
+    NullableMediaUrl:
+      description: Path of an uploaded image, relative to the server URL.
+      nullable: true
+      pattern: ^/media/[0-9a-f-]{36}$
+      type: string
+      x-go-type-skip-optional-pointer: false
+    NullablePercentage:
+      nullable: true
+      pattern: ^([0-9]{1,2}(\.[0-9]{1,4})?|100(\.0{1,4})?)$
+      type: string
+      x-go-type: decimal.Decimal
+      x-go-type-import:
+        path: github.com/shopspring/decimal
+      x-go-type-skip-optional-pointer: false
+    NullableTaxTreatment:
+      allOf:
+        - $ref: '#/components/schemas/TaxTreatment'
+      nullable: true
+      x-go-type-skip-optional-pointer: false
+    NullableTimestamp:
+      format: date-time
+      nullable: true
+      type: string
+      x-go-type-skip-optional-pointer: false
+    NullableUuid:
+      format: uuid
+      nullable: true
+      type: string
+      x-go-type-skip-optional-pointer: false
+    NumberRange:
+      allOf:
+        - $ref: '#/components/schemas/NumberRangeInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            documentType:
+              $ref: '#/components/schemas/DocumentType'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - prefix
+            - includesYear
+            - width
+            - nextValue
+            - id
+            - createdAt
+            - updatedAt
+            - documentType
+          type: object
+    NumberRangeInput:
+      properties:
+        includesYear:
+          description: Puts the year of the document date and a hyphen after the prefix.
+          type: boolean
+        nextValue:
+          maximum: 999999999
+          minimum: 1
+          type: integer
+        prefix:
+          maxLength: 20
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+        width:
+          maximum: 9
+          minimum: 1
+          type: integer
+      required:
+        - version
+        - prefix
+        - width
+        - nextValue
+      type: object
+    NumberRangePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/NumberRange'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    Payment:
+      properties:
+        amount:
+          $ref: '#/components/schemas/Amount'
+        createdAt:
+          $ref: '#/components/schemas/Timestamp'
+        date:
+          $ref: '#/components/schemas/Date'
+        documentId:
+          $ref: '#/components/schemas/Uuid'
+        id:
+          $ref: '#/components/schemas/Uuid'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        note:
+          $ref: '#/components/schemas/ShortText'
+        updatedAt:
+          $ref: '#/components/schemas/Timestamp'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - version
+        - createdAt
+        - updatedAt
+        - documentId
+        - date
+        - amount
+        - method
+        - note
+      type: object
+    PaymentInput:
+      properties:
+        amount:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: Negative for a refund.
+        date:
+          $ref: '#/components/schemas/Date'
+        documentId:
+          $ref: '#/components/schemas/Uuid'
+        id:
+          $ref: '#/components/schemas/Uuid'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        note:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - id
+        - documentId
+        - amount
+      type: object
+    PaymentMethod:
+      enum:
+        - bank
+        - cash
+        - card
+        - other
+      type: string
+    PaymentPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Payment'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    Percentage:
+      pattern: ^([0-9]{1,2}(\.[0-9]{1,4})?|100(\.0{1,4})?)$
+      type: string
+      x-go-type: decimal.Decimal
+      x-go-type-import:
+        path: github.com/shopspring/decimal
+    Person:
+      properties:
+        email:
+          $ref: '#/components/schemas/ShortText'
+        name:
+          $ref: '#/components/schemas/ShortText'
+        phone:
+          $ref: '#/components/schemas/ShortText'
+      type: object
+    Position:
+      properties:
+        components:
+          items:
+            $ref: '#/components/schemas/PositionComponent'
+          maxItems: 1000
+          type: array
+        description:
+          $ref: '#/components/schemas/LongText'
+        discountPct:
+          $ref: '#/components/schemas/Percentage'
+        id:
+          $ref: '#/components/schemas/Uuid'
+        isDiscountManual:
+          type: boolean
+        isOptional:
+          type: boolean
+        isPriceManual:
+          type: boolean
+        kind:
+          $ref: '#/components/schemas/PositionKind'
+        lineNet:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: Computed. For a group, the sum of its children.
+        parentId:
+          $ref: '#/components/schemas/NullableUuid'
+        productId:
+          $ref: '#/components/schemas/NullableUuid'
+        productKind:
+          $ref: '#/components/schemas/ProductKind'
+        productNumber:
+          $ref: '#/components/schemas/ShortText'
+        qty:
+          $ref: '#/components/schemas/Decimal'
+        sort:
+          description: Order among the positions with the same parent.
+          type: integer
+        text:
+          $ref: '#/components/schemas/LongText'
+        timeEntryIds:
+          items:
+            $ref: '#/components/schemas/Uuid'
+          maxItems: 5000
+          type: array
+        unit:
+          $ref: '#/components/schemas/Unit'
+        unitCost:
+          $ref: '#/components/schemas/Decimal'
+        unitLaborPrice:
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: The part of unitPrice that is labor.
+        unitPrice:
+          $ref: '#/components/schemas/Decimal'
+        vatRate:
+          allOf:
+            - $ref: '#/components/schemas/NullablePercentage'
+          description: Null selects the company default.
+      required:
+        - id
+        - kind
+      type: object
+    PositionComponent:
+      description: A bundle component as it was when the position was added, with nested bundles expanded.
+      properties:
+        name:
+          $ref: '#/components/schemas/ShortText'
+        productId:
+          $ref: '#/components/schemas/Uuid'
+        productKind:
+          $ref: '#/components/schemas/ProductKind'
+        productNumber:
+          $ref: '#/components/schemas/ShortText'
+        qtyPerUnit:
+          $ref: '#/components/schemas/Decimal'
+        unit:
+          $ref: '#/components/schemas/Unit'
+        unitCost:
+          $ref: '#/components/schemas/Decimal'
+        unitPrice:
+          $ref: '#/components/schemas/Decimal'
+      required:
+        - productId
+        - qtyPerUnit
+      type: object
+    PositionKind:
+      enum:
+        - title
+        - lot
+        - trade
+        - item
+        - text
+      type: string
+    PriceMode:
+      enum:
+        - net
+        - gross
+      type: string
+    ProblemDetails:
+      properties:
+        code:
+          description: Stable identifier of the cause, such as stale_version.
+          type: string
+        detail:
+          description: The cause in words that a user can read.
+          type: string
+        errors:
+          items:
+            $ref: '#/components/schemas/FieldError'
+          type: array
+        status:
+          type: integer
+        title:
+          type: string
+      required:
+        - status
+        - title
+        - code
+        - detail
+      type: object
+    Product:
+      allOf:
+        - $ref: '#/components/schemas/ProductInput'
+        - properties:
+            archivedAt:
+              $ref: '#/components/schemas/NullableTimestamp'
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - number
+            - kind
+            - name
+            - description
+            - techData
+            - buyPrice
+            - buyUnit
+            - sellPrice
+            - sellUnit
+            - unitFactor
+            - buyMin
+            - buyMultiple
+            - sellMin
+            - sellMultiple
+            - vatRate
+            - supplierId
+            - revenueAccountId
+            - imageUrls
+            - discountTiers
+            - bundleItems
+            - id
+            - createdAt
+            - updatedAt
+            - archivedAt
+          type: object
+    ProductInput:
+      properties:
+        bundleItems:
+          items:
+            $ref: '#/components/schemas/BundleItem'
+          maxItems: 200
+          type: array
+        buyMin:
+          $ref: '#/components/schemas/Decimal'
+        buyMultiple:
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: Zero disables rounding.
+        buyPrice:
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: Per buyUnit.
+        buyUnit:
+          $ref: '#/components/schemas/Unit'
+        description:
+          $ref: '#/components/schemas/LongText'
+        discountTiers:
+          items:
+            $ref: '#/components/schemas/DiscountTier'
+          maxItems: 50
+          type: array
+        imageUrls:
+          items:
+            $ref: '#/components/schemas/MediaUrl'
+          maxItems: 20
+          type: array
+        kind:
+          $ref: '#/components/schemas/ProductKind'
+        name:
+          $ref: '#/components/schemas/Name'
+        number:
+          description: Unique within the company, ignoring letter case.
+          maxLength: 60
+          type: string
+        revenueAccountId:
+          $ref: '#/components/schemas/NullableUuid'
+        sellMin:
+          $ref: '#/components/schemas/Decimal'
+        sellMultiple:
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: Zero disables rounding.
+        sellPrice:
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: Per sellUnit.
+        sellUnit:
+          $ref: '#/components/schemas/Unit'
+        supplierId:
+          $ref: '#/components/schemas/NullableUuid'
+        techData:
+          $ref: '#/components/schemas/TextMap'
+        unitFactor:
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: Sell units per buy unit.
+        vatRate:
+          allOf:
+            - $ref: '#/components/schemas/NullablePercentage'
+          description: Null selects the company default.
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - name
+      type: object
+    ProductKind:
+      enum:
+        - material
+        - service
+        - labor
+        - bundle
+      type: string
+    ProductPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Product'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    SendRequest:
+      properties:
+        message:
+          $ref: '#/components/schemas/LongText'
+        recipients:
+          items:
+            $ref: '#/components/schemas/EmailAddress'
+          maxItems: 20
+          type: array
+        subject:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - recipients
+      type: object
+    ShortText:
+      maxLength: 300
+      type: string
+    SignInCodeRequest:
+      properties:
+        email:
+          $ref: '#/components/schemas/EmailAddress'
+      required:
+        - email
+      type: object
+    SignInResult:
+      properties:
+        companyId:
+          $ref: '#/components/schemas/Uuid'
+        isNew:
+          description: True until the company is saved for the first time.
+          type: boolean
+        token:
+          type: string
+      required:
+        - token
+        - isNew
+        - companyId
+      type: object
+    SignInVerification:
+      properties:
+        code:
+          pattern: ^[0-9]{6}$
+          type: string
+        deviceName:
+          $ref: '#/components/schemas/ShortText'
+        email:
+          $ref: '#/components/schemas/EmailAddress'
+      required:
+        - email
+        - code
+      type: object
+    TaxTreatment:
+      enum:
+        - standard
+        - reverseCharge
+        - exempt
+      type: string
+    TextMap:
+      additionalProperties:
+        maxLength: 2000
+        type: string
+      maxProperties: 200
+      type: object
+    Timestamp:
+      format: date-time
+      type: string
+    Unit:
+      maxLength: 20
+      type: string
+    Uuid:
+      format: uuid
+      type: string
+    VatAmount:
+      properties:
+        net:
+          $ref: '#/components/schemas/Amount'
+        vat:
+          $ref: '#/components/schemas/Amount'
+        vatRate:
+          $ref: '#/components/schemas/Percentage'
+      required:
+        - vatRate
+        - net
+        - vat
+      type: object
+    Version:
+      description: Zero to create a record, otherwise the version last read.
+      minimum: 0
+      type: integer
+  securitySchemes:
+    bearerAuth:
+      scheme: bearer
+      type: http
+info:
+  description: Every record belongs to the company of the session. Decimals are strings.
+  title: Corbel API
+  version: 1.0.0
+openapi: 3.0.3
+paths:
+  /accounts:
+    get:
+      operationId: listAccounts
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountPage'
+          description: One page of accounts
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List accounts
+      tags:
+        - ledger
+  /accounts/{id}:
+    delete:
+      operationId: deleteAccount
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one account
+      tags:
+        - ledger
+    get:
+      operationId: getAccount
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: The account
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one account
+      tags:
+        - ledger
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putAccount
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: The stored account
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one account
+      tags:
+        - ledger
+  /auth/request:
+    post:
+      operationId: requestSignInCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      responses:
+        "202":
+          description: The mail is queued
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Send a one-time code by e-mail
+      tags:
+        - auth
+  /auth/sign-out:
+    post:
+      operationId: revokeCurrentSession
+      responses:
+        "204":
+          description: Revoked
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Revoke the session of this request
+      tags:
+        - auth
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInVerification'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: The new session
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Exchange a one-time code for a session token
+      tags:
+        - auth
+  /company:
+    get:
+      operationId: getCompany
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Company'
+          description: The company
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the company of the session
+      tags:
+        - company
+    put:
+      operationId: putCompany
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompanyInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Company'
+          description: The stored company
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace the company of the session
+      tags:
+        - company
+  /contacts:
+    get:
+      operationId: listContacts
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - in: query
+          name: role
+          schema:
+            $ref: '#/components/schemas/ContactRole'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContactPage'
+          description: One page of contacts
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List contacts
+      tags:
+        - contacts
+  /contacts/{id}:
+    delete:
+      operationId: deleteContact
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one contact
+      tags:
+        - contacts
+    get:
+      operationId: getContact
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: The contact
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one contact
+      tags:
+        - contacts
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putContact
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: The stored contact
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one contact
+      tags:
+        - contacts
+  /documents:
+    get:
+      operationId: listDocuments
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - in: query
+          name: type
+          schema:
+            $ref: '#/components/schemas/DocumentType'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/DocumentStatus'
+        - in: query
+          name: contactId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentPage'
+          description: One page of documents
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List documents
+      tags:
+        - documents
+  /documents/{id}:
+    delete:
+      operationId: deleteDocument
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one document
+      tags:
+        - documents
+    get:
+      operationId: getDocument
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The document
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one document
+      tags:
+        - documents
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putDocument
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DocumentInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The stored document
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one document
+      tags:
+        - documents
+  /documents/{id}/finalize:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: finalizeDocument
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FinalizeRequest'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The final document; a repeated request returns the same number
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Number, post and lock a draft
+      tags:
+        - documents
+  /documents/{id}/pdf:
+    get:
+      operationId: getDocumentPdf
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The PDF
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the PDF of a document
+      tags:
+        - documents
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+  /documents/{id}/send:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: sendDocument
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendRequest'
+        required: true
+      responses:
+        "202":
+          description: The mail is queued
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Mail the PDF of a final document
+      tags:
+        - documents
+  /healthz:
+    get:
+      operationId: getHealth
+      responses:
+        "200":
+          description: The server accepts requests
+      security: []
+      summary: Report that the server accepts requests
+      tags:
+        - system
+  /journal-entries:
+    get:
+      operationId: listJournalEntries
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - in: query
+          name: documentId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JournalEntryPage'
+          description: One page of journal entries
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List journal entries, newest first
+      tags:
+        - ledger
+  /media:
+    post:
+      operationId: uploadMedia
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                file:
+                  format: binary
+                  type: string
+                id:
+                  $ref: '#/components/schemas/Uuid'
+              required:
+                - file
+              type: object
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaUpload'
+          description: The stored image
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Upload an image
+      tags:
+        - media
+  /media/{id}:
+    get:
+      operationId: getMedia
+      parameters:
+        - in: query
+          name: size
+          schema:
+            $ref: '#/components/schemas/MediaSize'
+      responses:
+        "200":
+          content:
+            image/*:
+              schema:
+                format: binary
+                type: string
+          description: The image
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read an image
+      tags:
+        - media
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+  /number-ranges:
+    get:
+      operationId: listNumberRanges
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NumberRangePage'
+          description: One page of number ranges
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List number ranges
+      tags:
+        - documents
+  /number-ranges/{id}:
+    get:
+      operationId: getNumberRange
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NumberRange'
+          description: The number range
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one number range
+      tags:
+        - documents
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putNumberRange
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NumberRangeInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NumberRange'
+          description: The stored number range
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace one number range
+      tags:
+        - documents
+  /payments:
+    get:
+      operationId: listPayments
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - in: query
+          name: documentId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentPage'
+          description: One page of payments
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List payments
+      tags:
+        - payments
+    post:
+      operationId: createPayment
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: The stored payment
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Record and post a payment; the same id posts once
+      tags:
+        - payments
+  /products:
+    get:
+      operationId: listProducts
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - in: query
+          name: kind
+          schema:
+            $ref: '#/components/schemas/ProductKind'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductPage'
+          description: One page of products
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List products
+      tags:
+        - catalog
+  /products/{id}:
+    delete:
+      operationId: deleteProduct
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one product
+      tags:
+        - catalog
+    get:
+      operationId: getProduct
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: The product
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one product
+      tags:
+        - catalog
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putProduct
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: The stored product
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one product
+      tags:
+        - catalog
+  /sync/changes:
+    get:
+      operationId: listChanges
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangePage'
+          description: One page of changes
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the changes after a cursor, in commit order
+      tags:
+        - sync
+security:
+  - bearerAuth: []

@@ -1,0 +1,367 @@
+paths:
+  /documents:
+    get:
+      operationId: listDocuments
+      tags: [documents]
+      summary: List documents
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - name: type
+          in: query
+          schema: { $ref: '#/components/schemas/DocumentType' }
+        - name: status
+          in: query
+          schema: { $ref: '#/components/schemas/DocumentStatus' }
+        - name: contactId
+          in: query
+          schema: { $ref: '#/components/schemas/Uuid' }
+      responses:
+        '200':
+          description: One page of documents
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DocumentPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    get:
+      operationId: getDocument
+      tags: [documents]
+      summary: Read one document
+      responses:
+        '200':
+          description: The document
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: putDocument
+      tags: [documents]
+      summary: Create or replace one document
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DocumentInput' }
+      responses:
+        '200':
+          description: The stored document
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteDocument
+      tags: [documents]
+      summary: Delete one document
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '204':
+          description: Deleted
+        default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}/finalize:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: finalizeDocument
+      tags: [documents]
+      summary: Number, post and lock a draft
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/FinalizeRequest' }
+      responses:
+        '200':
+          description: The final document; a repeated request returns the same number
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}/pdf:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    get:
+      operationId: getDocumentPdf
+      tags: [documents]
+      summary: Read the PDF of a document
+      responses:
+        '200':
+          description: The PDF
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}/send:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: sendDocument
+      tags: [documents]
+      summary: Mail the PDF of a final document
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SendRequest' }
+      responses:
+        '202':
+          description: The mail is queued
+        default: { $ref: '#/components/responses/Problem' }
+components:
+  schemas:
+    DocumentType:
+      type: string
+      enum:
+        [
+          inquiry,
+          offer,
+          order,
+          purchaseOrder,
+          deliveryNote,
+          invoice,
+          partialInvoice,
+          finalInvoice,
+          creditNote,
+          hourlyReport,
+          repairOrder,
+          reminder,
+        ]
+    DocumentStatus:
+      type: string
+      enum: [draft, final, sent, partlyPaid, paid, cancelled, archived]
+    PriceMode:
+      type: string
+      enum: [net, gross]
+    PositionKind:
+      type: string
+      enum: [title, lot, trade, item, text]
+    DeliveryStatus:
+      type: string
+      enum: [queued, sent, failed]
+    FinalizeRequest:
+      type: object
+      required: [version]
+      properties:
+        version: { $ref: '#/components/schemas/Version' }
+    SendRequest:
+      type: object
+      required: [recipients]
+      properties:
+        recipients:
+          type: array
+          maxItems: 20
+          items: { $ref: '#/components/schemas/EmailAddress' }
+        subject: { $ref: '#/components/schemas/ShortText' }
+        message: { $ref: '#/components/schemas/LongText' }
+    PositionComponent:
+      description: A bundle component as it was when the position was added, with nested bundles expanded.
+      type: object
+      required: [productId, qtyPerUnit]
+      properties:
+        productId: { $ref: '#/components/schemas/Uuid' }
+        productNumber: { $ref: '#/components/schemas/ShortText' }
+        productKind: { $ref: '#/components/schemas/ProductKind' }
+        name: { $ref: '#/components/schemas/ShortText' }
+        unit: { $ref: '#/components/schemas/Unit' }
+        qtyPerUnit: { $ref: '#/components/schemas/Decimal' }
+        unitPrice: { $ref: '#/components/schemas/Decimal' }
+        unitCost: { $ref: '#/components/schemas/Decimal' }
+    Position:
+      type: object
+      required: [id, kind]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        parentId: { $ref: '#/components/schemas/NullableUuid' }
+        sort:
+          description: Order among the positions with the same parent.
+          type: integer
+        kind: { $ref: '#/components/schemas/PositionKind' }
+        text: { $ref: '#/components/schemas/LongText' }
+        description: { $ref: '#/components/schemas/LongText' }
+        productId: { $ref: '#/components/schemas/NullableUuid' }
+        productNumber: { $ref: '#/components/schemas/ShortText' }
+        productKind: { $ref: '#/components/schemas/ProductKind' }
+        qty: { $ref: '#/components/schemas/Decimal' }
+        unit: { $ref: '#/components/schemas/Unit' }
+        unitPrice: { $ref: '#/components/schemas/Decimal' }
+        discountPct: { $ref: '#/components/schemas/Percentage' }
+        vatRate:
+          description: Null selects the company default.
+          allOf: [{ $ref: '#/components/schemas/NullablePercentage' }]
+        isOptional:
+          type: boolean
+        isPriceManual:
+          type: boolean
+        isDiscountManual:
+          type: boolean
+        unitCost: { $ref: '#/components/schemas/Decimal' }
+        unitLaborPrice:
+          description: The part of unitPrice that is labor.
+          allOf: [{ $ref: '#/components/schemas/Decimal' }]
+        components:
+          type: array
+          maxItems: 1000
+          items: { $ref: '#/components/schemas/PositionComponent' }
+        timeEntryIds:
+          type: array
+          maxItems: 5000
+          items: { $ref: '#/components/schemas/Uuid' }
+        lineNet:
+          description: Computed. For a group, the sum of its children.
+          allOf: [{ $ref: '#/components/schemas/Amount' }]
+    VatAmount:
+      type: object
+      required: [vatRate, net, vat]
+      properties:
+        vatRate: { $ref: '#/components/schemas/Percentage' }
+        net: { $ref: '#/components/schemas/Amount' }
+        vat: { $ref: '#/components/schemas/Amount' }
+    Delivery:
+      type: object
+      required: [id, recipients, status, queuedAt, completedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        recipients:
+          type: array
+          items: { $ref: '#/components/schemas/EmailAddress' }
+        status: { $ref: '#/components/schemas/DeliveryStatus' }
+        queuedAt: { $ref: '#/components/schemas/Timestamp' }
+        completedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+    DocumentInput:
+      type: object
+      required: [version, type]
+      properties:
+        version: { $ref: '#/components/schemas/Version' }
+        type: { $ref: '#/components/schemas/DocumentType' }
+        contactId:
+          description: Required to finalize.
+          allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
+        siteId: { $ref: '#/components/schemas/NullableUuid' }
+        sourceDocId: { $ref: '#/components/schemas/NullableUuid' }
+        date: { $ref: '#/components/schemas/Date' }
+        dueDate:
+          description: For an offer, the last day of its validity.
+          allOf: [{ $ref: '#/components/schemas/NullableDate' }]
+        serviceStartDate: { $ref: '#/components/schemas/NullableDate' }
+        serviceEndDate: { $ref: '#/components/schemas/NullableDate' }
+        subject: { $ref: '#/components/schemas/ShortText' }
+        introText: { $ref: '#/components/schemas/LongText' }
+        closingText: { $ref: '#/components/schemas/LongText' }
+        buyerReference: { $ref: '#/components/schemas/ShortText' }
+        taxTreatment: { $ref: '#/components/schemas/TaxTreatment' }
+        priceMode: { $ref: '#/components/schemas/PriceMode' }
+        fixedPrice: { $ref: '#/components/schemas/NullableAmount' }
+        positions:
+          description: Flat. Absent from the items of a list.
+          type: array
+          maxItems: 20000
+          items: { $ref: '#/components/schemas/Position' }
+    Document:
+      allOf:
+        - $ref: '#/components/schemas/DocumentInput'
+        - type: object
+          required:
+            [
+              version,
+              type,
+              contactId,
+              siteId,
+              sourceDocId,
+              date,
+              dueDate,
+              serviceStartDate,
+              serviceEndDate,
+              subject,
+              introText,
+              closingText,
+              buyerReference,
+              taxTreatment,
+              priceMode,
+              fixedPrice,
+              id,
+              createdAt,
+              updatedAt,
+              number,
+              status,
+              orderId,
+              itemCount,
+              adjustmentNet,
+              vatBreakdown,
+              netTotal,
+              vatTotal,
+              grossTotal,
+              paidTotal,
+              creditedTotal,
+              writtenOffTotal,
+              feeTotal,
+              balance,
+              dunningLevel,
+              finalizedAt,
+              sentAt,
+              cancelledAt,
+              archivedAt,
+              pdfUrl,
+              deliveries,
+            ]
+          properties:
+            id: { $ref: '#/components/schemas/Uuid' }
+            createdAt: { $ref: '#/components/schemas/Timestamp' }
+            updatedAt: { $ref: '#/components/schemas/Timestamp' }
+            number:
+              type: string
+              nullable: true
+              x-go-type-skip-optional-pointer: false
+            status: { $ref: '#/components/schemas/DocumentStatus' }
+            orderId:
+              description: The nearest order up the sourceDocId chain.
+              allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
+            itemCount:
+              type: integer
+            adjustmentNet: { $ref: '#/components/schemas/Amount' }
+            vatBreakdown:
+              type: array
+              items: { $ref: '#/components/schemas/VatAmount' }
+            netTotal: { $ref: '#/components/schemas/Amount' }
+            vatTotal: { $ref: '#/components/schemas/Amount' }
+            grossTotal: { $ref: '#/components/schemas/Amount' }
+            paidTotal: { $ref: '#/components/schemas/Amount' }
+            creditedTotal: { $ref: '#/components/schemas/Amount' }
+            writtenOffTotal: { $ref: '#/components/schemas/Amount' }
+            feeTotal:
+              description: Reminder fees, less those waived.
+              allOf: [{ $ref: '#/components/schemas/Amount' }]
+            balance: { $ref: '#/components/schemas/Amount' }
+            dunningLevel:
+              type: integer
+            finalizedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+            sentAt: { $ref: '#/components/schemas/NullableTimestamp' }
+            cancelledAt: { $ref: '#/components/schemas/NullableTimestamp' }
+            archivedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+            pdfUrl:
+              type: string
+              nullable: true
+              x-go-type-skip-optional-pointer: false
+            deliveries:
+              type: array
+              items: { $ref: '#/components/schemas/Delivery' }
+    DocumentPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Document' }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
