@@ -129,6 +129,75 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    BlockStyle:
+      additionalProperties: false
+      description: Lengths are points. Nested blocks inherit fontSize, weight, color and align.
+      properties:
+        accentColor:
+          allOf:
+            - $ref: '#/components/schemas/Color'
+          description: For the header of a table, the last row of totals and a chart's first series.
+        align:
+          enum:
+            - left
+            - center
+            - right
+          type: string
+        backgroundColor:
+          $ref: '#/components/schemas/Color'
+        borderColor:
+          $ref: '#/components/schemas/Color'
+        color:
+          $ref: '#/components/schemas/Color'
+        cornerRadius:
+          maximum: 40
+          minimum: 0
+          type: number
+        fontSize:
+          maximum: 48
+          minimum: 5
+          type: number
+        height:
+          description: The height of an image, chart, spacer or line, or the least height of a box.
+          maximum: 300
+          minimum: 0
+          type: number
+        keepWithNext:
+          description: Keeps the block on the same page as the start of the next one.
+          type: boolean
+        padding:
+          maximum: 40
+          minimum: 0
+          type: number
+        spaceAfter:
+          maximum: 200
+          minimum: 0
+          type: number
+        spaceBefore:
+          maximum: 200
+          minimum: 0
+          type: number
+        verticalAlign:
+          description: For columns.
+          enum:
+            - top
+            - middle
+            - bottom
+          type: string
+        weight:
+          enum:
+            - regular
+            - bold
+          type: string
+        width:
+          description: Absent for the available width, which columns share equally.
+          maximum: 600
+          minimum: 0
+          type: number
+      type: object
+      x-go-type: design.Style
+      x-go-type-import:
+        path: corbel/server/internal/design
     BundleItem:
       properties:
         productId:
@@ -183,6 +252,9 @@ components:
         - general
         - skr03
         - skr04
+      type: string
+    Color:
+      pattern: ^#[0-9A-Fa-f]{6}$
       type: string
     Company:
       allOf:
@@ -884,6 +956,72 @@ components:
         - items
         - nextCursor
       type: object
+    PageElement:
+      description: A drawing primitive with its bounding box.
+      properties:
+        baseline:
+          description: Distance from y to the baseline.
+          type: number
+        blockId:
+          type: string
+        cornerRadius:
+          type: number
+        fill:
+          $ref: '#/components/schemas/Color'
+        font:
+          description: PostScript name.
+          type: string
+        fontSize:
+          type: number
+        height:
+          type: number
+        imageUrl:
+          $ref: '#/components/schemas/MediaUrl'
+        kind:
+          enum:
+            - text
+            - rect
+            - path
+            - image
+          type: string
+        points:
+          description: Pairs of coordinates relative to x and y. A path with a fill is closed.
+          items:
+            items:
+              type: number
+            type: array
+          type: array
+        stroke:
+          $ref: '#/components/schemas/Color'
+        strokeWidth:
+          type: number
+        text:
+          type: string
+        width:
+          type: number
+        x:
+          type: number
+        "y":
+          type: number
+      required:
+        - kind
+        - blockId
+        - x
+        - "y"
+        - width
+        - height
+      type: object
+      x-go-type: drawing.Element
+      x-go-type-import:
+        path: corbel/server/internal/drawing
+    PageSize:
+      enum:
+        - a4
+        - letter
+      type: string
+      x-go-type: design.PageSize
+      x-go-type-import:
+        path: corbel/server/internal/design
     Payment:
       properties:
         amount:
@@ -1064,6 +1202,100 @@ components:
         - item
         - text
       type: string
+    Preview:
+      properties:
+        conditions:
+          description: The outcome of each condition block that was evaluated.
+          items:
+            properties:
+              blockId:
+                type: string
+              isShown:
+                type: boolean
+            required:
+              - blockId
+              - isShown
+            type: object
+          type: array
+        pages:
+          items:
+            $ref: '#/components/schemas/PreviewPage'
+          type: array
+        warnings:
+          items:
+            $ref: '#/components/schemas/PreviewWarning'
+          type: array
+      required:
+        - pages
+        - warnings
+        - conditions
+      type: object
+      x-go-type: drawing.Result
+      x-go-type-import:
+        path: corbel/server/internal/drawing
+    PreviewPage:
+      description: Lengths are points from the top left corner.
+      properties:
+        elements:
+          items:
+            $ref: '#/components/schemas/PageElement'
+          type: array
+        height:
+          type: number
+        width:
+          type: number
+      required:
+        - width
+        - height
+        - elements
+      type: object
+      x-go-type: drawing.Page
+      x-go-type-import:
+        path: corbel/server/internal/drawing
+    PreviewRequest:
+      description: The data is a stored document, an unsaved one, or the sample of docType, in that order of precedence. Template fields that are absent come from the company's template.
+      properties:
+        blocks:
+          $ref: '#/components/schemas/TemplateBlocks'
+        docType:
+          $ref: '#/components/schemas/TemplateType'
+        document:
+          allOf:
+            - $ref: '#/components/schemas/DocumentInput'
+          x-go-type-skip-optional-pointer: false
+        documentId:
+          $ref: '#/components/schemas/NullableUuid'
+        footer:
+          $ref: '#/components/schemas/TemplateBlocks'
+        header:
+          $ref: '#/components/schemas/TemplateBlocks'
+        pageSize:
+          $ref: '#/components/schemas/PageSize'
+      type: object
+    PreviewWarning:
+      properties:
+        blockId:
+          type: string
+        code:
+          enum:
+            - unknown_field
+            - invalid_expression
+            - missing_glyph
+            - missing_image
+            - missing_data
+            - overflow
+          type: string
+        message:
+          description: The cause in words that a user can read.
+          type: string
+      required:
+        - blockId
+        - code
+        - message
+      type: object
+      x-go-type: drawing.Warning
+      x-go-type-import:
+        path: corbel/server/internal/drawing
     PriceMode:
       enum:
         - net
@@ -1277,6 +1509,156 @@ components:
         - reverseCharge
         - exempt
       type: string
+    TemplateBlock:
+      additionalProperties: false
+      properties:
+        blocks:
+          description: The content of a box or condition, or one block for each of the columns.
+          items:
+            $ref: '#/components/schemas/TemplateBlock'
+          maxItems: 200
+          type: array
+        chartType:
+          enum:
+            - bar
+            - line
+            - pie
+          type: string
+        columns:
+          description: For a table of positions.
+          items:
+            additionalProperties: false
+            properties:
+              key:
+                enum:
+                  - number
+                  - productNumber
+                  - text
+                  - qty
+                  - unit
+                  - unitPrice
+                  - discountPct
+                  - vatRate
+                  - lineNet
+                type: string
+              label:
+                maxLength: 60
+                type: string
+            required:
+              - key
+            type: object
+          maxItems: 9
+          type: array
+        elseBlocks:
+          description: For a condition whose expression is false.
+          items:
+            $ref: '#/components/schemas/TemplateBlock'
+          maxItems: 200
+          type: array
+        expression:
+          description: For formula and condition.
+          maxLength: 1000
+          type: string
+        field:
+          description: For field. A path from the field catalog.
+          maxLength: 300
+          type: string
+        format:
+          description: For a formula with a numeric result.
+          enum:
+            - number
+            - money
+            - percent
+          type: string
+        hasGroupTotals:
+          description: For a table of positions.
+          type: boolean
+        id:
+          description: Repeated in the elements, warnings and conditions of a preview.
+          maxLength: 64
+          type: string
+        imageUrl:
+          allOf:
+            - $ref: '#/components/schemas/MediaUrl'
+          description: For image. Absent for the company logo.
+        label:
+          description: For field, formula and signature.
+          maxLength: 300
+          type: string
+        name:
+          description: Identifies the block in the designer and is never printed.
+          maxLength: 100
+          type: string
+        source:
+          description: For table.
+          enum:
+            - positions
+            - timeEntries
+            - deductions
+            - reminder
+            - report
+          type: string
+        style:
+          $ref: '#/components/schemas/BlockStyle'
+        text:
+          description: For text. May contain expressions in double braces.
+          maxLength: 20000
+          type: string
+        type:
+          enum:
+            - text
+            - field
+            - formula
+            - image
+            - table
+            - totals
+            - condition
+            - line
+            - box
+            - chart
+            - columns
+            - spacer
+            - pageBreak
+            - signature
+            - paymentQr
+          type: string
+      required:
+        - type
+      type: object
+      x-go-type: design.Block
+      x-go-type-import:
+        path: corbel/server/internal/design
+    TemplateBlocks:
+      items:
+        $ref: '#/components/schemas/TemplateBlock'
+      maxItems: 200
+      type: array
+    TemplateType:
+      description: A document type or a report type.
+      enum:
+        - inquiry
+        - offer
+        - order
+        - purchaseOrder
+        - deliveryNote
+        - invoice
+        - partialInvoice
+        - finalInvoice
+        - creditNote
+        - hourlyReport
+        - repairOrder
+        - reminder
+        - measurementSheet
+        - billOfQuantities
+        - billOfMaterials
+        - projectAccounting
+        - profitAndLoss
+        - balanceSheet
+        - taxSummary
+        - journal
+        - accountLedger
+      type: string
+      x-go-type: string
     TextMap:
       additionalProperties:
         maxLength: 2000
