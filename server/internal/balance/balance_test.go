@@ -1,0 +1,55 @@
+package balance_test
+
+import (
+	"encoding/json"
+	"os"
+	"testing"
+
+	"github.com/shopspring/decimal"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"corbel/server/internal/balance"
+	"corbel/server/internal/doctype"
+)
+
+type sharedCase struct {
+	Name  string
+	Input struct {
+		balance.Settlement
+		Type                                                      doctype.Type
+		GrossTotal                                                decimal.Decimal
+		SourceDocID, FinalizedAt, SentAt, CancelledAt, ArchivedAt *string
+	}
+	Expected struct {
+		Balance string
+		Status  balance.Status
+	}
+}
+
+func TestBalanceAndStatusMatchSharedCases(t *testing.T) {
+	content, err := os.ReadFile("../../../testdata/balance.json")
+	require.NoError(t, err)
+	var cases []sharedCase
+	require.NoError(t, json.Unmarshal(content, &cases))
+	require.NotEmpty(t, cases)
+
+	for _, testCase := range cases {
+		t.Run(testCase.Name, func(t *testing.T) {
+			input := testCase.Input
+			facts := balance.Facts{
+				Settlement:  input.Settlement,
+				Type:        input.Type,
+				GrossTotal:  input.GrossTotal,
+				HasSource:   input.SourceDocID != nil,
+				IsFinal:     input.FinalizedAt != nil,
+				IsSent:      input.SentAt != nil,
+				IsCancelled: input.CancelledAt != nil,
+				IsArchived:  input.ArchivedAt != nil,
+			}
+
+			assert.Equal(t, testCase.Expected.Balance, balance.CalculateBalance(facts).StringFixed(2))
+			assert.Equal(t, testCase.Expected.Status, balance.DeriveStatus(facts))
+		})
+	}
+}
