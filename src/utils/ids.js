@@ -1,0 +1,3 @@
+import { v4 as generateUuid } from 'uuid';
+
+export const createId = () => generateUuid();
