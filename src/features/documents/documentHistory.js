@@ -1,0 +1,41 @@
+import { toLocalDate } from '../../utils/dates';
+
+const buildEvent = (kind, record, date, timestamp) => ({
+  kind,
+  record,
+  date,
+  timestamp,
+});
+
+const compareNewestFirst = (left, right) =>
+  Date.parse(right.date) - Date.parse(left.date) ||
+  Date.parse(right.timestamp) - Date.parse(left.timestamp);
+
+/**
+ * Lists what happened to a document, newest first. Finalization and the source
+ * always come last, even if a payment is dated before them.
+ *
+ * @returns {{kind: 'payment' | 'delivery' | 'followUp' | 'finalization' | 'source', record: object, date: string}[]}
+ */
+export const buildHistory = ({ document, source, followUps, payments }) =>
+  [
+    ...[
+      ...payments.map(payment =>
+        buildEvent('payment', payment, payment.date, payment.createdAt),
+      ),
+      ...followUps.map(followUp =>
+        buildEvent('followUp', followUp, followUp.date, followUp.createdAt),
+      ),
+      ...document.deliveries.map(delivery =>
+        buildEvent(
+          'delivery',
+          delivery,
+          toLocalDate(delivery.queuedAt),
+          delivery.queuedAt,
+        ),
+      ),
+    ].sort(compareNewestFirst),
+    document.finalizedAt &&
+      buildEvent('finalization', document, toLocalDate(document.finalizedAt)),
+    source && buildEvent('source', source, source.date),
+  ].filter(Boolean);

@@ -1,0 +1,98 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { getPeriodEnd, getPeriodStart } from '../../utils/dates';
+import { createSearchFilter } from '../../utils/search';
+import { selectRecords } from '../records/recordsSelectors';
+import {
+  selectOpenItems,
+  selectOpenOffers,
+  selectOverdueInvoices,
+  selectSortedDocuments,
+} from './documentsSelectors';
+import { getDisplayStatus, STATUS_BADGES } from './documentStatus';
+import { DOCUMENT_TYPES, getDocumentTitle } from './documentTypes';
+
+// Status filters behind the counts on Home. Their lists match those counts, so
+// an archived unpaid invoice appears outside the archive too.
+const COMPUTED_STATUSES = {
+  unpaid: { label: 'Unpaid', selectMatches: selectOpenItems },
+  overdue: { label: 'Overdue', selectMatches: selectOverdueInvoices },
+  openOffer: { label: 'Open offers', selectMatches: selectOpenOffers },
+};
+
+export const STATUS_FILTER_OPTIONS = Object.entries({
+  ...COMPUTED_STATUSES,
+  ...STATUS_BADGES,
+})
+  .filter(([value]) => value !== 'archived')
+  .map(([value, { label }]) => ({ value, label }));
+
+/** The types that the user can create, and any other that a document has. */
+export const selectTypeFilterOptions = createSelector(
+  [state => selectRecords(state, 'document')],
+  documents => {
+    const usedTypes = new Set(documents.map(({ type }) => type));
+    return Object.entries(DOCUMENT_TYPES)
+      .filter(([type, { isCreatable }]) => isCreatable || usedTypes.has(type))
+      .map(([value, { label, icon }]) => ({ value, label, icon }));
+  },
+);
+
+/** `(state, {type, status, contactId, isArchive, today})`; newest first. */
+export const selectFilteredDocuments = createSelector(
+  [
+    selectSortedDocuments,
+    (state, { status, today }) =>
+      COMPUTED_STATUSES[status]?.selectMatches(state, today),
+    (_state, filter) => filter,
+  ],
+  (documents, computedMatches, { type, status, contactId, isArchive }) => {
+    const computedSet = new Set(computedMatches);
+    const matchesStatus = document =>
+      computedMatches
+        ? computedSet.has(document) &&
+          (!isArchive || Boolean(document.archivedAt))
+        : Boolean(document.archivedAt) === isArchive &&
+          (!status || getDisplayStatus(document) === status);
+    return documents.filter(
+      document =>
+        (!type || document.type === type) &&
+        (!contactId || document.contactId === contactId) &&
+        matchesStatus(document),
+    );
+  },
+);
+
+/** Returns `(documents, query) => documents`, matching type, number, subject and contact name. */
+export const selectDocumentSearch = createSelector(
+  [state => selectRecords(state, 'contact')],
+  contacts => {
+    const namesById = new Map(contacts.map(({ id, name }) => [id, name]));
+    return createSearchFilter(document => [
+      getDocumentTitle(document),
+      document.subject,
+      namesById.get(document.contactId),
+    ]);
+  },
+);
+
+/** Splits date-sorted `documents` into the current week and calendar months. */
+export const groupDocumentsByDate = (documents, { today, formatMonth }) => {
+  const weekStart = getPeriodStart(today, 'isoWeek');
+  const weekEnd = getPeriodEnd(today, 'isoWeek');
+  const sections = [];
+  let currentKey;
+  for (const document of documents) {
+    const { date } = document;
+    const isThisWeek = date >= weekStart && date <= weekEnd;
+    const key = isThisWeek ? weekStart : date.slice(0, 'YYYY-MM'.length);
+    if (key !== currentKey) {
+      currentKey = key;
+      sections.push({
+        title: isThisWeek ? 'This week' : formatMonth(date),
+        items: [],
+      });
+    }
+    sections[sections.length - 1].items.push(document);
+  }
+  return sections;
+};

@@ -1,0 +1,28 @@
+export const STATUS_BADGES = {
+  draft: { label: 'Draft', tone: 'neutral' },
+  pendingNumber: { label: 'Pending number', tone: 'warning' },
+  final: { label: 'Final', tone: 'info' },
+  sent: { label: 'Sent', tone: 'info' },
+  partlyPaid: { label: 'Partly paid', tone: 'warning' },
+  paid: { label: 'Paid', tone: 'success' },
+  cancelled: { label: 'Cancelled', tone: 'danger' },
+  archived: { label: 'Archived', tone: 'neutral' },
+};
+
+/** `isNumberPending` is the optimistic effect of the finalize command; the server never sends it. */
+export const getDisplayStatus = document =>
+  document.isNumberPending ? 'pendingNumber' : document.status;
+
+export const getStatusBadge = document =>
+  STATUS_BADGES[getDisplayStatus(document)];
+
+export const isEditable = document =>
+  !document.finalizedAt && !document.isNumberPending;
+
+/** @returns The most recent delivery if it failed, otherwise undefined. */
+export const findFailedDelivery = ({ deliveries }) => {
+  const [latest] = [...deliveries].sort(
+    (left, right) => Date.parse(right.queuedAt) - Date.parse(left.queuedAt),
+  );
+  return latest?.status === 'failed' ? latest : undefined;
+};

@@ -1,0 +1,92 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { addDays } from '../../utils/dates';
+import { sumDecimals } from '../../utils/decimal';
+import { selectCompany } from '../company/companySelectors';
+import { selectRecords } from '../records/recordsSelectors';
+
+const selectDocuments = state => selectRecords(state, 'document');
+const selectArgument = (_state, argument) => argument;
+
+const compareDescending = (left, right) =>
+  Number(left < right) - Number(left > right);
+
+const sortNewestFirst = documents =>
+  [...documents].sort((left, right) =>
+    left.date === right.date
+      ? compareDescending(left.createdAt, right.createdAt)
+      : compareDescending(left.date, right.date),
+  );
+
+export const selectSortedDocuments = createSelector(
+  [selectDocuments],
+  sortNewestFirst,
+);
+
+/** `(state, contactId)`; newest first. */
+export const selectContactDocuments = createSelector(
+  [selectDocuments, selectArgument],
+  (documents, contactId) =>
+    sortNewestFirst(
+      documents.filter(document => document.contactId === contactId),
+    ),
+);
+
+/** `(state, documentId)`: the documents converted from it. */
+export const selectFollowUpDocuments = createSelector(
+  [selectDocuments, selectArgument],
+  (documents, documentId) =>
+    documents.filter(({ sourceDocId }) => sourceDocId === documentId),
+);
+
+/** Documents on which the contact still owes money, archived ones included. */
+export const selectOpenItems = createSelector([selectDocuments], documents =>
+  documents.filter(({ balance }) => Number(balance) > 0),
+);
+
+const selectGraceDays = state =>
+  selectCompany(state)?.dunningLevels[0]?.days ?? 0;
+
+/** `(state, today)`: open items past their dueDate plus the days of the first dunning level. */
+export const selectOverdueInvoices = createSelector(
+  [selectOpenItems, selectGraceDays, selectArgument],
+  (openItems, graceDays, today) => {
+    const cutoffDate = addDays(today, -graceDays);
+    return openItems.filter(({ dueDate }) => dueDate && dueDate < cutoffDate);
+  },
+);
+
+const sumBalances = documents =>
+  sumDecimals(documents.map(({ balance }) => balance));
+
+/** `(state, today)` */
+export const selectReceivablesSummary = createSelector(
+  [selectOpenItems, selectOverdueInvoices],
+  (openItems, overdueInvoices) => {
+    const waitingTotal = sumBalances(openItems);
+    const overdueTotal = sumBalances(overdueInvoices);
+    return {
+      waitingTotal: waitingTotal.toFixed(2),
+      overdueTotal: overdueTotal.toFixed(2),
+      onTimeTotal: waitingTotal.minus(overdueTotal).toFixed(2),
+      openCount: openItems.length,
+      overdueCount: overdueInvoices.length,
+    };
+  },
+);
+
+/** `(state, today)`: final or sent offers that are neither converted nor expired. */
+export const selectOpenOffers = createSelector(
+  [selectDocuments, selectArgument],
+  (documents, today) => {
+    const convertedIds = new Set(
+      documents.map(({ sourceDocId }) => sourceDocId),
+    );
+    return documents.filter(
+      ({ id, type, status, dueDate }) =>
+        type === 'offer' &&
+        (status === 'final' || status === 'sent') &&
+        !convertedIds.has(id) &&
+        !(dueDate && dueDate < today),
+    );
+  },
+);

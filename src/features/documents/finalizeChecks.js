@@ -1,0 +1,53 @@
+import Big from 'big.js';
+import { getBillingAddress } from '../contacts/contactRules';
+import { calculateTotals } from './totals';
+
+/**
+ * Finds what the server would reject, so that the user learns it while offline too.
+ *
+ * @param {import('../../services/api/schema').DocumentInput} draft
+ * @returns {string | null} A message for the user.
+ */
+export const findContentError = draft => {
+  if (!draft.positions.some(position => position.kind === 'item')) {
+    return 'Add at least one line with a quantity and a price.';
+  }
+  const totals = calculateTotals({ ...draft, fixedPrice: null });
+  const fixedPriceBasis =
+    draft.priceMode === 'gross' ? totals.grossTotal : totals.netTotal;
+  if (draft.fixedPrice !== null && new Big(fixedPriceBasis).lte(0)) {
+    return 'A fixed price needs lines that add up to more than zero.';
+  }
+  if (new Big(totals.netTotal).lt(0) || new Big(totals.grossTotal).lt(0)) {
+    return 'The total is below zero. Lower the rebate or add a line.';
+  }
+  return null;
+};
+
+const isAddressComplete = address => Boolean(address?.street && address.city);
+
+/** @returns {{label: string, owner: 'company' | 'contact', field: string}[]} */
+export const listMissingLegalDetails = ({ document, company, contact }) =>
+  [
+    !isAddressComplete(company.address) && {
+      label: 'Your company’s address',
+      owner: 'company',
+      field: 'address',
+    },
+    !company.taxId && {
+      label: 'Your tax ID',
+      owner: 'company',
+      field: 'taxId',
+    },
+    !isAddressComplete(getBillingAddress(contact)) && {
+      label: `Address of ${contact.name}`,
+      owner: 'contact',
+      field: 'addresses',
+    },
+    document.taxTreatment === 'reverseCharge' &&
+      !contact.vatId && {
+        label: `VAT ID of ${contact.name}`,
+        owner: 'contact',
+        field: 'vatId',
+      },
+  ].filter(Boolean);

@@ -1,0 +1,93 @@
+import { calculateLineCents } from './lineNet';
+import { isOptionalItem } from './positionKinds';
+
+/**
+ * @typedef {import('../../services/api/schema').Position} Position
+ * @typedef {object} OutlineRow
+ * @property {Position} position
+ * @property {OutlineRow | null} parent
+ * @property {number} depth Zero at the top level.
+ * @property {string} number Such as "1.2.3"; empty for a text line.
+ * @property {bigint} netCents For a group, the sum of its billable descendants.
+ */
+
+const indexByParentId = positions => {
+  const childrenByParentId = new Map();
+  for (const position of positions) {
+    const parentId = position.parentId ?? null;
+    const siblings = childrenByParentId.get(parentId);
+    if (siblings) {
+      siblings.push(position);
+    } else {
+      childrenByParentId.set(parentId, [position]);
+    }
+  }
+  return childrenByParentId;
+};
+
+const compareSort = (left, right) => (left.sort ?? 0) - (right.sort ?? 0);
+
+const buildSiblingRows = (siblings, parent) => {
+  const prefix = parent ? `${parent.number}.` : '';
+  const depth = parent ? parent.depth + 1 : 0;
+  let ordinal = 0;
+  return siblings.sort(compareSort).map(position => ({
+    position,
+    parent,
+    depth,
+    number: position.kind === 'text' ? '' : `${prefix}${++ordinal}`,
+    netCents: position.kind === 'item' ? calculateLineCents(position) : 0n,
+  }));
+};
+
+// Descendants follow their group, so a reverse pass completes each group before its parent.
+const sumGroupTotals = rows => {
+  for (let index = rows.length - 1; index >= 0; index--) {
+    const row = rows[index];
+    if (row.parent && !isOptionalItem(row.position)) {
+      row.parent.netCents += row.netCents;
+    }
+  }
+};
+
+/**
+ * Orders flat positions depth first. Iterative, so nesting depth is unlimited.
+ *
+ * @param {Position[]} positions
+ * @returns {OutlineRow[]}
+ */
+export const buildOutline = positions => {
+  const childrenByParentId = indexByParentId(positions);
+  const rows = [];
+  const stack = buildSiblingRows(
+    childrenByParentId.get(null) ?? [],
+    null,
+  ).reverse();
+  while (stack.length > 0) {
+    const row = stack.pop();
+    rows.push(row);
+    const children = childrenByParentId.get(row.position.id);
+    if (children) {
+      for (const childRow of buildSiblingRows(children, row).reverse()) {
+        stack.push(childRow);
+      }
+    }
+  }
+  sumGroupTotals(rows);
+  return rows;
+};
+
+/**
+ * @param {OutlineRow[]} rows
+ * @param {Set<string>} collapsedIds IDs of the groups whose descendants are omitted.
+ */
+export const filterVisibleRows = (rows, collapsedIds) => {
+  let collapsedDepth = Infinity;
+  return rows.filter(row => {
+    if (row.depth > collapsedDepth) {
+      return false;
+    }
+    collapsedDepth = collapsedIds.has(row.position.id) ? row.depth : Infinity;
+    return true;
+  });
+};
