@@ -109,7 +109,7 @@ module.exports = {
       env: { jest: true, node: true },
     },
     {
-      files: ['benchmarks/**', 'dev/**', 'e2e/**', '*.config.js'],
+      files: ['benchmarks/**', 'dev/**', 'e2e/**', '*.config.*'],
       env: { browser: true, node: true },
     },
     {

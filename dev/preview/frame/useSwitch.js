@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+import { isSwitchOn, subscribeToSwitch } from '../switches.js';
+
+export const useSwitch = name =>
+  useSyncExternalStore(
+    listener => subscribeToSwitch(name, listener),
+    () => isSwitchOn(name),
+  );

@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export * from '../../dev/api/builders';
+export * from '../../dev/api/signIn';
+export * from './fixtures';
