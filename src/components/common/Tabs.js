@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors } from '../../constants/colors';
+import { sizes, spacing } from '../../constants/spacing';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Underlined tabs for a brand background. They scroll when they overflow. */
+export const Tabs = ({ options, value, onChange }) => (
+  <ScrollView
+    horizontal
+    role="tablist"
+    alwaysBounceHorizontal={false}
+    showsHorizontalScrollIndicator={false}
+    keyboardShouldPersistTaps="handled"
+    style={styles.bar}
+    contentContainerStyle={styles.content}
+  >
+    {options.map(option => {
+      const isSelected = option.value === value;
+      return (
+        <Touchable
+          key={String(option.value)}
+          role="tab"
+          label={option.label}
+          aria-selected={isSelected}
+          style={[styles.tab, isSelected && styles.selected]}
+          onPress={() => onChange(option.value)}
+        >
+          <Text variant="chip" color={isSelected ? 'onBrand' : 'onBrandMuted'}>
+            {option.label}
+          </Text>
+        </Touchable>
+      );
+    })}
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.brand },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingTop: 3,
+    paddingHorizontal: spacing.sm,
+    borderBottomWidth: 3,
+    borderBottomColor: colors.transparent,
+  },
+  selected: { borderBottomColor: colors.accent },
+});

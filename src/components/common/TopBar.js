@@ -1,0 +1,151 @@
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../constants/colors';
+import { sizes, spacing } from '../../constants/spacing';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
+import { IconButton, IconColorContext } from './IconButton';
+import { SearchInput } from './SearchInput';
+import { Tabs } from './Tabs';
+import { Text } from './Text';
+
+/** Returns the back handler of a pushed stack screen, and undefined elsewhere. */
+const useStackBack = () => {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const state = navigation?.getState();
+  const isPushed = state?.type === 'stack' && state.routes[0].key !== route.key;
+  return isPushed ? () => navigation.goBack() : undefined;
+};
+
+const SearchRow = ({ search, onFocus, onClose }) => {
+  useHardwareBack(useIsScreenFocused(), onClose);
+  return (
+    <View style={styles.row}>
+      <IconButton icon="arrow-back" label="Close search" onPress={onClose} />
+      <SearchInput
+        autoFocus
+        style={styles.search}
+        onFocus={onFocus}
+        {...search}
+      />
+    </View>
+  );
+};
+
+/** `onBack` defaults to going back on a pushed screen; null hides the arrow. `children` form the hero. */
+export const TopBar = ({
+  title,
+  subtitle,
+  onBack,
+  large = false,
+  leading,
+  actions,
+  search,
+  tabs,
+  children,
+}) => {
+  const insets = useSafeAreaInsets();
+  const goBack = useStackBack();
+  const searchRow = useDisclosure();
+  const handleBack = onBack === undefined ? goBack : onBack;
+
+  const closeSearch = () => {
+    search.onChange('');
+    searchRow.close();
+  };
+
+  return (
+    <IconColorContext value="onBrand">
+      <View
+        style={[
+          styles.bar,
+          {
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        {search && (searchRow.visible || search.value) ? (
+          <SearchRow
+            search={search}
+            onFocus={searchRow.open}
+            onClose={closeSearch}
+          />
+        ) : (
+          <View style={styles.row}>
+            {Boolean(handleBack) && (
+              <IconButton
+                icon="arrow-back"
+                label="Back"
+                onPress={() => handleBack()}
+              />
+            )}
+            {Boolean(leading) && <View style={styles.leading}>{leading}</View>}
+            <View style={styles.titles}>
+              <Text
+                role="heading"
+                variant={large ? 'title' : 'barTitle'}
+                color="onBrand"
+                numberOfLines={2}
+              >
+                {title}
+              </Text>
+              {Boolean(subtitle) && (
+                <Text variant="caption" color="onBrandMuted" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            {Boolean(search) && (
+              <IconButton
+                icon="search"
+                label="Search"
+                onPress={searchRow.open}
+              />
+            )}
+            {actions}
+          </View>
+        )}
+        {Boolean(children) && <View style={styles.hero}>{children}</View>}
+        {Boolean(tabs) && <Tabs {...tabs} />}
+      </View>
+    </IconColorContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.brand },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.topBar,
+    paddingHorizontal: 6,
+  },
+  leading: { marginLeft: 10 },
+  titles: {
+    flex: 1,
+    paddingLeft: 10,
+    paddingRight: spacing.xs,
+    paddingVertical: 6,
+  },
+  search: {
+    flex: 1,
+    marginLeft: spacing.xs,
+    marginRight: 10,
+    backgroundColor: colors.card,
+  },
+  hero: {
+    gap: spacing.sm,
+    paddingTop: 6,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});

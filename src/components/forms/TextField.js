@@ -1,0 +1,116 @@
+import { useContext, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/spacing';
+import { Text, TextInput } from '../common';
+import { IsCollapsedContext } from '../common/CollapsibleSection';
+import { FieldFrame, getFieldBoxStyle } from './FieldFrame';
+import { useReturnKey } from './FocusOrder';
+import { useFieldFocus } from './useFieldFocus';
+
+const INPUT_PROPS_BY_KIND = {
+  text: { autoCapitalize: 'sentences' },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: {
+    inputMode: 'email',
+    autoComplete: 'email',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+  url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
+  code: {
+    autoCapitalize: 'characters',
+    autoComplete: 'off',
+    autoCorrect: false,
+  },
+};
+
+/** `suffix` and `accessory` follow the text inside the box. Other props go to the TextInput. */
+export const TextField = ({
+  ref,
+  label,
+  hideLabel = false,
+  value,
+  onChange,
+  error,
+  hint,
+  kind = 'text',
+  multiline = false,
+  disabled = false,
+  suffix,
+  accessory,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) => {
+  const [isFocused, setIsFocused] = useState(false);
+  const isCollapsed = useContext(IsCollapsedContext);
+  const { frameRef, inputRef, scrollToField } = useFieldFocus(ref);
+  const returnKeyProps = useReturnKey(inputRef, !disabled && !isCollapsed);
+
+  const handleFocus = event => {
+    setIsFocused(true);
+    scrollToField();
+    onFocus?.(event);
+  };
+
+  const handleBlur = event => {
+    setIsFocused(false);
+    onBlur?.(event);
+  };
+
+  return (
+    <FieldFrame
+      ref={frameRef}
+      label={hideLabel ? undefined : label}
+      error={error}
+      hint={hint}
+      style={style}
+    >
+      <View style={getFieldBoxStyle({ isFocused, error, disabled })}>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error || hint || undefined}
+          value={value}
+          readOnly={disabled}
+          multiline={multiline}
+          style={multiline && styles.multiline}
+          onChangeText={onChange}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          {...INPUT_PROPS_BY_KIND[kind]}
+          {...(!multiline && returnKeyProps)}
+          {...inputProps}
+        />
+        {Boolean(suffix) && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.suffix}
+          >
+            {suffix}
+          </Text>
+        )}
+        {Boolean(accessory) && (
+          <View style={styles.accessory}>{accessory}</View>
+        )}
+      </View>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  multiline: {
+    minHeight: 84,
+    maxHeight: 180,
+    paddingTop: 11,
+    paddingBottom: 11,
+    textAlignVertical: 'top',
+  },
+  suffix: { maxWidth: '45%' },
+  accessory: { marginLeft: -spacing.xs, marginRight: -spacing.md },
+});

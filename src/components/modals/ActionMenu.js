@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { ListRow } from '../cards';
+import { Sheet } from './Sheet';
+
+/** A sheet of `actions` that closes when one is chosen. Falsy entries are skipped. */
+export const ActionMenu = ({
+  title = 'Actions',
+  actions,
+  onClose,
+  ...props
+}) => (
+  <Sheet
+    title={title}
+    contentStyle={styles.content}
+    onClose={onClose}
+    {...props}
+  >
+    {actions.filter(Boolean).map(action => (
+      <ListRow
+        key={action.label}
+        dense
+        icon={action.icon}
+        tone={action.destructive ? 'danger' : action.tone}
+        title={action.label}
+        titleColor={action.destructive ? 'danger' : 'text'}
+        subtitle={action.subtitle}
+        label={action.label}
+        accessibilityHint={action.subtitle}
+        disabled={action.disabled}
+        onPress={() => {
+          onClose();
+          action.onPress();
+        }}
+      />
+    ))}
+  </Sheet>
+);
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingHorizontal: 0 },
+});

@@ -1,0 +1,167 @@
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../constants/colors';
+import { radius, spacing } from '../../constants/spacing';
+import { IconButton, ScrollBody, Text } from '../common';
+import { Overlay } from './Overlay';
+import { useOverlayRegistry } from './OverlayHost';
+import { Scrim } from './Scrim';
+import { useDragToClose } from './useDragToClose';
+import { useEnterTransition } from './useEnterTransition';
+
+const useSheetMotion = onClose => {
+  const { height: windowHeight } = useWindowDimensions();
+  const { startExitTransition } = useOverlayRegistry();
+  const progress = useEnterTransition();
+  const { dragOffset, dragDistanceRef, panHandlers } = useDragToClose(onClose);
+  const panelHeightRef = useRef(0);
+
+  const translateY = useMemo(
+    () =>
+      Animated.add(
+        progress.interpolate({
+          inputRange: [0, 1],
+          outputRange: [windowHeight, 0],
+        }),
+        dragOffset,
+      ),
+    [progress, dragOffset, windowHeight],
+  );
+
+  useLayoutEffect(
+    () => () => {
+      const visibleHeight = panelHeightRef.current - dragDistanceRef.current;
+      if (visibleHeight > 0) {
+        startExitTransition(visibleHeight);
+      }
+    },
+    [dragDistanceRef, startExitTransition],
+  );
+
+  const handlePanelLayout = ({ nativeEvent }) => {
+    panelHeightRef.current = nativeEvent.layout.height;
+  };
+
+  return { progress, translateY, panHandlers, handlePanelLayout };
+};
+
+const SheetPanel = ({
+  title,
+  subtitle,
+  onClose,
+  actions,
+  footer,
+  scroll = true,
+  fullHeight = false,
+  contentStyle,
+  children,
+}) => {
+  const insets = useSafeAreaInsets();
+  const { progress, translateY, panHandlers, handlePanelLayout } =
+    useSheetMotion(onClose);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+    >
+      <Scrim opacity={progress} onPress={onClose} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[
+          styles.panel,
+          fullHeight && styles.fullHeight,
+          { paddingBottom: insets.bottom, transform: [{ translateY }] },
+        ]}
+        onAccessibilityEscape={onClose}
+        onLayout={handlePanelLayout}
+      >
+        <View {...panHandlers}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              {Boolean(title) && (
+                <Text role="heading" variant="barTitle" numberOfLines={2}>
+                  {title}
+                </Text>
+              )}
+              {Boolean(subtitle) && (
+                <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            {actions}
+            <IconButton icon="close" label="Close" onPress={() => onClose()} />
+          </View>
+        </View>
+        {scroll ? (
+          <ScrollBody
+            alwaysBounceVertical={false}
+            contentStyle={[styles.content, contentStyle]}
+          >
+            {children}
+          </ScrollBody>
+        ) : (
+          children
+        )}
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+};
+
+/** A bottom sheet. Its content is mounted only while it is `visible`. */
+export const Sheet = ({ visible = true, ...props }) =>
+  visible ? (
+    <Overlay onRequestClose={props.onClose}>
+      <SheetPanel {...props} />
+    </Overlay>
+  ) : null;
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 640,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  fullHeight: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.fieldBorder,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: 6,
+  },
+  titles: { flex: 1 },
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+});

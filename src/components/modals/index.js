@@ -1,0 +1,5 @@
+export { ActionMenu } from './ActionMenu';
+export { CalendarSheet } from './CalendarSheet';
+export { Overlay } from './Overlay';
+export { PickerSheet } from './PickerSheet';
+export { Sheet } from './Sheet';
