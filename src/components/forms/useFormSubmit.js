@@ -24,12 +24,13 @@ export const useFormSubmit = (form, onSubmit) => {
       await form.handleSubmit(values => onSubmit(values))();
     } catch (error) {
       setSubmitError(error.message || FALLBACK_MESSAGE);
-      error.fieldErrors?.forEach(({ field, message }, index) =>
-        form.setError(
-          field,
-          { type: 'server', message },
-          { shouldFocus: index === 0 },
-        ),
+      Object.entries(error.fieldErrors ?? {}).forEach(
+        ([field, message], index) =>
+          form.setError(
+            field,
+            { type: 'server', message },
+            { shouldFocus: index === 0 },
+          ),
       );
     } finally {
       isInProgressRef.current = false;
