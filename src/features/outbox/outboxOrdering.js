@@ -1,0 +1,52 @@
+import { getTargetIds } from './mutationEffects';
+
+const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+const isBlocking = mutation =>
+  Boolean(mutation.rejection) && mutation.kind !== 'notice';
+
+/** Finds the other records of `outbox` that a mutation names at any depth, media URLs included. */
+export const findReferencedIds = (outbox, { recordId, changes, payload }) => {
+  const pendingIds = new Set(
+    outbox.flatMap(mutation => getTargetIds(mutation)),
+  );
+  pendingIds.delete(recordId);
+  if (pendingIds.size === 0) {
+    return [];
+  }
+  const namedIds = JSON.stringify([changes, payload]).match(UUID_PATTERN) ?? [];
+  return [...new Set(namedIds.filter(id => pendingIds.has(id)))];
+};
+
+/** Returns the mutations that match `isRoot` and, transitively, the later ones that name their records. */
+export const collectWithDependents = (outbox, isRoot) => {
+  const mutations = new Set();
+  const recordIds = new Set();
+  for (const mutation of outbox) {
+    const targetIds = getTargetIds(mutation);
+    if (
+      isRoot(mutation) ||
+      [...targetIds, ...mutation.referencedIds].some(id => recordIds.has(id))
+    ) {
+      mutations.add(mutation);
+      targetIds.forEach(id => recordIds.add(id));
+    }
+  }
+  return mutations;
+};
+
+/** Returns the rejected mutations and those that wait for them. */
+export const findBlockedMutations = outbox =>
+  outbox.some(isBlocking)
+    ? collectWithDependents(outbox, isBlocking)
+    : new Set();
+
+export const findNextMutation = outbox => {
+  const blockedMutations = findBlockedMutations(outbox);
+  return outbox.find(
+    mutation =>
+      !mutation.rejection &&
+      !mutation.isAcknowledged &&
+      !blockedMutations.has(mutation),
+  );
+};

@@ -1,0 +1,75 @@
+import { AppError } from '../../services/api/errors';
+import { getAccountStorage, runWithWriteLock } from '../../store/accountThunks';
+import { loadConfirmedRecord } from '../records/confirmedRecordThunks';
+import { syncRequested } from '../sync/syncSlice';
+import { applyConflictChoices } from './conflicts';
+import { isSent, resetMutation } from './mutations';
+import { replaceMutation, withdrawMutation } from './outboxEditing';
+import { selectOutbox } from './outboxSelectors';
+import { outboxStored } from './outboxSlice';
+
+/** Stores `transform(outbox)`, then shows it. The caller holds the write lock. */
+export const updateOutbox = transform => async (dispatch, getState) => {
+  const previousOutbox = selectOutbox(getState());
+  const outbox = transform(previousOutbox);
+  if (outbox !== previousOutbox) {
+    await dispatch(getAccountStorage()).writeOutbox(outbox, previousOutbox);
+    dispatch(outboxStored(outbox));
+  }
+};
+
+export const lockAndUpdateOutbox = transform => dispatch =>
+  dispatch(runWithWriteLock(() => dispatch(updateOutbox(transform))));
+
+/** Dispatches `buildThunk(mutation)` under the write lock, if the mutation is still in the outbox. */
+const changeMutation =
+  (mutationId, buildThunk) => async (dispatch, getState) => {
+    await dispatch(
+      runWithWriteLock(async () => {
+        const mutation = selectOutbox(getState()).find(
+          ({ id }) => id === mutationId,
+        );
+        if (mutation) {
+          await dispatch(buildThunk(mutation));
+        }
+      }),
+    );
+    dispatch(syncRequested());
+  };
+
+export const discardMutation = mutationId =>
+  changeMutation(mutationId, mutation => {
+    if (isSent(mutation)) {
+      throw new AppError({
+        code: 'mutation_sent',
+        message: "This change is already on its way and can't be discarded.",
+      });
+    }
+    return updateOutbox(outbox => withdrawMutation(outbox, mutation));
+  });
+
+/** Sends a rejected mutation again. After `review_required`, this confirms the current record. */
+export const retryMutation = mutationId =>
+  changeMutation(mutationId, mutation => async dispatch => {
+    if (!mutation.rejection || mutation.kind === 'notice') {
+      return;
+    }
+    const retry = resetMutation(mutation);
+    if (mutation.rejection.code === 'review_required') {
+      const record = await dispatch(
+        loadConfirmedRecord(mutation.entityType, mutation.recordId),
+      );
+      retry.baseVersion = record?.version ?? 0;
+    }
+    await dispatch(updateOutbox(outbox => replaceMutation(outbox, retry)));
+  });
+
+/** `choices` maps each field of `rejection.conflicts` to 'local' or 'server'. */
+export const resolveConflict = ({ mutationId, choices }) =>
+  changeMutation(mutationId, mutation =>
+    updateOutbox(outbox =>
+      mutation.rejection?.conflicts
+        ? replaceMutation(outbox, applyConflictChoices(mutation, choices))
+        : outbox,
+    ),
+  );

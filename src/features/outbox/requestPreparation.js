@@ -1,0 +1,115 @@
+import { commands } from '../../store/commands';
+import { createId } from '../../utils/ids';
+import { buildRecordUrl, ENTITIES, isRecordLocked } from '../records/entities';
+import { findConflicts, keepDraftAsCopy } from './conflicts';
+import { rejectMutation } from './mutations';
+import { removeMutation, replaceMutation } from './outboxEditing';
+
+const REVIEW_REQUIRED = {
+  code: 'review_required',
+  message:
+    'It was changed on another device in the meantime. Check it, then try again.',
+};
+const RECORD_DELETED = {
+  code: 'not_found',
+  message: 'It was deleted on another device.',
+};
+const CONFLICT = {
+  code: 'conflict',
+  message:
+    'The same details were changed on another device. Choose which version to keep.',
+};
+
+const setRequest = (outbox, mutation, request) =>
+  replaceMutation(outbox, {
+    ...mutation,
+    request: {
+      ...request,
+      headers: { ...request.headers, 'Idempotency-Key': createId() },
+    },
+  });
+
+const setRejection = (outbox, mutation, rejection) =>
+  replaceMutation(outbox, rejectMutation(mutation, rejection));
+
+const findCopyCause = ({ entityType }, record, conflicts) => {
+  if (!ENTITIES[entityType].hasDetachedPositions) {
+    return null;
+  }
+  if (record === null) {
+    return 'deleted';
+  }
+  if (isRecordLocked(entityType, record)) {
+    return 'finalized';
+  }
+  return conflicts.some(({ field }) => field === 'positions')
+    ? 'changed'
+    : null;
+};
+
+const prepareSave = (outbox, save, record) => {
+  const conflicts = record ? findConflicts(save, record) : [];
+  const copyCause = findCopyCause(save, record, conflicts);
+  if (copyCause) {
+    return keepDraftAsCopy(outbox, save, copyCause);
+  }
+  if (conflicts.length > 0) {
+    return setRejection(outbox, save, { ...CONFLICT, conflicts });
+  }
+  return setRequest(outbox, save, {
+    method: 'put',
+    url: buildRecordUrl(save.entityType, save.recordId),
+    data: { ...(record ?? save.base), ...save.changes },
+  });
+};
+
+const prepareDelete = (outbox, deletion, record) => {
+  if (!record) {
+    return removeMutation(outbox, deletion);
+  }
+  if (record.version > deletion.baseVersion) {
+    return setRejection(outbox, deletion, REVIEW_REQUIRED);
+  }
+  return setRequest(outbox, deletion, {
+    method: 'delete',
+    url: buildRecordUrl(deletion.entityType, deletion.recordId),
+    params: { version: record.version },
+  });
+};
+
+const prepareCommand = (outbox, command, record) => {
+  if (!record) {
+    return setRejection(outbox, command, RECORD_DELETED);
+  }
+  const { buildRequest, needsReview } = commands[command.name];
+  const input = { record, payload: command.payload };
+  if (record.version > command.baseVersion && needsReview?.(input)) {
+    return setRejection(outbox, command, REVIEW_REQUIRED);
+  }
+  return setRequest(outbox, command, buildRequest(input));
+};
+
+/**
+ * Returns the outbox in which `mutation` has its request, or is rejected or
+ * replaced because of what another device did to the confirmed `record`.
+ */
+export const prepareRequest = (outbox, mutation, record) => {
+  switch (mutation.kind) {
+    case 'save':
+      return prepareSave(outbox, mutation, record);
+    case 'delete':
+      return prepareDelete(outbox, mutation, record);
+    case 'command':
+      return prepareCommand(outbox, mutation, record);
+    case 'upload':
+      return setRequest(outbox, mutation, {
+        method: 'post',
+        url: '/media',
+        headers: { 'Content-Type': 'multipart/form-data' },
+      });
+    default:
+      throw new Error(
+        `prepare mutation ${mutation.id}: kind "${mutation.kind}" has no request`,
+      );
+  }
+};

@@ -1,0 +1,81 @@
+/**
+ * The synchronized entity types, by their name in the change feed.
+ *
+ * - `path`: the REST collection, or the record itself if `isSingleton`.
+ * - `label`: the type in the user's words.
+ * - `computedFields`: set locally for display, but owned by the server. They never conflict.
+ * - `hasDetachedPositions`: `positions` is stored and loaded apart from the
+ *   record, and an edit that cannot be merged is kept as a copy.
+ * - `isLocked`: whether the server rejects every edit of a record.
+ * - `draftFields`: values that make a copy of a locked record editable.
+ */
+export const ENTITIES = {
+  account: { path: '/accounts', label: 'Account' },
+  bill: { path: '/bills', label: 'Bill' },
+  company: {
+    path: '/company',
+    label: 'Company',
+    isSingleton: true,
+    computedFields: ['isSetupComplete'],
+  },
+  contact: { path: '/contacts', label: 'Contact' },
+  document: {
+    path: '/documents',
+    label: 'Document',
+    computedFields: [
+      'adjustmentNet',
+      'balance',
+      'grossTotal',
+      'itemCount',
+      'netTotal',
+      'orderId',
+      'vatBreakdown',
+      'vatTotal',
+    ],
+    hasDetachedPositions: true,
+    isLocked: record => Boolean(record.number),
+    draftFields: { status: 'draft', number: null, finalizedAt: null },
+  },
+  measurement: { path: '/measurements', label: 'Measurement' },
+  note: { path: '/notes', label: 'Note' },
+  numberRange: { path: '/number-ranges', label: 'Number range' },
+  payment: { path: '/payments', label: 'Payment' },
+  priceList: { path: '/price-lists', label: 'Price list' },
+  product: { path: '/products', label: 'Catalog item' },
+  sampleProject: { path: '/sample-projects', label: 'Sample project' },
+  signature: { path: '/signatures', label: 'Signature' },
+  site: { path: '/sites', label: 'Site' },
+  template: { path: '/templates', label: 'Template' },
+  timeEntry: {
+    path: '/time-entries',
+    label: 'Time entry',
+    computedFields: ['minutes'],
+  },
+};
+
+export const ENTITY_TYPES = Object.keys(ENTITIES);
+
+export const buildRecordUrl = (entityType, id) => {
+  const { path, isSingleton } = ENTITIES[entityType];
+  return isSingleton ? path : `${path}/${id}`;
+};
+
+export const isRecordLocked = (entityType, record) =>
+  Boolean(record && ENTITIES[entityType].isLocked?.(record));
+
+/** Splits a full record (null if deleted) into what lists hold and its detached positions. */
+export const detachPositions = (entityType, fullRecord) => {
+  if (!ENTITIES[entityType].hasDetachedPositions) {
+    return { record: fullRecord };
+  }
+  if (!fullRecord) {
+    return { record: null, positions: [] };
+  }
+  const { positions, ...record } = fullRecord;
+  return { record, positions };
+};
+
+export const attachPositions = (entityType, record, positions) =>
+  record && ENTITIES[entityType].hasDetachedPositions
+    ? { ...record, positions }
+    : record;

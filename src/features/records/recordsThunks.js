@@ -1,0 +1,54 @@
+import { runWithWriteLock } from '../../store/accountThunks';
+import { commands } from '../../store/commands';
+import { buildCommand, buildDelete, buildSave } from '../outbox/mutations';
+import { addMutation } from '../outbox/outboxEditing';
+import { updateOutbox } from '../outbox/outboxThunks';
+import { syncRequested } from '../sync/syncSlice';
+import { loadConfirmedRecord } from './confirmedRecordThunks';
+import { attachPositions } from './entities';
+import { selectDocumentPositions, selectRecord } from './recordsSelectors';
+
+export {
+  discardMutation,
+  resolveConflict,
+  retryMutation,
+} from '../outbox/outboxThunks';
+export { loadCollection, loadDocumentPositions } from './confirmedRecordThunks';
+
+/** Enqueues `buildMutation(record)`, where `record` is what the user sees, with its positions. */
+const enqueueForRecord =
+  (entityType, id, buildMutation) => async (dispatch, getState) => {
+    await dispatch(
+      runWithWriteLock(async () => {
+        await dispatch(loadConfirmedRecord(entityType, id));
+        const record = attachPositions(
+          entityType,
+          selectRecord(getState(), entityType, id),
+          selectDocumentPositions(getState(), id),
+        );
+        await dispatch(
+          updateOutbox(outbox => addMutation(outbox, buildMutation(record))),
+        );
+      }),
+    );
+    dispatch(syncRequested());
+  };
+
+/** Creates the record or patches its top-level fields. Resolves once the edit is stored. */
+export const saveRecord = ({ entityType, id, changes }) =>
+  enqueueForRecord(entityType, id, record =>
+    buildSave({ entityType, recordId: id, record, changes }),
+  );
+
+export const deleteRecord = ({ entityType, id }) =>
+  enqueueForRecord(entityType, id, record =>
+    buildDelete({ entityType, recordId: id, record }),
+  );
+
+/** Queues a command that store/commands.js lists. Resolves once it is stored. */
+export const enqueueCommand = ({ name, recordId, payload = {} }) => {
+  const { entityType } = commands[name];
+  return enqueueForRecord(entityType, recordId, record =>
+    buildCommand({ entityType, recordId, record, name, payload }),
+  );
+};

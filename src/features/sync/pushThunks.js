@@ -1,0 +1,148 @@
+import { isRejection } from '../../services/api/errors';
+import { runWithWriteLock } from '../../store/accountThunks';
+import { buildUploadBody } from '../media/mediaFiles';
+import { getEffects } from '../outbox/mutationEffects';
+import {
+  isContentConfirmation,
+  isSave,
+  isSent,
+  rejectMutation,
+  resetMutation,
+} from '../outbox/mutations';
+import { completeMutation, replaceMutation } from '../outbox/outboxEditing';
+import { findNextMutation } from '../outbox/outboxOrdering';
+import { selectOutbox } from '../outbox/outboxSelectors';
+import { lockAndUpdateOutbox, updateOutbox } from '../outbox/outboxThunks';
+import { prepareRequest } from '../outbox/requestPreparation';
+import {
+  loadConfirmedRecord,
+  storeConfirmedRecords,
+} from '../records/confirmedRecordThunks';
+import { pullChanges } from './pullThunks';
+import { selectHasAcknowledgedCommand } from './syncSelectors';
+
+// Long enough for a photo or a large document on a weak connection.
+const PUSH_TIMEOUT_MS = 120_000;
+const OUTDATED_RECORD_CODES = ['stale_version', 'document_locked', 'not_found'];
+
+const loadTargetRecord =
+  ({ kind, entityType, recordId }) =>
+  async dispatch =>
+    kind === 'upload'
+      ? undefined
+      : dispatch(loadConfirmedRecord(entityType, recordId));
+
+const prepareMutation = mutation => async dispatch => {
+  const record = await dispatch(loadTargetRecord(mutation));
+  const sentVersions = { [mutation.recordId]: record?.version ?? 0 };
+  for (const { entityType, id } of getEffects(mutation)) {
+    sentVersions[id] ??=
+      (await dispatch(loadConfirmedRecord(entityType, id)))?.version ?? 0;
+  }
+  await dispatch(
+    updateOutbox(outbox =>
+      prepareRequest(outbox, { ...mutation, sentVersions }, record),
+    ),
+  );
+};
+
+/** Resolves to the next mutation to send, with its request stored, or undefined. */
+const prepareNextMutation = () => async (dispatch, getState) => {
+  let mutation = findNextMutation(selectOutbox(getState()));
+  while (mutation && !isSent(mutation)) {
+    await dispatch(prepareMutation(mutation));
+    mutation = findNextMutation(selectOutbox(getState()));
+  }
+  return mutation;
+};
+
+/** The record is stored before the outbox: after a crash in between, the request is repeated. */
+const storeSuccess = (mutation, responseBody) => async dispatch => {
+  const { kind, entityType, recordId: id } = mutation;
+  const savedRecord = isSave(mutation) ? responseBody : undefined;
+  if (kind === 'delete') {
+    await dispatch(storeConfirmedRecords([{ entityType, id, record: null }]));
+  } else if (savedRecord) {
+    const record = await dispatch(loadTargetRecord(mutation));
+    // A pull between two attempts can have brought a later version or the deletion.
+    if (
+      record === undefined ||
+      (record !== null && savedRecord.version > record.version)
+    ) {
+      await dispatch(
+        storeConfirmedRecords([{ entityType, id, record: savedRecord }]),
+      );
+    }
+  }
+  await dispatch(
+    updateOutbox(outbox => completeMutation(outbox, mutation, savedRecord)),
+  );
+};
+
+/** Pulls, and reports whether the mutation can be prepared again on a changed record. */
+const refreshOutdatedRecord = (mutation, error, signal) => async dispatch => {
+  // Repeating another command on a newer version could, say, issue a second reminder.
+  const isCheckedBeforeSend =
+    mutation.kind !== 'command' || isContentConfirmation(mutation);
+  if (!isCheckedBeforeSend || !OUTDATED_RECORD_CODES.includes(error.code)) {
+    return false;
+  }
+  await dispatch(pullChanges(signal));
+  const record = await dispatch(loadTargetRecord(mutation));
+  return (record?.version ?? 0) !== mutation.sentVersions[mutation.recordId];
+};
+
+const handleRejection = (mutation, error, signal) => async dispatch => {
+  const { code, message, fieldErrors } = error;
+  const canPrepareAgain = await dispatch(
+    refreshOutdatedRecord(mutation, error, signal),
+  );
+  const nextMutation = canPrepareAgain
+    ? resetMutation(mutation)
+    : rejectMutation(mutation, { code, message, fieldErrors });
+  await dispatch(
+    lockAndUpdateOutbox(outbox => replaceMutation(outbox, nextMutation)),
+  );
+};
+
+const sendMutation =
+  (mutation, signal) =>
+  async (dispatch, _getState, { apiClient, device }) => {
+    try {
+      const data =
+        mutation.kind === 'upload'
+          ? await buildUploadBody(device, mutation)
+          : mutation.request.data;
+      const response = await apiClient.request({
+        ...mutation.request,
+        data,
+        timeout: PUSH_TIMEOUT_MS,
+        signal,
+      });
+      await dispatch(
+        runWithWriteLock(() => dispatch(storeSuccess(mutation, response.data))),
+      );
+    } catch (error) {
+      if (!isRejection(error) && error.code !== 'file_missing') {
+        throw error;
+      }
+      await dispatch(handleRejection(mutation, error, signal));
+    }
+  };
+
+/** Sends every unblocked mutation in order. Throws at the first failure that a retry can fix. */
+export const pushOutbox = signal => async (dispatch, getState) => {
+  for (;;) {
+    // A command changes versions that the next request needs.
+    if (selectHasAcknowledgedCommand(getState())) {
+      await dispatch(pullChanges(signal));
+    }
+    const mutation = await dispatch(
+      runWithWriteLock(() => dispatch(prepareNextMutation())),
+    );
+    if (!mutation) {
+      return;
+    }
+    await dispatch(sendMutation(mutation, signal));
+  }
+};

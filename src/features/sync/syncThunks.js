@@ -1,0 +1,45 @@
+import { toAppError } from '../../services/api/errors';
+import { api, REVISION_TAG } from '../../store/api';
+import { selectToken } from '../auth/authSelectors';
+import { pullChanges } from './pullThunks';
+import { pushOutbox } from './pushThunks';
+import { selectFeed, selectSyncError } from './syncSelectors';
+import { syncFailed, syncStarted, syncSucceeded } from './syncSlice';
+
+const pushAndPull = signal => async dispatch => {
+  try {
+    await dispatch(pushOutbox(signal));
+  } catch (error) {
+    // A request that the server keeps failing must not hide other devices' changes.
+    if (error.status >= 500) {
+      await dispatch(pullChanges(signal));
+    }
+    throw error;
+  }
+  await dispatch(pullChanges(signal));
+};
+
+const runSyncCycle = signal => async (dispatch, getState) => {
+  if (signal.aborted || !selectToken(getState())) {
+    return;
+  }
+  const previousCursor = selectFeed(getState()).cursor;
+  const previousError = selectSyncError(getState());
+  dispatch(syncStarted());
+  try {
+    await dispatch(pushAndPull(signal));
+  } catch (error) {
+    dispatch(syncFailed(toAppError(error)));
+    return;
+  }
+  dispatch(syncSucceeded());
+  if (previousError || selectFeed(getState()).cursor !== previousCursor) {
+    dispatch(api.util.invalidateTags([REVISION_TAG]));
+  }
+};
+
+/** Pushes the outbox and pulls the feed. Never rejects: `selectSyncError` has the outcome. */
+export const synchronize =
+  () =>
+  (dispatch, _getState, { syncRunner }) =>
+    syncRunner.run(signal => dispatch(runSyncCycle(signal)));

@@ -1,0 +1,28 @@
+/**
+ * A server action that queues in the outbox like an edit.
+ *
+ * @typedef {object} Command
+ * @property {string} entityType Type of the record that `recordId` names.
+ * @property {(input: {record?: object, payload: object}) => string} describe
+ *   The action in the user's words.
+ * @property {(input: {record: object, payload: object}) => object} buildRequest
+ *   The axios request. Called once, at the first send, with the confirmed record.
+ * @property {(input: {recordId: string, payload: object}) => CommandEffect[]} getEffects
+ *   What screens show until the server's result is pulled.
+ * @property {(input: {record: object, payload: object}) => boolean} [needsReview]
+ *   Marks a command that confirms content. Called if another device changed the
+ *   record after the user confirmed; true rejects the command.
+ *
+ * @typedef {object} CommandEffect
+ * @property {string} entityType
+ * @property {string} id
+ * @property {object} [create] A record that the command adds.
+ * @property {(record: object) => object} [update] Returns the changed fields.
+ */
+
+/**
+ * Names and payloads are stored in the outbox, so a released one must stay valid.
+ *
+ * @type {Record<string, Command>}
+ */
+export const commands = {};
