@@ -1,3 +1,6 @@
+import { documentCommands } from '../features/documents/documentCommands';
+import { paymentCommands } from '../features/payments/paymentCommands';
+
 /**
  * A server action that queues in the outbox like an edit.
  *
@@ -25,4 +28,4 @@
  *
  * @type {Record<string, Command>}
  */
-export const commands = {};
+export const commands = { ...documentCommands, ...paymentCommands };
