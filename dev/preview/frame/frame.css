@@ -19,7 +19,7 @@
   overflow: hidden;
   border: 10px solid #101618;
   border-radius: 54px;
-  background: #f6f8f9;
+  background: #143f45;
   box-shadow: 0 24px 60px #0f323640;
 
   iframe {
