@@ -40,21 +40,21 @@ export const CHART_TEMPLATE_OPTIONS = [
   {
     value: 'general',
     label: 'Standard accounts',
-    description: 'A short chart that suits most trades',
+    subtitle: 'A short chart that suits most trades',
   },
   {
     value: 'skr03',
     label: 'SKR 03',
-    description: 'German chart, ordered by process',
+    subtitle: 'German chart, ordered by process',
   },
   {
     value: 'skr04',
     label: 'SKR 04',
-    description: 'German chart, ordered like the balance sheet',
+    subtitle: 'German chart, ordered like the balance sheet',
   },
   {
     value: 'none',
     label: 'Essential accounts only',
-    description: 'Just what invoices and payments need',
+    subtitle: 'Just what invoices and payments need',
   },
 ];

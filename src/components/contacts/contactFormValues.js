@@ -1,3 +1,5 @@
+import { toKeyValueMap, toKeyValueRows } from '../forms';
+
 const trimFields = entry =>
   Object.fromEntries(Object.entries(entry).map(([field, text]) => [field, text.trim()]));
 
@@ -6,14 +8,14 @@ export const buildPerson = fields => ({ name: '', phone: '', email: '', ...field
 export const buildAddress = fields => ({ type: 'billing', street: '', zip: '', city: '', country: '', ...fields });
 
 /** The form always has at least one address, so that its fields are visible without a tap. */
-export const toContactFormValues = (contact, homeCountry) => ({
+export const toContactFormValues = (contact, homeCountry = '') => ({
   name: contact.name,
   roles: contact.roles,
   phone: contact.phone,
   email: contact.email,
   addresses: contact.addresses.length > 0 ? contact.addresses.map(buildAddress) : [buildAddress({ country: homeCountry })],
   persons: contact.persons.map(buildPerson),
-  attributes: Object.entries(contact.attributes).map(([name, value]) => ({ name, value })),
+  attributes: toKeyValueRows(contact.attributes),
   vatId: contact.vatId,
   buyerReference: contact.buyerReference,
   paymentTermDays: contact.paymentTermDays,
@@ -26,7 +28,5 @@ export const toContactFields = ({ name, phone, email, vatId, buyerReference, ...
   ...trimFields({ name, phone, email, vatId, buyerReference }),
   addresses: values.addresses.map(trimFields).filter(address => address.street || address.zip || address.city),
   persons: values.persons.map(trimFields).filter(person => person.name || person.phone || person.email),
-  attributes: Object.fromEntries(
-    values.attributes.map(trimFields).filter(attribute => attribute.name).map(attribute => [attribute.name, attribute.value]),
-  ),
+  attributes: toKeyValueMap(values.attributes),
 });

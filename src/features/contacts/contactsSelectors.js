@@ -1,0 +1,28 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { createSearchFilter } from '../../utils/search';
+import { sortByName } from '../../utils/sorting';
+import { selectOpenItems } from '../documents/documentsSelectors';
+import { selectRecords } from '../records/recordsSelectors';
+
+const selectSortedContacts = createSelector([state => selectRecords(state, 'contact')], sortByName);
+
+export const selectActiveContacts = createSelector([selectSortedContacts], contacts =>
+  contacts.filter(contact => !contact.archivedAt),
+);
+
+export const selectArchivedContacts = createSelector([selectSortedContacts], contacts =>
+  contacts.filter(contact => contact.archivedAt),
+);
+
+const listPersonFields = ({ name, email, phone }) => [name, email, phone, phone?.replace(/\D/g, '')];
+
+export const searchContacts = createSearchFilter(contact => [
+  ...[contact, ...contact.persons].flatMap(listPersonFields),
+  ...contact.addresses.flatMap(({ street, zip, city }) => [street, zip, city]),
+  ...Object.values(contact.attributes),
+]);
+
+export const selectContactOpenItems = createSelector(
+  [state => selectOpenItems(state), (_state, contactId) => contactId],
+  (openItems, contactId) => openItems.filter(document => document.contactId === contactId),
+);

@@ -1,0 +1,5 @@
+import { ProductEditScreen } from '../../screens/Catalog/ProductEditScreen';
+
+export const catalogRoutes = {
+  ProductEdit: ProductEditScreen,
+};

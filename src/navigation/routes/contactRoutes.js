@@ -1,0 +1,7 @@
+import { ContactEditScreen } from '../../screens/Contacts/ContactEditScreen';
+import { ContactScreen } from '../../screens/Contacts/ContactScreen';
+
+export const contactRoutes = {
+  Contact: ContactScreen,
+  ContactEdit: ContactEditScreen,
+};

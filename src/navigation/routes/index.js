@@ -1,0 +1,12 @@
+import { catalogRoutes } from './catalogRoutes';
+import { contactRoutes } from './contactRoutes';
+import { documentRoutes } from './documentRoutes';
+import { settingsRoutes } from './settingsRoutes';
+
+/** The screens that stack above the tabs, by route name. */
+export const stackRoutes = {
+  ...catalogRoutes,
+  ...contactRoutes,
+  ...documentRoutes,
+  ...settingsRoutes,
+};

@@ -1,0 +1,58 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { CardList } from '../../components/cards';
+import { ProductRow } from '../../components/catalog/ProductRow';
+import { Fab, Screen, TopBar } from '../../components/common';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { SyncStatusButton } from '../../components/sync/SyncStatusButton';
+import { searchProducts, selectActiveProducts } from '../../features/catalog/catalogSelectors';
+import { PRODUCT_KINDS } from '../../features/catalog/productRules';
+import { useIsCollectionLoading } from '../../features/records/recordsHooks';
+import { synchronize } from '../../features/sync/syncThunks';
+import { CatalogEmptyState } from './components/CatalogEmptyState';
+
+const TAB_OPTIONS = Object.entries(PRODUCT_KINDS).map(([value, { pluralLabel }]) => ({ value, label: pluralLabel }));
+
+const renderProduct = product => <ProductRow product={product} />;
+
+export const CatalogScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const [kind, setKind] = useState('material');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const products = useSelector(selectActiveProducts);
+  const isLoading = useIsCollectionLoading('product');
+  const matches = useMemo(() => searchProducts(products, deferredQuery), [products, deferredQuery]);
+  const visibleProducts = useMemo(() => matches.filter(product => product.kind === kind), [matches, kind]);
+
+  const addLabel = `Add ${PRODUCT_KINDS[kind].label.toLowerCase()}`;
+  const addProduct = () => navigation.navigate('ProductEdit', { kind });
+
+  return (
+    <Screen
+      scroll={false}
+      topBar={
+        <TopBar
+          large
+          title="Catalog"
+          search={{ value: query, onChange: setQuery, placeholder: 'Search name or number' }}
+          tabs={{ options: TAB_OPTIONS, value: kind, onChange: setKind }}
+          actions={<SyncStatusButton />}
+        />
+      }
+      banner={<OfflineBanner />}
+      fab={(visibleProducts.length > 0 || query !== '') && <Fab label={addLabel} onPress={addProduct} />}
+    >
+      <CardList
+        key={kind}
+        items={visibleProducts}
+        renderItem={renderProduct}
+        isLoading={isLoading}
+        onRefresh={() => dispatch(synchronize())}
+        empty={
+          <CatalogEmptyState kind={kind} query={deferredQuery} matchingKind={matches[0]?.kind} addLabel={addLabel} onAdd={addProduct} onSelectKind={setKind} onClearQuery={() => setQuery('')} />
+        }
+      />
+    </Screen>
+  );
+};

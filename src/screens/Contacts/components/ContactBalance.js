@@ -1,0 +1,15 @@
+import { HeroFigure } from '../../../components/cards';
+import { useFormat } from '../../../context/FormatContext';
+import { sumDecimals } from '../../../utils/decimal';
+import { formatCount, joinDetails } from '../../../utils/text';
+
+export const ContactBalance = ({ openItems }) => {
+  const { formatMoney } = useFormat();
+  const balance = sumDecimals(openItems.map(document => document.balance));
+  return (
+    <HeroFigure
+      label={joinDetails([balance.lt(0) ? 'In credit' : 'Owes you', formatCount(openItems.length, 'open item')])}
+      value={formatMoney(balance.abs())}
+    />
+  );
+};

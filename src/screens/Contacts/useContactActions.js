@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useDialog } from '../../context/DialogContext';
+import { useToast } from '../../context/ToastContext';
+import { selectContactDocuments } from '../../features/documents/documentsSelectors';
+import { deleteRecord, enqueueCommand } from '../../features/records/recordsThunks';
+import { formatCount } from '../../utils/text';
+
+const DELETION_BLOCKED_TITLE = 'This contact can’t be deleted';
+const DELETION_BLOCKED_REASON = 'It has finalized documents, which you have to keep.';
+
+export const useContactActions = contact => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const dialog = useDialog();
+  const { showToast } = useToast();
+  const documents = useSelector(state => selectContactDocuments(state, contact.id));
+
+  const showError = error => showToast(error.message, { tone: 'danger' });
+  const runCommand = name => dispatch(enqueueCommand({ name, recordId: contact.id }));
+
+  const restoreContact = () => runCommand('restoreContact').then(() => showToast('Contact restored'), showError);
+
+  const archiveContact = () =>
+    runCommand('archiveContact').then(() => showToast('Contact archived', { onUndo: restoreContact }), showError);
+
+  const explainBlockedDeletion = async () => {
+    if (contact.archivedAt) {
+      await dialog.alert({ title: DELETION_BLOCKED_TITLE, message: DELETION_BLOCKED_REASON });
+      return;
+    }
+    const shouldArchive = await dialog.confirm({
+      title: DELETION_BLOCKED_TITLE,
+      message: `${DELETION_BLOCKED_REASON} Archive it to hide it from your lists.`,
+      confirmLabel: 'Archive',
+    });
+    if (shouldArchive) {
+      await archiveContact();
+    }
+  };
+
+  const confirmDeletion = async () => {
+    const isConfirmed = await dialog.confirm({
+      title: `Delete “${contact.name}”?`,
+      message: documents.length > 0 ? `${formatCount(documents.length, 'draft')} will need another contact. This can’t be undone.` : 'This can’t be undone.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (isConfirmed) {
+      await dispatch(deleteRecord({ entityType: 'contact', id: contact.id }));
+      showToast('Contact deleted');
+      navigation.goBack();
+    }
+  };
+
+  const deleteContact = () =>
+    documents.some(document => document.finalizedAt) ? explainBlockedDeletion() : confirmDeletion().catch(showError);
+
+  return { archiveContact, restoreContact, deleteContact };
+};

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { HeroFigure } from '../../../components/cards';
+import { ProgressBar, Text } from '../../../components/common';
+import { spacing } from '../../../constants/spacing';
+import { useFormat } from '../../../context/FormatContext';
+import { selectReceivablesSummary } from '../../../features/documents/documentsSelectors';
+import { useOpenDocumentList } from '../../../hooks/useOpenDocumentList';
+import { useToday } from '../../../hooks/useToday';
+import { toDecimal } from '../../../utils/decimal';
+
+export const ReceivablesHero = () => {
+  const today = useToday();
+  const { formatMoney } = useFormat();
+  const openDocumentList = useOpenDocumentList();
+  const { waitingTotal, overdueTotal, onTimeTotal } = useSelector(state => selectReceivablesSummary(state, today));
+  const hasReceivables = toDecimal(waitingTotal).gt(0);
+
+  return (
+    <HeroFigure
+      label="Waiting to be paid"
+      value={formatMoney(waitingTotal)}
+      caption={hasReceivables ? undefined : 'No unpaid invoices'}
+      onPress={() => openDocumentList({ status: 'unpaid' })}
+    >
+      {hasReceivables && (
+        <>
+          <ProgressBar onBrand label="Overdue share" progress={toDecimal(overdueTotal).div(waitingTotal).toNumber()} />
+          <View style={styles.legend}>
+            <Text variant="caption" color="onBrandMuted">
+              <Text variant="captionStrong" color="accent">{formatMoney(overdueTotal)}</Text> overdue
+            </Text>
+            <Text variant="caption" color="onBrandMuted">{formatMoney(onTimeTotal)} on time</Text>
+          </View>
+        </>
+      )}
+    </HeroFigure>
+  );
+};
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+});
