@@ -1,7 +1,5 @@
+import { trimFields } from '../../utils/recordFields';
 import { toKeyValueMap, toKeyValueRows } from '../forms';
-
-const trimFields = entry =>
-  Object.fromEntries(Object.entries(entry).map(([field, text]) => [field, text.trim()]));
 
 export const buildPerson = fields => ({ name: '', phone: '', email: '', ...fields });
 
@@ -23,9 +21,8 @@ export const toContactFormValues = (contact, homeCountry = '') => ({
 });
 
 /** Trims text and omits the addresses, persons and attributes that were left empty. */
-export const toContactFields = ({ name, phone, email, vatId, buyerReference, ...values }) => ({
-  ...values,
-  ...trimFields({ name, phone, email, vatId, buyerReference }),
+export const toContactFields = values => ({
+  ...trimFields(values),
   addresses: values.addresses.map(trimFields).filter(address => address.street || address.zip || address.city),
   persons: values.persons.map(trimFields).filter(person => person.name || person.phone || person.email),
   attributes: toKeyValueMap(values.attributes),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { pickChangedFields } from '../../utils/changedFields';
+import { pickChangedFields, trimFields } from '../../utils/recordFields';
 import { createId } from '../../utils/ids';
 import { useCompany } from '../company/companyHooks';
 import { useRecords } from '../records/recordsHooks';
@@ -19,10 +19,7 @@ const toFormValues = product => ({
 });
 
 const toProductFields = values => ({
-  ...values,
-  name: values.name.trim(),
-  number: values.number.trim(),
-  description: values.description.trim(),
+  ...trimFields(values),
   sellPrice: values.sellPrice || '0',
 });
 

@@ -137,13 +137,12 @@ export const getCountryDefaults = (
   country,
   deviceTimeZone = getDeviceOptions().timeZone,
 ) => {
-  const { currency, locale, defaultVat, chartTemplate, units, timeZone } =
+  const { currency, locale, defaultVat, units, timeZone } =
     getCountryProfile(country);
   return {
     currency,
     locale,
     defaultVat,
-    chartTemplate,
     units,
     timeZone: timeZone ?? deviceTimeZone,
   };

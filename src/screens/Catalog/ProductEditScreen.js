@@ -2,7 +2,7 @@ import { useDispatch } from 'react-redux';
 import { ProductBasicFields } from '../../components/catalog/ProductBasicFields';
 import { IconButton, ListSkeleton, Screen, TopBar } from '../../components/common';
 import { FormScreen, FormTextField } from '../../components/forms';
-import { RejectedChangesNotice } from '../../components/sync/RejectedChangesNotice';
+import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { PRODUCT_KINDS } from '../../features/catalog/productRules';
@@ -51,7 +51,7 @@ const ProductForm = ({ navigation, productId, kind }) => {
       onSubmit={submitProduct}
       actions={product && <IconButton icon="delete-outline" label="Delete" onPress={deleteProduct} />}
     >
-      {productId && <RejectedChangesNotice recordId={productId} />}
+      {productId && <RejectionNotice recordId={productId} />}
       <ProductBasicFields productId={productId} />
       <FormTextField name="description" label="Description" hint="Printed under the name on offers and invoices." multiline />
     </FormScreen>

@@ -10,7 +10,7 @@ import { useCompany } from '../../features/company/companyHooks';
 import { buildContact } from '../../features/contacts/contactRules';
 import { useRecord } from '../../features/records/recordsHooks';
 import { saveRecord } from '../../features/records/recordsThunks';
-import { pickChangedFields } from '../../utils/changedFields';
+import { pickChangedFields } from '../../utils/recordFields';
 import { createId } from '../../utils/ids';
 import { AddressListFields } from './components/AddressListFields';
 import { BillingFields } from './components/BillingFields';

@@ -3,7 +3,7 @@ import { BottomBar, Button, EmptyState, IconButton, Notice, Screen, TopBar } fro
 import { NewDocumentSheet } from '../../components/documents/NewDocumentSheet';
 import { ActionMenu } from '../../components/modals';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import { RejectedChangesNotice } from '../../components/sync/RejectedChangesNotice';
+import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { formatRoles } from '../../features/contacts/contactRules';
 import { selectContactOpenItems } from '../../features/contacts/contactsSelectors';
 import { useRecord } from '../../features/records/recordsHooks';
@@ -49,7 +49,7 @@ const ContactOverview = ({ contact, onEdit }) => {
         </BottomBar>
       }
     >
-      <RejectedChangesNotice recordId={contact.id} />
+      <RejectionNotice recordId={contact.id} />
       {isArchived && <Notice tone="neutral" icon="archive" message="This contact is archived and hidden from your lists." />}
       <ContactChannels contact={contact} onEdit={onEdit} />
       <ContactPersons persons={contact.persons} />

@@ -17,12 +17,12 @@ export const useContactActions = contact => {
   const documents = useSelector(state => selectContactDocuments(state, contact.id));
 
   const showError = error => showToast(error.message, { tone: 'danger' });
-  const runCommand = name => dispatch(enqueueCommand({ name, recordId: contact.id }));
+  const runCommand = (name, payload) => dispatch(enqueueCommand({ name, recordId: contact.id, payload }));
 
-  const restoreContact = () => runCommand('restoreContact').then(() => showToast('Contact restored'), showError);
+  const restoreContact = () => runCommand('restoreContact', { archivedAt: null }).then(() => showToast('Contact restored'), showError);
 
   const archiveContact = () =>
-    runCommand('archiveContact').then(() => showToast('Contact archived', { onUndo: restoreContact }), showError);
+    runCommand('archiveContact', { archivedAt: new Date().toISOString() }).then(() => showToast('Contact archived', { onUndo: restoreContact }), showError);
 
   const explainBlockedDeletion = async () => {
     if (contact.archivedAt) {
@@ -54,7 +54,7 @@ export const useContactActions = contact => {
   };
 
   const deleteContact = () =>
-    documents.some(document => document.finalizedAt) ? explainBlockedDeletion() : confirmDeletion().catch(showError);
+    documents.some(document => document.finalizedAt || document.isNumberPending) ? explainBlockedDeletion() : confirmDeletion().catch(showError);
 
   return { archiveContact, restoreContact, deleteContact };
 };

@@ -1,0 +1,41 @@
+import { ListCard, ListRow } from '../../components/cards';
+import { Screen, SectionHeader, TopBar } from '../../components/common';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { RejectionNotice } from '../../components/sync/RejectionNotice';
+import { SyncStatusButton } from '../../components/sync/SyncStatusButton';
+import { useCompany } from '../../features/company/companyHooks';
+import { CompanySectionRow } from './components/CompanySectionRow';
+import { SignOutRow } from './components/SignOutRow';
+
+export const SettingsScreen = ({ navigation }) => {
+  const company = useCompany();
+  return (
+    <Screen topBar={<TopBar large title="Settings" actions={<SyncStatusButton />} />} banner={<OfflineBanner />}>
+      <RejectionNotice recordId={company.id} />
+
+      <SectionHeader title="Company" subtle />
+      <ListCard>
+        <CompanySectionRow section="business" />
+        <CompanySectionRow section="address" />
+        <CompanySectionRow section="bank" />
+      </ListCard>
+
+      <SectionHeader title="Documents" subtle />
+      <ListCard>
+        <ListRow icon="tag" title="Document numbers" subtitle="Prefix and next number of each type" chevron onPress={() => navigation.navigate('NumberRanges')} />
+        <CompanySectionRow section="documents" />
+      </ListCard>
+
+      <SectionHeader title="Bookkeeping" subtle />
+      <ListCard>
+        <CompanySectionRow section="tax" />
+        <CompanySectionRow section="accounts" />
+      </ListCard>
+
+      <SectionHeader title="Account" subtle />
+      <ListCard>
+        <SignOutRow />
+      </ListCard>
+    </Screen>
+  );
+};

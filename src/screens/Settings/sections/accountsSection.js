@@ -1,0 +1,33 @@
+import { useController } from 'react-hook-form';
+import { ListCard, ListRow } from '../../../components/cards';
+import { Icon } from '../../../components/common';
+import { CHART_TEMPLATE_OPTIONS } from '../../../features/company/companyOptions';
+import { getCountryProfile } from '../../../features/company/countries';
+
+const ChartTemplateFields = () => {
+  const { field } = useController({ name: 'chartTemplate' });
+  return (
+    <ListCard>
+      {CHART_TEMPLATE_OPTIONS.map(({ value, label, subtitle }) => (
+        <ListRow
+          key={value}
+          role="radio"
+          aria-checked={value === field.value}
+          title={label}
+          subtitle={subtitle}
+          thumbnail={<Icon name={value === field.value ? 'radio-button-checked' : 'radio-button-unchecked'} color="brand" />}
+          onPress={() => field.onChange(value)}
+        />
+      ))}
+    </ListCard>
+  );
+};
+
+export const accountsSection = {
+  title: 'Chart of accounts',
+  icon: 'menu-book',
+  Fields: ChartTemplateFields,
+  summarize: company => CHART_TEMPLATE_OPTIONS.find(option => option.value === company.chartTemplate).label,
+  toFormValues: ({ chartTemplate }) => ({ chartTemplate }),
+  suggestFormValues: company => ({ chartTemplate: getCountryProfile(company.address.country).chartTemplate }),
+};
