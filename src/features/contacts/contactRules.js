@@ -51,14 +51,7 @@ export const formatAddress = (
     .filter(Boolean)
     .join(', ');
 
-const listDistinctValues = (contact, field) => [
-  ...new Set(
-    [contact, ...contact.persons].map(entry => entry[field]).filter(Boolean),
-  ),
-];
-
 /** The contact's own address comes first, then those of its persons. */
-export const listEmailAddresses = contact =>
-  listDistinctValues(contact, 'email');
-
-export const listPhoneNumbers = contact => listDistinctValues(contact, 'phone');
+export const listEmailAddresses = contact => [
+  ...new Set([contact, ...contact.persons].map(({ email }) => email).filter(Boolean)),
+];
