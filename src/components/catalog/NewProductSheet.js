@@ -7,7 +7,6 @@ export const NewProductSheet = ({ name, onClose, onCreated }) => {
 
   const createProduct = async values => {
     const product = await saveProduct(values);
-    onClose();
     onCreated(product);
   };
 

@@ -15,14 +15,14 @@ export const UnitField = ({ control, name, label = 'Unit' }) => {
   const { field, fieldState } = useController({ control, name, rules: UNIT_RULES });
   const options = [...new Set([...units, field.value])].filter(Boolean).map(unit => ({ value: unit, label: unit }));
 
-  const enterUnit = async query => {
-    const unit = query || (await prompt({ title: 'Other unit', label: 'Unit', confirmLabel: 'Use unit' }));
+  const enterUnit = async () => {
+    const unit = await prompt({ title: 'Other unit', label: 'Unit', confirmLabel: 'Use unit' });
     if (unit) {
       field.onChange(unit.trim());
     }
   };
 
   return (
-    <SelectField label={label} options={options} value={field.value} onChange={field.onChange} error={fieldState.error?.message} createLabel="Other unit" onCreate={enterUnit} />
+    <SelectField label={label} options={options} value={field.value} onChange={field.onChange} error={fieldState.error?.message} searchable={false} createLabel="Other unit" onCreate={enterUnit} />
   );
 };

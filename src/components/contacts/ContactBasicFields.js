@@ -12,7 +12,7 @@ const RoleChips = () => {
   return (
     <ChipRow wrap>
       {ROLE_OPTIONS.map(({ value, label }) => (
-        <Chip key={value} label={label} selected={field.value.includes(value)} onPress={() => toggleRole(value)} />
+        <Chip key={value} role="checkbox" aria-checked={field.value.includes(value)} icon={field.value.includes(value) ? 'check' : undefined} label={label} selected={field.value.includes(value)} onPress={() => toggleRole(value)} />
       ))}
     </ChipRow>
   );

@@ -20,7 +20,6 @@ export const NewContactSheet = ({ name, role, onClose, onCreated }) => {
     const id = createId();
     const changes = toContactFields(values);
     await dispatch(saveRecord({ entityType: 'contact', id, changes }));
-    onClose();
     onCreated({ id, ...changes });
   };
 

@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
-import { BottomBar, Button, EmptyState, IconButton, Notice, Screen, TopBar } from '../../components/common';
+import { BottomBar, Button, EmptyState, IconButton, ListSkeleton, Notice, Screen, TopBar } from '../../components/common';
 import { NewDocumentSheet } from '../../components/documents/NewDocumentSheet';
 import { ActionMenu } from '../../components/modals';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { formatRoles } from '../../features/contacts/contactRules';
 import { selectContactOpenItems } from '../../features/contacts/contactsSelectors';
-import { useRecord } from '../../features/records/recordsHooks';
+import { useIsCollectionLoading, useRecord } from '../../features/records/recordsHooks';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { ContactBalance } from './components/ContactBalance';
 import { ContactChannels } from './components/ContactChannels';
@@ -72,11 +72,15 @@ const ContactOverview = ({ contact, onEdit }) => {
 export const ContactScreen = ({ navigation, route }) => {
   const { contactId } = route.params;
   const contact = useRecord('contact', contactId);
+  const areContactsLoading = useIsCollectionLoading('contact');
+  // Whether the contact can be deleted depends on its documents.
+  const areDocumentsLoading = useIsCollectionLoading('document');
+  const isLoading = areContactsLoading || areDocumentsLoading;
 
-  if (!contact) {
+  if (isLoading || !contact) {
     return (
       <Screen topBar={<TopBar title="Contact" />}>
-        <EmptyState illustration="contacts" title="This contact was deleted" actionLabel="Go back" onAction={navigation.goBack} />
+        {isLoading ? <ListSkeleton /> : <EmptyState illustration="contacts" title="This contact was deleted" actionLabel="Go back" onAction={navigation.goBack} />}
       </Screen>
     );
   }

@@ -8,6 +8,7 @@ import { synchronize } from '../../features/sync/syncThunks';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { HomeActions } from './components/HomeActions';
 import { HomeCounts } from './components/HomeCounts';
+import { InitialSyncProgress } from './components/InitialSyncProgress';
 import { ReceivablesHero } from './components/ReceivablesHero';
 import { RecentDocuments } from './components/RecentDocuments';
 
@@ -26,6 +27,7 @@ export const HomeScreen = () => {
       banner={<OfflineBanner />}
       onRefresh={() => dispatch(synchronize())}
     >
+      <InitialSyncProgress />
       <HomeCounts />
       <HomeActions onNewDocument={newDocumentSheet.open} />
       <RecentDocuments onNewDocument={newDocumentSheet.open} />

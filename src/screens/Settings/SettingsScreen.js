@@ -1,14 +1,19 @@
+import { useSelector } from 'react-redux';
 import { ListCard, ListRow } from '../../components/cards';
 import { Screen, SectionHeader, TopBar } from '../../components/common';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton';
+import { selectSessionEmail } from '../../features/auth/authSelectors';
+import { useSignOut } from '../../features/auth/useSignOut';
 import { useCompany } from '../../features/company/companyHooks';
 import { CompanySectionRow } from './components/CompanySectionRow';
-import { SignOutRow } from './components/SignOutRow';
 
 export const SettingsScreen = ({ navigation }) => {
   const company = useCompany();
+  const email = useSelector(selectSessionEmail);
+  const confirmSignOut = useSignOut();
+
   return (
     <Screen topBar={<TopBar large title="Settings" actions={<SyncStatusButton />} />} banner={<OfflineBanner />}>
       <RejectionNotice recordId={company.id} />
@@ -34,7 +39,7 @@ export const SettingsScreen = ({ navigation }) => {
 
       <SectionHeader title="Account" subtle />
       <ListCard>
-        <SignOutRow />
+        <ListRow icon="logout" tone="danger" title="Sign out" subtitle={email} onPress={confirmSignOut} />
       </ListCard>
     </Screen>
   );

@@ -8,8 +8,8 @@ export const ContactBalance = ({ openItems }) => {
   const balance = sumDecimals(openItems.map(document => document.balance));
   return (
     <HeroFigure
-      label={joinDetails([balance.lt(0) ? 'In credit' : 'Owes you', formatCount(openItems.length, 'open item')])}
-      value={formatMoney(balance.abs())}
+      label={joinDetails(['Owes you', formatCount(openItems.length, 'open item')])}
+      value={formatMoney(balance)}
     />
   );
 };

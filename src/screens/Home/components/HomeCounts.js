@@ -1,19 +1,20 @@
-import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { createSelector } from '@reduxjs/toolkit';
 import { CountCard } from '../../../components/cards';
 import { Row } from '../../../components/common';
 import { selectOpenOffers, selectOverdueInvoices } from '../../../features/documents/documentsSelectors';
-import { useRecords } from '../../../features/records/recordsHooks';
+import { selectRecords } from '../../../features/records/recordsSelectors';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useOpenDocumentList } from '../../../hooks/useOpenDocumentList';
 import { useToday } from '../../../hooks/useToday';
+
+const selectDraftCount = createSelector([state => selectRecords(state, 'document')], documents => documents.filter(document => document.status === 'draft').length);
 
 export const HomeCounts = () => {
   const today = useToday();
   const openDocumentList = useOpenDocumentList();
-  const documents = useRecords('document');
-  const openOfferCount = useSelector(state => selectOpenOffers(state, today).length);
-  const overdueCount = useSelector(state => selectOverdueInvoices(state, today).length);
-  const draftCount = useMemo(() => documents.filter(document => document.status === 'draft').length, [documents]);
+  const openOfferCount = useFocusedSelector(state => selectOpenOffers(state, today).length);
+  const overdueCount = useFocusedSelector(state => selectOverdueInvoices(state, today).length);
+  const draftCount = useFocusedSelector(selectDraftCount);
 
   return (
     <Row gap="sm" align="stretch" fill>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { HeroFigure } from '../../../components/cards';
 import { ProgressBar, Text } from '../../../components/common';
 import { spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
 import { selectReceivablesSummary } from '../../../features/documents/documentsSelectors';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useOpenDocumentList } from '../../../hooks/useOpenDocumentList';
 import { useToday } from '../../../hooks/useToday';
 import { toDecimal } from '../../../utils/decimal';
@@ -13,7 +13,7 @@ export const ReceivablesHero = () => {
   const today = useToday();
   const { formatMoney } = useFormat();
   const openDocumentList = useOpenDocumentList();
-  const { waitingTotal, overdueTotal, onTimeTotal } = useSelector(state => selectReceivablesSummary(state, today));
+  const { waitingTotal, overdueTotal, onTimeTotal } = useFocusedSelector(state => selectReceivablesSummary(state, today));
   const hasReceivables = toDecimal(waitingTotal).gt(0);
 
   return (

@@ -1,13 +1,13 @@
-import { useSelector } from 'react-redux';
 import { ListSkeleton } from '../../../components/common';
 import { DocumentSection } from '../../../components/documents/DocumentSection';
 import { selectSortedDocuments } from '../../../features/documents/documentsSelectors';
 import { useIsCollectionLoading } from '../../../features/records/recordsHooks';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { FirstSteps } from './FirstSteps';
 
 /** The newest documents, or the first steps while the company has none. */
 export const RecentDocuments = ({ onNewDocument }) => {
-  const documents = useSelector(selectSortedDocuments);
+  const documents = useFocusedSelector(selectSortedDocuments);
   const isLoading = useIsCollectionLoading('document');
 
   if (documents.length > 0) {

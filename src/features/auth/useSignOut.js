@@ -1,11 +1,9 @@
-import { useDispatch, useSelector } from 'react-redux';
-import { ListRow } from '../../../components/cards';
-import { useDialog } from '../../../context/DialogContext';
-import { useToast } from '../../../context/ToastContext';
-import { selectSessionEmail } from '../../../features/auth/authSelectors';
-import { signOut } from '../../../features/auth/authThunks';
-import { useSyncSummary } from '../../../features/sync/syncHooks';
-import { formatCount } from '../../../utils/text';
+import { useDispatch } from 'react-redux';
+import { useDialog } from '../../context/DialogContext';
+import { useToast } from '../../context/ToastContext';
+import { signOut } from './authThunks';
+import { useSyncSummary } from '../sync/syncHooks';
+import { formatCount } from '../../utils/text';
 
 const buildConfirmation = mutationCount =>
   mutationCount === 0
@@ -18,18 +16,16 @@ const buildConfirmation = mutationCount =>
         destructive: true,
       };
 
-export const SignOutRow = () => {
+/** Returns a function that signs out after a confirmation, which warns of pending and rejected mutations. */
+export const useSignOut = () => {
   const dispatch = useDispatch();
   const { confirm } = useDialog();
   const { showToast } = useToast();
-  const email = useSelector(selectSessionEmail);
   const { pendingCount, rejectedCount } = useSyncSummary();
 
-  const confirmSignOut = async () => {
+  return async () => {
     if (await confirm(buildConfirmation(pendingCount + rejectedCount))) {
       await dispatch(signOut()).catch(error => showToast(error.message, { tone: 'danger' }));
     }
   };
-
-  return <ListRow icon="logout" tone="danger" title="Sign out" subtitle={email} onPress={confirmSignOut} />;
 };
