@@ -2,7 +2,10 @@ import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 // Android emits only the "Did" events.
-const EVENT_PREFIX = Platform.select({ ios: 'keyboardWill', default: 'keyboardDid' });
+const EVENT_PREFIX = Platform.select({
+  ios: 'keyboardWill',
+  default: 'keyboardDid',
+});
 
 export const useIsKeyboardVisible = () => {
   const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());

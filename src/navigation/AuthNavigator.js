@@ -14,7 +14,10 @@ const buildLinkState = signInLink => ({
 });
 
 export const AuthNavigator = ({ signInLink, navigatorOptions }) => (
-  <NavigationContainer theme={NAVIGATION_THEME} initialState={signInLink ? buildLinkState(signInLink) : undefined}>
+  <NavigationContainer
+    theme={NAVIGATION_THEME}
+    initialState={signInLink ? buildLinkState(signInLink) : undefined}
+  >
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS} {...navigatorOptions}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignInCode" component={SignInCodeScreen} />

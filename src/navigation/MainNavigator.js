@@ -9,12 +9,20 @@ import { stackRoutes } from './routes';
 const Stack = createStackNavigator();
 
 export const MainNavigator = ({ navigatorOptions }) => {
-  const isSetupComplete = useSelector(state => selectCompany(state)?.isSetupComplete);
+  const isSetupComplete = useSelector(
+    state => selectCompany(state)?.isSetupComplete,
+  );
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator initialRouteName={isSetupComplete ? 'Tabs' : 'CompanySetup'} screenOptions={STACK_SCREEN_OPTIONS} {...navigatorOptions}>
-        <Stack.Screen name="Tabs">{() => <BottomTabs navigatorOptions={navigatorOptions} />}</Stack.Screen>
+      <Stack.Navigator
+        initialRouteName={isSetupComplete ? 'Tabs' : 'CompanySetup'}
+        screenOptions={STACK_SCREEN_OPTIONS}
+        {...navigatorOptions}
+      >
+        <Stack.Screen name="Tabs">
+          {() => <BottomTabs navigatorOptions={navigatorOptions} />}
+        </Stack.Screen>
         {Object.entries(stackRoutes).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -14,7 +14,13 @@ export const RootNavigator = ({ navigatorOptions }) => {
     case 'signedIn':
       return <MainNavigator navigatorOptions={navigatorOptions} />;
     case 'signedOut':
-      return <AuthNavigator key={signInLink?.code} signInLink={signInLink} navigatorOptions={navigatorOptions} />;
+      return (
+        <AuthNavigator
+          key={signInLink?.code}
+          signInLink={signInLink}
+          navigatorOptions={navigatorOptions}
+        />
+      );
     case 'failed':
       return <RestoreFailedScreen />;
     default:

@@ -8,23 +8,55 @@ const MAX_LABEL_SCALE = 1.05;
 
 export const TabBar = ({ state, descriptors, navigation, insets }) => {
   const selectTab = (route, isFocused) => {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
     if (!isFocused && !event.defaultPrevented) {
       navigation.navigate(route.name, route.params);
     }
   };
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
       {state.routes.map((route, index) => {
         const isFocused = index === state.index;
         const color = isFocused ? 'brand' : 'textSecondary';
         return (
-          <Touchable key={route.key} role="tab" label={route.name} aria-selected={isFocused} onPress={() => selectTab(route, isFocused)} style={styles.tab}>
-            <View style={[styles.indicator, isFocused && styles.focusedIndicator]}>
-              <Icon name={descriptors[route.key].options.iconName} size={24} color={color} />
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={route.name}
+            aria-selected={isFocused}
+            onPress={() => selectTab(route, isFocused)}
+            style={styles.tab}
+          >
+            <View
+              style={[styles.indicator, isFocused && styles.focusedIndicator]}
+            >
+              <Icon
+                name={descriptors[route.key].options.iconName}
+                size={24}
+                color={color}
+              />
             </View>
-            <Text variant={isFocused ? 'badge' : 'small'} color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            <Text
+              variant={isFocused ? 'badge' : 'small'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {route.name}
             </Text>
           </Touchable>
@@ -35,8 +67,20 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
 };
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
-  indicator: { width: 56, height: 30, borderRadius: radius.pill, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  indicator: {
+    width: 56,
+    height: 30,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   focusedIndicator: { backgroundColor: colors.brandTint },
 });

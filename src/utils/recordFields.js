@@ -6,9 +6,16 @@ import isEqual from 'fast-deep-equal';
  */
 export const pickChangedFields = (initial, edited) =>
   Object.fromEntries(
-    Object.entries(edited).filter(([field, value]) => !isEqual(value, initial[field])),
+    Object.entries(edited).filter(
+      ([field, value]) => !isEqual(value, initial[field]),
+    ),
   );
 
 /** Trims the top-level strings of `fields`. */
 export const trimFields = fields =>
-  Object.fromEntries(Object.entries(fields).map(([field, value]) => [field, typeof value === 'string' ? value.trim() : value]));
+  Object.fromEntries(
+    Object.entries(fields).map(([field, value]) => [
+      field,
+      typeof value === 'string' ? value.trim() : value,
+    ]),
+  );

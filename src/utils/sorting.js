@@ -19,4 +19,7 @@ const compareEntries = (first, second) =>
  * compares cached keys, since Intl.Collator makes a native call per comparison on Hermes.
  */
 export const sortByName = records =>
-  records.map(getSortEntry).sort(compareEntries).map(entry => entry.record);
+  records
+    .map(getSortEntry)
+    .sort(compareEntries)
+    .map(entry => entry.record);

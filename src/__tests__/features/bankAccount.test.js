@@ -1,7 +1,17 @@
-import { BIC_RULES, formatIban, isValidIban } from '../../features/company/bankAccount';
+import {
+  BIC_RULES,
+  formatIban,
+  isValidIban,
+} from '../../features/company/bankAccount';
 
 describe('isValidIban', () => {
-  it.each(['DE89370400440532013000', 'de89 3704 0044 0532 0130 00', 'GB82 WEST 1234 5698 7654 32', 'CH93-0076-2011-6238-5295-7', 'NO9386011117947'])('accepts %s', iban => {
+  it.each([
+    'DE89370400440532013000',
+    'de89 3704 0044 0532 0130 00',
+    'GB82 WEST 1234 5698 7654 32',
+    'CH93-0076-2011-6238-5295-7',
+    'NO9386011117947',
+  ])('accepts %s', iban => {
     expect(isValidIban(iban)).toBe(true);
   });
 

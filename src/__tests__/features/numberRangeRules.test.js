@@ -1,6 +1,15 @@
-import { findRepeatedNumber, formatNextNumber } from '../../features/numberRanges/numberRangeRules';
+import {
+  findRepeatedNumber,
+  formatNextNumber,
+} from '../../features/numberRanges/numberRangeRules';
 
-const buildRange = fields => ({ prefix: 'INV-', includesYear: false, width: 4, nextValue: 7, ...fields });
+const buildRange = fields => ({
+  prefix: 'INV-',
+  includesYear: false,
+  width: 4,
+  nextValue: 7,
+  ...fields,
+});
 
 describe('formatNextNumber', () => {
   it.each([
@@ -13,13 +22,20 @@ describe('formatNextNumber', () => {
 });
 
 describe('findRepeatedNumber', () => {
-  const documents = ['INV-0006', 'INV-0008', 'INV-0007', null].map(number => ({ number }));
+  const documents = ['INV-0006', 'INV-0008', 'INV-0007', null].map(number => ({
+    number,
+  }));
 
   it('returns the highest number that the range would reach again', () => {
     expect(findRepeatedNumber(buildRange(), documents)).toBe('INV-0008');
   });
 
-  it.each([{ nextValue: 9 }, { prefix: 'RE-' }, { width: 5 }, { includesYear: true }])('returns undefined with %j', fields => {
+  it.each([
+    { nextValue: 9 },
+    { prefix: 'RE-' },
+    { width: 5 },
+    { includesYear: true },
+  ])('returns undefined with %j', fields => {
     expect(findRepeatedNumber(buildRange(fields), documents)).toBeUndefined();
   });
 });

@@ -11,7 +11,13 @@ export const NewProductSheet = ({ name, onClose, onCreated }) => {
   };
 
   return (
-    <FormSheet form={form} title="New catalog item" submitLabel="Save and add" onSubmit={createProduct} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title="New catalog item"
+      submitLabel="Save and add"
+      onSubmit={createProduct}
+      onClose={onClose}
+    >
       <ProductBasicFields />
     </FormSheet>
   );

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../context/FormatContext';
-import { searchProducts, selectActiveProducts } from '../../features/catalog/catalogSelectors';
+import {
+  searchProducts,
+  selectActiveProducts,
+} from '../../features/catalog/catalogSelectors';
 import { useIsCollectionLoading } from '../../features/records/recordsHooks';
 import { formatCount } from '../../utils/text';
 import { Button, EmptyState, ListSkeleton } from '../common';
@@ -9,7 +12,12 @@ import { PickerSheet } from '../modals';
 import { NewProductSheet } from './NewProductSheet';
 import { getProductRowProps } from './ProductRow';
 
-const OpenProductPickerSheet = ({ onClose, onSelect, onFreeText, title = 'Add from catalog' }) => {
+const OpenProductPickerSheet = ({
+  onClose,
+  onSelect,
+  onFreeText,
+  title = 'Add from catalog',
+}) => {
   const format = useFormat();
   const products = useSelector(selectActiveProducts);
   const isLoading = useIsCollectionLoading('product');
@@ -46,18 +54,49 @@ const OpenProductPickerSheet = ({ onClose, onSelect, onFreeText, title = 'Add fr
         getRowProps={product => getProductRowProps(product, format)}
         filterOptions={searchProducts}
         searchPlaceholder="Search name or number"
-        queryActions={onFreeText && [{ icon: 'edit', label: 'Use as free text', onPress: submitFreeText }]}
+        queryActions={
+          onFreeText && [
+            {
+              icon: 'edit',
+              label: 'Use as free text',
+              onPress: submitFreeText,
+            },
+          ]
+        }
         createLabel="New catalog item"
         onCreate={setNewProductName}
-        empty={isLoading ? <ListSkeleton /> : <EmptyState compact illustration="catalog" title="Your catalog is empty" message="Save an item once and use it on every job." />}
-        footer={selectedIds.length > 0 && <Button title={`Add ${formatCount(selectedIds.length, 'item')}`} onPress={() => submitSelection()} />}
+        empty={
+          isLoading ? (
+            <ListSkeleton />
+          ) : (
+            <EmptyState
+              compact
+              illustration="catalog"
+              title="Your catalog is empty"
+              message="Save an item once and use it on every job."
+            />
+          )
+        }
+        footer={
+          selectedIds.length > 0 && (
+            <Button
+              title={`Add ${formatCount(selectedIds.length, 'item')}`}
+              onPress={() => submitSelection()}
+            />
+          )
+        }
       />
       {newProductName !== null && (
-        <NewProductSheet name={newProductName} onClose={() => setNewProductName(null)} onCreated={product => submitSelection([product])} />
+        <NewProductSheet
+          name={newProductName}
+          onClose={() => setNewProductName(null)}
+          onCreated={product => submitSelection([product])}
+        />
       )}
     </>
   );
 };
 
 /** Picks or creates products. `onSelect` receives them in the order of selection. */
-export const ProductPickerSheet = ({ visible = true, ...props }) => (visible ? <OpenProductPickerSheet {...props} /> : null);
+export const ProductPickerSheet = ({ visible = true, ...props }) =>
+  visible ? <OpenProductPickerSheet {...props} /> : null;

@@ -9,7 +9,10 @@ import { ListRow } from '../cards';
 export const getProductRowProps = (product, format) => ({
   icon: PRODUCT_KINDS[product.kind].icon,
   title: product.name,
-  subtitle: joinDetails([product.number, product.sellUnit && `per ${product.sellUnit}`]),
+  subtitle: joinDetails([
+    product.number,
+    product.sellUnit && `per ${product.sellUnit}`,
+  ]),
   amount: format.formatUnitPrice(product.sellPrice),
 });
 
@@ -21,7 +24,9 @@ export const ProductRow = memo(({ product }) => {
     <ListRow
       {...getProductRowProps(product, format)}
       syncState={syncState}
-      onPress={() => navigation.navigate('ProductEdit', { productId: product.id })}
+      onPress={() =>
+        navigation.navigate('ProductEdit', { productId: product.id })
+      }
     />
   );
 });

@@ -1,6 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { COUNTRY_OPTIONS, getCountryProfile } from '../../features/company/countries';
+import {
+  COUNTRY_OPTIONS,
+  getCountryProfile,
+} from '../../features/company/countries';
 import { Row } from '../common';
 import { FormSelectField, FormTextField } from '../forms';
 
@@ -9,16 +12,37 @@ export const AddressFields = ({ name, includesCountry = true }) => {
   const country = useWatch({ name: `${name}.country` });
   return (
     <>
-      <FormTextField name={`${name}.street`} label="Street and number" autoCapitalize="words" autoComplete="street-address" />
+      <FormTextField
+        name={`${name}.street`}
+        label="Street and number"
+        autoCapitalize="words"
+        autoComplete="street-address"
+      />
       <Row gap="md" align="flex-start">
         <View style={styles.zip}>
-          <FormTextField name={`${name}.zip`} label={getCountryProfile(country).zipLabel} kind="code" autoComplete="postal-code" />
+          <FormTextField
+            name={`${name}.zip`}
+            label={getCountryProfile(country).zipLabel}
+            kind="code"
+            autoComplete="postal-code"
+          />
         </View>
         <View style={styles.city}>
-          <FormTextField name={`${name}.city`} label="City" autoCapitalize="words" />
+          <FormTextField
+            name={`${name}.city`}
+            label="City"
+            autoCapitalize="words"
+          />
         </View>
       </Row>
-      {includesCountry && <FormSelectField name={`${name}.country`} label="Country" options={COUNTRY_OPTIONS} searchable />}
+      {includesCountry && (
+        <FormSelectField
+          name={`${name}.country`}
+          label="Country"
+          options={COUNTRY_OPTIONS}
+          searchable
+        />
+      )}
     </>
   );
 };

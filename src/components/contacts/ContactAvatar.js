@@ -3,11 +3,18 @@ import { colors } from '../../constants/colors';
 import { radius, sizes } from '../../constants/spacing';
 import { Text } from '../common';
 
-const isLetter = character => character.toLowerCase() !== character.toUpperCase();
+const isLetter = character =>
+  character.toLowerCase() !== character.toUpperCase();
 
 const getInitials = name => {
-  const firstCharacters = name.split(/\s+/).filter(Boolean).map(word => [...word][0]);
-  return firstCharacters.filter(isLetter).slice(0, 2).join('').toUpperCase() || firstCharacters[0];
+  const firstCharacters = name
+    .split(/\s+/)
+    .filter(Boolean)
+    .map(word => [...word][0]);
+  return (
+    firstCharacters.filter(isLetter).slice(0, 2).join('').toUpperCase() ||
+    firstCharacters[0]
+  );
 };
 
 export const ContactAvatar = ({ name }) => (

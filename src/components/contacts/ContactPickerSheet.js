@@ -1,13 +1,22 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { searchContacts, selectActiveContacts } from '../../features/contacts/contactsSelectors';
+import {
+  searchContacts,
+  selectActiveContacts,
+} from '../../features/contacts/contactsSelectors';
 import { useIsCollectionLoading } from '../../features/records/recordsHooks';
 import { EmptyState, ListSkeleton } from '../common';
 import { PickerSheet } from '../modals';
 import { getContactRowProps } from './ContactRow';
 import { NewContactSheet } from './NewContactSheet';
 
-const OpenContactPickerSheet = ({ onClose, onSelect, selectedId, role = 'customer', title = 'Choose a contact' }) => {
+const OpenContactPickerSheet = ({
+  onClose,
+  onSelect,
+  selectedId,
+  role = 'customer',
+  title = 'Choose a contact',
+}) => {
   const contacts = useSelector(selectActiveContacts);
   const isLoading = useIsCollectionLoading('contact');
   const [newContactName, setNewContactName] = useState(null);
@@ -32,14 +41,31 @@ const OpenContactPickerSheet = ({ onClose, onSelect, selectedId, role = 'custome
         searchPlaceholder="Search contacts"
         createLabel="New contact"
         onCreate={setNewContactName}
-        empty={isLoading ? <ListSkeleton /> : <EmptyState compact illustration="contacts" title="No contacts yet" message="Add the first one. A name is enough." />}
+        empty={
+          isLoading ? (
+            <ListSkeleton />
+          ) : (
+            <EmptyState
+              compact
+              illustration="contacts"
+              title="No contacts yet"
+              message="Add the first one. A name is enough."
+            />
+          )
+        }
       />
       {newContactName !== null && (
-        <NewContactSheet name={newContactName} role={role} onClose={() => setNewContactName(null)} onCreated={selectCreatedContact} />
+        <NewContactSheet
+          name={newContactName}
+          role={role}
+          onClose={() => setNewContactName(null)}
+          onCreated={selectCreatedContact}
+        />
       )}
     </>
   );
 };
 
 /** Picks a contact, or creates one with `role`. */
-export const ContactPickerSheet = ({ visible = true, ...props }) => (visible ? <OpenContactPickerSheet {...props} /> : null);
+export const ContactPickerSheet = ({ visible = true, ...props }) =>
+  visible ? <OpenContactPickerSheet {...props} /> : null;

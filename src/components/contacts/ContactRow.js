@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { formatRoles, getBillingAddress } from '../../features/contacts/contactRules';
+import {
+  formatRoles,
+  getBillingAddress,
+} from '../../features/contacts/contactRules';
 import { useSyncState } from '../../features/records/recordsHooks';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../cards';
@@ -9,7 +12,10 @@ import { ContactAvatar } from './ContactAvatar';
 export const getContactRowProps = contact => ({
   thumbnail: <ContactAvatar name={contact.name} />,
   title: contact.name,
-  subtitle: joinDetails([formatRoles(contact), getBillingAddress(contact)?.city]),
+  subtitle: joinDetails([
+    formatRoles(contact),
+    getBillingAddress(contact)?.city,
+  ]),
 });
 
 export const ContactRow = memo(({ contact }) => {

@@ -13,7 +13,10 @@ export const NewContactSheet = ({ name, role, onClose, onCreated }) => {
   const dispatch = useDispatch();
   const company = useCompany();
   const form = useForm({
-    defaultValues: toContactFormValues(buildContact({ name, roles: [role] }), company.address.country),
+    defaultValues: toContactFormValues(
+      buildContact({ name, roles: [role] }),
+      company.address.country,
+    ),
   });
 
   const createContact = async values => {
@@ -24,7 +27,13 @@ export const NewContactSheet = ({ name, role, onClose, onCreated }) => {
   };
 
   return (
-    <FormSheet form={form} title="New contact" submitLabel="Save contact" onSubmit={createContact} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title="New contact"
+      submitLabel="Save contact"
+      onSubmit={createContact}
+      onClose={onClose}
+    >
       <ContactBasicFields />
       <AddressFields name="addresses.0" />
     </FormSheet>

@@ -11,7 +11,11 @@ export const DocumentSection = ({ title, documents, filter = {} }) => {
   return (
     documents.length > 0 && (
       <>
-        <SectionHeader title={title} actionLabel="See all" onAction={() => openDocumentList({ ...filter })} />
+        <SectionHeader
+          title={title}
+          actionLabel="See all"
+          onAction={() => openDocumentList({ ...filter })}
+        />
         <ListCard>
           {documents.slice(0, MAX_ROW_COUNT).map(document => (
             <DocumentRow key={document.id} document={document} />

@@ -24,9 +24,12 @@ export const useSignInLink = isSignedIn => {
   const [link, setLink] = useState(null);
 
   useEffect(() => {
-    const handleUrl = url => setLink(previousLink => parseSignInLink(url) ?? previousLink);
+    const handleUrl = url =>
+      setLink(previousLink => parseSignInLink(url) ?? previousLink);
     Linking.getInitialURL().then(handleUrl);
-    const subscription = Linking.addEventListener('url', event => handleUrl(event.url));
+    const subscription = Linking.addEventListener('url', event =>
+      handleUrl(event.url),
+    );
     return () => subscription.remove();
   }, []);
 

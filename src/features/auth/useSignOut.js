@@ -7,10 +7,16 @@ import { formatCount } from '../../utils/text';
 
 const buildConfirmation = mutationCount =>
   mutationCount === 0
-    ? { title: 'Sign out?', message: 'Your data is removed from this phone. It comes back when you sign in again.', confirmLabel: 'Sign out' }
+    ? {
+        title: 'Sign out?',
+        message:
+          'Your data is removed from this phone. It comes back when you sign in again.',
+        confirmLabel: 'Sign out',
+      }
     : {
         title: `${formatCount(mutationCount, 'change')} not sent yet`,
-        message: 'Signing out now deletes that work for good. Stay signed in until it has been sent.',
+        message:
+          'Signing out now deletes that work for good. Stay signed in until it has been sent.',
         confirmLabel: 'Delete and sign out',
         cancelLabel: 'Stay signed in',
         destructive: true,
@@ -25,7 +31,9 @@ export const useSignOut = () => {
 
   return async () => {
     if (await confirm(buildConfirmation(pendingCount + rejectedCount))) {
-      await dispatch(signOut()).catch(error => showToast(error.message, { tone: 'danger' }));
+      await dispatch(signOut()).catch(error =>
+        showToast(error.message, { tone: 'danger' }),
+      );
     }
   };
 };

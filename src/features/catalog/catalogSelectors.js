@@ -3,8 +3,9 @@ import { createSearchFilter } from '../../utils/search';
 import { sortByName } from '../../utils/sorting';
 import { selectRecords } from '../records/recordsSelectors';
 
-export const selectActiveProducts = createSelector([state => selectRecords(state, 'product')], products =>
-  sortByName(products.filter(product => !product.archivedAt)),
+export const selectActiveProducts = createSelector(
+  [state => selectRecords(state, 'product')],
+  products => sortByName(products.filter(product => !product.archivedAt)),
 );
 
 export const searchProducts = createSearchFilter(product => [

@@ -6,7 +6,11 @@ import { createId } from '../../utils/ids';
 import { useCompany } from '../company/companyHooks';
 import { useRecords } from '../records/recordsHooks';
 import { saveRecord } from '../records/recordsThunks';
-import { buildProduct, getDefaultUnit, suggestProductNumber } from './productRules';
+import {
+  buildProduct,
+  getDefaultUnit,
+  suggestProductNumber,
+} from './productRules';
 
 const toFormValues = product => ({
   kind: product.kind,
@@ -31,7 +35,13 @@ export const useProductForm = ({ product, kind = 'material', name = '' }) => {
   const [defaultValues] = useState(() =>
     toFormValues(
       product ??
-        buildProduct({ kind, name, number: suggestProductNumber(products, kind), sellPrice: '', sellUnit: getDefaultUnit(kind, company) }),
+        buildProduct({
+          kind,
+          name,
+          number: suggestProductNumber(products, kind),
+          sellPrice: '',
+          sellUnit: getDefaultUnit(kind, company),
+        }),
     ),
   );
   const form = useForm({ defaultValues });

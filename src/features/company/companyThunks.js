@@ -9,9 +9,15 @@ export const saveSetupStep = fields => (dispatch, getState) => {
   const { country } = fields.address ?? company.address;
   const isFirstSave = !company.isSetupComplete;
   const changes = {
-    ...((isFirstSave || country !== company.address.country) && getCountryDefaults(country)),
-    ...(isFirstSave && { email: selectSessionEmail(getState()), isSetupComplete: true }),
+    ...((isFirstSave || country !== company.address.country) &&
+      getCountryDefaults(country)),
+    ...(isFirstSave && {
+      email: selectSessionEmail(getState()),
+      isSetupComplete: true,
+    }),
     ...fields,
   };
-  return dispatch(saveRecord({ entityType: 'company', id: company.id, changes }));
+  return dispatch(
+    saveRecord({ entityType: 'company', id: company.id, changes }),
+  );
 };

@@ -53,5 +53,7 @@ export const formatAddress = (
 
 /** The contact's own address comes first, then those of its persons. */
 export const listEmailAddresses = contact => [
-  ...new Set([contact, ...contact.persons].map(({ email }) => email).filter(Boolean)),
+  ...new Set(
+    [contact, ...contact.persons].map(({ email }) => email).filter(Boolean),
+  ),
 ];

@@ -1,9 +1,16 @@
 const defineArchiveCommand = ({ action, label }) => ({
   entityType: 'contact',
   describe: ({ record }) => `${label} ${record?.name ?? 'contact'}`,
-  buildRequest: ({ record }) => ({ method: 'post', url: `/contacts/${record.id}/${action}` }),
+  buildRequest: ({ record }) => ({
+    method: 'post',
+    url: `/contacts/${record.id}/${action}`,
+  }),
   getEffects: ({ recordId, payload }) => [
-    { entityType: 'contact', id: recordId, update: () => ({ archivedAt: payload.archivedAt }) },
+    {
+      entityType: 'contact',
+      id: recordId,
+      update: () => ({ archivedAt: payload.archivedAt }),
+    },
   ],
 });
 

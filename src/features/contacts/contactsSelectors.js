@@ -4,17 +4,27 @@ import { sortByName } from '../../utils/sorting';
 import { selectOpenItems } from '../documents/documentsSelectors';
 import { selectRecords } from '../records/recordsSelectors';
 
-const selectSortedContacts = createSelector([state => selectRecords(state, 'contact')], sortByName);
-
-export const selectActiveContacts = createSelector([selectSortedContacts], contacts =>
-  contacts.filter(contact => !contact.archivedAt),
+const selectSortedContacts = createSelector(
+  [state => selectRecords(state, 'contact')],
+  sortByName,
 );
 
-export const selectArchivedContacts = createSelector([selectSortedContacts], contacts =>
-  contacts.filter(contact => contact.archivedAt),
+export const selectActiveContacts = createSelector(
+  [selectSortedContacts],
+  contacts => contacts.filter(contact => !contact.archivedAt),
 );
 
-const listPersonFields = ({ name, email, phone }) => [name, email, phone, phone?.replace(/\D/g, '')];
+export const selectArchivedContacts = createSelector(
+  [selectSortedContacts],
+  contacts => contacts.filter(contact => contact.archivedAt),
+);
+
+const listPersonFields = ({ name, email, phone }) => [
+  name,
+  email,
+  phone,
+  phone?.replace(/\D/g, ''),
+];
 
 export const searchContacts = createSearchFilter(contact => [
   ...[contact, ...contact.persons].flatMap(listPersonFields),
@@ -24,5 +34,6 @@ export const searchContacts = createSearchFilter(contact => [
 
 export const selectContactOpenItems = createSelector(
   [state => selectOpenItems(state), (_state, contactId) => contactId],
-  (openItems, contactId) => openItems.filter(document => document.contactId === contactId),
+  (openItems, contactId) =>
+    openItems.filter(document => document.contactId === contactId),
 );

@@ -1,7 +1,8 @@
 export const MAX_WIDTH = 9;
 export const MAX_NEXT_VALUE = 999_999_999;
 
-const padValue = (value, width) => String(value ?? '').padStart(Math.min(width, MAX_WIDTH), '0');
+const padValue = (value, width) =>
+  String(value ?? '').padStart(Math.min(width, MAX_WIDTH), '0');
 
 /**
  * Formats the number that `range` assigns next to a document dated `date`.
@@ -9,7 +10,9 @@ const padValue = (value, width) => String(value ?? '').padStart(Math.min(width, 
  * @param {string} date
  */
 export const formatNextNumber = (range, date) =>
-  range.prefix + (range.includesYear ? `${date.slice(0, 4)}-` : '') + padValue(range.nextValue, range.width);
+  range.prefix +
+  (range.includesYear ? `${date.slice(0, 4)}-` : '') +
+  padValue(range.nextValue, range.width);
 
 /** Returns the counter value at which `range` produces `number`, or 0 if it never does. */
 const parseCounterValue = (range, number) => {

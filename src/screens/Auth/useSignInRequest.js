@@ -12,7 +12,10 @@ export const useSignInRequest = () => {
     if (!request.isPending) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => setRequest({ isPending: true, isSlow: true }), SLOW_THRESHOLD_MS);
+    const timeoutId = setTimeout(
+      () => setRequest({ isPending: true, isSlow: true }),
+      SLOW_THRESHOLD_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [request.isPending]);
 
@@ -31,6 +34,8 @@ export const useSignInRequest = () => {
     [dispatch],
   );
 
-  const canRetry = Boolean(request.error?.isNetworkError || request.error?.status >= 500);
+  const canRetry = Boolean(
+    request.error?.isNetworkError || request.error?.status >= 500,
+  );
   return { ...request, canRetry, sendRequest };
 };

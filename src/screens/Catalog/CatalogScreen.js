@@ -5,13 +5,18 @@ import { ProductRow } from '../../components/catalog/ProductRow';
 import { Fab, Screen, TopBar } from '../../components/common';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton';
-import { searchProducts, selectActiveProducts } from '../../features/catalog/catalogSelectors';
+import {
+  searchProducts,
+  selectActiveProducts,
+} from '../../features/catalog/catalogSelectors';
 import { PRODUCT_KINDS } from '../../features/catalog/productRules';
 import { useIsCollectionLoading } from '../../features/records/recordsHooks';
 import { synchronize } from '../../features/sync/syncThunks';
 import { CatalogEmptyState } from './components/CatalogEmptyState';
 
-const TAB_OPTIONS = Object.entries(PRODUCT_KINDS).map(([value, { pluralLabel }]) => ({ value, label: pluralLabel }));
+const TAB_OPTIONS = Object.entries(PRODUCT_KINDS).map(
+  ([value, { pluralLabel }]) => ({ value, label: pluralLabel }),
+);
 
 const renderProduct = product => <ProductRow product={product} />;
 
@@ -22,8 +27,14 @@ export const CatalogScreen = ({ navigation }) => {
   const deferredQuery = useDeferredValue(query);
   const products = useSelector(selectActiveProducts);
   const isLoading = useIsCollectionLoading('product');
-  const matches = useMemo(() => searchProducts(products, deferredQuery), [products, deferredQuery]);
-  const visibleProducts = useMemo(() => matches.filter(product => product.kind === kind), [matches, kind]);
+  const matches = useMemo(
+    () => searchProducts(products, deferredQuery),
+    [products, deferredQuery],
+  );
+  const visibleProducts = useMemo(
+    () => matches.filter(product => product.kind === kind),
+    [matches, kind],
+  );
 
   const addLabel = `Add ${PRODUCT_KINDS[kind].label.toLowerCase()}`;
   const addProduct = () => navigation.navigate('ProductEdit', { kind });
@@ -35,13 +46,21 @@ export const CatalogScreen = ({ navigation }) => {
         <TopBar
           large
           title="Catalog"
-          search={{ value: query, onChange: setQuery, placeholder: 'Search name or number' }}
+          search={{
+            value: query,
+            onChange: setQuery,
+            placeholder: 'Search name or number',
+          }}
           tabs={{ options: TAB_OPTIONS, value: kind, onChange: setKind }}
           actions={<SyncStatusButton />}
         />
       }
       banner={<OfflineBanner />}
-      fab={(visibleProducts.length > 0 || query !== '') && <Fab label={addLabel} onPress={addProduct} />}
+      fab={
+        (visibleProducts.length > 0 || query !== '') && (
+          <Fab label={addLabel} onPress={addProduct} />
+        )
+      }
     >
       <CardList
         key={kind}
@@ -50,7 +69,15 @@ export const CatalogScreen = ({ navigation }) => {
         isLoading={isLoading}
         onRefresh={() => dispatch(synchronize())}
         empty={
-          <CatalogEmptyState kind={kind} query={deferredQuery} matchingKind={matches[0]?.kind} addLabel={addLabel} onAdd={addProduct} onSelectKind={setKind} onClearQuery={() => setQuery('')} />
+          <CatalogEmptyState
+            kind={kind}
+            query={deferredQuery}
+            matchingKind={matches[0]?.kind}
+            addLabel={addLabel}
+            onAdd={addProduct}
+            onSelectKind={setKind}
+            onClearQuery={() => setQuery('')}
+          />
         }
       />
     </Screen>

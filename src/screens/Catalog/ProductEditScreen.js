@@ -1,13 +1,21 @@
 import { useDispatch } from 'react-redux';
 import { ProductBasicFields } from '../../components/catalog/ProductBasicFields';
-import { IconButton, ListSkeleton, Screen, TopBar } from '../../components/common';
+import {
+  IconButton,
+  ListSkeleton,
+  Screen,
+  TopBar,
+} from '../../components/common';
 import { FormScreen, FormTextField } from '../../components/forms';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { PRODUCT_KINDS } from '../../features/catalog/productRules';
 import { useProductForm } from '../../features/catalog/useProductForm';
-import { useIsCollectionLoading, useRecord } from '../../features/records/recordsHooks';
+import {
+  useIsCollectionLoading,
+  useRecord,
+} from '../../features/records/recordsHooks';
 import { deleteRecord } from '../../features/records/recordsThunks';
 
 const ProductForm = ({ navigation, productId, kind }) => {
@@ -49,11 +57,24 @@ const ProductForm = ({ navigation, productId, kind }) => {
       form={form}
       title={`${productId ? 'Edit' : 'New'} ${kindLabel.toLowerCase()}`}
       onSubmit={submitProduct}
-      actions={product && <IconButton icon="delete-outline" label="Delete" onPress={deleteProduct} />}
+      actions={
+        product && (
+          <IconButton
+            icon="delete-outline"
+            label="Delete"
+            onPress={deleteProduct}
+          />
+        )
+      }
     >
       {productId && <RejectionNotice recordId={productId} />}
       <ProductBasicFields productId={productId} />
-      <FormTextField name="description" label="Description" hint="Printed under the name on offers and invoices." multiline />
+      <FormTextField
+        name="description"
+        label="Description"
+        hint="Printed under the name on offers and invoices."
+        multiline
+      />
     </FormScreen>
   );
 };

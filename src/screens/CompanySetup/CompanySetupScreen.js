@@ -21,7 +21,10 @@ export const CompanySetupScreen = ({ navigation, route }) => {
   const company = useCompany();
   const confirmSignOut = useSignOut();
   const [isFinished, setIsFinished] = useState(false);
-  const [defaultValues] = useState(() => ({ ...section.toFormValues(company), ...section.suggestFormValues?.(company) }));
+  const [defaultValues] = useState(() => ({
+    ...section.toFormValues(company),
+    ...section.suggestFormValues?.(company),
+  }));
   const form = useForm({ defaultValues });
 
   // Runs after the render in which the saved form has released its unsaved-changes guard.
@@ -58,13 +61,27 @@ export const CompanySetupScreen = ({ navigation, route }) => {
       banner={<SetupProgress progress={(stepIndex + 1) / SETUP_STEPS.length} />}
       actions={
         company.isSetupComplete ? (
-          !isLastStep && <Button title="Finish later" variant="accentText" size="small" onPress={earlyFinish.submit} />
+          !isLastStep && (
+            <Button
+              title="Finish later"
+              variant="accentText"
+              size="small"
+              onPress={earlyFinish.submit}
+            />
+          )
         ) : (
-          <Button title="Sign out" variant="accentText" size="small" onPress={confirmSignOut} />
+          <Button
+            title="Sign out"
+            variant="accentText"
+            size="small"
+            onPress={confirmSignOut}
+          />
         )
       }
     >
-      {earlyFinish.submitError && <Notice tone="danger" message={earlyFinish.submitError} />}
+      {earlyFinish.submitError && (
+        <Notice tone="danger" message={earlyFinish.submitError} />
+      )}
       <Text color="textSecondary">{step.introduction}</Text>
       <section.Fields />
       {step.Footer && <step.Footer />}

@@ -3,7 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { SectionHeader } from '../../components/common';
 import { ContactBasicFields } from '../../components/contacts/ContactBasicFields';
-import { toContactFields, toContactFormValues } from '../../components/contacts/contactFormValues';
+import {
+  toContactFields,
+  toContactFormValues,
+} from '../../components/contacts/contactFormValues';
 import { FormKeyValueField, FormScreen } from '../../components/forms';
 import { useToast } from '../../context/ToastContext';
 import { useCompany } from '../../features/company/companyHooks';
@@ -22,7 +25,12 @@ export const ContactEditScreen = ({ navigation, route }) => {
   const { showToast } = useToast();
   const company = useCompany();
   const contact = useRecord('contact', contactId);
-  const [defaultValues] = useState(() => toContactFormValues(contact ?? buildContact({ roles: [role] }), company.address.country));
+  const [defaultValues] = useState(() =>
+    toContactFormValues(
+      contact ?? buildContact({ roles: [role] }),
+      company.address.country,
+    ),
+  );
   const form = useForm({ defaultValues });
 
   const saveContact = async values => {
@@ -31,7 +39,9 @@ export const ContactEditScreen = ({ navigation, route }) => {
       saveRecord({
         entityType: 'contact',
         id: contact?.id ?? createId(),
-        changes: contact ? pickChangedFields(toContactFields(defaultValues), fields) : fields,
+        changes: contact
+          ? pickChangedFields(toContactFields(defaultValues), fields)
+          : fields,
       }),
     );
     showToast('Contact saved');
@@ -39,12 +49,21 @@ export const ContactEditScreen = ({ navigation, route }) => {
   };
 
   return (
-    <FormScreen form={form} title={contactId ? 'Edit contact' : 'New contact'} onSubmit={saveContact}>
+    <FormScreen
+      form={form}
+      title={contactId ? 'Edit contact' : 'New contact'}
+      onSubmit={saveContact}
+    >
       <ContactBasicFields />
       <AddressListFields />
       <PersonListFields />
       <SectionHeader title="Attributes" />
-      <FormKeyValueField name="attributes" addLabel="Add attribute" keyLabel="Attribute" valueLabel="Value" />
+      <FormKeyValueField
+        name="attributes"
+        addLabel="Add attribute"
+        keyLabel="Attribute"
+        valueLabel="Value"
+      />
       <BillingFields />
     </FormScreen>
   );

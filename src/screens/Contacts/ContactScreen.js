@@ -1,12 +1,24 @@
 import { useSelector } from 'react-redux';
-import { BottomBar, Button, EmptyState, IconButton, ListSkeleton, Notice, Screen, TopBar } from '../../components/common';
+import {
+  BottomBar,
+  Button,
+  EmptyState,
+  IconButton,
+  ListSkeleton,
+  Notice,
+  Screen,
+  TopBar,
+} from '../../components/common';
 import { NewDocumentSheet } from '../../components/documents/NewDocumentSheet';
 import { ActionMenu } from '../../components/modals';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { formatRoles } from '../../features/contacts/contactRules';
 import { selectContactOpenItems } from '../../features/contacts/contactsSelectors';
-import { useIsCollectionLoading, useRecord } from '../../features/records/recordsHooks';
+import {
+  useIsCollectionLoading,
+  useRecord,
+} from '../../features/records/recordsHooks';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { ContactBalance } from './components/ContactBalance';
 import { ContactChannels } from './components/ContactChannels';
@@ -18,8 +30,11 @@ import { useContactActions } from './useContactActions';
 const ContactOverview = ({ contact, onEdit }) => {
   const menu = useDisclosure();
   const newDocumentSheet = useDisclosure();
-  const { archiveContact, restoreContact, deleteContact } = useContactActions(contact);
-  const openItems = useSelector(state => selectContactOpenItems(state, contact.id));
+  const { archiveContact, restoreContact, deleteContact } =
+    useContactActions(contact);
+  const openItems = useSelector(state =>
+    selectContactOpenItems(state, contact.id),
+  );
   const isArchived = Boolean(contact.archivedAt);
 
   return (
@@ -31,7 +46,11 @@ const ContactOverview = ({ contact, onEdit }) => {
           actions={
             <>
               <IconButton icon="edit" label="Edit contact" onPress={onEdit} />
-              <IconButton icon="more-vert" label="More actions" onPress={menu.open} />
+              <IconButton
+                icon="more-vert"
+                label="More actions"
+                onPress={menu.open}
+              />
             </>
           }
         >
@@ -42,27 +61,54 @@ const ContactOverview = ({ contact, onEdit }) => {
       bottomBar={
         <BottomBar>
           {isArchived ? (
-            <Button title="Restore contact" icon="unarchive" onPress={restoreContact} />
+            <Button
+              title="Restore contact"
+              icon="unarchive"
+              onPress={restoreContact}
+            />
           ) : (
-            <Button title="New document" icon="note-add" onPress={newDocumentSheet.open} />
+            <Button
+              title="New document"
+              icon="note-add"
+              onPress={newDocumentSheet.open}
+            />
           )}
         </BottomBar>
       }
     >
       <RejectionNotice recordId={contact.id} />
-      {isArchived && <Notice tone="neutral" icon="archive" message="This contact is archived and hidden from your lists." />}
+      {isArchived && (
+        <Notice
+          tone="neutral"
+          icon="archive"
+          message="This contact is archived and hidden from your lists."
+        />
+      )}
       <ContactChannels contact={contact} onEdit={onEdit} />
       <ContactPersons persons={contact.persons} />
       <ContactDocuments contactId={contact.id} openItems={openItems} />
       <ContactDetails contact={contact} />
-      <NewDocumentSheet visible={newDocumentSheet.visible} onClose={newDocumentSheet.close} contactId={contact.id} />
+      <NewDocumentSheet
+        visible={newDocumentSheet.visible}
+        onClose={newDocumentSheet.close}
+        contactId={contact.id}
+      />
       <ActionMenu
         visible={menu.visible}
         onClose={menu.close}
         title={contact.name}
         actions={[
-          !isArchived && { icon: 'archive', label: 'Archive', onPress: archiveContact },
-          { icon: 'delete', label: 'Delete', destructive: true, onPress: deleteContact },
+          !isArchived && {
+            icon: 'archive',
+            label: 'Archive',
+            onPress: archiveContact,
+          },
+          {
+            icon: 'delete',
+            label: 'Delete',
+            destructive: true,
+            onPress: deleteContact,
+          },
         ]}
       />
     </Screen>
@@ -80,9 +126,23 @@ export const ContactScreen = ({ navigation, route }) => {
   if (isLoading || !contact) {
     return (
       <Screen topBar={<TopBar title="Contact" />}>
-        {isLoading ? <ListSkeleton /> : <EmptyState illustration="contacts" title="This contact was deleted" actionLabel="Go back" onAction={navigation.goBack} />}
+        {isLoading ? (
+          <ListSkeleton />
+        ) : (
+          <EmptyState
+            illustration="contacts"
+            title="This contact was deleted"
+            actionLabel="Go back"
+            onAction={navigation.goBack}
+          />
+        )}
       </Screen>
     );
   }
-  return <ContactOverview contact={contact} onEdit={() => navigation.navigate('ContactEdit', { contactId })} />;
+  return (
+    <ContactOverview
+      contact={contact}
+      onEdit={() => navigation.navigate('ContactEdit', { contactId })}
+    />
+  );
 };

@@ -1,20 +1,37 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { CardList } from '../../components/cards';
-import { ChoiceChips, EmptyState, Fab, NoMatchesState, Screen, TopBar } from '../../components/common';
+import {
+  ChoiceChips,
+  EmptyState,
+  Fab,
+  NoMatchesState,
+  Screen,
+  TopBar,
+} from '../../components/common';
 import { ContactRow } from '../../components/contacts/ContactRow';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton';
 import { ROLE_OPTIONS } from '../../features/contacts/contactRules';
-import { searchContacts, selectActiveContacts, selectArchivedContacts } from '../../features/contacts/contactsSelectors';
+import {
+  searchContacts,
+  selectActiveContacts,
+  selectArchivedContacts,
+} from '../../features/contacts/contactsSelectors';
 import { useIsCollectionLoading } from '../../features/records/recordsHooks';
 import { synchronize } from '../../features/sync/syncThunks';
 
 const ACTIVE_FILTERS = [
   { value: 'all', label: 'All' },
-  ...ROLE_OPTIONS.map(({ value, pluralLabel }) => ({ value, label: pluralLabel })),
+  ...ROLE_OPTIONS.map(({ value, pluralLabel }) => ({
+    value,
+    label: pluralLabel,
+  })),
 ];
-const ALL_FILTERS = [...ACTIVE_FILTERS, { value: 'archived', label: 'Archived' }];
+const ALL_FILTERS = [
+  ...ACTIVE_FILTERS,
+  { value: 'archived', label: 'Archived' },
+];
 
 const renderContact = contact => <ContactRow contact={contact} />;
 
@@ -28,12 +45,16 @@ export const ContactsScreen = ({ navigation }) => {
   const isLoading = useIsCollectionLoading('contact');
 
   const hasArchived = archivedContacts.length > 0;
-  const filter = selectedFilter === 'archived' && !hasArchived ? 'all' : selectedFilter;
+  const filter =
+    selectedFilter === 'archived' && !hasArchived ? 'all' : selectedFilter;
   const roleOption = ROLE_OPTIONS.find(option => option.value === filter);
   const role = roleOption?.value;
   const contacts = filter === 'archived' ? archivedContacts : activeContacts;
   const visibleContacts = useMemo(
-    () => searchContacts(contacts, deferredQuery).filter(contact => !role || contact.roles.includes(role)),
+    () =>
+      searchContacts(contacts, deferredQuery).filter(
+        contact => !role || contact.roles.includes(role),
+      ),
     [contacts, deferredQuery, role],
   );
 
@@ -43,9 +64,24 @@ export const ContactsScreen = ({ navigation }) => {
   return (
     <Screen
       scroll={false}
-      topBar={<TopBar large title="Contacts" search={{ value: query, onChange: setQuery, placeholder: 'Search name, city or phone' }} actions={<SyncStatusButton />} />}
+      topBar={
+        <TopBar
+          large
+          title="Contacts"
+          search={{
+            value: query,
+            onChange: setQuery,
+            placeholder: 'Search name, city or phone',
+          }}
+          actions={<SyncStatusButton />}
+        />
+      }
       banner={<OfflineBanner />}
-      fab={(visibleContacts.length > 0 || isSearching) && <Fab label="Add contact" onPress={addContact} />}
+      fab={
+        (visibleContacts.length > 0 || isSearching) && (
+          <Fab label="Add contact" onPress={addContact} />
+        )
+      }
     >
       <CardList
         items={visibleContacts}
@@ -54,12 +90,19 @@ export const ContactsScreen = ({ navigation }) => {
         onRefresh={() => dispatch(synchronize())}
         header={
           (activeContacts.length > 0 || hasArchived) && (
-            <ChoiceChips options={hasArchived ? ALL_FILTERS : ACTIVE_FILTERS} value={filter} onChange={setSelectedFilter} />
+            <ChoiceChips
+              options={hasArchived ? ALL_FILTERS : ACTIVE_FILTERS}
+              value={filter}
+              onChange={setSelectedFilter}
+            />
           )
         }
         empty={
           isSearching ? (
-            <NoMatchesState query={deferredQuery} onClear={() => setQuery('')} />
+            <NoMatchesState
+              query={deferredQuery}
+              onClear={() => setQuery('')}
+            />
           ) : (
             <EmptyState
               illustration="contacts"

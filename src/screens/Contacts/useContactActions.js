@@ -3,30 +3,47 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { selectContactDocuments } from '../../features/documents/documentsSelectors';
-import { deleteRecord, enqueueCommand } from '../../features/records/recordsThunks';
+import {
+  deleteRecord,
+  enqueueCommand,
+} from '../../features/records/recordsThunks';
 import { formatCount } from '../../utils/text';
 
 const DELETION_BLOCKED_TITLE = 'This contact can’t be deleted';
-const DELETION_BLOCKED_REASON = 'It has finalized documents, which you have to keep.';
+const DELETION_BLOCKED_REASON =
+  'It has finalized documents, which you have to keep.';
 
 export const useContactActions = contact => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const dialog = useDialog();
   const { showToast } = useToast();
-  const documents = useSelector(state => selectContactDocuments(state, contact.id));
+  const documents = useSelector(state =>
+    selectContactDocuments(state, contact.id),
+  );
 
   const showError = error => showToast(error.message, { tone: 'danger' });
-  const runCommand = (name, payload) => dispatch(enqueueCommand({ name, recordId: contact.id, payload }));
+  const runCommand = (name, payload) =>
+    dispatch(enqueueCommand({ name, recordId: contact.id, payload }));
 
-  const restoreContact = () => runCommand('restoreContact', { archivedAt: null }).then(() => showToast('Contact restored'), showError);
+  const restoreContact = () =>
+    runCommand('restoreContact', { archivedAt: null }).then(
+      () => showToast('Contact restored'),
+      showError,
+    );
 
   const archiveContact = () =>
-    runCommand('archiveContact', { archivedAt: new Date().toISOString() }).then(() => showToast('Contact archived', { onUndo: restoreContact }), showError);
+    runCommand('archiveContact', { archivedAt: new Date().toISOString() }).then(
+      () => showToast('Contact archived', { onUndo: restoreContact }),
+      showError,
+    );
 
   const explainBlockedDeletion = async () => {
     if (contact.archivedAt) {
-      await dialog.alert({ title: DELETION_BLOCKED_TITLE, message: DELETION_BLOCKED_REASON });
+      await dialog.alert({
+        title: DELETION_BLOCKED_TITLE,
+        message: DELETION_BLOCKED_REASON,
+      });
       return;
     }
     const shouldArchive = await dialog.confirm({
@@ -42,7 +59,10 @@ export const useContactActions = contact => {
   const confirmDeletion = async () => {
     const isConfirmed = await dialog.confirm({
       title: `Delete “${contact.name}”?`,
-      message: documents.length > 0 ? `${formatCount(documents.length, 'draft')} will need another contact. This can’t be undone.` : 'This can’t be undone.',
+      message:
+        documents.length > 0
+          ? `${formatCount(documents.length, 'draft')} will need another contact. This can’t be undone.`
+          : 'This can’t be undone.',
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -54,7 +74,9 @@ export const useContactActions = contact => {
   };
 
   const deleteContact = () =>
-    documents.some(document => document.finalizedAt || document.isNumberPending) ? explainBlockedDeletion() : confirmDeletion().catch(showError);
+    documents.some(document => document.finalizedAt || document.isNumberPending)
+      ? explainBlockedDeletion()
+      : confirmDeletion().catch(showError);
 
   return { archiveContact, restoreContact, deleteContact };
 };

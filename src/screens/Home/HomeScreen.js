@@ -20,7 +20,11 @@ export const HomeScreen = () => {
   return (
     <Screen
       topBar={
-        <TopBar title={company.name} leading={<Logo size={28} />} actions={<SyncStatusButton />}>
+        <TopBar
+          title={company.name}
+          leading={<Logo size={28} />}
+          actions={<SyncStatusButton />}
+        >
           <ReceivablesHero />
         </TopBar>
       }
@@ -31,7 +35,10 @@ export const HomeScreen = () => {
       <HomeCounts />
       <HomeActions onNewDocument={newDocumentSheet.open} />
       <RecentDocuments onNewDocument={newDocumentSheet.open} />
-      <NewDocumentSheet visible={newDocumentSheet.visible} onClose={newDocumentSheet.close} />
+      <NewDocumentSheet
+        visible={newDocumentSheet.visible}
+        onClose={newDocumentSheet.close}
+      />
     </Screen>
   );
 };

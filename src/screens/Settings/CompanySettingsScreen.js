@@ -17,8 +17,13 @@ export const CompanySettingsScreen = ({ navigation, route }) => {
   const form = useForm({ defaultValues });
 
   const saveSection = async values => {
-    const changes = pickChangedFields(buildCompanyFields(section, defaultValues, company), buildCompanyFields(section, values, company));
-    await dispatch(saveRecord({ entityType: 'company', id: company.id, changes }));
+    const changes = pickChangedFields(
+      buildCompanyFields(section, defaultValues, company),
+      buildCompanyFields(section, values, company),
+    );
+    await dispatch(
+      saveRecord({ entityType: 'company', id: company.id, changes }),
+    );
     showToast('Settings saved');
     navigation.goBack();
   };

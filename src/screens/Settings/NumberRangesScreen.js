@@ -4,8 +4,14 @@ import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
 import { NumberRangeList } from './components/NumberRangeList';
 
 export const NumberRangesScreen = () => (
-  <Screen topBar={<TopBar title="Document numbers" />} banner={<OfflineBanner />}>
-    <Text color="textSecondary">A document gets the next number when you finalize it. No number is used twice.</Text>
+  <Screen
+    topBar={<TopBar title="Document numbers" />}
+    banner={<OfflineBanner />}
+  >
+    <Text color="textSecondary">
+      A document gets the next number when you finalize it. No number is used
+      twice.
+    </Text>
     <NumberRangeList documentTypes={Object.keys(DOCUMENT_TYPES)} />
   </Screen>
 );

@@ -15,7 +15,10 @@ export const SettingsScreen = ({ navigation }) => {
   const confirmSignOut = useSignOut();
 
   return (
-    <Screen topBar={<TopBar large title="Settings" actions={<SyncStatusButton />} />} banner={<OfflineBanner />}>
+    <Screen
+      topBar={<TopBar large title="Settings" actions={<SyncStatusButton />} />}
+      banner={<OfflineBanner />}
+    >
       <RejectionNotice recordId={company.id} />
 
       <SectionHeader title="Company" subtle />
@@ -27,7 +30,13 @@ export const SettingsScreen = ({ navigation }) => {
 
       <SectionHeader title="Documents" subtle />
       <ListCard>
-        <ListRow icon="tag" title="Document numbers" subtitle="Prefix and next number of each type" chevron onPress={() => navigation.navigate('NumberRanges')} />
+        <ListRow
+          icon="tag"
+          title="Document numbers"
+          subtitle="Prefix and next number of each type"
+          chevron
+          onPress={() => navigation.navigate('NumberRanges')}
+        />
         <CompanySectionRow section="documents" />
       </ListCard>
 
@@ -39,7 +48,13 @@ export const SettingsScreen = ({ navigation }) => {
 
       <SectionHeader title="Account" subtle />
       <ListCard>
-        <ListRow icon="logout" tone="danger" title="Sign out" subtitle={email} onPress={confirmSignOut} />
+        <ListRow
+          icon="logout"
+          tone="danger"
+          title="Sign out"
+          subtitle={email}
+          onPress={confirmSignOut}
+        />
       </ListCard>
     </Screen>
   );

@@ -10,20 +10,28 @@ const MIN_FULL_HEADER_WINDOW_HEIGHT = 700;
 const BrandHeader = () => {
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const isCompact = useIsKeyboardVisible() || height / fontScale < MIN_FULL_HEADER_WINDOW_HEIGHT;
+  const isCompact =
+    useIsKeyboardVisible() ||
+    height / fontScale < MIN_FULL_HEADER_WINDOW_HEIGHT;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       {isCompact ? (
         <Row gap="sm" style={styles.compactBrand}>
           <Logo size={32} />
-          <Text variant="title" color="onBrand">Corbel</Text>
+          <Text variant="title" color="onBrand">
+            Corbel
+          </Text>
         </Row>
       ) : (
         <Stack gap="xs" style={styles.brand}>
           <Logo size={56} />
-          <Text variant="figure" color="onBrand" style={styles.name}>Corbel</Text>
-          <Text color="onBrandMuted">Measure, quote and get paid,{'\n'}right from the site.</Text>
+          <Text variant="figure" color="onBrand" style={styles.name}>
+            Corbel
+          </Text>
+          <Text color="onBrandMuted">
+            Measure, quote and get paid,{'\n'}right from the site.
+          </Text>
         </Stack>
       )}
       <View style={styles.cardEdge} />
@@ -32,8 +40,14 @@ const BrandHeader = () => {
 };
 
 export const AuthLayout = ({ title, children }) => (
-  <Screen topBar={<BrandHeader />} style={styles.screen} contentStyle={styles.content}>
-    <Text role="heading" variant="title">{title}</Text>
+  <Screen
+    topBar={<BrandHeader />}
+    style={styles.screen}
+    contentStyle={styles.content}
+  >
+    <Text role="heading" variant="title">
+      {title}
+    </Text>
     {children}
   </Screen>
 );
@@ -44,6 +58,16 @@ const styles = StyleSheet.create({
   brand: { paddingHorizontal: spacing.xl, paddingTop: 40, paddingBottom: 36 },
   compactBrand: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   name: { marginTop: spacing.md },
-  cardEdge: { height: radius.sheet, marginBottom: -1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, backgroundColor: colors.card },
-  content: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
+  cardEdge: {
+    height: radius.sheet,
+    marginBottom: -1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  content: {
+    gap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
 });

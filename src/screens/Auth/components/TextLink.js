@@ -4,8 +4,15 @@ import { sizes } from '../../../constants/spacing';
 
 /** A text button without side padding, which aligns with the fields above it. */
 export const TextLink = ({ title, disabled, onPress }) => (
-  <Touchable label={title} disabled={disabled} onPress={onPress} style={styles.link}>
-    <Text variant="bodyStrong" color="brand">{title}</Text>
+  <Touchable
+    label={title}
+    disabled={disabled}
+    onPress={onPress}
+    style={styles.link}
+  >
+    <Text variant="bodyStrong" color="brand">
+      {title}
+    </Text>
   </Touchable>
 );
 

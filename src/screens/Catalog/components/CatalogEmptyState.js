@@ -2,16 +2,45 @@ import { EmptyState, NoMatchesState } from '../../../components/common';
 import { PRODUCT_KINDS } from '../../../features/catalog/productRules';
 
 const EMPTY_TEXTS = {
-  material: { title: 'No products yet', message: 'Save the materials you sell, and add them to an offer with one tap.' },
-  service: { title: 'No services yet', message: 'Save work that you price by the unit, such as painting a wall.' },
-  bundle: { title: 'No bundles yet', message: 'A bundle sells material and work together at one price.' },
-  labor: { title: 'No labor rates yet', message: 'Save what you charge for an hour of work.' },
+  material: {
+    title: 'No products yet',
+    message:
+      'Save the materials you sell, and add them to an offer with one tap.',
+  },
+  service: {
+    title: 'No services yet',
+    message: 'Save work that you price by the unit, such as painting a wall.',
+  },
+  bundle: {
+    title: 'No bundles yet',
+    message: 'A bundle sells material and work together at one price.',
+  },
+  labor: {
+    title: 'No labor rates yet',
+    message: 'Save what you charge for an hour of work.',
+  },
 };
 
 /** `matchingKind` is another kind that has matches for `query`, if any does. */
-export const CatalogEmptyState = ({ kind, query, matchingKind, addLabel, onAdd, onSelectKind, onClearQuery }) => {
+export const CatalogEmptyState = ({
+  kind,
+  query,
+  matchingKind,
+  addLabel,
+  onAdd,
+  onSelectKind,
+  onClearQuery,
+}) => {
   if (!query.trim()) {
-    return <EmptyState illustration="catalog" {...EMPTY_TEXTS[kind]} actionLabel={addLabel} actionIcon="add" onAction={onAdd} />;
+    return (
+      <EmptyState
+        illustration="catalog"
+        {...EMPTY_TEXTS[kind]}
+        actionLabel={addLabel}
+        actionIcon="add"
+        onAction={onAdd}
+      />
+    );
   }
   if (!matchingKind) {
     return <NoMatchesState query={query} onClear={onClearQuery} />;

@@ -6,7 +6,11 @@ export const SetupNumberRanges = () => {
   const navigation = useNavigation();
   return (
     <>
-      <SectionHeader title="Numbers" actionLabel="All types" onAction={() => navigation.navigate('NumberRanges')} />
+      <SectionHeader
+        title="Numbers"
+        actionLabel="All types"
+        onAction={() => navigation.navigate('NumberRanges')}
+      />
       <NumberRangeList documentTypes={['offer', 'order', 'invoice']} />
     </>
   );

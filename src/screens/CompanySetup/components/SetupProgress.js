@@ -10,5 +10,10 @@ export const SetupProgress = ({ progress }) => (
 );
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, backgroundColor: colors.brand },
+  container: {
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+    backgroundColor: colors.brand,
+  },
 });

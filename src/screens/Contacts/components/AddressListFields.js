@@ -1,13 +1,22 @@
 import { Controller, useFieldArray } from 'react-hook-form';
 import { Card } from '../../../components/cards';
-import { Button, SectionHeader, SegmentedControl, Stack } from '../../../components/common';
+import {
+  Button,
+  SectionHeader,
+  SegmentedControl,
+  Stack,
+} from '../../../components/common';
 import { AddressFields } from '../../../components/company/AddressFields';
 import { buildAddress } from '../../../components/contacts/contactFormValues';
 import { useCompany } from '../../../features/company/companyHooks';
 import { ADDRESS_TYPE_OPTIONS } from '../../../features/contacts/contactRules';
 
 const renderTypeControl = ({ field }) => (
-  <SegmentedControl options={ADDRESS_TYPE_OPTIONS} value={field.value} onChange={field.onChange} />
+  <SegmentedControl
+    options={ADDRESS_TYPE_OPTIONS}
+    value={field.value}
+    onChange={field.onChange}
+  />
 );
 
 export const AddressListFields = () => {
@@ -20,13 +29,29 @@ export const AddressListFields = () => {
       {fields.map(({ id }, index) => (
         <Card key={id}>
           <Stack gap="md">
-            <Controller name={`addresses.${index}.type`} render={renderTypeControl} />
+            <Controller
+              name={`addresses.${index}.type`}
+              render={renderTypeControl}
+            />
             <AddressFields name={`addresses.${index}`} />
-            {fields.length > 1 && <Button title="Remove address" variant="dangerText" size="small" onPress={() => remove(index)} />}
+            {fields.length > 1 && (
+              <Button
+                title="Remove address"
+                variant="dangerText"
+                size="small"
+                onPress={() => remove(index)}
+              />
+            )}
           </Stack>
         </Card>
       ))}
-      <Button title="Add address" icon="add" variant="outline" size="small" onPress={() => append(buildAddress({ type: 'delivery', country }))} />
+      <Button
+        title="Add address"
+        icon="add"
+        variant="outline"
+        size="small"
+        onPress={() => append(buildAddress({ type: 'delivery', country }))}
+      />
     </>
   );
 };

@@ -8,7 +8,10 @@ export const ContactBalance = ({ openItems }) => {
   const balance = sumDecimals(openItems.map(document => document.balance));
   return (
     <HeroFigure
-      label={joinDetails(['Owes you', formatCount(openItems.length, 'open item')])}
+      label={joinDetails([
+        'Owes you',
+        formatCount(openItems.length, 'open item'),
+      ])}
       value={formatMoney(balance)}
     />
   );

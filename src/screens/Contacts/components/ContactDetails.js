@@ -3,13 +3,18 @@ import { SectionHeader } from '../../../components/common';
 import { getTaxTreatmentLabel } from '../../../features/company/taxTreatments';
 import { formatCount } from '../../../utils/text';
 
-const formatPaymentTerms = days => (days === 0 ? 'Due on receipt' : formatCount(days, 'day'));
+const formatPaymentTerms = days =>
+  days === 0 ? 'Due on receipt' : formatCount(days, 'day');
 
 /** Invoicing settings and attributes. */
 export const ContactDetails = ({ contact }) => {
   const invoicingRows = [
     ['VAT ID', contact.vatId],
-    ['Payment terms', contact.paymentTermDays !== null && formatPaymentTerms(contact.paymentTermDays)],
+    [
+      'Payment terms',
+      contact.paymentTermDays !== null &&
+        formatPaymentTerms(contact.paymentTermDays),
+    ],
     ['Tax', getTaxTreatmentLabel(contact.taxTreatment)],
     ['Buyer reference', contact.buyerReference],
   ].filter(([, value]) => value);

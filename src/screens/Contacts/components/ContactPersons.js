@@ -13,8 +13,22 @@ const PersonRow = ({ person: { name, phone, email } }) => {
       subtitle={subtitle}
       trailing={
         <Row gap="xs">
-          {Boolean(email) && <IconButton icon="mail" color="brand" label={`E-mail ${title}`} onPress={() => composeEmail(email)} />}
-          {Boolean(phone) && <IconButton icon="call" color="brand" label={`Call ${title}`} onPress={() => dialPhone(phone)} />}
+          {Boolean(email) && (
+            <IconButton
+              icon="mail"
+              color="brand"
+              label={`E-mail ${title}`}
+              onPress={() => composeEmail(email)}
+            />
+          )}
+          {Boolean(phone) && (
+            <IconButton
+              icon="call"
+              color="brand"
+              label={`Call ${title}`}
+              onPress={() => dialPhone(phone)}
+            />
+          )}
         </Row>
       }
     />

@@ -13,14 +13,37 @@ export const PersonListFields = () => {
       {fields.map(({ id }, index) => (
         <Card key={id}>
           <Stack gap="md">
-            <FormTextField name={`persons.${index}.name`} label="Person’s name" kind="name" />
-            <FormTextField name={`persons.${index}.phone`} label="Person’s phone" kind="phone" />
-            <FormTextField name={`persons.${index}.email`} label="Person’s e-mail" kind="email" />
-            <Button title="Remove person" variant="dangerText" size="small" onPress={() => remove(index)} />
+            <FormTextField
+              name={`persons.${index}.name`}
+              label="Person’s name"
+              kind="name"
+            />
+            <FormTextField
+              name={`persons.${index}.phone`}
+              label="Person’s phone"
+              kind="phone"
+            />
+            <FormTextField
+              name={`persons.${index}.email`}
+              label="Person’s e-mail"
+              kind="email"
+            />
+            <Button
+              title="Remove person"
+              variant="dangerText"
+              size="small"
+              onPress={() => remove(index)}
+            />
           </Stack>
         </Card>
       ))}
-      <Button title="Add person" icon="add" variant="outline" size="small" onPress={() => append(buildPerson())} />
+      <Button
+        title="Add person"
+        icon="add"
+        variant="outline"
+        size="small"
+        onPress={() => append(buildPerson())}
+      />
     </>
   );
 };

@@ -7,8 +7,16 @@ export const HomeActions = ({ onNewDocument }) => {
     <QuickActions
       actions={[
         { icon: 'note-add', label: 'New document', onPress: onNewDocument },
-        { icon: 'person-add', label: 'New contact', onPress: () => navigation.navigate('ContactEdit') },
-        { icon: 'add-box', label: 'New product', onPress: () => navigation.navigate('ProductEdit') },
+        {
+          icon: 'person-add',
+          label: 'New contact',
+          onPress: () => navigation.navigate('ContactEdit'),
+        },
+        {
+          icon: 'add-box',
+          label: 'New product',
+          onPress: () => navigation.navigate('ProductEdit'),
+        },
       ]}
     />
   );

@@ -10,9 +10,13 @@ export const InitialSyncProgress = () => {
   return (
     <Card>
       <Stack gap="sm">
-        <Text variant="bodyStrong">Downloading your data · {Math.floor(progress * 100)}%</Text>
+        <Text variant="bodyStrong">
+          Downloading your data · {Math.floor(progress * 100)}%
+        </Text>
         <ProgressBar label="Download progress" progress={progress} />
-        <Text variant="caption" color="textSecondary">You can start working. Lists and figures fill in as it arrives.</Text>
+        <Text variant="caption" color="textSecondary">
+          You can start working. Lists and figures fill in as it arrives.
+        </Text>
       </Stack>
     </Card>
   );

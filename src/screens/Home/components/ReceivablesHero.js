@@ -13,7 +13,9 @@ export const ReceivablesHero = () => {
   const today = useToday();
   const { formatMoney } = useFormat();
   const openDocumentList = useOpenDocumentList();
-  const { waitingTotal, overdueTotal, onTimeTotal } = useFocusedSelector(state => selectReceivablesSummary(state, today));
+  const { waitingTotal, overdueTotal, onTimeTotal } = useFocusedSelector(
+    state => selectReceivablesSummary(state, today),
+  );
   const hasReceivables = toDecimal(waitingTotal).gt(0);
 
   return (
@@ -25,12 +27,21 @@ export const ReceivablesHero = () => {
     >
       {hasReceivables && (
         <>
-          <ProgressBar onBrand label="Overdue share" progress={toDecimal(overdueTotal).div(waitingTotal).toNumber()} />
+          <ProgressBar
+            onBrand
+            label="Overdue share"
+            progress={toDecimal(overdueTotal).div(waitingTotal).toNumber()}
+          />
           <View style={styles.legend}>
             <Text variant="caption" color="onBrandMuted">
-              <Text variant="captionStrong" color="accent">{formatMoney(overdueTotal)}</Text> overdue
+              <Text variant="captionStrong" color="accent">
+                {formatMoney(overdueTotal)}
+              </Text>{' '}
+              overdue
             </Text>
-            <Text variant="caption" color="onBrandMuted">{formatMoney(onTimeTotal)} on time</Text>
+            <Text variant="caption" color="onBrandMuted">
+              {formatMoney(onTimeTotal)} on time
+            </Text>
           </View>
         </>
       )}
@@ -39,5 +50,10 @@ export const ReceivablesHero = () => {
 };
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

@@ -11,7 +11,16 @@ export const RecentDocuments = ({ onNewDocument }) => {
   const isLoading = useIsCollectionLoading('document');
 
   if (documents.length > 0) {
-    return <DocumentSection title="Recent documents" documents={documents.filter(document => !document.archivedAt)} />;
+    return (
+      <DocumentSection
+        title="Recent documents"
+        documents={documents.filter(document => !document.archivedAt)}
+      />
+    );
   }
-  return isLoading ? <ListSkeleton /> : <FirstSteps onNewDocument={onNewDocument} />;
+  return isLoading ? (
+    <ListSkeleton />
+  ) : (
+    <FirstSteps onNewDocument={onNewDocument} />
+  );
 };

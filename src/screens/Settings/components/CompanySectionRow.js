@@ -9,5 +9,13 @@ export const CompanySectionRow = ({ section }) => {
   const company = useCompany();
   const format = useFormat();
   const { icon, title, summarize } = COMPANY_SECTIONS[section];
-  return <ListRow icon={icon} title={title} subtitle={summarize(company, format)} chevron onPress={() => navigation.navigate('CompanySettings', { section })} />;
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={summarize(company, format)}
+      chevron
+      onPress={() => navigation.navigate('CompanySettings', { section })}
+    />
+  );
 };

@@ -4,7 +4,10 @@ import { ListSkeleton } from '../../../components/common';
 import { RejectionNotice } from '../../../components/sync/RejectionNotice';
 import { DOCUMENT_TYPES } from '../../../features/documents/documentTypes';
 import { formatNextNumber } from '../../../features/numberRanges/numberRangeRules';
-import { useRecords, useSyncState } from '../../../features/records/recordsHooks';
+import {
+  useRecords,
+  useSyncState,
+} from '../../../features/records/recordsHooks';
 import { useToday } from '../../../hooks/useToday';
 import { NumberRangeSheet } from './NumberRangeSheet';
 
@@ -12,13 +15,24 @@ const NumberRangeRow = ({ range, onPress }) => {
   const today = useToday();
   const syncState = useSyncState(range.id);
   const { icon, label } = DOCUMENT_TYPES[range.documentType];
-  return <ListRow icon={icon} title={label} subtitle={`Next: ${formatNextNumber(range, today)}`} syncState={syncState} chevron onPress={onPress} />;
+  return (
+    <ListRow
+      icon={icon}
+      title={label}
+      subtitle={`Next: ${formatNextNumber(range, today)}`}
+      syncState={syncState}
+      chevron
+      onPress={onPress}
+    />
+  );
 };
 
 export const NumberRangeList = ({ documentTypes }) => {
   const allRanges = useRecords('numberRange');
   const [editedRange, setEditedRange] = useState(null);
-  const ranges = documentTypes.flatMap(type => allRanges.filter(range => range.documentType === type));
+  const ranges = documentTypes.flatMap(type =>
+    allRanges.filter(range => range.documentType === type),
+  );
 
   // The server creates every range with the company, so an empty list is still loading.
   if (ranges.length === 0) {
@@ -31,10 +45,19 @@ export const NumberRangeList = ({ documentTypes }) => {
       ))}
       <ListCard>
         {ranges.map(range => (
-          <NumberRangeRow key={range.id} range={range} onPress={() => setEditedRange(range)} />
+          <NumberRangeRow
+            key={range.id}
+            range={range}
+            onPress={() => setEditedRange(range)}
+          />
         ))}
       </ListCard>
-      {editedRange && <NumberRangeSheet range={editedRange} onClose={() => setEditedRange(null)} />}
+      {editedRange && (
+        <NumberRangeSheet
+          range={editedRange}
+          onClose={() => setEditedRange(null)}
+        />
+      )}
     </>
   );
 };

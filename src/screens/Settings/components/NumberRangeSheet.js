@@ -2,10 +2,23 @@ import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { AmountRow } from '../../../components/cards';
 import { Row } from '../../../components/common';
-import { FormIntegerField, FormSheet, FormSwitchField, FormTextField } from '../../../components/forms';
+import {
+  FormIntegerField,
+  FormSheet,
+  FormSwitchField,
+  FormTextField,
+} from '../../../components/forms';
 import { NUMBER_PREFIX_MAX_LENGTH } from '../../../constants/limits';
-import { DOCUMENT_TYPES, getTypeNoun } from '../../../features/documents/documentTypes';
-import { findRepeatedNumber, formatNextNumber, MAX_NEXT_VALUE, MAX_WIDTH } from '../../../features/numberRanges/numberRangeRules';
+import {
+  DOCUMENT_TYPES,
+  getTypeNoun,
+} from '../../../features/documents/documentTypes';
+import {
+  findRepeatedNumber,
+  formatNextNumber,
+  MAX_NEXT_VALUE,
+  MAX_WIDTH,
+} from '../../../features/numberRanges/numberRangeRules';
 import { useRecords } from '../../../features/records/recordsHooks';
 import { saveRecord } from '../../../features/records/recordsThunks';
 import { useToday } from '../../../hooks/useToday';
@@ -16,15 +29,25 @@ export const NumberRangeSheet = ({ range, onClose }) => {
   const dispatch = useDispatch();
   const today = useToday();
   const documents = useRecords('document');
-  const form = useForm({ defaultValues: { prefix, includesYear, width, nextValue } });
+  const form = useForm({
+    defaultValues: { prefix, includesYear, width, nextValue },
+  });
 
   const validateUniqueness = (_nextValue, values) => {
     const repeatedNumber = findRepeatedNumber(values, documents);
-    return !repeatedNumber || `${repeatedNumber} is already used. Start above it.`;
+    return (
+      !repeatedNumber || `${repeatedNumber} is already used. Start above it.`
+    );
   };
 
   const saveRange = async values => {
-    await dispatch(saveRecord({ entityType: 'numberRange', id, changes: pickChangedFields(range, values) }));
+    await dispatch(
+      saveRecord({
+        entityType: 'numberRange',
+        id,
+        changes: pickChangedFields(range, values),
+      }),
+    );
     onClose();
   };
 
@@ -32,14 +55,38 @@ export const NumberRangeSheet = ({ range, onClose }) => {
     <FormSheet
       form={form}
       title={`${DOCUMENT_TYPES[documentType].label} numbers`}
-      summary={<AmountRow strong label={`Next ${getTypeNoun(documentType)}`} amount={formatNextNumber(form.watch(), today)} />}
+      summary={
+        <AmountRow
+          strong
+          label={`Next ${getTypeNoun(documentType)}`}
+          amount={formatNextNumber(form.watch(), today)}
+        />
+      }
       onSubmit={saveRange}
       onClose={onClose}
     >
-      <FormTextField name="prefix" label="Prefix" kind="code" maxLength={NUMBER_PREFIX_MAX_LENGTH} />
+      <FormTextField
+        name="prefix"
+        label="Prefix"
+        kind="code"
+        maxLength={NUMBER_PREFIX_MAX_LENGTH}
+      />
       <Row gap="md" align="flex-start" fill>
-        <FormIntegerField name="nextValue" label="Next number" min={1} max={MAX_NEXT_VALUE} required="Enter a number." rules={{ validate: validateUniqueness }} />
-        <FormIntegerField name="width" label="Digits" min={1} max={MAX_WIDTH} required="Enter a number." />
+        <FormIntegerField
+          name="nextValue"
+          label="Next number"
+          min={1}
+          max={MAX_NEXT_VALUE}
+          required="Enter a number."
+          rules={{ validate: validateUniqueness }}
+        />
+        <FormIntegerField
+          name="width"
+          label="Digits"
+          min={1}
+          max={MAX_WIDTH}
+          required="Enter a number."
+        />
       </Row>
       <FormSwitchField name="includesYear" label="Include the year" />
     </FormSheet>

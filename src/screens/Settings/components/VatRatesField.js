@@ -1,6 +1,11 @@
 import { useController, useForm } from 'react-hook-form';
 import { ListCard, ListRow } from '../../../components/cards';
-import { Button, IconButton, Row, SectionHeader } from '../../../components/common';
+import {
+  Button,
+  IconButton,
+  Row,
+  SectionHeader,
+} from '../../../components/common';
 import { FormPercentField, FormSheet } from '../../../components/forms';
 import { useFormat } from '../../../context/FormatContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
@@ -13,8 +18,21 @@ const NewRateSheet = ({ onAdd, onClose }) => {
     onClose();
   };
   return (
-    <FormSheet form={form} title="New VAT rate" submitLabel="Add" onSubmit={addRate} onClose={onClose}>
-      <FormPercentField name="rate" label="Rate" autoFocus required="Enter a rate." min={0} max={100} />
+    <FormSheet
+      form={form}
+      title="New VAT rate"
+      submitLabel="Add"
+      onSubmit={addRate}
+      onClose={onClose}
+    >
+      <FormPercentField
+        name="rate"
+        label="Rate"
+        autoFocus
+        required="Enter a rate."
+        min={0}
+        max={100}
+      />
     </FormSheet>
   );
 };
@@ -29,7 +47,13 @@ export const VatRatesField = ({ name }) => {
   const renderRate = (rate, index) => {
     const title = formatPercent(rate);
     if (index === 0) {
-      return <ListRow key={rate} title={title} badge={{ label: 'Usual rate', tone: 'brand' }} />;
+      return (
+        <ListRow
+          key={rate}
+          title={title}
+          badge={{ label: 'Usual rate', tone: 'brand' }}
+        />
+      );
     }
     return (
       <ListRow
@@ -37,8 +61,20 @@ export const VatRatesField = ({ name }) => {
         title={title}
         trailing={
           <Row gap="xs">
-            <Button title="Make usual" label={`Make ${title} the usual rate`} variant="text" size="small" onPress={() => setRates([rate, ...field.value])} />
-            <IconButton icon="close" label={`Remove ${title}`} onPress={() => setRates(field.value.filter(other => other !== rate))} />
+            <Button
+              title="Make usual"
+              label={`Make ${title} the usual rate`}
+              variant="text"
+              size="small"
+              onPress={() => setRates([rate, ...field.value])}
+            />
+            <IconButton
+              icon="close"
+              label={`Remove ${title}`}
+              onPress={() =>
+                setRates(field.value.filter(other => other !== rate))
+              }
+            />
           </Row>
         }
       />
@@ -47,9 +83,18 @@ export const VatRatesField = ({ name }) => {
 
   return (
     <>
-      <SectionHeader title="VAT rates" actionLabel="Add rate" onAction={newRateSheet.open} />
+      <SectionHeader
+        title="VAT rates"
+        actionLabel="Add rate"
+        onAction={newRateSheet.open}
+      />
       <ListCard>{field.value.map(renderRate)}</ListCard>
-      {newRateSheet.visible && <NewRateSheet onAdd={rate => setRates([...field.value, rate])} onClose={newRateSheet.close} />}
+      {newRateSheet.visible && (
+        <NewRateSheet
+          onAdd={rate => setRates([...field.value, rate])}
+          onClose={newRateSheet.close}
+        />
+      )}
     </>
   );
 };

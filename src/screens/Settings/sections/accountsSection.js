@@ -15,7 +15,16 @@ const ChartTemplateFields = () => {
           aria-checked={value === field.value}
           title={label}
           subtitle={subtitle}
-          thumbnail={<Icon name={value === field.value ? 'radio-button-checked' : 'radio-button-unchecked'} color="brand" />}
+          thumbnail={
+            <Icon
+              name={
+                value === field.value
+                  ? 'radio-button-checked'
+                  : 'radio-button-unchecked'
+              }
+              color="brand"
+            />
+          }
           onPress={() => field.onChange(value)}
         />
       ))}
@@ -27,7 +36,12 @@ export const accountsSection = {
   title: 'Chart of accounts',
   icon: 'menu-book',
   Fields: ChartTemplateFields,
-  summarize: company => CHART_TEMPLATE_OPTIONS.find(option => option.value === company.chartTemplate).label,
+  summarize: company =>
+    CHART_TEMPLATE_OPTIONS.find(
+      option => option.value === company.chartTemplate,
+    ).label,
   toFormValues: ({ chartTemplate }) => ({ chartTemplate }),
-  suggestFormValues: company => ({ chartTemplate: getCountryProfile(company.address.country).chartTemplate }),
+  suggestFormValues: company => ({
+    chartTemplate: getCountryProfile(company.address.country).chartTemplate,
+  }),
 };

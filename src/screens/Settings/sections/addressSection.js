@@ -7,7 +7,12 @@ const AddressAndContactFields = () => (
   <>
     <AddressFields name="address" includesCountry={false} />
     <FormTextField name="phone" label="Phone" kind="phone" />
-    <FormTextField name="email" label="E-mail" kind="email" hint="Customers’ replies go to this address." />
+    <FormTextField
+      name="email"
+      label="E-mail"
+      kind="email"
+      hint="Customers’ replies go to this address."
+    />
     <FormTextField name="website" label="Website" kind="url" />
   </>
 );
@@ -17,6 +22,14 @@ export const addressSection = {
   icon: 'place',
   Fields: AddressAndContactFields,
   summarize: company => formatAddress(company.address) || 'No address yet',
-  toFormValues: ({ address, phone, email, website }) => ({ address: { street: '', zip: '', city: '', ...address }, phone, email, website }),
-  toCompanyFields: values => ({ ...values, address: trimFields(values.address) }),
+  toFormValues: ({ address, phone, email, website }) => ({
+    address: { street: '', zip: '', city: '', ...address },
+    phone,
+    email,
+    website,
+  }),
+  toCompanyFields: values => ({
+    ...values,
+    address: trimFields(values.address),
+  }),
 };

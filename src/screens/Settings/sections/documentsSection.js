@@ -13,20 +13,49 @@ const EXAMPLE_AMOUNT = '1234.5';
 const listLocaleOptions = (currency, exampleDate) =>
   LOCALE_OPTIONS.map(option => {
     const { formatMoney, formatDate } = createFormat(option.value, currency);
-    return { ...option, subtitle: joinDetails([formatMoney(EXAMPLE_AMOUNT), formatDate(exampleDate)]) };
+    return {
+      ...option,
+      subtitle: joinDetails([
+        formatMoney(EXAMPLE_AMOUNT),
+        formatDate(exampleDate),
+      ]),
+    };
   });
 
 const DocumentFields = () => {
   const { currency, timeZone } = useCompany();
   const today = useToday();
-  const localeOptions = useMemo(() => listLocaleOptions(currency, today), [currency, today]);
-  const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
+  const localeOptions = useMemo(
+    () => listLocaleOptions(currency, today),
+    [currency, today],
+  );
+  const timeZoneOptions = useMemo(
+    () => listTimeZoneOptions(timeZone),
+    [timeZone],
+  );
 
   return (
     <>
-      <FormSelectField name="locale" label="Document language" options={localeOptions} hint="Also sets how amounts and dates are written." />
-      <FormSelectField name="timeZone" label="Time zone" options={timeZoneOptions} searchable />
-      <FormIntegerField name="offerValidityDays" label="Offers are valid for" suffix="days" min={1} max={MAX_TERM_DAYS} required="Enter a number of days." />
+      <FormSelectField
+        name="locale"
+        label="Document language"
+        options={localeOptions}
+        hint="Also sets how amounts and dates are written."
+      />
+      <FormSelectField
+        name="timeZone"
+        label="Time zone"
+        options={timeZoneOptions}
+        searchable
+      />
+      <FormIntegerField
+        name="offerValidityDays"
+        label="Offers are valid for"
+        suffix="days"
+        min={1}
+        max={MAX_TERM_DAYS}
+        required="Enter a number of days."
+      />
     </>
   );
 };
@@ -35,6 +64,11 @@ export const documentsSection = {
   title: 'Language and dates',
   icon: 'translate',
   Fields: DocumentFields,
-  summarize: company => LOCALE_OPTIONS.find(option => option.value === company.locale)?.label,
-  toFormValues: ({ locale, timeZone, offerValidityDays }) => ({ locale, timeZone, offerValidityDays }),
+  summarize: company =>
+    LOCALE_OPTIONS.find(option => option.value === company.locale)?.label,
+  toFormValues: ({ locale, timeZone, offerValidityDays }) => ({
+    locale,
+    timeZone,
+    offerValidityDays,
+  }),
 };

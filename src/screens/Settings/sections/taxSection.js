@@ -1,5 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { FormSelectField, FormSwitchField, FormTextField } from '../../../components/forms';
+import {
+  FormSelectField,
+  FormSwitchField,
+  FormTextField,
+} from '../../../components/forms';
 import { useCompany } from '../../../features/company/companyHooks';
 import { CURRENCY_OPTIONS } from '../../../features/company/companyOptions';
 import { getCountryProfile } from '../../../features/company/countries';
@@ -11,9 +15,18 @@ const TaxFields = () => {
   const isExempt = useWatch({ name: 'isExempt' });
   return (
     <>
-      <FormSelectField name="currency" label="Currency" options={CURRENCY_OPTIONS} searchable />
+      <FormSelectField
+        name="currency"
+        label="Currency"
+        options={CURRENCY_OPTIONS}
+        searchable
+      />
       <FormTextField name="taxId" label={taxIdLabel} kind="code" />
-      <FormSwitchField name="isExempt" label="I don’t charge VAT" hint="For a small or unregistered business. Your invoices say so." />
+      <FormSwitchField
+        name="isExempt"
+        label="I don’t charge VAT"
+        hint="For a small or unregistered business. Your invoices say so."
+      />
       {!isExempt && <VatRatesField name="defaultVat" />}
     </>
   );
@@ -31,7 +44,20 @@ export const taxSection = {
   icon: 'percent',
   Fields: TaxFields,
   summarize: (company, format) =>
-    joinDetails([company.currency, company.taxTreatment === 'exempt' ? 'No VAT' : `VAT ${format.formatPercent(company.defaultVat[0] ?? '0')}`]),
-  toFormValues: ({ currency, taxId, defaultVat, taxTreatment }) => ({ currency, taxId, defaultVat, isExempt: taxTreatment === 'exempt' }),
-  toCompanyFields: ({ isExempt, ...values }, company) => ({ ...values, taxTreatment: resolveTaxTreatment(isExempt, company.taxTreatment) }),
+    joinDetails([
+      company.currency,
+      company.taxTreatment === 'exempt'
+        ? 'No VAT'
+        : `VAT ${format.formatPercent(company.defaultVat[0] ?? '0')}`,
+    ]),
+  toFormValues: ({ currency, taxId, defaultVat, taxTreatment }) => ({
+    currency,
+    taxId,
+    defaultVat,
+    isExempt: taxTreatment === 'exempt',
+  }),
+  toCompanyFields: ({ isExempt, ...values }, company) => ({
+    ...values,
+    taxTreatment: resolveTaxTreatment(isExempt, company.taxTreatment),
+  }),
 };
