@@ -1,3 +1,4 @@
+import { contactCommands } from '../features/contacts/contactCommands';
 import { documentCommands } from '../features/documents/documentCommands';
 import { paymentCommands } from '../features/payments/paymentCommands';
 
@@ -28,4 +29,8 @@ import { paymentCommands } from '../features/payments/paymentCommands';
  *
  * @type {Record<string, Command>}
  */
-export const commands = { ...documentCommands, ...paymentCommands };
+export const commands = {
+  ...contactCommands,
+  ...documentCommands,
+  ...paymentCommands,
+};

@@ -15,7 +15,7 @@ const defineArchiveCommand = ({ action, label }) => ({
 });
 
 /** The payload is `{archivedAt}`, shown until the server confirms the command. */
-export const contactsCommands = {
+export const contactCommands = {
   archiveContact: defineArchiveCommand({ action: 'archive', label: 'Archive' }),
   restoreContact: defineArchiveCommand({ action: 'restore', label: 'Restore' }),
 };
