@@ -126,6 +126,7 @@ components:
     Amount:
       pattern: ^-?[0-9]{1,15}(\.[0-9]{1,2})?$
       type: string
+      x-error-message: Enter an amount with up to 15 digits and 2 decimals, such as "12.50".
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
@@ -325,6 +326,7 @@ components:
           items:
             $ref: '#/components/schemas/Percentage'
           maxItems: 20
+          minItems: 1
           type: array
         dunningLevels:
           items:
@@ -350,7 +352,9 @@ components:
         logoUrl:
           $ref: '#/components/schemas/NullableMediaUrl'
         name:
-          $ref: '#/components/schemas/Name'
+          description: Empty until the company is saved for the first time.
+          maxLength: 200
+          type: string
         offerValidityDays:
           maximum: 365
           minimum: 1
@@ -502,12 +506,14 @@ components:
     Date:
       format: date
       type: string
+      x-error-message: Enter a valid date from 1900 on, such as 2027-03-15.
       x-go-type: civil.Date
       x-go-type-import:
         path: corbel/server/internal/civil
     Decimal:
       pattern: ^-?[0-9]{1,12}(\.[0-9]{1,4})?$
       type: string
+      x-error-message: Enter a number with up to 12 digits and 4 decimals, such as "12.5".
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
@@ -856,6 +862,7 @@ components:
       nullable: true
       pattern: ^-?[0-9]{1,15}(\.[0-9]{1,2})?$
       type: string
+      x-error-message: Enter an amount with up to 15 digits and 2 decimals, such as "12.50".
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
@@ -864,6 +871,7 @@ components:
       format: date
       nullable: true
       type: string
+      x-error-message: Enter a valid date from 1900 on, such as 2027-03-15.
       x-go-type: civil.Date
       x-go-type-import:
         path: corbel/server/internal/civil
@@ -878,6 +886,7 @@ components:
       nullable: true
       pattern: ^([0-9]{1,2}(\.[0-9]{1,4})?|100(\.0{1,4})?)$
       type: string
+      x-error-message: Enter a percentage from "0" to "100".
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
@@ -1096,6 +1105,7 @@ components:
     Percentage:
       pattern: ^([0-9]{1,2}(\.[0-9]{1,4})?|100(\.0{1,4})?)$
       type: string
+      x-error-message: Enter a percentage from "0" to "100".
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
@@ -1790,6 +1800,7 @@ paths:
       summary: Send a one-time code by e-mail
       tags:
         - auth
+      x-body-limit-mb: 1
   /auth/sign-out:
     post:
       operationId: revokeCurrentSession
@@ -1823,6 +1834,7 @@ paths:
       summary: Exchange a one-time code for a session token
       tags:
         - auth
+      x-body-limit-mb: 1
   /company:
     get:
       operationId: getCompany
@@ -1933,6 +1945,44 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: Create or replace one contact
+      tags:
+        - contacts
+  /contacts/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: archiveContact
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: The stored contact
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Archive one contact
+      tags:
+        - contacts
+  /contacts/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: restoreContact
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: The stored contact
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Take one contact out of the archive
       tags:
         - contacts
   /documents:
@@ -2116,6 +2166,7 @@ paths:
         - ledger
   /media:
     post:
+      description: JPEG, PNG, GIF or WebP, up to 15 MB and 50 megapixels. An id is stored once.
       operationId: uploadMedia
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -2145,6 +2196,8 @@ paths:
       summary: Upload an image
       tags:
         - media
+      x-body-limit-mb: 15
+      x-timeout-seconds: 600
   /media/{id}:
     get:
       operationId: getMedia

@@ -4,6 +4,7 @@ paths:
       operationId: requestSignInCode
       tags: [auth]
       summary: Send a one-time code by e-mail
+      x-body-limit-mb: 1
       security: []
       requestBody:
         required: true
@@ -19,6 +20,7 @@ paths:
       operationId: verifySignInCode
       tags: [auth]
       summary: Exchange a one-time code for a session token
+      x-body-limit-mb: 1
       security: []
       requestBody:
         required: true

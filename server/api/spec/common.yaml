@@ -100,6 +100,7 @@ components:
     Date: &date
       type: string
       format: date
+      x-error-message: Enter a valid date from 1900 on, such as 2027-03-15.
       x-go-type: civil.Date
       x-go-type-import: { path: corbel/server/internal/civil }
     NullableDate:
@@ -107,16 +108,19 @@ components:
     Decimal: &decimal
       type: string
       pattern: '^-?[0-9]{1,12}(\.[0-9]{1,4})?$'
+      x-error-message: Enter a number with up to 12 digits and 4 decimals, such as "12.5".
       x-go-type: decimal.Decimal
       x-go-type-import: { path: github.com/shopspring/decimal }
     Amount: &amount
       <<: *decimal
       pattern: '^-?[0-9]{1,15}(\.[0-9]{1,2})?$'
+      x-error-message: Enter an amount with up to 15 digits and 2 decimals, such as "12.50".
     NullableAmount:
       { <<: *amount, nullable: true, x-go-type-skip-optional-pointer: false }
     Percentage: &percentage
       <<: *decimal
       pattern: '^([0-9]{1,2}(\.[0-9]{1,4})?|100(\.0{1,4})?)$'
+      x-error-message: Enter a percentage from "0" to "100".
     NullablePercentage:
       {
         <<: *percentage,

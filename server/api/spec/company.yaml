@@ -53,7 +53,10 @@ components:
       required: [version, name]
       properties:
         version: { $ref: '#/components/schemas/Version' }
-        name: { $ref: '#/components/schemas/Name' }
+        name:
+          description: Empty until the company is saved for the first time.
+          type: string
+          maxLength: 200
         tagline: { $ref: '#/components/schemas/ShortText' }
         ownerName: { $ref: '#/components/schemas/ShortText' }
         taxId:
@@ -83,6 +86,7 @@ components:
         defaultVat:
           description: The first rate is the default.
           type: array
+          minItems: 1
           maxItems: 20
           items: { $ref: '#/components/schemas/Percentage' }
         taxTreatment: { $ref: '#/components/schemas/TaxTreatment' }

@@ -61,6 +61,38 @@ paths:
         '204':
           description: Deleted
         default: { $ref: '#/components/responses/Problem' }
+  /contacts/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: archiveContact
+      tags: [contacts]
+      summary: Archive one contact
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored contact
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Contact' }
+        default: { $ref: '#/components/responses/Problem' }
+  /contacts/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: restoreContact
+      tags: [contacts]
+      summary: Take one contact out of the archive
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored contact
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Contact' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
     ContactRole:

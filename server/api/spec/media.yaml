@@ -4,6 +4,9 @@ paths:
       operationId: uploadMedia
       tags: [media]
       summary: Upload an image
+      description: JPEG, PNG, GIF or WebP, up to 15 MB and 50 megapixels. An id is stored once.
+      x-body-limit-mb: 15
+      x-timeout-seconds: 600
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
