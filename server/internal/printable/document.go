@@ -207,3 +207,11 @@ func (d *Document) PaymentReference() string {
 	}
 	return d.Number
 }
+
+// RequestsPayment reports whether the document is an invoice of any type or a reminder.
+func (d *Document) RequestsPayment() bool {
+	return d.Type == "invoice" || d.Type == "partialInvoice" || d.Type == "finalInvoice" || d.Type == "reminder"
+}
+
+// ShowsPrices reports whether tables, totals and charts print amounts.
+func (d *Document) ShowsPrices() bool { return !d.ArePricesHidden && d.Type != "deliveryNote" }

@@ -29,6 +29,11 @@ type Value struct {
 	Boolean bool
 }
 
+// IsNumeric reports whether the value is money, a number or a percentage.
+func (v Value) IsNumeric() bool {
+	return v.Kind == KindMoney || v.Kind == KindNumber || v.Kind == KindPercent
+}
+
 // Text returns a text value.
 func Text(text string) Value { return Value{Kind: KindText, Text: text} }
 
