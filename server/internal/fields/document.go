@@ -17,6 +17,7 @@ func (s *Scope) buildDocumentGroup() Group {
 	}
 	return Group{"Document", []Field{
 		{"title", "Title", printable.Text(s.Title)},
+		{"runningTitle", "Title and number", printable.Text(joinNonEmpty(" ", s.Title, document.Number))},
 		{"number", "Number", printable.Text(cmp.Or(document.Number, s.Locale.Translate("Draft", "Entwurf")))},
 		{"date", "Date", printable.Date(document.Date)},
 		{"dueDate", "Due date", printable.Date(document.DueDate)},
@@ -62,6 +63,7 @@ func (s *Scope) buildWorkGroup() Group {
 	}
 	return Group{"Work", []Field{
 		{"itemCount", "Number of items", printable.Integer(itemCount)},
+		{"hasPositions", "Has positions", printable.Boolean(len(document.Positions) > 0)},
 		{"fault", "Reported fault", printable.Text(document.Fault)},
 		{"workDone", "Work done", printable.Text(document.WorkDone)},
 		{"hasTimeEntries", "Has time entries", printable.Boolean(len(document.TimeEntries) > 0)},

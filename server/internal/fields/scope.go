@@ -97,10 +97,12 @@ func (s *Scope) storeValues(group Group) {
 
 func (s *Scope) buildReportGroup() Group {
 	report := s.Report
+	period := s.Locale.FormatPeriod(report.StartDate, report.EndDate)
 	fields := []Field{
 		{"title", "Title", printable.Text(s.Title)},
+		{"runningTitle", "Title and period", printable.Text(joinNonEmpty(" · ", s.Title, period))},
 		{"subtitle", "Subtitle", printable.Text(report.Subtitle)},
-		{"period", "Period", printable.Text(s.Locale.FormatPeriod(report.StartDate, report.EndDate))},
+		{"period", "Period", printable.Text(period)},
 		{"startDate", "First day", printable.Date(report.StartDate)},
 		{"endDate", "Last day", printable.Date(report.EndDate)},
 	}

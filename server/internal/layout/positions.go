@@ -62,14 +62,17 @@ func (r *renderer) buildPositionTable(block *design.Block) table {
 	return content
 }
 
-// selectColumns removes the price columns if prices are hidden, and adds the VAT rate before the
-// line net if the document has several rates.
+// selectColumns removes the product number if no position has one and the price columns if prices
+// are hidden. It adds the VAT rate before the line net if the document has several rates.
 func (r *renderer) selectColumns(block *design.Block) []design.Column {
 	columns := slices.Clone(block.Columns)
 	if len(columns) == 0 {
 		columns = slices.Clone(defaultColumns)
 	}
 	document := r.scope.Document
+	if !slices.ContainsFunc(document.Positions, func(position printable.Position) bool { return position.ProductNumber != "" }) {
+		columns = slices.DeleteFunc(columns, func(column design.Column) bool { return column.Key == columnProductNumber })
+	}
 	if !document.ShowsPrices() {
 		return slices.DeleteFunc(columns, func(column design.Column) bool { return slices.Contains(priceColumns, column.Key) })
 	}

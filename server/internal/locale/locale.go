@@ -89,6 +89,20 @@ func (l Locale) TaxName() string {
 	}
 }
 
+// BankCodeName returns what the region calls the number that identifies a bank.
+func (l Locale) BankCodeName() string {
+	switch l.region {
+	case "US", "CA":
+		return "Routing number"
+	case "GB", "IE":
+		return "Sort code"
+	case "AU":
+		return "BSB"
+	default:
+		return l.Translate("Bank code", "BLZ")
+	}
+}
+
 // FormatCountry returns the name of the country with the ISO 3166-1 code.
 func (l Locale) FormatCountry(code string) string {
 	region, err := language.ParseRegion(code)
