@@ -53,7 +53,7 @@ const assignNewIds = positions => {
 };
 
 /**
- * Moves all local edits of a draft to a new draft, and leaves a notice on the copy.
+ * Moves all local edits of a draft to a new draft, and leaves a notice on the original.
  *
  * @param {'changed' | 'finalized' | 'deleted'} cause What another device did to the original.
  */
@@ -69,11 +69,11 @@ export const keepDraftAsCopy = (outbox, { entityType, recordId }, cause) => {
     changes: { ...draft, positions: assignNewIds(draft.positions) },
   });
   const notice = rejectMutation(
-    buildMutation('notice', { entityType, recordId: copy.recordId }),
+    buildMutation('notice', { entityType, recordId }),
     {
       code: 'kept_as_copy',
       message: `This draft was ${cause} on another device while you were editing it. Your version was kept as a copy.`,
-      originalId: recordId,
+      copyId: copy.recordId,
     },
   );
   const remaining = outbox.filter(mutation => !saves.includes(mutation));

@@ -2,7 +2,7 @@ import { getTargetIds } from './mutationEffects';
 
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
-const isBlocking = mutation =>
+export const isBlocking = mutation =>
   Boolean(mutation.rejection) && mutation.kind !== 'notice';
 
 /** Finds the other records of `outbox` that a mutation names at any depth, media URLs included. */

@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { getTargetIds } from './mutationEffects';
+import { collectWithDependents, isBlocking } from './outboxOrdering';
 
 const NO_MUTATIONS = [];
 
@@ -35,4 +36,20 @@ export const selectSyncState = (state, id) => {
     return 'synced';
   }
   return mutations.some(({ rejection }) => rejection) ? 'rejected' : 'pending';
+};
+
+/** The rejected mutations that write a record or block one that does. Not memoized. */
+export const selectRejectionsAffecting = (state, id) => {
+  const mutations = selectRecordMutations(state, id);
+  return selectRejectedMutations(state).filter(rejected => {
+    const affected = collectWithDependents(
+      selectOutbox(state),
+      other => other === rejected,
+    );
+    return mutations.some(
+      mutation =>
+        mutation === rejected ||
+        (isBlocking(rejected) && affected.has(mutation)),
+    );
+  });
 };

@@ -32,8 +32,8 @@ const setRequest = (outbox, mutation, request) =>
 const setRejection = (outbox, mutation, rejection) =>
   replaceMutation(outbox, rejectMutation(mutation, rejection));
 
-const findCopyCause = ({ entityType }, record, conflicts) => {
-  if (!ENTITIES[entityType].hasDetachedPositions) {
+const findCopyCause = ({ entityType, isNew }, record, conflicts) => {
+  if (isNew || !ENTITIES[entityType].hasDetachedPositions) {
     return null;
   }
   if (record === null) {

@@ -33,7 +33,7 @@ export const ENTITIES = {
       'vatTotal',
     ],
     hasDetachedPositions: true,
-    isLocked: record => Boolean(record.number),
+    isLocked: record => Boolean(record.finalizedAt),
     draftFields: { status: 'draft', number: null, finalizedAt: null },
   },
   measurement: { path: '/measurements', label: 'Measurement' },

@@ -1,3 +1,4 @@
+import { AppError } from '../../services/api/errors';
 import { runWithWriteLock } from '../../store/accountThunks';
 import { commands } from '../../store/commands';
 import { buildCommand, buildDelete, buildSave } from '../outbox/mutations';
@@ -15,30 +16,43 @@ export {
 } from '../outbox/outboxThunks';
 export { loadCollection, loadDocumentPositions } from './confirmedRecordThunks';
 
-/** Enqueues `buildMutation(record)`, where `record` is what the user sees, with its positions. */
+/** Enqueues `buildMutation(record, confirmedRecord)`; `record` is what the user sees, with its positions. */
 const enqueueForRecord =
   (entityType, id, buildMutation) => async (dispatch, getState) => {
     await dispatch(
       runWithWriteLock(async () => {
-        await dispatch(loadConfirmedRecord(entityType, id));
+        const confirmedRecord = await dispatch(
+          loadConfirmedRecord(entityType, id),
+        );
         const record = attachPositions(
           entityType,
           selectRecord(getState(), entityType, id),
           selectDocumentPositions(getState(), id),
         );
         await dispatch(
-          updateOutbox(outbox => addMutation(outbox, buildMutation(record))),
+          updateOutbox(outbox =>
+            addMutation(outbox, buildMutation(record, confirmedRecord)),
+          ),
         );
       }),
     );
     dispatch(syncRequested());
   };
 
-/** Creates the record or patches its top-level fields. Resolves once the edit is stored. */
+/**
+ * Creates the record or patches its top-level fields. Resolves once the edit is
+ * stored. The ID of a deleted record cannot be used again.
+ */
 export const saveRecord = ({ entityType, id, changes }) =>
-  enqueueForRecord(entityType, id, record =>
-    buildSave({ entityType, recordId: id, record, changes }),
-  );
+  enqueueForRecord(entityType, id, (record, confirmedRecord) => {
+    if (!record && confirmedRecord !== undefined) {
+      throw new AppError({
+        code: 'not_found',
+        message: "This was deleted, so your changes can't be saved.",
+      });
+    }
+    return buildSave({ entityType, recordId: id, record, changes });
+  });
 
 export const deleteRecord = ({ entityType, id }) =>
   enqueueForRecord(entityType, id, record =>

@@ -23,7 +23,7 @@ const PUSH_DELAY_MS = 150;
 /** Mirrors the device's connectivity in the state. Returns a function that stops it. */
 export const watchConnectivity =
   () =>
-  (dispatch, getState, { device }) =>
+  (dispatch, getState, { device, syncRunner }) =>
     device.connectivity.subscribe(isConnected => {
       if (isConnected === selectIsConnected(getState())) {
         return;
@@ -31,6 +31,9 @@ export const watchConnectivity =
       dispatch(connectivityChanged(isConnected));
       if (isConnected) {
         dispatch(api.util.invalidateTags([REVISION_TAG]));
+      } else {
+        // A request on the lost connection would delay the next cycle until its timeout.
+        syncRunner.cancel();
       }
     });
 

@@ -20,9 +20,9 @@ export const createSyncRunner = () => {
     /** Aborts the requests of the running and the queued cycle, and waits for both. */
     async cancel() {
       abortController.abort();
-      await enqueueTask(() => {
-        abortController = new AbortController();
-      });
+      abortController = new AbortController();
+      queuedCycle = null;
+      await enqueueTask(() => {});
     },
   };
 };

@@ -12,10 +12,7 @@ export const selectIsConnected = state => state.sync.isConnected;
 export const selectSyncError = state => state.sync.error;
 
 /** A storage failure of a background read or write, or null. */
-export const selectStorageError = state =>
-  selectSyncError(state)?.code === 'storage_failed'
-    ? selectSyncError(state)
-    : state.sync.storageError;
+export const selectStorageError = state => state.sync.storageError;
 
 /** False without connectivity, and while the server does not answer. */
 export const selectIsOnline = state =>

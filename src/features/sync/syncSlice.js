@@ -38,6 +38,9 @@ const syncSlice = createSlice({
     syncFailed(state, { payload: error }) {
       state.isSyncing = false;
       state.error = error;
+      if (error.code === 'storage_failed') {
+        state.storageError = error;
+      }
     },
     feedAdvanced(state, { payload: feed }) {
       state.feed = feed;
