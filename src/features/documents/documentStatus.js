@@ -1,3 +1,5 @@
+import { DOCUMENT_TYPES } from './documentTypes';
+
 export const STATUS_BADGES = {
   draft: { label: 'Draft', tone: 'neutral' },
   pendingNumber: { label: 'Pending number', tone: 'warning' },
@@ -25,4 +27,20 @@ export const findFailedDelivery = ({ deliveries }) => {
     (left, right) => Date.parse(right.queuedAt) - Date.parse(left.queuedAt),
   );
   return latest?.status === 'failed' ? latest : undefined;
+};
+
+/** @returns {'recordPayment' | 'send' | 'convert' | null} The action that the document is waiting for. */
+export const findNextStep = (document, { hasFollowUp }) => {
+  if (Number(document.balance) > 0) {
+    return 'recordPayment';
+  }
+  if (hasFollowUp || !['final', 'sent'].includes(document.status)) {
+    return null;
+  }
+  if (document.deliveries.length === 0) {
+    return 'send';
+  }
+  return DOCUMENT_TYPES[document.type].conversionTargets.length > 0
+    ? 'convert'
+    : null;
 };

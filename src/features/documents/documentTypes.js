@@ -15,7 +15,7 @@ const INVOICE_BEHAVIOR = { dueDateKind: 'payment', isInvoice: true };
 
 const defineType = definition => ({ ...DEFAULT_BEHAVIOR, ...definition });
 
-export const DUE_DATE_KINDS = {
+const DUE_DATE_KINDS = {
   payment: { label: 'Due date', prefix: 'due' },
   validity: { label: 'Valid until', prefix: 'valid until' },
 };
@@ -80,3 +80,7 @@ export const getTypeNoun = type => DOCUMENT_TYPES[type].label.toLowerCase();
 /** Such as "Invoice INV-0146", or "Invoice" before a number is assigned. */
 export const getDocumentTitle = ({ type, number }) =>
   [DOCUMENT_TYPES[type].label, number].filter(Boolean).join(' ');
+
+/** @returns {{label: string, prefix: string} | undefined} Undefined when `type` has no dueDate. */
+export const getDueDateWording = type =>
+  DUE_DATE_KINDS[DOCUMENT_TYPES[type].dueDateKind];

@@ -38,6 +38,20 @@ export const selectFollowUpDocuments = createSelector(
     documents.filter(({ sourceDocId }) => sourceDocId === documentId),
 );
 
+/** `(state, documentId, type)`: an active document of `type` converted from it, directly or not. */
+export const selectExistingConversion = createSelector(
+  [selectDocuments, selectArgument, (_state, _documentId, type) => type],
+  (documents, documentId, type) => {
+    const listDescendants = sourceId =>
+      documents
+        .filter(({ sourceDocId }) => sourceDocId === sourceId)
+        .flatMap(document => [document, ...listDescendants(document.id)]);
+    return listDescendants(documentId).find(
+      document => document.type === type && !document.cancelledAt,
+    );
+  },
+);
+
 /** Documents on which the contact still owes money, archived ones included. */
 export const selectOpenItems = createSelector([selectDocuments], documents =>
   documents.filter(({ balance }) => Number(balance) > 0),

@@ -1,5 +1,5 @@
 import { calculateLineCents } from './lineNet';
-import { isOptionalItem } from './positionKinds';
+import { isGroup, isOptionalItem } from './positionKinds';
 
 /**
  * @typedef {import('../../services/api/schema').Position} Position
@@ -90,4 +90,13 @@ export const filterVisibleRows = (rows, collapsedIds) => {
     collapsedDepth = collapsedIds.has(row.position.id) ? row.depth : Infinity;
     return true;
   });
+};
+
+/** @returns {string | null} The group that a line added below the last of `rows` belongs to. */
+export const findTrailingGroupId = rows => {
+  const position = rows[rows.length - 1]?.position;
+  if (!position) {
+    return null;
+  }
+  return isGroup(position) ? position.id : (position.parentId ?? null);
 };

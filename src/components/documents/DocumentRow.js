@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useFormat } from '../../context/FormatContext';
+import {
+  findFailedDelivery,
+  getStatusBadge,
+} from '../../features/documents/documentStatus';
+import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
+import { useRecord, useSyncState } from '../../features/records/recordsHooks';
+import { joinDetails } from '../../utils/text';
+import { ListRow } from '../cards';
+
+const FAILED_DELIVERY_BADGE = { label: 'Not delivered', tone: 'danger' };
+
+/** Opens the document unless `onPress` is given. */
+export const DocumentRow = memo(({ document, onPress }) => {
+  const navigation = useNavigation();
+  const { formatMoney, formatRelativeDate } = useFormat();
+  const contact = useRecord('contact', document.contactId);
+  const syncState = useSyncState(document.id);
+  const { icon, label } = DOCUMENT_TYPES[document.type];
+  const isUndelivered =
+    document.status === 'final' && findFailedDelivery(document);
+  const openDocument = () =>
+    navigation.navigate('Document', { documentId: document.id });
+
+  return (
+    <ListRow
+      icon={icon}
+      title={contact?.name ?? 'No contact'}
+      subtitle={joinDetails([
+        document.number ?? label,
+        formatRelativeDate(document.date),
+      ])}
+      amount={formatMoney(document.grossTotal)}
+      badge={isUndelivered ? FAILED_DELIVERY_BADGE : getStatusBadge(document)}
+      syncState={syncState}
+      onPress={onPress ?? openDocument}
+    />
+  );
+});

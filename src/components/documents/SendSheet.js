@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
+import { useToast } from '../../context/ToastContext';
+import { listEmailAddresses } from '../../features/contacts/contactRules';
+import { useSendDocumentMutation } from '../../features/documents/documentsApi';
+import { getDocumentTitle } from '../../features/documents/documentTypes';
+import {
+  parseRecipients,
+  validateRecipients,
+} from '../../features/documents/recipients';
+import { useRecord } from '../../features/records/recordsHooks';
+import { useIsOnline } from '../../features/sync/syncHooks';
+import { synchronize } from '../../features/sync/syncThunks';
+import { createId } from '../../utils/ids';
+import { Chip, ChipRow, Notice } from '../common';
+import { FormSheet, FormTextField } from '../forms';
+
+export const SendSheet = ({ document, onClose }) => {
+  const dispatch = useDispatch();
+  const isOnline = useIsOnline();
+  const { showToast } = useToast();
+  const [sendDocument] = useSendDocumentMutation();
+  const [idempotencyKey] = useState(createId);
+  const contact = useRecord('contact', document.contactId);
+  const knownAddresses = contact ? listEmailAddresses(contact) : [];
+  const form = useForm({
+    defaultValues: {
+      recipients: knownAddresses[0] ?? '',
+      subject: '',
+      message: '',
+    },
+  });
+  const recipients = parseRecipients(form.watch('recipients'));
+  const suggestions = knownAddresses.filter(
+    address => !recipients.includes(address),
+  );
+
+  const addRecipient = address =>
+    form.setValue('recipients', [...recipients, address].join(', '), {
+      shouldValidate: true,
+    });
+
+  const submitMail = async ({ subject, message }) => {
+    await sendDocument({
+      documentId: document.id,
+      idempotencyKey,
+      recipients,
+      subject,
+      message,
+    }).unwrap();
+    dispatch(synchronize());
+    showToast('The e-mail is on its way');
+    onClose();
+  };
+
+  return (
+    <FormSheet
+      form={form}
+      title="Send by e-mail"
+      subtitle={`${getDocumentTitle(document)} is attached as a PDF`}
+      submitLabel="Send e-mail"
+      onSubmit={submitMail}
+      onClose={onClose}
+    >
+      {!isOnline && (
+        <Notice
+          tone="warning"
+          icon="cloud-off"
+          message="You’re offline. Sending needs a connection."
+        />
+      )}
+      <FormTextField
+        name="recipients"
+        label="To"
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+        hint="Separate several addresses with a comma or a space."
+        rules={{ validate: validateRecipients }}
+      />
+      {suggestions.length > 0 && (
+        <ChipRow wrap>
+          {suggestions.map(address => (
+            <Chip
+              key={address}
+              icon="add"
+              label={address}
+              onPress={() => addRecipient(address)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <FormTextField
+        name="subject"
+        label="Subject"
+        placeholder="Standard subject"
+        maxLength={300}
+      />
+      <FormTextField
+        name="message"
+        label="Message"
+        placeholder="Leave empty to send a short standard message"
+        multiline
+        maxLength={20000}
+      />
+    </FormSheet>
+  );
+};

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/spacing';
+import { useFormat } from '../../context/FormatContext';
+import { GROUP_KIND_LABELS } from '../../features/positions/positionKinds';
+import { joinDetails } from '../../utils/text';
+import { Badge, Icon, Text } from '../common';
+
+export const GroupContent = ({ group, number, net, isCollapsed }) => {
+  const { formatMoney } = useFormat();
+  return (
+    <>
+      <View style={styles.chevron}>
+        <Icon
+          name={isCollapsed ? 'chevron-right' : 'expand-more'}
+          size={20}
+          color="brand"
+        />
+      </View>
+      <Text variant="bodyStrong" color="brand" style={styles.label}>
+        {`${number} ${group.text ?? ''} `}
+        <Text variant="caption" color="textSecondary">
+          {GROUP_KIND_LABELS[group.kind]}
+        </Text>
+      </Text>
+      <Text variant="bodyStrong">{formatMoney(net)}</Text>
+    </>
+  );
+};
+
+export const ItemContent = ({ item, number, net }) => {
+  const { formatMoney, formatPercent, formatQuantity, formatUnitPrice } =
+    useFormat();
+  const { qty = '0', unit, unitPrice = '0', discountPct, isOptional } = item;
+  return (
+    <>
+      <View style={styles.label}>
+        <Text variant="bodyMedium" numberOfLines={3}>
+          {item.text}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails([
+            number,
+            `${formatQuantity(qty, unit)} × ${formatUnitPrice(unitPrice)}`,
+            Number(discountPct) > 0 && `−${formatPercent(discountPct)}`,
+          ])}
+        </Text>
+      </View>
+      <View style={styles.amount}>
+        <Text color={isOptional ? 'textSecondary' : 'text'}>
+          {formatMoney(net)}
+        </Text>
+        {isOptional && <Badge label="Optional" tone="neutral" />}
+      </View>
+    </>
+  );
+};
+
+export const TextContent = ({ text }) => (
+  <Text color="textSecondary" numberOfLines={6} style={styles.label}>
+    {text}
+  </Text>
+);
+
+const styles = StyleSheet.create({
+  chevron: { marginHorizontal: -spacing.xs },
+  label: { flex: 1 },
+  amount: { alignItems: 'flex-end' },
+});

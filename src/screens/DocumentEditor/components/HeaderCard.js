@@ -1,0 +1,34 @@
+import { ListCard, ListRow } from '../../../components/cards';
+import { LinkedDocumentRow } from '../../../components/documents/LinkedDocumentRow';
+import { useFormat } from '../../../context/FormatContext';
+import { useCompany } from '../../../features/company/companyHooks';
+import { resolveDueDate } from '../../../features/documents/documentBuilders';
+import { getDueDateWording } from '../../../features/documents/documentTypes';
+import { useRecord } from '../../../features/records/recordsHooks';
+import { joinDetails } from '../../../utils/text';
+
+export const HeaderCard = ({ document, onPress }) => {
+  const { formatShortDate } = useFormat();
+  const company = useCompany();
+  const contact = useRecord('contact', document.contactId);
+  const source = useRecord('document', document.sourceDocId);
+  const dueDateWording = getDueDateWording(document.type);
+  const dueDate = resolveDueDate({ document, contact, company });
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="person"
+        title={contact?.name ?? 'Choose a contact'}
+        subtitle={joinDetails([
+          document.subject || formatShortDate(document.date),
+          dueDateWording &&
+            `${dueDateWording.prefix} ${formatShortDate(dueDate)}`,
+        ])}
+        chevron
+        onPress={onPress}
+      />
+      {source && <LinkedDocumentRow document={source} relation="source" />}
+    </ListCard>
+  );
+};

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Button, Notice, Text } from '../../../components/common';
+import { TotalsRows } from '../../../components/documents/TotalsRows';
+import { Sheet } from '../../../components/modals';
+import { useFormat } from '../../../context/FormatContext';
+import { useCompany } from '../../../features/company/companyHooks';
+import { finalizeDocument } from '../../../features/documents/documentsThunks';
+import { getTypeNoun } from '../../../features/documents/documentTypes';
+import {
+  findContentError,
+  listMissingLegalDetails,
+} from '../../../features/documents/finalizeChecks';
+import { useRecord } from '../../../features/records/recordsHooks';
+import { useIsOnline } from '../../../features/sync/syncHooks';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { joinDetails } from '../../../utils/text';
+
+const COMPANY_SECTIONS = { address: 'company', taxId: 'tax' };
+
+const MissingDetailNotice = ({ detail, contactId }) => {
+  const navigation = useNavigation();
+  const openForm = () =>
+    detail.owner === 'company'
+      ? navigation.push('CompanySettings', {
+          section: COMPANY_SECTIONS[detail.field],
+        })
+      : navigation.push('ContactEdit', { contactId });
+  return (
+    <Notice
+      tone="warning"
+      message={`${detail.label} is missing.`}
+      actionLabel="Add"
+      onAction={openForm}
+    />
+  );
+};
+
+export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
+  const dispatch = useDispatch();
+  const { formatDate } = useFormat();
+  const isOnline = useIsOnline();
+  const company = useCompany();
+  const contact = useRecord('contact', document.contactId);
+  const confirmFinalize = useAsyncAction(() =>
+    dispatch(finalizeDocument(document.id)),
+  );
+  const typeNoun = getTypeNoun(document.type);
+  const errorMessage = contact
+    ? findContentError({ ...document, positions })
+    : `Choose who the ${typeNoun} is for.`;
+
+  if (errorMessage) {
+    return (
+      <Sheet
+        title="Not ready to finalize"
+        onClose={onClose}
+        footer={<Button title="Back to the draft" onPress={onClose} />}
+      >
+        <Notice tone="warning" message={errorMessage} />
+      </Sheet>
+    );
+  }
+
+  const missingDetails = listMissingLegalDetails({
+    document,
+    company,
+    contact,
+  });
+  return (
+    <Sheet
+      title={`Finalize this ${typeNoun}?`}
+      subtitle={joinDetails([contact.name, formatDate(document.date)])}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="lock"
+          title={`Finalize ${typeNoun}`}
+          onPress={confirmFinalize}
+        />
+      }
+    >
+      <Text color="textSecondary">
+        {isOnline
+          ? 'It gets its number and can’t be changed afterwards.'
+          : 'It can’t be changed afterwards, and gets its number when you’re back online.'}
+      </Text>
+      {missingDetails.map(detail => (
+        <MissingDetailNotice
+          key={detail.field}
+          detail={detail}
+          contactId={contact.id}
+        />
+      ))}
+      <View>
+        <TotalsRows document={document} />
+      </View>
+    </Sheet>
+  );
+};

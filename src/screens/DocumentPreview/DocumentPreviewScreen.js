@@ -1,0 +1,96 @@
+import {
+  Banner,
+  BottomBar,
+  Button,
+  ErrorState,
+  OfflineState,
+  Screen,
+  TopBar,
+} from '../../components/common';
+import { DocumentLoader } from '../../components/documents/DocumentLoader';
+import { SendSheet } from '../../components/documents/SendSheet';
+import { useDocumentActions } from '../../components/documents/useDocumentActions';
+import { PageSkeleton } from '../../components/pages/PageSkeleton';
+import { PageViewer } from '../../components/pages/PageViewer';
+import { getDocumentTitle } from '../../features/documents/documentTypes';
+import { useDocumentPreview } from '../../features/documents/useDocumentPreview';
+import { useDisclosure } from '../../hooks/useDisclosure';
+
+const PreviewBanner = ({ preview, isOutdated }) => {
+  if (isOutdated) {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-off"
+        message="This preview may not show your latest changes."
+      />
+    );
+  }
+  const [warning] = preview?.warnings ?? [];
+  return warning ? <Banner tone="warning" message={warning.message} /> : null;
+};
+
+const PreviewContent = ({ preview, error, onRetry }) => {
+  if (preview) {
+    return <PageViewer pages={preview.pages} />;
+  }
+  if (!error) {
+    return <PageSkeleton />;
+  }
+  return error.isNetworkError ? (
+    <OfflineState
+      message="The first preview needs a connection. After that it stays on this phone."
+      onRetry={onRetry}
+    />
+  ) : (
+    <ErrorState
+      title="The preview couldn’t be made"
+      message={error.message}
+      onRetry={onRetry}
+    />
+  );
+};
+
+const DocumentPreview = ({ document }) => {
+  const { preview, error, isOutdated, refetch } = useDocumentPreview(document);
+  const { share } = useDocumentActions(document);
+  const sendSheet = useDisclosure();
+  const isFinal = Boolean(document.finalizedAt);
+
+  return (
+    <Screen
+      scroll={false}
+      topBar={
+        <TopBar
+          title={getDocumentTitle(document)}
+          subtitle={isFinal ? 'Preview' : 'Preview of the draft'}
+        />
+      }
+      banner={<PreviewBanner preview={preview} isOutdated={isOutdated} />}
+      bottomBar={
+        isFinal && (
+          <BottomBar>
+            <Button
+              variant="outline"
+              icon={share.icon}
+              title={share.label}
+              onPress={share.onPress}
+            />
+            <Button icon="send" title="Send" onPress={sendSheet.open} />
+          </BottomBar>
+        )
+      }
+    >
+      <PreviewContent preview={preview} error={error} onRetry={refetch} />
+      {sendSheet.visible && (
+        <SendSheet document={document} onClose={sendSheet.close} />
+      )}
+    </Screen>
+  );
+};
+
+export const DocumentPreviewScreen = ({ route }) => (
+  <DocumentLoader documentId={route.params.documentId}>
+    {document => <DocumentPreview document={document} />}
+  </DocumentLoader>
+);
