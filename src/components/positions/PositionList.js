@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/spacing';
 import { convertCentsToAmount } from '../../features/positions/lineNet';
 import { filterVisibleRows } from '../../features/positions/outline';
+import { BottomPaddingContext } from '../common/Screen';
 import { PositionRow } from './PositionRow';
 
 const getRowKey = row => row.position.id;
@@ -26,6 +27,7 @@ export const PositionList = ({
   onEdit,
   onOpenMenu,
 }) => {
+  const paddingBottom = useContext(BottomPaddingContext);
   const { collapsedIds, toggleGroup } = collapsedGroups;
   const visibleRows = useMemo(
     () => filterVisibleRows(rows, collapsedIds),
@@ -59,13 +61,12 @@ export const PositionList = ({
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={empty}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ padding: spacing.lg, paddingBottom }}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
   header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
 });

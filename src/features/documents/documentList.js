@@ -80,14 +80,14 @@ export const groupDocumentsByDate = (documents, { today, formatMonth }) => {
   const weekStart = getPeriodStart(today, 'isoWeek');
   const weekEnd = getPeriodEnd(today, 'isoWeek');
   const sections = [];
-  let currentKey;
+  let currentPeriod;
   for (const document of documents) {
     const { date } = document;
     const isThisWeek = date >= weekStart && date <= weekEnd;
-    const key = isThisWeek ? weekStart : date.slice(0, 'YYYY-MM'.length);
-    if (key !== currentKey) {
-      currentKey = key;
-      sections.push({
+    const period = isThisWeek ? weekStart : date.slice(0, 'YYYY-MM'.length);
+    if (period !== currentPeriod) {
+      currentPeriod = period;
+      sections.push({ key: date,
         title: isThisWeek ? 'This week' : formatMonth(date),
         items: [],
       });

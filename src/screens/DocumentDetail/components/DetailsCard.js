@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { DetailRow, ListCard } from '../../../components/cards';
+import { Card, DetailRow } from '../../../components/cards';
 import { SectionHeader, Stack } from '../../../components/common';
 import { useFormat } from '../../../context/FormatContext';
 import { getDueDateWording } from '../../../features/documents/documentTypes';
@@ -34,11 +34,11 @@ export const DetailsCard = ({ document, contact }) => {
   return (
     <Stack gap="md">
       <SectionHeader title="Details" />
-      <ListCard>
+      <Card>
         {details.map(detail => (
           <DetailRow key={detail.label} {...detail} />
         ))}
-      </ListCard>
+      </Card>
     </Stack>
   );
 };

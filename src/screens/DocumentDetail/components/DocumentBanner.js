@@ -6,6 +6,7 @@ import { useIsOnline } from '../../../features/sync/syncHooks';
 
 export const DocumentBanner = ({ document, onResend }) => {
   const isOnline = useIsOnline();
+  const failedDelivery = findFailedDelivery(document);
 
   if (document.isNumberPending && !isOnline) {
     return (
@@ -16,12 +17,12 @@ export const DocumentBanner = ({ document, onResend }) => {
       />
     );
   }
-  if (findFailedDelivery(document)) {
+  if (failedDelivery) {
     return (
       <Banner
         tone="danger"
         icon="error"
-        message="The last e-mail couldn’t be delivered."
+        title="E-mail not delivered" message={failedDelivery.failureMessage}
         actionLabel="Send again"
         onAction={onResend}
       />

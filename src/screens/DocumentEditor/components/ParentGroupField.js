@@ -22,7 +22,6 @@ export const ParentGroupField = ({ editor: { rows, positions }, position }) => {
     <FormSelectField
       name="parentId"
       label="In group"
-      placeholder="No group"
       clearLabel="No group"
       options={options}
     />

@@ -1,0 +1,96 @@
+import { buildItem, createContact, createDocument, createFinalDocument, createProduct, expect, test } from './support';
+import { finalizeDraft, openDocument, openDocumentsTab, pressButton } from './support/documentSteps';
+
+const addGroup = async (page, name) => {
+  await pressButton(page, 'Add group');
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await pressButton(page, 'Add to offer');
+};
+
+const convertDocument = async (page, typeNoun) => {
+  await pressButton(page, 'Convert');
+  await pressButton(page, `Create ${typeNoun}`);
+};
+
+test('writes an offer with groups, a catalog line and a free line', async ({ page, device, api }) => {
+  await createContact(api);
+  await createProduct(api);
+  await device.signIn();
+  await openDocumentsTab(page);
+
+  await pressButton(page, 'New document');
+  await pressButton(page, 'Offer');
+  await pressButton(page, /^Birch Court Flats/);
+  await addGroup(page, 'Painting');
+  await pressButton(page, 'Add line');
+  await pressButton(page, /^Wall paint/);
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('12,5');
+  await pressButton(page, 'Add to offer');
+  await addGroup(page, 'Plastering');
+  await pressButton(page, 'Add line');
+  await pressButton(page, /free text/i);
+  await page.getByRole('textbox', { name: 'Work or material' }).fill('Skim coat');
+  await page.getByRole('textbox', { name: 'Unit price' }).fill('875');
+  await pressButton(page, 'Add to offer');
+
+  await expect(page.getByRole('button', { name: /1 Painting.*€125\.00/ })).toBeVisible();
+  await expect(page.getByText('Net €1,000.00 + VAT €190.00')).toBeVisible();
+  await expect.poll(async () => (await api.get('/documents')).items).toMatchObject([{ type: 'offer', grossTotal: '1190' }]);
+});
+
+test('numbers and links an offer, its order and its invoice', async ({ page, device, api }) => {
+  await createDocument(api, { type: 'offer' });
+  await device.signIn();
+  await openDocument(page, 'Offer');
+
+  await finalizeDraft(page, 'offer');
+  await convertDocument(page, 'order');
+  await finalizeDraft(page, 'order');
+  await convertDocument(page, 'invoice');
+  await finalizeDraft(page, 'invoice');
+
+  await expect(page.getByRole('heading', { name: 'Invoice INV-0001' })).toBeVisible();
+  await pressButton(page, /^From order ORD-0001/);
+  await pressButton(page, /^From offer OFF-0001/);
+  await expect(page.getByRole('button', { name: /^Became order ORD-0001/ })).toBeVisible();
+});
+
+test('mails the PDF to the contact', async ({ page, device, api, inbox }) => {
+  const contact = await createContact(api);
+  await createFinalDocument(api, { contactId: contact.id });
+  await device.signIn();
+  await openDocument(page, 'INV-0001');
+
+  await pressButton(page, 'Send');
+  await pressButton(page, 'Send e-mail');
+
+  await expect(page.getByText('Sent by e-mail')).toBeVisible();
+  const mail = await inbox.waitForMail(contact.email);
+  const content = await inbox.readAttachment(mail, mail.attachments[0]);
+  expect(Buffer.from(content).toString('latin1', 0, 5)).toBe('%PDF-');
+});
+
+test('shares the PDF under the document number', async ({ page, device, api }) => {
+  await createFinalDocument(api);
+  await device.signIn();
+  await openDocument(page, 'INV-0001');
+
+  const file = await device.receiveSharedFile(page.getByRole('button', { name: 'Share PDF' }));
+
+  expect(file.name).toBe('Invoice-INV-0001.pdf');
+});
+
+test('keeps an opened preview readable after an offline restart', async ({ page, device, api }) => {
+  await createFinalDocument(api, { positions: [buildItem({ description: 'Washable matt finish' })] });
+  await device.signIn();
+  await openDocument(page, 'INV-0001');
+  await pressButton(page, 'Preview PDF');
+  await page.getByText('Washable matt finish').waitFor();
+
+  await device.setOffline(true);
+  await device.restartApp();
+  await openDocument(page, 'INV-0001');
+  await pressButton(page, 'Preview PDF');
+
+  await expect(page.getByText('Washable matt finish')).toBeVisible();
+});
