@@ -1,5 +1,18 @@
-import { buildItem, createContact, createDocument, createFinalDocument, createProduct, expect, test } from './support';
-import { finalizeDraft, openDocument, openDocumentsTab, pressButton } from './support/documentSteps';
+import {
+  buildItem,
+  createContact,
+  createDocument,
+  createFinalDocument,
+  createProduct,
+  expect,
+  test,
+} from './support';
+import {
+  finalizeDraft,
+  openDocument,
+  openDocumentsTab,
+  pressButton,
+} from './support/documentSteps';
 
 const addGroup = async (page, name) => {
   await pressButton(page, 'Add group');
@@ -12,7 +25,11 @@ const convertDocument = async (page, typeNoun) => {
   await pressButton(page, `Create ${typeNoun}`);
 };
 
-test('writes an offer with groups, a catalog line and a free line', async ({ page, device, api }) => {
+test('writes an offer with groups, a catalog line and a free line', async ({
+  page,
+  device,
+  api,
+}) => {
   await createContact(api);
   await createProduct(api);
   await device.signIn();
@@ -29,16 +46,26 @@ test('writes an offer with groups, a catalog line and a free line', async ({ pag
   await addGroup(page, 'Plastering');
   await pressButton(page, 'Add line');
   await pressButton(page, /free text/i);
-  await page.getByRole('textbox', { name: 'Work or material' }).fill('Skim coat');
+  await page
+    .getByRole('textbox', { name: 'Work or material' })
+    .fill('Skim coat');
   await page.getByRole('textbox', { name: 'Unit price' }).fill('875');
   await pressButton(page, 'Add to offer');
 
-  await expect(page.getByRole('button', { name: /1 Painting.*€125\.00/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /1 Painting.*€125\.00/ }),
+  ).toBeVisible();
   await expect(page.getByText('Net €1,000.00 + VAT €190.00')).toBeVisible();
-  await expect.poll(async () => (await api.get('/documents')).items).toMatchObject([{ type: 'offer', grossTotal: '1190' }]);
+  await expect
+    .poll(async () => (await api.get('/documents')).items)
+    .toMatchObject([{ type: 'offer', grossTotal: '1190' }]);
 });
 
-test('numbers and links an offer, its order and its invoice', async ({ page, device, api }) => {
+test('numbers and links an offer, its order and its invoice', async ({
+  page,
+  device,
+  api,
+}) => {
   await createDocument(api, { type: 'offer' });
   await device.signIn();
   await openDocument(page, 'Offer');
@@ -49,10 +76,14 @@ test('numbers and links an offer, its order and its invoice', async ({ page, dev
   await convertDocument(page, 'invoice');
   await finalizeDraft(page, 'invoice');
 
-  await expect(page.getByRole('heading', { name: 'Invoice INV-0001' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Invoice INV-0001' }),
+  ).toBeVisible();
   await pressButton(page, /^From order ORD-0001/);
   await pressButton(page, /^From offer OFF-0001/);
-  await expect(page.getByRole('button', { name: /^Became order ORD-0001/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Became order ORD-0001/ }),
+  ).toBeVisible();
 });
 
 test('mails the PDF to the contact', async ({ page, device, api, inbox }) => {
@@ -70,18 +101,30 @@ test('mails the PDF to the contact', async ({ page, device, api, inbox }) => {
   expect(Buffer.from(content).toString('latin1', 0, 5)).toBe('%PDF-');
 });
 
-test('shares the PDF under the document number', async ({ page, device, api }) => {
+test('shares the PDF under the document number', async ({
+  page,
+  device,
+  api,
+}) => {
   await createFinalDocument(api);
   await device.signIn();
   await openDocument(page, 'INV-0001');
 
-  const file = await device.receiveSharedFile(page.getByRole('button', { name: 'Share PDF' }));
+  const file = await device.receiveSharedFile(
+    page.getByRole('button', { name: 'Share PDF' }),
+  );
 
   expect(file.name).toBe('Invoice-INV-0001.pdf');
 });
 
-test('keeps an opened preview readable after an offline restart', async ({ page, device, api }) => {
-  await createFinalDocument(api, { positions: [buildItem({ description: 'Washable matt finish' })] });
+test('keeps an opened preview readable after an offline restart', async ({
+  page,
+  device,
+  api,
+}) => {
+  await createFinalDocument(api, {
+    positions: [buildItem({ description: 'Washable matt finish' })],
+  });
   await device.signIn();
   await openDocument(page, 'INV-0001');
   await pressButton(page, 'Preview PDF');

@@ -1,6 +1,8 @@
-export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+export const pressButton = (page, name) =>
+  page.getByRole('button', { name, exact: true }).click();
 
-export const openDocumentsTab = page => page.getByRole('tab', { name: 'Documents' }).click();
+export const openDocumentsTab = page =>
+  page.getByRole('tab', { name: 'Documents' }).click();
 
 /** Opens the row of the Documents tab whose label contains rowText. */
 export const openDocument = async (page, rowText) => {

@@ -1,12 +1,20 @@
 import { buildContact } from '../../features/contacts/contactRules';
 import { deriveChanges } from '../../features/documents/balance';
-import { buildDocument, calculateSummaryFields } from '../../features/documents/documentBuilders';
+import {
+  buildDocument,
+  calculateSummaryFields,
+} from '../../features/documents/documentBuilders';
 import { buildItem } from '../../features/positions/positionBuilders';
 import { createId } from '../../utils/ids';
 
 export const TIMESTAMP = '2027-01-04T09:00:00.000Z';
 
-const buildMetadata = () => ({ id: createId(), version: 1, createdAt: TIMESTAMP, updatedAt: TIMESTAMP });
+const buildMetadata = () => ({
+  id: createId(),
+  version: 1,
+  createdAt: TIMESTAMP,
+  updatedAt: TIMESTAMP,
+});
 
 export const CUSTOMER = buildContact({
   ...buildMetadata(),
@@ -16,7 +24,8 @@ export const CUSTOMER = buildContact({
   archivedAt: null,
 });
 
-export const buildLine = fields => buildItem({ text: 'Walls', unitPrice: '1000', vatRate: '19', ...fields });
+export const buildLine = fields =>
+  buildItem({ text: 'Walls', unitPrice: '1000', vatRate: '19', ...fields });
 
 /** A draft as the server returns it; by default an offer over 1,190.00. */
 export const buildStoredDraft = fields => {
@@ -28,10 +37,15 @@ export const buildStoredDraft = fields => {
     positions: [buildLine()],
     ...fields,
   });
-  const totaled = { ...draft, ...calculateSummaryFields(draft, { defaultVat: ['19'] }) };
+  const totaled = {
+    ...draft,
+    ...calculateSummaryFields(draft, { defaultVat: ['19'] }),
+  };
   return { ...totaled, ...deriveChanges(totaled, {}) };
 };
 
-export const buildFinalOffer = fields => buildStoredDraft({ number: 'OFF-0001', finalizedAt: TIMESTAMP, ...fields });
+export const buildFinalOffer = fields =>
+  buildStoredDraft({ number: 'OFF-0001', finalizedAt: TIMESTAMP, ...fields });
 
-export const buildFinalInvoice = fields => buildFinalOffer({ type: 'invoice', number: 'INV-0001', ...fields });
+export const buildFinalInvoice = fields =>
+  buildFinalOffer({ type: 'invoice', number: 'INV-0001', ...fields });

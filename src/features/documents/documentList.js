@@ -87,7 +87,8 @@ export const groupDocumentsByDate = (documents, { today, formatMonth }) => {
     const period = isThisWeek ? weekStart : date.slice(0, 'YYYY-MM'.length);
     if (period !== currentPeriod) {
       currentPeriod = period;
-      sections.push({ key: date,
+      sections.push({
+        key: date,
         title: isThisWeek ? 'This week' : formatMonth(date),
         items: [],
       });

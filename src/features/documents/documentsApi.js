@@ -4,15 +4,12 @@ export const documentsApi = api.injectEndpoints({
   endpoints: builder => ({
     /** The argument also carries `version`, so that each edit gets its own cache entry. */
     getDocumentPreview: builder.query({
-      query: ({ documentId }) => ({
+      query: ({ documentId, isFinal }) => ({
         url: '/previews',
         method: 'post',
         data: { documentId },
+        storageKey: `preview/${documentId}/${isFinal ? 'final' : 'draft'}`,
       }),
-      extraOptions: {
-        getStorageKey: ({ documentId, isFinal }) =>
-          `preview/${documentId}/${isFinal ? 'final' : 'draft'}`,
-      },
     }),
     sendDocument: builder.mutation({
       query: ({ documentId, idempotencyKey, ...data }) => ({

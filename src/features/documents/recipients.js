@@ -1,5 +1,6 @@
+import { isEmailAddress } from '../../utils/validation';
+
 const MAX_RECIPIENT_COUNT = 20;
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 /** Splits `text` at commas, semicolons and whitespace, and removes duplicates. */
 export const parseRecipients = text => [
@@ -15,8 +16,6 @@ export const validateRecipients = text => {
   if (recipients.length > MAX_RECIPIENT_COUNT) {
     return `Send to at most ${MAX_RECIPIENT_COUNT} addresses at a time.`;
   }
-  const invalidAddress = recipients.find(
-    address => !EMAIL_PATTERN.test(address),
-  );
+  const invalidAddress = recipients.find(address => !isEmailAddress(address));
   return invalidAddress ? `“${invalidAddress}” isn’t an e-mail address.` : true;
 };

@@ -81,7 +81,8 @@ export const DocumentEditorScreen = ({ document }) => {
           </Stack>
         }
         empty={
-          <EmptyState compact
+          <EmptyState
+            compact
             illustration="documents"
             title="No lines yet"
             message="Add work and materials from your catalog, or type your own."

@@ -1,5 +1,12 @@
-import { findContentError, listMissingLegalDetails } from '../../../features/documents/finalizeChecks';
-import { buildLine, buildStoredDraft, CUSTOMER } from '../../utils/documentFixtures';
+import {
+  findContentError,
+  listMissingLegalDetails,
+} from '../../../features/documents/finalizeChecks';
+import {
+  buildLine,
+  buildStoredDraft,
+  CUSTOMER,
+} from '../../utils/documentFixtures';
 
 describe('findContentError', () => {
   it('accepts a draft with a priced line', () => {
@@ -8,27 +15,50 @@ describe('findContentError', () => {
 
   it.each([
     ['no lines', { positions: [] }, /at least one line/],
-    ['a negative total', { positions: [buildLine({ unitPrice: '-1' })] }, /below zero/],
-    ['a fixed price on a zero total', { fixedPrice: '9', positions: [buildLine({ unitPrice: '0' })] }, /fixed price/],
+    [
+      'a negative total',
+      { positions: [buildLine({ unitPrice: '-1' })] },
+      /below zero/,
+    ],
+    [
+      'a fixed price on a zero total',
+      { fixedPrice: '9', positions: [buildLine({ unitPrice: '0' })] },
+      /fixed price/,
+    ],
   ])('rejects %s', (_name, fields, expected) => {
     expect(findContentError(buildStoredDraft(fields))).toMatch(expected);
   });
 });
 
 describe('listMissingLegalDetails', () => {
-  const company = { taxId: 'DE123456789', address: { street: 'Yard Road 3', city: 'Northfield' } };
+  const company = {
+    taxId: 'DE123456789',
+    address: { street: 'Yard Road 3', city: 'Northfield' },
+  };
   const listFields = overrides =>
-    listMissingLegalDetails({ document: buildStoredDraft(), company, contact: CUSTOMER, ...overrides }).map(({ field }) => field);
+    listMissingLegalDetails({
+      document: buildStoredDraft(),
+      company,
+      contact: CUSTOMER,
+      ...overrides,
+    }).map(({ field }) => field);
 
   it('is empty for complete records', () => {
     expect(listFields()).toEqual([]);
   });
 
   it('lists a missing company address and tax ID', () => {
-    expect(listFields({ company: { taxId: '', address: {} } })).toEqual(['address', 'taxId']);
+    expect(listFields({ company: { taxId: '', address: {} } })).toEqual([
+      'address',
+      'taxId',
+    ]);
   });
 
   it('requires the contact VAT ID under reverse charge', () => {
-    expect(listFields({ document: buildStoredDraft({ taxTreatment: 'reverseCharge' }) })).toEqual(['vatId']);
+    expect(
+      listFields({
+        document: buildStoredDraft({ taxTreatment: 'reverseCharge' }),
+      }),
+    ).toEqual(['vatId']);
   });
 });

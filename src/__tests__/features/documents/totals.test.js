@@ -8,7 +8,10 @@ describe('calculateTotals', () => {
   it.each(totalsCases)('$name', ({ input, expected }) => {
     const positions = input.lines.map(buildItem);
 
-    expect({ ...calculateTotals({ ...input, positions }), lineNets: positions.map(calculateLineNet) }).toEqual(expected);
+    expect({
+      ...calculateTotals({ ...input, positions }),
+      lineNets: positions.map(calculateLineNet),
+    }).toEqual(expected);
   });
 
   it('applies the default rate to a line without vatRate', () => {
@@ -18,6 +21,8 @@ describe('calculateTotals', () => {
   });
 
   it('ignores a fixed price while the computed total is zero', () => {
-    expect(calculateTotals({ positions: [], fixedPrice: '500' }).grossTotal).toBe('0.00');
+    expect(
+      calculateTotals({ positions: [], fixedPrice: '500' }).grossTotal,
+    ).toBe('0.00');
   });
 });

@@ -1,5 +1,11 @@
-import { buildOutline, filterVisibleRows } from '../../../features/positions/outline';
-import { buildGroup, buildTextLine } from '../../../features/positions/positionBuilders';
+import {
+  buildOutline,
+  filterVisibleRows,
+} from '../../../features/positions/outline';
+import {
+  buildGroup,
+  buildTextLine,
+} from '../../../features/positions/positionBuilders';
 import { buildLine } from '../../utils/documentFixtures';
 
 const positions = [
@@ -14,8 +20,16 @@ const positions = [
 
 describe('buildOutline', () => {
   it('numbers rows depth first, skipping text lines', () => {
-    expect(buildOutline(positions).map(row => [row.position.id, row.number])).toEqual([
-      ['trade', '1'], ['lot', '1.1'], ['note', ''], ['walls', '1.1.1'], ['optional', '1.1.2'], ['tape', '1.2'], ['loose', '2'],
+    expect(
+      buildOutline(positions).map(row => [row.position.id, row.number]),
+    ).toEqual([
+      ['trade', '1'],
+      ['lot', '1.1'],
+      ['note', ''],
+      ['walls', '1.1.1'],
+      ['optional', '1.1.2'],
+      ['tape', '1.2'],
+      ['loose', '2'],
     ]);
   });
 
@@ -27,10 +41,16 @@ describe('buildOutline', () => {
 
   it('totals a tree 20,000 levels deep', () => {
     const groups = Array.from({ length: 19999 }, (_, index) =>
-      buildGroup({ id: `group-${index}`, parentId: index === 0 ? null : `group-${index - 1}` }),
+      buildGroup({
+        id: `group-${index}`,
+        parentId: index === 0 ? null : `group-${index - 1}`,
+      }),
     );
 
-    const [root] = buildOutline([...groups, buildLine({ parentId: 'group-19998' })]);
+    const [root] = buildOutline([
+      ...groups,
+      buildLine({ parentId: 'group-19998' }),
+    ]);
 
     expect(Number(root.netCents)).toBe(100000);
   });
@@ -40,6 +60,11 @@ describe('filterVisibleRows', () => {
   it('omits the descendants of a collapsed group', () => {
     const rows = filterVisibleRows(buildOutline(positions), new Set(['lot']));
 
-    expect(rows.map(row => row.position.id)).toEqual(['trade', 'lot', 'tape', 'loose']);
+    expect(rows.map(row => row.position.id)).toEqual([
+      'trade',
+      'lot',
+      'tape',
+      'loose',
+    ]);
   });
 });

@@ -22,7 +22,8 @@ export const DocumentBanner = ({ document, onResend }) => {
       <Banner
         tone="danger"
         icon="error"
-        title="E-mail not delivered" message={failedDelivery.failureMessage}
+        title="E-mail not delivered"
+        message={failedDelivery.failureMessage}
         actionLabel="Send again"
         onAction={onResend}
       />

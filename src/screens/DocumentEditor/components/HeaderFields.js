@@ -149,7 +149,7 @@ export const PriceFields = ({ hasFixedPrice }) => {
         name="taxTreatment"
         label="VAT treatment"
         options={TAX_TREATMENT_OPTIONS}
- getRowProps={option => ({ subtitle: option.description })}
+        getRowProps={option => ({ subtitle: option.description })}
       />
       <FormMoneyField
         name="fixedPrice"
