@@ -40,7 +40,8 @@ test('writes an offer with groups, a catalog line and a free line', async ({
   await pressButton(page, /^Birch Court Flats/);
   await addGroup(page, 'Painting');
   await pressButton(page, 'Add line');
-  await pressButton(page, /^Wall paint/);
+  await page.getByRole('checkbox', { name: 'Wall paint' }).click();
+  await pressButton(page, 'Add 1 item');
   await page.getByRole('textbox', { name: 'Quantity' }).fill('12,5');
   await pressButton(page, 'Add to offer');
   await addGroup(page, 'Plastering');

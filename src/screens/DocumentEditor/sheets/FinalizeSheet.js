@@ -17,7 +17,7 @@ import { useIsOnline } from '../../../features/sync/syncHooks';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { joinDetails } from '../../../utils/text';
 
-const COMPANY_SECTIONS = { address: 'company', taxId: 'tax' };
+const COMPANY_SECTIONS = { address: 'address', taxId: 'tax' };
 
 const MissingDetailNotice = ({ detail, contactId }) => {
   const navigation = useNavigation();
