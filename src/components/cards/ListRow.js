@@ -3,6 +3,9 @@ import { colors } from '../../constants/colors';
 import { sizes, spacing } from '../../constants/spacing';
 import { Badge, Icon, IconTile, Text, Touchable } from '../common';
 
+// A longer title takes the whole width, and the amount and badge wrap below it.
+const MAX_INLINE_TITLE_LENGTH = 40;
+
 const SYNC_MARKS = {
   pending: { icon: 'cloud-upload', color: 'warning', label: 'Not sent yet' },
   rejected: { icon: 'error', color: 'danger', label: 'Couldn’t be sent' },
@@ -45,34 +48,41 @@ export const ListRow = ({
   const content = (
     <>
       {thumbnail || (Boolean(icon) && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.texts}>
-        <View style={styles.titleRow}>
-          <Text
-            variant="bodyStrong"
-            color={titleColor}
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {syncMark && <SyncMark {...syncMark} />}
-        </View>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {Boolean(amount || badge) && (
-        <View style={styles.values}>
-          {Boolean(amount) && (
-            <Text variant="bodyStrong" color={amountColor} align="right">
-              {amount}
+      <View style={styles.body}>
+        <View
+          style={[
+            styles.texts,
+            title?.length > MAX_INLINE_TITLE_LENGTH && styles.wideTexts,
+          ]}
+        >
+          <View style={styles.titleRow}>
+            <Text
+              variant="bodyStrong"
+              color={titleColor}
+              numberOfLines={4}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {syncMark && <SyncMark {...syncMark} />}
+          </View>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="textSecondary" numberOfLines={3}>
+              {subtitle}
             </Text>
           )}
-          {Boolean(badge) && <Badge label={badge.label} tone={badge.tone} />}
         </View>
-      )}
+        {Boolean(amount || badge) && (
+          <View style={styles.values}>
+            {Boolean(amount) && (
+              <Text variant="bodyStrong" color={amountColor} align="right">
+                {amount}
+              </Text>
+            )}
+            {Boolean(badge) && <Badge label={badge.label} tone={badge.tone} />}
+          </View>
+        )}
+      </View>
       {accessory}
       {chevron && (
         <Icon
@@ -123,10 +133,19 @@ const styles = StyleSheet.create({
   dense: { paddingVertical: spacing.sm },
   contentBeforeTrailing: { paddingRight: spacing.xs },
   pressed: { backgroundColor: colors.brandTint },
-  texts: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  wideTexts: { flexBasis: '100%' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
-  values: { alignItems: 'flex-end', maxWidth: '50%', gap: 1 },
+  values: { alignItems: 'flex-end', maxWidth: '100%', gap: 1 },
   chevron: { marginHorizontal: -spacing.xs },
   trailing: {
     flexDirection: 'row',

@@ -1,14 +1,20 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/spacing';
 import { Row } from './Layout';
 import { Text } from './Text';
 
+const FIGURE_CHARACTER_WIDTH = 14;
+
 /** Holds a screen's primary action, optionally beside a `figure` and below a `header`. */
 export const BottomBar = ({ caption, figure, header, children }) => {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // The actions wrap below a figure that needs the width.
+  const flexBasis = (figure?.length ?? 0) * FIGURE_CHARACTER_WIDTH * fontScale;
+
   return (
     <View
       style={[
@@ -19,7 +25,7 @@ export const BottomBar = ({ caption, figure, header, children }) => {
       {header}
       {figure ? (
         <Row wrap justify="flex-end">
-          <View accessible style={styles.summary}>
+          <View accessible style={[styles.summary, { flexBasis }]}>
             {Boolean(caption) && (
               <Text variant="caption" color="textSecondary">
                 {caption}
@@ -52,6 +58,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  action: { minWidth: 116 },
+  summary: { flexGrow: 100, flexShrink: 1 },
+  action: { flexGrow: 1, minWidth: 116 },
 });

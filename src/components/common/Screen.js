@@ -1,20 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
 import { sizes, spacing } from '../../constants/spacing';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
 import { ScrollBody } from './ScrollBody';
 
 /** The bottom padding that keeps scrolling content clear of the home bar and the Fab. */
 export const BottomPaddingContext = createContext(spacing.lg);
 
-/**
- * The root of a screen. It must start at the top of the window, because the
- * keyboard overlap is computed from its frame. An edge-to-edge Android window
- * is not resized for the keyboard, so both platforms use padding.
- */
+/** The root of a screen. With `scroll` false, `children` do their own scrolling. */
 export const Screen = ({
   topBar,
   banner,
@@ -35,9 +32,8 @@ export const Screen = ({
   const paddingBottom = bottomOffset + (fab ? sizes.fab + spacing.lg : 0);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={bottomBar ? -insets.bottom : 0}
+    <KeyboardAvoidingContainer
+      bottomInset={bottomBar ? insets.bottom : 0}
       style={[styles.screen, style]}
     >
       {topBar}
@@ -65,7 +61,7 @@ export const Screen = ({
         )}
       </View>
       {bottomBar}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   );
 };
 

@@ -10,6 +10,7 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Illustration } from './Illustration';
+export { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
 export { Divider, Row, Stack } from './Layout';
 export { Logo } from './Logo';
 export { Banner, Notice } from './Notice';

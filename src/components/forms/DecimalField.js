@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { sizes } from '../../constants/spacing';
 import { useFormat } from '../../context/FormatContext';
 import { AMOUNT_DECIMALS, isDecimal } from '../../utils/decimal';
-import { IconButton } from '../common';
+import { Text, Touchable } from '../common';
 import { TextField } from './TextField';
 import { useParsedText } from './useParsedText';
 
@@ -8,6 +10,14 @@ const INTEGER_PATTERN = /^-?\d{1,15}$/;
 const THREE_DIGIT_SUFFIX_PATTERN = /[.,]\d{3}$/;
 
 const toggleSign = text => (text.startsWith('-') ? text.slice(1) : `-${text}`);
+
+const SignButton = props => (
+  <Touchable label="Change sign" style={styles.signButton} {...props}>
+    <Text variant="barTitle" color="brand">
+      ±
+    </Text>
+  </Touchable>
+);
 
 /**
  * `onChange` receives a decimal string, `emptyValue` for an empty input, or the
@@ -56,11 +66,7 @@ export const DecimalField = ({
       hint={parsedText === input.value ? hint : `Read as ${parsedText}`}
       accessory={
         allowNegative && (
-          <IconButton
-            icon="exposure"
-            label="Change sign"
-            size={20}
-            color="textSecondary"
+          <SignButton
             disabled={props.disabled}
             onPress={() => input.onChange(toggleSign(input.value))}
           />
@@ -96,3 +102,12 @@ export const IntegerField = props => (
     {...props}
   />
 );
+
+const styles = StyleSheet.create({
+  signButton: {
+    width: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,7 +1,7 @@
 import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/spacing';
-import { Text, TextInput } from '../common';
+import { Row, Text, TextInput } from '../common';
 import { IsCollapsedContext } from '../common/CollapsibleSection';
 import { FieldFrame, getFieldBoxStyle } from './FieldFrame';
 import { useReturnKey } from './FocusOrder';
@@ -25,7 +25,7 @@ const INPUT_PROPS_BY_KIND = {
   },
 };
 
-/** `suffix` and `accessory` follow the text inside the box. Other props go to the TextInput. */
+/** `suffix` and `accessory` follow the text inside the box, and `trailing` follows the box. Other props go to the TextInput. */
 export const TextField = ({
   ref,
   label,
@@ -39,6 +39,7 @@ export const TextField = ({
   disabled = false,
   suffix,
   accessory,
+  trailing,
   style,
   onFocus,
   onBlur,
@@ -68,42 +69,48 @@ export const TextField = ({
       hint={hint}
       style={style}
     >
-      <View style={getFieldBoxStyle({ isFocused, error, disabled })}>
-        <TextInput
-          ref={inputRef}
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          accessibilityHint={error || hint || undefined}
-          value={value}
-          readOnly={disabled}
-          multiline={multiline}
-          style={multiline && styles.multiline}
-          onChangeText={onChange}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
-          {...INPUT_PROPS_BY_KIND[kind]}
-          {...(!multiline && returnKeyProps)}
-          {...inputProps}
-        />
-        {Boolean(suffix) && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.suffix}
-          >
-            {suffix}
-          </Text>
-        )}
-        {Boolean(accessory) && (
-          <View style={styles.accessory}>{accessory}</View>
-        )}
-      </View>
+      <Row>
+        <View
+          style={[getFieldBoxStyle({ isFocused, error, disabled }), styles.box]}
+        >
+          <TextInput
+            ref={inputRef}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error || hint || undefined}
+            value={value}
+            readOnly={disabled}
+            multiline={multiline}
+            style={multiline && styles.multiline}
+            onChangeText={onChange}
+            onFocus={handleFocus}
+            onBlur={handleBlur}
+            {...INPUT_PROPS_BY_KIND[kind]}
+            {...(!multiline && returnKeyProps)}
+            {...inputProps}
+          />
+          {Boolean(suffix) && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.suffix}
+            >
+              {suffix}
+            </Text>
+          )}
+          {Boolean(accessory) && (
+            <View style={styles.accessory}>{accessory}</View>
+          )}
+        </View>
+        {trailing}
+      </Row>
     </FieldFrame>
   );
 };
 
 const styles = StyleSheet.create({
+  box: { flex: 1 },
   multiline: {
     minHeight: 84,
     maxHeight: 180,

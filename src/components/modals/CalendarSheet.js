@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { colors } from '../../constants/colors';
 import { fonts } from '../../constants/fonts';
+import { radius, sizes } from '../../constants/spacing';
 import { useFormat } from '../../context/FormatContext';
 import { getToday } from '../../utils/dates';
 import { Button, Icon, Row } from '../common';
@@ -13,14 +15,25 @@ const CALENDAR_THEME = {
   textSectionTitleColor: colors.textSecondary,
   textDisabledColor: colors.fieldBorder,
   todayTextColor: colors.brand,
-  todayBackgroundColor: colors.brandTint,
-  selectedDayBackgroundColor: colors.brand,
   selectedDayTextColor: colors.onBrand,
   textDayFontFamily: fonts.semiBold,
   textDayFontWeight: 'normal',
   textDayHeaderFontFamily: fonts.semiBold,
   textMonthFontFamily: fonts.headingSemiBold,
   textMonthFontWeight: 'normal',
+  textDayStyle: { marginTop: 0 },
+  dotStyle: { display: 'none' },
+  weekVerticalMargin: 0,
+  'stylesheet.day.basic': {
+    base: {
+      width: sizes.touchTarget,
+      height: sizes.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    today: { borderRadius: radius.pill, backgroundColor: colors.brandTint },
+    selected: { borderRadius: radius.pill, backgroundColor: colors.brand },
+  },
 };
 
 const renderArrow = direction => <Icon name={`chevron-${direction}`} />;
@@ -67,7 +80,8 @@ export const CalendarSheet = ({
     >
       <Calendar
         enableSwipeMonths
-        showSixWeeks
+        hideExtraDays
+        style={styles.calendar}
         initialDate={value ?? undefined}
         minDate={minDate}
         maxDate={maxDate}
@@ -80,3 +94,8 @@ export const CalendarSheet = ({
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  // Fits six weeks, so the arrows stay in position from month to month.
+  calendar: { minHeight: 348 },
+});

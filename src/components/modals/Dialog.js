@@ -1,9 +1,15 @@
 import { useState } from 'react';
-import { Animated, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
 import { radius, spacing } from '../../constants/spacing';
-import { Button, Row, ScrollBody, Text } from '../common';
+import {
+  Button,
+  KeyboardAvoidingContainer,
+  Row,
+  ScrollBody,
+  Text,
+} from '../common';
 import { TextField } from '../forms/TextField';
 import { Scrim } from './Scrim';
 import { useEnterTransition } from './useEnterTransition';
@@ -32,8 +38,7 @@ export const Dialog = ({
   };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardAvoidingContainer
       style={[styles.container, { paddingTop: insets.top }]}
     >
       <Scrim opacity={progress} onPress={onCancel} />
@@ -77,7 +82,7 @@ export const Dialog = ({
           </Row>
         </ScrollBody>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   );
 };
 

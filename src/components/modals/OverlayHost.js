@@ -79,5 +79,9 @@ export const OverlayHost = ({ children }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   // Unlike `display: 'none'`, this keeps the layout, which virtualized lists depend on.
-  hidden: { opacity: 0, transform: [{ translateX: '-100%' }] },
+  hidden: {
+    opacity: 0,
+    pointerEvents: 'none',
+    transform: [{ translateX: '-100%' }],
+  },
 });

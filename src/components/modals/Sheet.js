@@ -1,15 +1,14 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import { Animated, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
 import { radius, spacing } from '../../constants/spacing';
-import { IconButton, ScrollBody, Text } from '../common';
+import {
+  IconButton,
+  KeyboardAvoidingContainer,
+  ScrollBody,
+  Text,
+} from '../common';
 import { Overlay } from './Overlay';
 import { useOverlayRegistry } from './OverlayHost';
 import { Scrim } from './Scrim';
@@ -68,9 +67,8 @@ const SheetPanel = ({
     useSheetMotion(onClose);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+    <KeyboardAvoidingContainer
+      bottomInset={insets.bottom}
       style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
     >
       <Scrim opacity={progress} onPress={onClose} />
@@ -117,7 +115,7 @@ const SheetPanel = ({
         )}
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   );
 };
 

@@ -1,8 +1,8 @@
-import { Animated, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, shadows } from '../../constants/colors';
 import { radius, sizes, spacing } from '../../constants/spacing';
-import { Button, Icon, Text } from '../common';
+import { Button, Icon, KeyboardAvoidingContainer, Text } from '../common';
 import { useTopLayer } from './OverlayHost';
 import { useEnterTransition } from './useEnterTransition';
 
@@ -17,9 +17,8 @@ export const Toast = ({ message, tone, onUndo }) => {
   const isError = tone === 'danger';
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-sizes.fab}
+    <KeyboardAvoidingContainer
+      bottomInset={sizes.fab}
       style={[
         StyleSheet.absoluteFill,
         styles.container,
@@ -60,7 +59,7 @@ export const Toast = ({ message, tone, onUndo }) => {
           />
         )}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingContainer>
   );
 };
 
@@ -79,6 +78,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.onBrandSurface,
     borderRadius: radius.card,
     backgroundColor: colors.brandDark,
     boxShadow: shadows.floating,

@@ -1,0 +1,139 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { CardList, ListRow } from '../../components/cards';
+import {
+  ErrorBoundary,
+  KeyboardAvoidingContainer,
+  PermissionState,
+  Text,
+  TopBar,
+} from '../../components/common';
+import { DeviceProvider } from '../../context/DeviceContext';
+import { pressButton, renderScreen } from './renderScreen';
+
+jest.useFakeTimers();
+
+describe('KeyboardAvoidingContainer', () => {
+  const showKeyboard = () =>
+    act(() =>
+      DeviceEventEmitter.emit('keyboardDidShow', {
+        endCoordinates: { screenY: 500 },
+      }),
+    );
+
+  const renderContainer = () => {
+    render(<KeyboardAvoidingContainer bottomInset={34} />);
+    fireEvent(screen.root, 'layout', {
+      nativeEvent: { layout: { height: 844 } },
+    });
+  };
+
+  afterEach(() => act(() => DeviceEventEmitter.emit('keyboardDidHide', {})));
+
+  it('pads by the overlap with the keyboard', () => {
+    renderContainer();
+
+    showKeyboard();
+
+    expect(screen.root).toHaveStyle({ paddingBottom: 310 });
+  });
+
+  it('avoids a keyboard that was open before it mounted', () => {
+    showKeyboard();
+
+    renderContainer();
+
+    expect(screen.root).toHaveStyle({ paddingBottom: 310 });
+  });
+});
+
+describe('TopBar', () => {
+  it('clears the query when the search closes', async () => {
+    const onChange = jest.fn();
+    renderScreen(
+      <TopBar title="Contacts" search={{ value: 'mill', onChange }} />,
+    );
+
+    await pressButton('Close search');
+
+    expect(onChange).toHaveBeenCalledWith('');
+  });
+});
+
+describe('CardList', () => {
+  it('omits the header of an empty section', () => {
+    const sections = [
+      { title: 'Today', items: [] },
+      { title: 'December', items: [{ id: 'a' }] },
+    ];
+
+    render(
+      <CardList
+        sections={sections}
+        renderItem={item => <ListRow title={item.id} />}
+      />,
+    );
+
+    expect(screen.getByRole('heading')).toHaveTextContent('December');
+  });
+
+  it('shows a skeleton while an empty list is loading', () => {
+    render(
+      <CardList isLoading items={[]} empty={<Text>No contacts yet</Text>} />,
+    );
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+});
+
+describe('ListRow', () => {
+  it('includes the pending state in its accessible name', () => {
+    render(
+      <ListRow
+        title="Mill Lane"
+        amount="€5.00"
+        syncState="pending"
+        onPress={jest.fn()}
+      />,
+    );
+
+    expect(screen.getByRole('button')).toHaveAccessibleName(
+      'Mill Lane, €5.00, Not sent yet',
+    );
+  });
+});
+
+describe('PermissionState', () => {
+  it('opens the system settings', async () => {
+    const device = { permissions: { openSettings: jest.fn() } };
+    render(
+      <DeviceProvider device={device}>
+        <PermissionState permission="camera" />
+      </DeviceProvider>,
+    );
+
+    await pressButton('Open settings');
+
+    expect(device.permissions.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('ErrorBoundary', () => {
+  it('mounts its children again on retry', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const Child = jest.fn(() => {
+      throw new Error('render failed');
+    });
+    render(
+      <ErrorBoundary>
+        <Child />
+      </ErrorBoundary>,
+    );
+    consoleError.mockRestore();
+    Child.mockImplementation(() => <Text>Home</Text>);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Home')).toBeOnTheScreen();
+  });
+});
