@@ -45,6 +45,9 @@ export const createAppStore = ({
       })
         .prepend(createListenerMiddleware().middleware)
         .concat(api.middleware),
+    // The default waits for an animation frame, which a backgrounded app never gets.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   return store;
 };

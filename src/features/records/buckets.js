@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 // A collection is spread over 256 objects by the last two digits of each UUID,
 // so an immutable update copies one small bucket instead of every record.
 
@@ -16,26 +18,37 @@ export const setInBuckets = (buckets, entries) => {
   return { ...buckets, ...changedBuckets };
 };
 
-const recordsByBucket = new WeakMap();
-
-const listBucket = bucket => {
-  if (!recordsByBucket.has(bucket)) {
-    recordsByBucket.set(bucket, Object.values(bucket).filter(Boolean));
-  }
-  return recordsByBucket.get(bucket);
+const groupByBucket = (items, getId) => {
+  const itemsByKey = {};
+  items.forEach(item => {
+    const key = getBucketKey(getId(item));
+    itemsByKey[key] ??= [];
+    itemsByKey[key].push(item);
+  });
+  return itemsByKey;
 };
-
-/** Lists the records in no particular order, without the deleted ones. */
-export const listBuckets = buckets =>
-  [].concat(...Object.values(buckets).map(listBucket));
 
 /** Orders IDs so that a run of them touches few buckets. */
-export const sortByBucket = ids => {
-  const idsByKey = {};
-  ids.forEach(id => {
-    const key = getBucketKey(id);
-    idsByKey[key] ??= [];
-    idsByKey[key].push(id);
-  });
-  return [].concat(...Object.values(idsByKey));
-};
+export const sortByBucket = ids =>
+  [].concat(...Object.values(groupByBucket(ids, id => id)));
+
+const listBucket = weakMapMemoize((bucket, ...entries) => {
+  const overrides = Object.fromEntries(
+    entries.map(({ id, record }) => [id, record]),
+  );
+  return Object.values(
+    entries.length > 0 ? { ...bucket, ...overrides } : bucket,
+  ).filter(Boolean);
+});
+
+/**
+ * Lists the records, with `entries` applied and without the deleted ones, in no
+ * particular order. Memoized on each argument, as a whole and for each bucket.
+ */
+export const listBuckets = weakMapMemoize((buckets, ...entries) => {
+  const entriesByKey = groupByBucket(entries, ({ id }) => id);
+  const keys = Object.keys({ ...buckets, ...entriesByKey });
+  return [].concat(
+    ...keys.map(key => listBucket(buckets[key], ...(entriesByKey[key] ?? []))),
+  );
+});

@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { applyEffects, indexEffects } from '../outbox/mutationEffects';
 import { selectOutbox, selectRecordMutations } from '../outbox/outboxSelectors';
-import { getFromBuckets, listBuckets, setInBuckets } from './buckets';
+import { getFromBuckets, listBuckets } from './buckets';
 import { isRecordLocked } from './entities';
 
 export {
@@ -38,18 +38,13 @@ export const selectRecord = (state, entityType, id) => {
 
 const buildEntry = weakMapMemoize((record, id) => ({ id, record }));
 
-// Memoized on each entry, so a mutation of another entity type keeps the list's identity.
-const listWithEntries = weakMapMemoize((buckets, ...entries) =>
-  listBuckets(setInBuckets(buckets, entries)),
-);
-
 const selectLoadedRecords = createSelector(
   [selectBuckets, selectEffectsById],
   (buckets, effectsById = {}) => {
     const entries = Object.entries(effectsById).map(([id, effects]) =>
       buildEntry(applyEffects(getFromBuckets(buckets, id), ...effects), id),
     );
-    return listWithEntries(buckets, ...entries);
+    return listBuckets(buckets, ...entries);
   },
 );
 

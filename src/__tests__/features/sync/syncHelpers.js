@@ -1,3 +1,4 @@
+import { verifySignInCode } from '../../../features/auth/authThunks';
 import { selectOutbox } from '../../../features/outbox/outboxSelectors';
 import {
   selectRecord,
@@ -10,7 +11,7 @@ import {
 import { synchronize } from '../../../features/sync/syncThunks';
 import { createId } from '../../../utils/ids';
 import { buildProblem } from '../../utils/fakeServer';
-import { createTestStore, startStore } from '../../utils/testStore';
+import { createTestStore, startStore, TEST_EMAIL } from '../../utils/testStore';
 
 export const CONTACT = {
   id: createId(),
@@ -33,12 +34,15 @@ export const DRAFT = {
   subject: '',
   positions: [POSITION],
 };
-export const INVOICE = {
-  id: createId(),
-  type: 'invoice',
+export const FINAL_FIELDS = {
   status: 'final',
   number: 'INV-1',
   finalizedAt: '2026-01-05T08:00:00Z',
+};
+export const INVOICE = {
+  id: createId(),
+  type: 'invoice',
+  ...FINAL_FIELDS,
   grossTotal: '1190',
   paidTotal: '0',
   creditedTotal: '0',
@@ -85,6 +89,8 @@ const buildClient = ({ store, device, server }) => ({
     store.dispatch(saveRecord({ entityType, id, changes })),
   enqueueCommand: (name, recordId, payload) =>
     store.dispatch(enqueueCommand({ name, recordId, payload })),
+  signIn: () =>
+    store.dispatch(verifySignInCode({ email: TEST_EMAIL, code: '123456' })),
   /** Runs one cycle over `transport`. */
   async synchronize(transport = deliverRequest) {
     server.transport = transport;
