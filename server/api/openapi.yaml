@@ -1519,6 +1519,29 @@ components:
         - reverseCharge
         - exempt
       type: string
+    Template:
+      allOf:
+        - $ref: '#/components/schemas/TemplateInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - docType
+            - name
+            - isVariant
+            - pageSize
+            - header
+            - blocks
+            - footer
+            - id
+            - createdAt
+            - updatedAt
+          type: object
     TemplateBlock:
       additionalProperties: false
       properties:
@@ -1643,6 +1666,71 @@ components:
         $ref: '#/components/schemas/TemplateBlock'
       maxItems: 200
       type: array
+    TemplateField:
+      properties:
+        group:
+          description: The section of the field picker.
+          type: string
+        kind:
+          enum:
+            - text
+            - money
+            - number
+            - percent
+            - date
+            - boolean
+          type: string
+        label:
+          type: string
+        path:
+          description: The name of the field in blocks and expressions.
+          type: string
+        sampleValue:
+          description: Formatted as it prints.
+          type: string
+      required:
+        - path
+        - label
+        - group
+        - kind
+        - sampleValue
+      type: object
+    TemplateInput:
+      description: An absent pageSize, header, blocks or footer is taken from the built-in template.
+      properties:
+        blocks:
+          $ref: '#/components/schemas/TemplateBlocks'
+        docType:
+          $ref: '#/components/schemas/TemplateType'
+        footer:
+          $ref: '#/components/schemas/TemplateBlocks'
+        header:
+          $ref: '#/components/schemas/TemplateBlocks'
+        isVariant:
+          description: A variant prints only where its ID is named, as in a dunning level. Saving any other template makes it the default of its type and turns the previous default into a variant.
+          type: boolean
+        name:
+          $ref: '#/components/schemas/ShortText'
+        pageSize:
+          $ref: '#/components/schemas/PageSize'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - docType
+      type: object
+    TemplatePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Template'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     TemplateType:
       description: A document type or a report type.
       enum:
@@ -1669,6 +1757,43 @@ components:
         - accountLedger
       type: string
       x-go-type: string
+    TemplateTypeDescription:
+      description: The built-in template of a type and the fields that its templates can print.
+      properties:
+        blocks:
+          $ref: '#/components/schemas/TemplateBlocks'
+        docType:
+          $ref: '#/components/schemas/TemplateType'
+        fields:
+          items:
+            $ref: '#/components/schemas/TemplateField'
+          type: array
+        footer:
+          $ref: '#/components/schemas/TemplateBlocks'
+        header:
+          $ref: '#/components/schemas/TemplateBlocks'
+        isReport:
+          type: boolean
+        pageSize:
+          $ref: '#/components/schemas/PageSize'
+      required:
+        - docType
+        - isReport
+        - pageSize
+        - header
+        - blocks
+        - footer
+        - fields
+      type: object
+    TemplateTypeList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/TemplateTypeDescription'
+          type: array
+      required:
+        - items
+      type: object
     TextMap:
       additionalProperties:
         maxLength: 2000
@@ -2416,5 +2541,95 @@ paths:
       summary: List the changes after a cursor, in commit order
       tags:
         - sync
+  /template-types:
+    get:
+      operationId: listTemplateTypes
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TemplateTypeList'
+          description: Templates and sample values in the company's locale
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the built-in template and the fields of every document and report type
+      tags:
+        - templates
+  /templates:
+    get:
+      operationId: listTemplates
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - in: query
+          name: docType
+          schema:
+            $ref: '#/components/schemas/TemplateType'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TemplatePage'
+          description: One page of templates
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the company's own templates
+      tags:
+        - templates
+  /templates/{id}:
+    delete:
+      operationId: deleteTemplate
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one template, which restores the built-in one
+      tags:
+        - templates
+    get:
+      operationId: getTemplate
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: The template
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one template
+      tags:
+        - templates
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putTemplate
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TemplateInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Template'
+          description: The stored template
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one template
+      tags:
+        - templates
 security:
   - bearerAuth: []

@@ -6,6 +6,7 @@ import (
 	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
 	"corbel/server/internal/mail"
+	"corbel/server/internal/template"
 )
 
 // models lists every table that AutoMigrate creates and extends.
@@ -19,4 +20,5 @@ var models = []any{
 	&company.Company{},
 	&contact.Contact{},
 	&mail.OutgoingMail{},
+	&template.Template{},
 }

@@ -3,6 +3,7 @@
 package fields
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 
@@ -50,7 +51,7 @@ func NewDocumentScope(document *printable.Document) *Scope {
 // NewReportScope returns the scope that prints report.
 func NewReportScope(report *printable.Report) *Scope {
 	scope := newScope(&printable.Document{}, report, &report.Company)
-	scope.Title = getReportTitle(report, scope.Locale)
+	scope.Title = cmp.Or(report.Title, GetTitle(report.Type, scope.Locale))
 	scope.setGroups(scope.buildReportGroup(), scope.buildCompanyGroup(), buildPageGroup(1, 1))
 	return scope
 }

@@ -40,17 +40,17 @@ var (
 	exemptionStatutes     = map[string]string{"DE": " (§ 19 UStG)", "AT": " (§ 6 Abs. 1 Z 27 UStG)"}
 )
 
+// GetTitle returns the name of a document or report type in language.
+func GetTitle(docType string, language locale.Locale) string {
+	title := titles[docType]
+	return language.Translate(title.english, title.german)
+}
+
 func getDocumentTitle(document *printable.Document, language locale.Locale) string {
 	if level := document.Reminder.Level; level > 1 {
 		return fmt.Sprintf(language.Translate("Payment reminder %d", "%d. Mahnung"), level)
 	}
-	title := titles[document.Type]
-	return language.Translate(title.english, title.german)
-}
-
-func getReportTitle(report *printable.Report, language locale.Locale) string {
-	title := titles[report.Type]
-	return cmp.Or(report.Title, language.Translate(title.english, title.german))
+	return GetTitle(document.Type, language)
 }
 
 func (s *Scope) getTaxNote() string {
@@ -97,7 +97,7 @@ func (s *Scope) FormatNetAndVat(amount printable.VatAmount) string {
 func (s *Scope) formatReferences() string {
 	document, translate := s.Document, s.Locale.Translate
 	var references []string
-	if document.Type == "creditNote" && document.SourceNumber != "" {
+	if document.IsCreditNote() && document.SourceNumber != "" {
 		references = append(references, translate("For invoice ", "Zur Rechnung ")+
 			joinNonEmpty(translate(" of ", " vom "), document.SourceNumber, s.Locale.FormatDate(document.SourceDate)))
 	}

@@ -6,7 +6,6 @@ package layout
 
 import (
 	"errors"
-	"fmt"
 	"image"
 	"slices"
 
@@ -25,12 +24,9 @@ const (
 // ErrTooLarge reports a rendering with more than maxElementCount elements.
 var ErrTooLarge = errors.New("rendering exceeds the maximum element count")
 
-// Render lays out template with the data of scope. imageSizes holds the pixel size of each image
+// Render lays out a valid template with the data of scope. imageSizes holds the pixel size of each image
 // that may be printed, by media URL. The result has at least one page.
 func Render(template design.Template, scope *fields.Scope, imageSizes map[string]image.Point) (drawing.Result, error) {
-	if err := template.Validate(); err != nil {
-		return drawing.Result{}, fmt.Errorf("validate template: %w", err)
-	}
 	r := &renderer{
 		scope:      scope,
 		imageSizes: imageSizes,

@@ -51,7 +51,7 @@ func (r *renderer) layOutTotals(block *design.Block, area frame) []fragment {
 // buildTotalRows returns the rows above the grand total.
 func (r *renderer) buildTotalRows() []totalRow {
 	document := r.scope.Document
-	if document.Type == "reminder" {
+	if document.IsReminder() {
 		return nil
 	}
 	net, vat := decimal.Zero, decimal.Zero
@@ -97,7 +97,7 @@ func (r *renderer) getGrandTotalLabel() string {
 	switch document := r.scope.Document; {
 	case document.RequestsPayment():
 		return r.translate("Amount due", "Zahlbetrag")
-	case document.Type == "creditNote":
+	case document.IsCreditNote():
 		return r.translate("Total credit", "Betrag zu Ihren Gunsten")
 	default:
 		return r.translate("Total", "Gesamtbetrag")

@@ -9,6 +9,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/civil"
+	"corbel/server/internal/doctype"
 )
 
 // Address is a postal address. Country is an ISO 3166-1 alpha-2 code.
@@ -192,9 +193,15 @@ type Document struct {
 	Signature   *Signature  `json:"signature,omitempty"`
 }
 
+// IsReminder reports whether the document is a reminder.
+func (d *Document) IsReminder() bool { return doctype.Type(d.Type) == doctype.Reminder }
+
+// IsCreditNote reports whether the document is a credit note.
+func (d *Document) IsCreditNote() bool { return doctype.Type(d.Type) == doctype.CreditNote }
+
 // AmountDue returns the amount that the document asks the recipient to pay.
 func (d *Document) AmountDue() decimal.Decimal {
-	if d.Type == "reminder" {
+	if d.IsReminder() {
 		return d.Reminder.Balance
 	}
 	return d.GrossTotal
@@ -202,7 +209,7 @@ func (d *Document) AmountDue() decimal.Decimal {
 
 // PaymentReference returns the invoice number that a transfer should quote.
 func (d *Document) PaymentReference() string {
-	if d.Type == "reminder" {
+	if d.IsReminder() {
 		return d.Reminder.InvoiceNumber
 	}
 	return d.Number
@@ -210,8 +217,10 @@ func (d *Document) PaymentReference() string {
 
 // RequestsPayment reports whether the document is an invoice of any type or a reminder.
 func (d *Document) RequestsPayment() bool {
-	return d.Type == "invoice" || d.Type == "partialInvoice" || d.Type == "finalInvoice" || d.Type == "reminder"
+	return doctype.Type(d.Type).IsInvoice() || d.IsReminder()
 }
 
 // ShowsPrices reports whether tables, totals and charts print amounts.
-func (d *Document) ShowsPrices() bool { return !d.ArePricesHidden && d.Type != "deliveryNote" }
+func (d *Document) ShowsPrices() bool {
+	return !d.ArePricesHidden && doctype.Type(d.Type) != doctype.DeliveryNote
+}

@@ -1,25 +1,14 @@
 package printable
 
 import (
-	"slices"
-
 	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/civil"
 )
 
-// ReportTypes lists the values of Report.Type.
-var ReportTypes = []string{
-	"measurementSheet", "billOfQuantities", "billOfMaterials", "projectAccounting",
-	"profitAndLoss", "balanceSheet", "taxSummary", "journal", "accountLedger",
-}
-
-// IsReportType reports whether a template of docType prints a Report instead of a Document.
-func IsReportType(docType string) bool { return slices.Contains(ReportTypes, docType) }
-
 // Report holds the values of any report. Labels are in the language of Company.Locale.
 type Report struct {
-	// Type is one of ReportTypes.
+	// Type is a report type, such as profitAndLoss.
 	Type string
 	// Title replaces the standard title of Type when it is not empty.
 	Title    string

@@ -8,6 +8,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/civil"
+	"corbel/server/internal/fields"
 	"corbel/server/internal/locale"
 	"corbel/server/internal/printable"
 )
@@ -16,6 +17,14 @@ var (
 	documentDate = civil.NewDate(2027, time.March, 15)
 	vatRate      = decimal.NewFromInt(20)
 )
+
+// BuildScope returns the data of an example of any document or report type.
+func BuildScope(docType string, company printable.Company) *fields.Scope {
+	if printable.IsReportType(docType) {
+		return fields.NewReportScope(BuildReport(docType, company))
+	}
+	return fields.NewDocumentScope(BuildDocument(docType, company))
+}
 
 // BuildDocument returns an example of docType that company issues.
 func BuildDocument(docType string, company printable.Company) *printable.Document {
