@@ -14,6 +14,9 @@ const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 // The API accepts 12 digits before the decimal point.
 const DECIMAL_LIMIT = '1e12';
 
+/** Returns the API's limit for a single-line or a multiline text. */
+export const getMaxTextLength = isMultiline => (isMultiline ? 20000 : 300);
+
 export const isBlank = value =>
   Array.isArray(value) ? value.length === 0 : String(value ?? '').trim() === '';
 
@@ -23,6 +26,11 @@ export const validateEmail = value =>
   isBlank(value) || isEmailAddress(value)
     ? undefined
     : 'Enter an e-mail address like name@example.com.';
+
+export const validateLength = (value, maxLength) =>
+  value?.length > maxLength
+    ? `Use at most ${maxLength} characters.`
+    : undefined;
 
 export const validateTime = value =>
   isBlank(value) || isValidTime(value) ? undefined : 'Enter a time like 07:30.';

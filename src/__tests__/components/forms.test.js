@@ -94,6 +94,16 @@ describe('form fields', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
   });
 
+  it('rejects text that exceeds maxLength', async () => {
+    renderForm(<FormTextField name="field" label="Field" maxLength={4} />);
+
+    await submitText('Mill Lane');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Use at most 4 characters.',
+    );
+  });
+
   it('rejects whitespace in a required field', async () => {
     renderForm(TEXT_FIELD);
 

@@ -55,6 +55,10 @@ export const ScrollBody = ({ contentStyle, children, ...props }) => {
     }
   };
 
+  const clearTarget = () => {
+    targetRef.current = null;
+  };
+
   const handleScroll = ({ nativeEvent }) => {
     viewportRef.current.top = nativeEvent.contentOffset.y;
   };
@@ -68,6 +72,7 @@ export const ScrollBody = ({ contentStyle, children, ...props }) => {
       onLayout={handleLayout}
       onContentSizeChange={handleContentSizeChange}
       onScroll={handleScroll}
+      onScrollBeginDrag={clearTarget}
       {...props}
     >
       <View

@@ -3,10 +3,12 @@ import { useFormat } from '../../context/FormatContext';
 import { AMOUNT_DECIMALS } from '../../utils/decimal';
 import { validateKeyValueRows } from '../../utils/keyValueRows';
 import {
+  getMaxTextLength,
   isBlank,
   validateDate,
   validateDecimal,
   validateEmail,
+  validateLength,
   validateTime,
 } from '../../utils/validation';
 import { DateField } from './DateField';
@@ -79,13 +81,21 @@ export const FormField = ({
   );
 };
 
-export const FormTextField = props => (
-  <FormField
-    as={TextField}
-    validateFormat={props.kind === 'email' ? validateEmail : undefined}
-    {...props}
-  />
-);
+/** Validates `maxLength` instead of limiting the input, which would silently truncate pasted text. */
+export const FormTextField = ({ maxLength, ...props }) => {
+  const validateText = value =>
+    validateLength(value, maxLength ?? getMaxTextLength(props.multiline)) ??
+    (props.kind === 'email' ? validateEmail(value) : undefined);
+
+  return (
+    <FormField
+      as={TextField}
+      maxLength={null}
+      validateFormat={validateText}
+      {...props}
+    />
+  );
+};
 
 export const FormDecimalField = ({
   min,

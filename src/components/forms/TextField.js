@@ -1,6 +1,7 @@
 import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/spacing';
+import { getMaxTextLength } from '../../utils/validation';
 import { Row, Text, TextInput } from '../common';
 import { IsCollapsedContext } from '../common/CollapsibleSection';
 import { FieldFrame, getFieldBoxStyle } from './FieldFrame';
@@ -36,6 +37,7 @@ export const TextField = ({
   hint,
   kind = 'text',
   multiline = false,
+  maxLength = getMaxTextLength(multiline),
   disabled = false,
   suffix,
   accessory,
@@ -81,6 +83,7 @@ export const TextField = ({
             value={value}
             readOnly={disabled}
             multiline={multiline}
+            maxLength={maxLength}
             style={multiline && styles.multiline}
             onChangeText={onChange}
             onFocus={handleFocus}

@@ -62,6 +62,7 @@ const OpenPickerSheet = ({
     options.length > MAX_SHORT_LIST_LENGTH,
   searchPlaceholder,
   createLabel = 'Add new',
+  queryActions = [],
   clearLabel,
   header,
   empty = (
@@ -117,18 +118,22 @@ const OpenPickerSheet = ({
     />
   );
 
+  const createActions = onCreate
+    ? [{ icon: 'add', label: createLabel, onPress: onCreate }]
+    : [];
   const actionRows = (
     <>
-      {Boolean(onCreate) && (
+      {[...queryActions, ...createActions].map(action => (
         <ListRow
+          key={action.label}
           dense
-          icon="add"
-          title={createLabel}
+          icon={action.icon}
+          title={action.label}
           titleColor="brand"
           subtitle={searchText && `“${searchText}”`}
-          onPress={() => onCreate(query.trim())}
+          onPress={() => action.onPress(query.trim())}
         />
-      )}
+      ))}
       {Boolean(clearLabel) && !searchText && (
         <OptionRow
           title={clearLabel}
