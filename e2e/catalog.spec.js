@@ -5,7 +5,11 @@ const openCatalog = async ({ page, device }) => {
   await page.getByRole('tab', { name: 'Catalog' }).click();
 };
 
-test('a new service is stored with its suggested number', async ({ page, device, api }) => {
+test('a new service is stored with its suggested number', async ({
+  page,
+  device,
+  api,
+}) => {
   await openCatalog({ page, device });
   await page.getByRole('tab', { name: 'Services' }).click();
 
@@ -16,13 +20,28 @@ test('a new service is stored with its suggested number', async ({ page, device,
   await page.getByRole('dialog').getByRole('button', { name: 'm²' }).click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
-  await expect(page.getByRole('button', { name: 'Paint walls' })).toContainText('€12.50');
-  await expect.poll(() => api.get('/products')).toMatchObject({
-    items: [{ kind: 'service', number: 'S-0001', sellPrice: '12.5', sellUnit: 'm²' }],
-  });
+  await expect(page.getByRole('button', { name: 'Paint walls' })).toContainText(
+    '€12.50',
+  );
+  await expect
+    .poll(() => api.get('/products'))
+    .toMatchObject({
+      items: [
+        {
+          kind: 'service',
+          number: 'S-0001',
+          sellPrice: '12.5',
+          sellUnit: 'm²',
+        },
+      ],
+    });
 });
 
-test('editing the price keeps the other fields', async ({ page, device, api }) => {
+test('editing the price keeps the other fields', async ({
+  page,
+  device,
+  api,
+}) => {
   const product = await createProduct(api, { buyPrice: '4.2', sellMin: '5' });
   await openCatalog({ page, device });
 
@@ -30,10 +49,16 @@ test('editing the price keeps the other fields', async ({ page, device, api }) =
   await page.getByLabel('Price excl. VAT').fill('11');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
-  await expect.poll(() => api.get(`/products/${product.id}`)).toMatchObject({ sellPrice: '11', buyPrice: '4.2', sellMin: '5' });
+  await expect
+    .poll(() => api.get(`/products/${product.id}`))
+    .toMatchObject({ sellPrice: '11', buyPrice: '4.2', sellMin: '5' });
 });
 
-test('search leads to a match in another tab', async ({ page, device, api }) => {
+test('search leads to a match in another tab', async ({
+  page,
+  device,
+  api,
+}) => {
   await createProduct(api, { kind: 'service', name: 'Façade cleaning' });
   await openCatalog({ page, device });
 
@@ -41,5 +66,7 @@ test('search leads to a match in another tab', async ({ page, device, api }) => 
   await page.getByRole('searchbox').fill('clean facade');
   await page.getByRole('button', { name: 'Show Services' }).click();
 
-  await expect(page.getByRole('button', { name: 'Façade cleaning' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Façade cleaning' }),
+  ).toBeVisible();
 });

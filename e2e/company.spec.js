@@ -1,8 +1,15 @@
-import { createEmailAddress, createFinalDocument, createSession, expect, test } from './support';
+import {
+  createEmailAddress,
+  createFinalDocument,
+  createSession,
+  expect,
+  test,
+} from './support';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
-const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
+const fillField = (page, name, text) =>
+  page.getByRole('textbox', { name, exact: true }).fill(text);
 
 const continueToStep = async (page, title) => {
   await clickButton(page, 'Continue');
@@ -13,11 +20,18 @@ test.describe('Company Setup', () => {
   /** Signs in a new account, completes the first step and returns the account's API client. */
   const startSetup = async ({ page, device }, country) => {
     const { apiUrl, inbox } = device;
-    const account = await createSession({ apiUrl, inbox, email: createEmailAddress() });
+    const account = await createSession({
+      apiUrl,
+      inbox,
+      email: createEmailAddress(),
+    });
     await device.signIn(account);
     await fillField(page, 'Company name', 'Ridge Roofing');
     await clickButton(page, 'Country');
-    await page.getByRole('dialog').getByRole('button', { name: country }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: country })
+      .click();
     await continueToStep(page, 'Your address');
     return account.api;
   };
@@ -34,29 +48,40 @@ test.describe('Company Setup', () => {
     await continueToStep(page, 'Bookkeeping');
     await clickButton(page, 'Finish');
 
-    await expect(page.getByRole('heading', { name: 'Ridge Roofing' })).toBeVisible();
-    await expect.poll(() => api.get('/company')).toMatchObject({
-      name: 'Ridge Roofing',
-      address: { city: 'Leeds', country: 'GB' },
-      taxId: 'GB123456789',
-      bankCode: '12-34-56',
-      chartTemplate: 'general',
-    });
+    await expect(
+      page.getByRole('heading', { name: 'Ridge Roofing' }),
+    ).toBeVisible();
+    await expect
+      .poll(() => api.get('/company'))
+      .toMatchObject({
+        name: 'Ridge Roofing',
+        address: { city: 'Leeds', country: 'GB' },
+        taxId: 'GB123456789',
+        bankCode: '12-34-56',
+        chartTemplate: 'general',
+      });
   });
 
-  test('finishing early keeps the typed values and the country defaults', async ({ page, device }) => {
+  test('finishing early keeps the typed values and the country defaults', async ({
+    page,
+    device,
+  }) => {
     const api = await startSetup({ page, device }, 'Switzerland');
 
     await fillField(page, 'City', 'Bern');
     await clickButton(page, 'Finish later');
 
-    await expect(page.getByRole('heading', { name: 'First steps' })).toBeVisible();
-    await expect.poll(() => api.get('/company')).toMatchObject({
-      address: { city: 'Bern' },
-      currency: 'CHF',
-      defaultVat: ['8.1', '2.6', '0'],
-      timeZone: 'Europe/Zurich',
-    });
+    await expect(
+      page.getByRole('heading', { name: 'First steps' }),
+    ).toBeVisible();
+    await expect
+      .poll(() => api.get('/company'))
+      .toMatchObject({
+        address: { city: 'Bern' },
+        currency: 'CHF',
+        defaultVat: ['8.1', '2.6', '0'],
+        timeZone: 'Europe/Zurich',
+      });
   });
 });
 
@@ -73,21 +98,34 @@ test.describe('Settings', () => {
     await page.getByRole('switch', { name: 'I don’t charge VAT' }).click();
     await clickButton(page, /^Save$/);
 
-    await expect.poll(() => api.get('/company')).toMatchObject({ taxTreatment: 'exempt' });
+    await expect
+      .poll(() => api.get('/company'))
+      .toMatchObject({ taxTreatment: 'exempt' });
   });
 
-  test('the next invoice follows an edited number range', async ({ page, device, api }) => {
+  test('the next invoice follows an edited number range', async ({
+    page,
+    device,
+    api,
+  }) => {
     await openSetting({ page, device }, 'Document numbers');
     await clickButton(page, /^Invoice,/);
     await fillField(page, 'Prefix', 'RE-');
     await fillField(page, 'Next number', '250');
 
-    await Promise.all([page.waitForResponse(/\/number-ranges\//), clickButton(page, /^Save$/)]);
+    await Promise.all([
+      page.waitForResponse(/\/number-ranges\//),
+      clickButton(page, /^Save$/),
+    ]);
 
     expect((await createFinalDocument(api)).number).toBe('RE-0250');
   });
 
-  test('rejects a number range that would repeat a number', async ({ page, device, api }) => {
+  test('rejects a number range that would repeat a number', async ({
+    page,
+    device,
+    api,
+  }) => {
     const invoice = await createFinalDocument(api);
     await openSetting({ page, device }, 'Document numbers');
     await clickButton(page, /^Invoice,/);
@@ -95,6 +133,8 @@ test.describe('Settings', () => {
     await fillField(page, 'Next number', '1');
     await clickButton(page, /^Save$/);
 
-    await expect(page.getByText(`${invoice.number} is already used`)).toBeVisible();
+    await expect(
+      page.getByText(`${invoice.number} is already used`),
+    ).toBeVisible();
   });
 });

@@ -1,6 +1,7 @@
 import { createContact, createFinalDocument, expect, test } from './support';
 
-const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+const clickButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true }).click();
 
 const openContacts = async ({ page, device }) => {
   await device.signIn();
@@ -12,7 +13,10 @@ const openContact = async ({ page, device }, contact) => {
   await page.getByRole('button', { name: `${contact.name}, Customer` }).click();
 };
 
-test('a new account adds its first contact from the empty state', async ({ page, device }) => {
+test('a new account adds its first contact from the empty state', async ({
+  page,
+  device,
+}) => {
   await openContacts({ page, device });
   await expect(page.getByText('No contacts yet')).toBeVisible();
 
@@ -20,10 +24,16 @@ test('a new account adds its first contact from the empty state', async ({ page,
   await page.getByLabel('Name', { exact: true }).fill('Sample Roofing Ltd');
   await clickButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: ', Customer' })).toHaveText([/Sample Roofing Ltd/]);
+  await expect(page.getByRole('button', { name: ', Customer' })).toHaveText([
+    /Sample Roofing Ltd/,
+  ]);
 });
 
-test('persons, attributes and payment terms reach the server', async ({ page, device, api }) => {
+test('persons, attributes and payment terms reach the server', async ({
+  page,
+  device,
+  api,
+}) => {
   const contact = await createContact(api);
   await openContact({ page, device }, contact);
 
@@ -37,14 +47,20 @@ test('persons, attributes and payment terms reach the server', async ({ page, de
   await page.getByLabel('Payment terms').fill('0');
   await clickButton(page, 'Save');
 
-  await expect.poll(() => api.get(`/contacts/${contact.id}`)).toMatchObject({
-    persons: [{ name: 'Petra Lang' }],
-    attributes: { 'Gate code': '4711' },
-    paymentTermDays: 0,
-  });
+  await expect
+    .poll(() => api.get(`/contacts/${contact.id}`))
+    .toMatchObject({
+      persons: [{ name: 'Petra Lang' }],
+      attributes: { 'Gate code': '4711' },
+      paymentTermDays: 0,
+    });
 });
 
-test('a contact without documents can be deleted', async ({ page, device, api }) => {
+test('a contact without documents can be deleted', async ({
+  page,
+  device,
+  api,
+}) => {
   await openContact({ page, device }, await createContact(api));
 
   await clickButton(page, 'More actions');
@@ -55,16 +71,25 @@ test('a contact without documents can be deleted', async ({ page, device, api })
   await expect.poll(() => api.get('/contacts')).toMatchObject({ items: [] });
 });
 
-test('a contact with a finalized document is archived instead of deleted', async ({ page, device, api }) => {
+test('a contact with a finalized document is archived instead of deleted', async ({
+  page,
+  device,
+  api,
+}) => {
   const contact = await createContact(api);
   await createFinalDocument(api, { contactId: contact.id });
   await openContact({ page, device }, contact);
 
   await clickButton(page, 'More actions');
   await clickButton(page, 'Delete');
-  await clickButton(page.getByRole('dialog', { name: 'This contact can’t be deleted' }), 'Archive');
+  await clickButton(
+    page.getByRole('dialog', { name: 'This contact can’t be deleted' }),
+    'Archive',
+  );
 
-  await expect.poll(() => api.get(`/contacts/${contact.id}`)).toMatchObject({ archivedAt: expect.any(String) });
+  await expect
+    .poll(() => api.get(`/contacts/${contact.id}`))
+    .toMatchObject({ archivedAt: expect.any(String) });
 });
 
 test('an archived contact can be restored', async ({ page, device, api }) => {
@@ -76,5 +101,7 @@ test('an archived contact can be restored', async ({ page, device, api }) => {
   await page.getByRole('button', { name: contact.name }).click();
   await clickButton(page, 'Restore contact');
 
-  await expect.poll(() => api.get(`/contacts/${contact.id}`)).toMatchObject({ archivedAt: null });
+  await expect
+    .poll(() => api.get(`/contacts/${contact.id}`))
+    .toMatchObject({ archivedAt: null });
 });

@@ -1,22 +1,50 @@
-import { createContact, createDocument, createFinalDocument, createPayment, expect, getRelativeDate, test } from './support';
+import {
+  createContact,
+  createDocument,
+  createFinalDocument,
+  createPayment,
+  expect,
+  getRelativeDate,
+  test,
+} from './support';
 
-test('the amount waiting follows a payment from another device', async ({ page, device, api }) => {
+test('the amount waiting follows a payment from another device', async ({
+  page,
+  device,
+  api,
+}) => {
   const invoice = await createFinalDocument(api);
   await device.signIn();
-  await expect(page.getByRole('button', { name: 'Waiting to be paid: €1,190.00' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Waiting to be paid: €1,190.00' }),
+  ).toBeVisible();
 
   await createPayment(api, invoice, { amount: '500' });
 
-  await expect(page.getByRole('button', { name: 'Waiting to be paid: €690.00' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Waiting to be paid: €690.00' }),
+  ).toBeVisible();
 });
 
 test.describe('each count opens its filtered list', () => {
   test.beforeEach(async ({ api }) => {
-    const createContactId = async name => (await createContact(api, { name })).id;
-    await createFinalDocument(api, { contactId: await createContactId('Offer Client'), type: 'offer' });
-    await createFinalDocument(api, { contactId: await createContactId('Overdue Client'), date: getRelativeDate(-60), dueDate: getRelativeDate(-40) });
-    await createFinalDocument(api, { contactId: await createContactId('Current Client') });
-    await createDocument(api, { contactId: await createContactId('Draft Client') });
+    const createContactId = async name =>
+      (await createContact(api, { name })).id;
+    await createFinalDocument(api, {
+      contactId: await createContactId('Offer Client'),
+      type: 'offer',
+    });
+    await createFinalDocument(api, {
+      contactId: await createContactId('Overdue Client'),
+      date: getRelativeDate(-60),
+      dueDate: getRelativeDate(-40),
+    });
+    await createFinalDocument(api, {
+      contactId: await createContactId('Current Client'),
+    });
+    await createDocument(api, {
+      contactId: await createContactId('Draft Client'),
+    });
   });
 
   for (const [countLabel, expectedRow] of [
@@ -29,12 +57,18 @@ test.describe('each count opens its filtered list', () => {
 
       await page.getByRole('button', { name: `${countLabel}: 1` }).click();
 
-      await expect(page.getByRole('button', { name: /Client/ })).toHaveText([expectedRow]);
+      await expect(page.getByRole('button', { name: /Client/ })).toHaveText([
+        expectedRow,
+      ]);
     });
   }
 });
 
-test('a company without documents sees which first steps are done', async ({ page, device, api }) => {
+test('a company without documents sees which first steps are done', async ({
+  page,
+  device,
+  api,
+}) => {
   await createContact(api);
 
   await device.signIn();

@@ -3,14 +3,24 @@ import { ProductPickerSheet } from '../../components/catalog/ProductPickerSheet'
 import { buildProduct } from '../../features/catalog/productRules';
 import { createId } from '../../utils/ids';
 import { renderWithApp } from '../utils';
-import { fillField, pressButton, pressByRole, renderNavigation } from '../utils/renderNavigation';
+import {
+  fillField,
+  pressButton,
+  pressByRole,
+  renderNavigation,
+} from '../utils/renderNavigation';
 
 jest.useFakeTimers();
 
 const records = {
   product: [
     buildProduct({ id: createId(), number: 'P-0001', name: 'Masking tape' }),
-    buildProduct({ id: createId(), number: 'S-0001', name: 'Skim coat', kind: 'service' }),
+    buildProduct({
+      id: createId(),
+      number: 'S-0001',
+      name: 'Skim coat',
+      kind: 'service',
+    }),
   ],
 };
 
@@ -44,18 +54,25 @@ describe('product form', () => {
     await fillField('Number', 'p-0001');
     await pressButton('Save');
 
-    expect(screen.getByText('“Masking tape” already has this number.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('“Masking tape” already has this number.'),
+    ).toBeOnTheScreen();
   });
 });
 
 describe('ProductPickerSheet', () => {
   const renderPicker = async () => {
-    const handlers = { onSelect: jest.fn(), onFreeText: jest.fn(), onClose: jest.fn() };
+    const handlers = {
+      onSelect: jest.fn(),
+      onFreeText: jest.fn(),
+      onClose: jest.fn(),
+    };
     await renderWithApp(<ProductPickerSheet {...handlers} />, { records });
     return handlers;
   };
 
-  const listSelectedNames = onSelect => onSelect.mock.lastCall[0].map(product => product.name);
+  const listSelectedNames = onSelect =>
+    onSelect.mock.lastCall[0].map(product => product.name);
 
   it('returns several products in the order of selection', async () => {
     const { onSelect } = await renderPicker();

@@ -3,14 +3,21 @@ import { selectCompany } from '../../features/company/companySelectors';
 import { saveSetupStep } from '../../features/company/companyThunks';
 import { synchronize } from '../../features/sync/syncThunks';
 import { createTestStore, TEST_COMPANY } from '../utils';
-import { fillField, pressButton, renderNavigation } from '../utils/renderNavigation';
+import {
+  fillField,
+  pressButton,
+  renderNavigation,
+} from '../utils/renderNavigation';
 
 jest.useFakeTimers();
 
 const openSection = async title => {
   const result = await renderNavigation({ tab: 'Settings' });
   await pressButton(title);
-  return { ...result, getCompany: () => selectCompany(result.store.getState()) };
+  return {
+    ...result,
+    getCompany: () => selectCompany(result.store.getState()),
+  };
 };
 
 it('rejects an IBAN with wrong check digits', async () => {
@@ -40,7 +47,10 @@ it('keeps a field that another device changed while the form was open', async ()
   await fillField('Bank', 'Harbour Bank');
   await pressButton('Save');
 
-  expect(getCompany()).toMatchObject({ bankName: 'Harbour Bank', paymentTermDays: 30 });
+  expect(getCompany()).toMatchObject({
+    bankName: 'Harbour Bank',
+    paymentTermDays: 30,
+  });
 });
 
 it('moves the chosen default VAT rate to the front', async () => {
@@ -59,7 +69,10 @@ it('keeps the currency when the country changes in Settings', async () => {
   await pressButton('Switzerland');
   await pressButton('Save');
 
-  expect(getCompany()).toMatchObject({ currency: 'EUR', address: { city: 'Dublin', country: 'CH' } });
+  expect(getCompany()).toMatchObject({
+    currency: 'EUR',
+    address: { city: 'Dublin', country: 'CH' },
+  });
 });
 
 describe('saveSetupStep', () => {
@@ -76,6 +89,8 @@ describe('saveSetupStep', () => {
 
     await store.dispatch(saveSetupStep({ address: { country: 'IE' } }));
 
-    expect(selectCompany(store.getState()).defaultVat).toEqual(TEST_COMPANY.defaultVat);
+    expect(selectCompany(store.getState()).defaultVat).toEqual(
+      TEST_COMPANY.defaultVat,
+    );
   });
 });

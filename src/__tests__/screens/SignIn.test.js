@@ -2,7 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { selectAuthStatus } from '../../features/auth/authSelectors';
 import { expireSession } from '../../features/auth/authThunks';
 import { buildProblem, TEST_EMAIL } from '../utils';
-import { fillField, pressButton, renderNavigation } from '../utils/renderNavigation';
+import {
+  fillField,
+  pressButton,
+  renderNavigation,
+} from '../utils/renderNavigation';
 
 jest.useFakeTimers();
 
@@ -22,7 +26,9 @@ it('rejects a malformed e-mail address without a request', async () => {
 
 it('shows the message of a rate limit', async () => {
   const { server } = await renderNavigation({ isSignedIn: false });
-  server.on('post /auth/request', () => buildProblem(429, 'rate_limited', 'Too many codes.'));
+  server.on('post /auth/request', () =>
+    buildProblem(429, 'rate_limited', 'Too many codes.'),
+  );
 
   await requestCode();
 
@@ -57,7 +63,9 @@ it('offers a new code after 30 seconds', async () => {
 
   act(() => jest.advanceTimersByTime(30_000));
 
-  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Send a new code' }),
+  ).toBeOnTheScreen();
 });
 
 it('offers a new code at once when the code has expired', async () => {
@@ -67,7 +75,9 @@ it('offers a new code at once when the code has expired', async () => {
 
   await fillField('Sign-in code', '123456');
 
-  expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Send a new code' }),
+  ).toBeOnTheScreen();
 });
 
 it('prefills the e-mail address of an expired session', async () => {

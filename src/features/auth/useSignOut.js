@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { useDialog } from '../../context/DialogContext';
-import { useToast } from '../../context/ToastContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { signOut } from './authThunks';
 import { useSyncSummary } from '../sync/syncHooks';
 import { formatCount } from '../../utils/text';
@@ -26,14 +26,11 @@ const buildConfirmation = mutationCount =>
 export const useSignOut = () => {
   const dispatch = useDispatch();
   const { confirm } = useDialog();
-  const { showToast } = useToast();
   const { pendingCount, rejectedCount } = useSyncSummary();
 
-  return async () => {
+  return useAsyncAction(async () => {
     if (await confirm(buildConfirmation(pendingCount + rejectedCount))) {
-      await dispatch(signOut()).catch(error =>
-        showToast(error.message, { tone: 'danger' }),
-      );
+      await dispatch(signOut());
     }
-  };
+  });
 };

@@ -14,5 +14,7 @@ export const saveSetupStep = fields => (dispatch, getState) => {
     ...fields,
     isSetupComplete: true,
   };
-  return dispatch(saveRecord({ entityType: 'company', id: company.id, changes }));
+  return dispatch(
+    saveRecord({ entityType: 'company', id: company.id, changes }),
+  );
 };

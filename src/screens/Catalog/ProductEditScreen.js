@@ -17,6 +17,7 @@ import {
   useRecord,
 } from '../../features/records/recordsHooks';
 import { deleteRecord } from '../../features/records/recordsThunks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 const ProductForm = ({ navigation, productId, kind }) => {
   const dispatch = useDispatch();
@@ -32,25 +33,21 @@ const ProductForm = ({ navigation, productId, kind }) => {
     navigation.goBack();
   };
 
-  const deleteProduct = async () => {
+  const deleteProduct = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       title: `Delete “${product.name}”?`,
       message: 'Documents that already contain it stay as they are.',
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
+    if (isConfirmed) {
+      // Releases the unsaved-changes guard.
       form.reset();
       await dispatch(deleteRecord({ entityType: 'product', id: productId }));
       showToast(`${kindLabel} deleted`);
       navigation.goBack();
-    } catch (error) {
-      showToast(error.message, { tone: 'danger' });
     }
-  };
+  });
 
   return (
     <FormScreen

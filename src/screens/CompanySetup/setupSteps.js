@@ -16,8 +16,7 @@ export const SETUP_STEPS = [
   {
     section: 'tax',
     title: 'Tax and currency',
-    introduction:
-      'These are the usual values for your country. Check that they fit your business.',
+    introduction: 'Check that the currency and the rates fit your business.',
   },
   {
     section: 'bank',

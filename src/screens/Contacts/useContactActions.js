@@ -7,6 +7,7 @@ import {
   deleteRecord,
   enqueueCommand,
 } from '../../features/records/recordsThunks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatCount } from '../../utils/text';
 
 const DELETION_BLOCKED_TITLE = 'This contact can’t be deleted';
@@ -22,21 +23,20 @@ export const useContactActions = contact => {
     selectContactDocuments(state, contact.id),
   );
 
-  const showError = error => showToast(error.message, { tone: 'danger' });
   const runCommand = (name, payload) =>
     dispatch(enqueueCommand({ name, recordId: contact.id, payload }));
 
-  const restoreContact = () =>
-    runCommand('restoreContact', { archivedAt: null }).then(
-      () => showToast('Contact restored'),
-      showError,
-    );
+  const restoreContact = useAsyncAction(async () => {
+    await runCommand('restoreContact', { archivedAt: null });
+    showToast('Contact restored');
+  });
 
-  const archiveContact = () =>
-    runCommand('archiveContact', { archivedAt: new Date().toISOString() }).then(
-      () => showToast('Contact archived', { onUndo: restoreContact }),
-      showError,
-    );
+  const archiveContact = useAsyncAction(async () => {
+    await runCommand('archiveContact', {
+      archivedAt: new Date().toISOString(),
+    });
+    showToast('Contact archived', { onUndo: restoreContact });
+  });
 
   const explainBlockedDeletion = async () => {
     if (contact.archivedAt) {
@@ -73,10 +73,12 @@ export const useContactActions = contact => {
     }
   };
 
-  const deleteContact = () =>
-    documents.some(document => document.finalizedAt || document.isNumberPending)
-      ? explainBlockedDeletion()
-      : confirmDeletion().catch(showError);
+  const hasFinalDocument = documents.some(
+    document => document.finalizedAt || document.isNumberPending,
+  );
+  const deleteContact = useAsyncAction(
+    hasFinalDocument ? explainBlockedDeletion : confirmDeletion,
+  );
 
   return { archiveContact, restoreContact, deleteContact };
 };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ListCard, ListRow } from '../../../components/cards';
-import { ListSkeleton } from '../../../components/common';
+import { ListSkeleton, Notice } from '../../../components/common';
 import { RejectionNotice } from '../../../components/sync/RejectionNotice';
 import { DOCUMENT_TYPES } from '../../../features/documents/documentTypes';
 import { formatNextNumber } from '../../../features/numberRanges/numberRangeRules';
@@ -8,6 +8,7 @@ import {
   useRecords,
   useSyncState,
 } from '../../../features/records/recordsHooks';
+import { useIsOnline } from '../../../features/sync/syncHooks';
 import { useToday } from '../../../hooks/useToday';
 import { NumberRangeSheet } from './NumberRangeSheet';
 
@@ -29,6 +30,7 @@ const NumberRangeRow = ({ range, onPress }) => {
 
 export const NumberRangeList = ({ documentTypes }) => {
   const allRanges = useRecords('numberRange');
+  const isOnline = useIsOnline();
   const [editedRange, setEditedRange] = useState(null);
   const ranges = documentTypes.flatMap(type =>
     allRanges.filter(range => range.documentType === type),
@@ -36,7 +38,15 @@ export const NumberRangeList = ({ documentTypes }) => {
 
   // The server creates every range with the company, so an empty list is still loading.
   if (ranges.length === 0) {
-    return <ListSkeleton />;
+    return isOnline ? (
+      <ListSkeleton />
+    ) : (
+      <Notice
+        tone="warning"
+        icon="cloud-off"
+        message="Your document numbers appear here once you’re online."
+      />
+    );
   }
   return (
     <>
