@@ -521,6 +521,9 @@ components:
       properties:
         completedAt:
           $ref: '#/components/schemas/NullableTimestamp'
+        failureMessage:
+          description: Why the delivery failed, in words that a user can read.
+          type: string
         id:
           $ref: '#/components/schemas/Uuid'
         queuedAt:
@@ -535,6 +538,7 @@ components:
         - id
         - recipients
         - status
+        - failureMessage
         - queuedAt
         - completedAt
       type: object
@@ -686,6 +690,8 @@ components:
             $ref: '#/components/schemas/Position'
           maxItems: 20000
           type: array
+          x-omitempty: false
+          x-omitzero: true
         priceMode:
           $ref: '#/components/schemas/PriceMode'
         serviceEndDate:
@@ -799,11 +805,14 @@ components:
           items:
             $ref: '#/components/schemas/JournalLine'
           type: array
+        paymentId:
+          $ref: '#/components/schemas/NullableUuid'
       required:
         - id
         - date
         - description
         - documentId
+        - paymentId
         - lines
       type: object
     JournalEntryPage:
@@ -826,10 +835,18 @@ components:
           $ref: '#/components/schemas/Amount'
         debit:
           $ref: '#/components/schemas/Amount'
+        openItemId:
+          allOf:
+            - $ref: '#/components/schemas/NullableUuid'
+          description: On a receivables line, the open item whose balance it changes.
+        vatRate:
+          $ref: '#/components/schemas/NullablePercentage'
       required:
         - accountId
         - debit
         - credit
+        - vatRate
+        - openItemId
       type: object
     LongText:
       maxLength: 20000
@@ -1128,7 +1145,10 @@ components:
         description:
           $ref: '#/components/schemas/LongText'
         discountPct:
-          $ref: '#/components/schemas/Percentage'
+          allOf:
+            - $ref: '#/components/schemas/Percentage'
+          x-omitempty: false
+          x-omitzero: false
         id:
           $ref: '#/components/schemas/Uuid'
         isDiscountManual:
@@ -1143,8 +1163,13 @@ components:
           allOf:
             - $ref: '#/components/schemas/Amount'
           description: Computed. For a group, the sum of its children.
+          x-omitempty: false
+          x-omitzero: false
         parentId:
-          $ref: '#/components/schemas/NullableUuid'
+          allOf:
+            - $ref: '#/components/schemas/NullableUuid'
+          x-omitempty: false
+          x-omitzero: false
         productId:
           $ref: '#/components/schemas/NullableUuid'
         productKind:
@@ -1152,19 +1177,30 @@ components:
         productNumber:
           $ref: '#/components/schemas/ShortText'
         qty:
-          $ref: '#/components/schemas/Decimal'
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          x-omitempty: false
+          x-omitzero: false
         sort:
           description: Order among the positions with the same parent.
           type: integer
+          x-omitempty: false
+          x-omitzero: false
         text:
-          $ref: '#/components/schemas/LongText'
+          allOf:
+            - $ref: '#/components/schemas/LongText'
+          x-omitempty: false
+          x-omitzero: false
         timeEntryIds:
           items:
             $ref: '#/components/schemas/Uuid'
           maxItems: 5000
           type: array
         unit:
-          $ref: '#/components/schemas/Unit'
+          allOf:
+            - $ref: '#/components/schemas/Unit'
+          x-omitempty: false
+          x-omitzero: false
         unitCost:
           $ref: '#/components/schemas/Decimal'
         unitLaborPrice:
@@ -1172,7 +1208,10 @@ components:
             - $ref: '#/components/schemas/Decimal'
           description: The part of unitPrice that is labor.
         unitPrice:
-          $ref: '#/components/schemas/Decimal'
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          x-omitempty: false
+          x-omitzero: false
         vatRate:
           allOf:
             - $ref: '#/components/schemas/NullablePercentage'
@@ -1408,7 +1447,7 @@ components:
         name:
           $ref: '#/components/schemas/Name'
         number:
-          description: Unique within the company, ignoring letter case.
+          description: Unique within the company, ignoring letter case. The server assigns one when it is empty.
           maxLength: 60
           type: string
         revenueAccountId:
@@ -2129,6 +2168,7 @@ paths:
           name: contactId
           schema:
             $ref: '#/components/schemas/Uuid'
+          x-go-type-skip-optional-pointer: false
       responses:
         "200":
           content:
@@ -2193,6 +2233,25 @@ paths:
       summary: Create or replace one document
       tags:
         - documents
+  /documents/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: archiveDocument
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The stored document
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Archive a document
+      tags:
+        - documents
   /documents/{id}/finalize:
     parameters:
       - $ref: '#/components/parameters/RecordId'
@@ -2228,7 +2287,12 @@ paths:
               schema:
                 format: binary
                 type: string
-          description: The PDF
+          description: The PDF. That of a final document never changes.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
         default:
           $ref: '#/components/responses/Problem'
       summary: Read the PDF of a document
@@ -2236,6 +2300,25 @@ paths:
         - documents
     parameters:
       - $ref: '#/components/parameters/RecordId'
+  /documents/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: restoreDocument
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The stored document
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Take a document out of the archive
+      tags:
+        - documents
   /documents/{id}/send:
     parameters:
       - $ref: '#/components/parameters/RecordId'
@@ -2277,6 +2360,7 @@ paths:
           name: documentId
           schema:
             $ref: '#/components/schemas/Uuid'
+          x-go-type-skip-optional-pointer: false
       responses:
         "200":
           content:
@@ -2448,6 +2532,27 @@ paths:
       summary: Record and post a payment; the same id posts once
       tags:
         - payments
+  /previews:
+    post:
+      operationId: createPreview
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewRequest'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: The pages and their warnings
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Lay out a document as it would print; nothing is stored
+      tags:
+        - documents
   /products:
     get:
       operationId: listProducts
@@ -2521,6 +2626,44 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: Create or replace one product
+      tags:
+        - catalog
+  /products/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: archiveProduct
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: The stored product
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Archive a product
+      tags:
+        - catalog
+  /products/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: restoreProduct
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: The stored product
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Take a product out of the archive
       tags:
         - catalog
   /sync/changes:

@@ -2,10 +2,15 @@ package migrations
 
 import (
 	"corbel/server/internal/auth"
+	"corbel/server/internal/catalog"
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
+	"corbel/server/internal/document"
+	"corbel/server/internal/ledger"
 	"corbel/server/internal/mail"
+	"corbel/server/internal/numbering"
+	"corbel/server/internal/payment"
 	"corbel/server/internal/template"
 )
 
@@ -14,11 +19,22 @@ var models = []any{
 	&auth.Session{},
 	&auth.SignInCode{},
 	&auth.User{},
+	&catalog.Product{},
 	&changefeed.Change{},
 	&changefeed.CompanyRevision{},
 	&changefeed.IdempotencyKey{},
 	&company.Company{},
 	&contact.Contact{},
+	&document.Document{},
+	&document.PositionList{},
+	&document.Snapshot{},
+	&ledger.AccountAssignment{},
+	&ledger.Account{},
+	&ledger.JournalEntry{},
+	&ledger.JournalLine{},
 	&mail.OutgoingMail{},
+	&numbering.AllocatedNumber{},
+	&numbering.NumberRange{},
+	&payment.Payment{},
 	&template.Template{},
 }

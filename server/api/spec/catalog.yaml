@@ -61,6 +61,38 @@ paths:
         '204':
           description: Deleted
         default: { $ref: '#/components/responses/Problem' }
+  /products/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: archiveProduct
+      tags: [catalog]
+      summary: Archive a product
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored product
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Product' }
+        default: { $ref: '#/components/responses/Problem' }
+  /products/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: restoreProduct
+      tags: [catalog]
+      summary: Take a product out of the archive
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored product
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Product' }
+        default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
     ProductKind:
@@ -84,7 +116,7 @@ components:
       properties:
         version: { $ref: '#/components/schemas/Version' }
         number:
-          description: Unique within the company, ignoring letter case.
+          description: Unique within the company, ignoring letter case. The server assigns one when it is empty.
           type: string
           maxLength: 60
         kind: { $ref: '#/components/schemas/ProductKind' }

@@ -16,6 +16,7 @@ paths:
           schema: { $ref: '#/components/schemas/DocumentStatus' }
         - name: contactId
           in: query
+          x-go-type-skip-optional-pointer: false
           schema: { $ref: '#/components/schemas/Uuid' }
       responses:
         '200':
@@ -97,7 +98,11 @@ paths:
       summary: Read the PDF of a document
       responses:
         '200':
-          description: The PDF
+          description: The PDF. That of a final document never changes.
+          headers:
+            Content-Disposition:
+              required: true
+              schema: { type: string }
           content:
             application/pdf:
               schema: { type: string, format: binary }
@@ -119,6 +124,55 @@ paths:
       responses:
         '202':
           description: The mail is queued
+        default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: archiveDocument
+      tags: [documents]
+      summary: Archive a document
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored document
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: restoreDocument
+      tags: [documents]
+      summary: Take a document out of the archive
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored document
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Problem' }
+  /previews:
+    post:
+      operationId: createPreview
+      tags: [documents]
+      summary: Lay out a document as it would print; nothing is stored
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PreviewRequest' }
+      responses:
+        '200':
+          description: The pages and their warnings
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Preview' }
         default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
@@ -184,20 +238,40 @@ components:
       required: [id, kind]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
-        parentId: { $ref: '#/components/schemas/NullableUuid' }
+        parentId:
+          x-omitempty: false
+          x-omitzero: false
+          allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
         sort:
+          x-omitempty: false
+          x-omitzero: false
           description: Order among the positions with the same parent.
           type: integer
         kind: { $ref: '#/components/schemas/PositionKind' }
-        text: { $ref: '#/components/schemas/LongText' }
+        text:
+          x-omitempty: false
+          x-omitzero: false
+          allOf: [{ $ref: '#/components/schemas/LongText' }]
         description: { $ref: '#/components/schemas/LongText' }
         productId: { $ref: '#/components/schemas/NullableUuid' }
         productNumber: { $ref: '#/components/schemas/ShortText' }
         productKind: { $ref: '#/components/schemas/ProductKind' }
-        qty: { $ref: '#/components/schemas/Decimal' }
-        unit: { $ref: '#/components/schemas/Unit' }
-        unitPrice: { $ref: '#/components/schemas/Decimal' }
-        discountPct: { $ref: '#/components/schemas/Percentage' }
+        qty:
+          x-omitempty: false
+          x-omitzero: false
+          allOf: [{ $ref: '#/components/schemas/Decimal' }]
+        unit:
+          x-omitempty: false
+          x-omitzero: false
+          allOf: [{ $ref: '#/components/schemas/Unit' }]
+        unitPrice:
+          x-omitempty: false
+          x-omitzero: false
+          allOf: [{ $ref: '#/components/schemas/Decimal' }]
+        discountPct:
+          x-omitempty: false
+          x-omitzero: false
+          allOf: [{ $ref: '#/components/schemas/Percentage' }]
         vatRate:
           description: Null selects the company default.
           allOf: [{ $ref: '#/components/schemas/NullablePercentage' }]
@@ -220,6 +294,8 @@ components:
           maxItems: 5000
           items: { $ref: '#/components/schemas/Uuid' }
         lineNet:
+          x-omitempty: false
+          x-omitzero: false
           description: Computed. For a group, the sum of its children.
           allOf: [{ $ref: '#/components/schemas/Amount' }]
     VatAmount:
@@ -231,13 +307,16 @@ components:
         vat: { $ref: '#/components/schemas/Amount' }
     Delivery:
       type: object
-      required: [id, recipients, status, queuedAt, completedAt]
+      required: [id, recipients, status, failureMessage, queuedAt, completedAt]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         recipients:
           type: array
           items: { $ref: '#/components/schemas/EmailAddress' }
         status: { $ref: '#/components/schemas/DeliveryStatus' }
+        failureMessage:
+          description: Why the delivery failed, in words that a user can read.
+          type: string
         queuedAt: { $ref: '#/components/schemas/Timestamp' }
         completedAt: { $ref: '#/components/schemas/NullableTimestamp' }
     DocumentInput:
@@ -266,6 +345,8 @@ components:
         fixedPrice: { $ref: '#/components/schemas/NullableAmount' }
         positions:
           description: Flat. Absent from the items of a list.
+          x-omitempty: false
+          x-omitzero: true
           type: array
           maxItems: 20000
           items: { $ref: '#/components/schemas/Position' }

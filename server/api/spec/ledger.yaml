@@ -68,6 +68,7 @@ paths:
         - $ref: '#/components/parameters/Cursor'
         - name: documentId
           in: query
+          x-go-type-skip-optional-pointer: false
           schema: { $ref: '#/components/schemas/Uuid' }
       responses:
         '200':
@@ -111,20 +112,25 @@ components:
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
     JournalLine:
       type: object
-      required: [accountId, debit, credit]
+      required: [accountId, debit, credit, vatRate, openItemId]
       properties:
         accountId: { $ref: '#/components/schemas/Uuid' }
         debit: { $ref: '#/components/schemas/Amount' }
         credit: { $ref: '#/components/schemas/Amount' }
+        vatRate: { $ref: '#/components/schemas/NullablePercentage' }
+        openItemId:
+          description: On a receivables line, the open item whose balance it changes.
+          allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
     JournalEntry:
       type: object
-      required: [id, date, description, documentId, lines]
+      required: [id, date, description, documentId, paymentId, lines]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         date: { $ref: '#/components/schemas/Date' }
         description:
           type: string
         documentId: { $ref: '#/components/schemas/NullableUuid' }
+        paymentId: { $ref: '#/components/schemas/NullableUuid' }
         lines:
           type: array
           items: { $ref: '#/components/schemas/JournalLine' }

@@ -3,36 +3,47 @@ package app
 import (
 	"corbel/server/api"
 	"corbel/server/internal/auth"
+	"corbel/server/internal/catalog"
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
+	"corbel/server/internal/document"
 	"corbel/server/internal/httpapi"
+	"corbel/server/internal/ledger"
 	"corbel/server/internal/media"
+	"corbel/server/internal/numbering"
+	"corbel/server/internal/payment"
 	"corbel/server/internal/template"
 )
 
 // The aliases give the embedded handlers distinct field names.
 type (
-	authHandler     = auth.Handler
-	companyHandler  = company.Handler
-	contactHandler  = contact.Handler
-	feedHandler     = changefeed.Handler
-	mediaHandler    = media.Handler
-	templateHandler = template.Handler
+	authHandler      = auth.Handler
+	catalogHandler   = catalog.Handler
+	companyHandler   = company.Handler
+	contactHandler   = contact.Handler
+	documentHandler  = document.Handler
+	feedHandler      = changefeed.Handler
+	ledgerHandler    = ledger.Handler
+	mediaHandler     = media.Handler
+	numberingHandler = numbering.Handler
+	paymentHandler   = payment.Handler
+	templateHandler  = template.Handler
 )
-
-// unwiredOperations satisfies the interface for operations that have no handler below.
-type unwiredOperations struct{ api.StrictServerInterface }
 
 // handlers combines the features' handlers into the interface that the contract generates.
 type handlers struct {
-	unwiredOperations
 	httpapi.HealthHandler
 	*authHandler
+	*catalogHandler
 	*companyHandler
 	*contactHandler
+	*documentHandler
 	*feedHandler
+	*ledgerHandler
 	*mediaHandler
+	*numberingHandler
+	*paymentHandler
 	*templateHandler
 }
 
@@ -42,13 +53,34 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 	contacts := contact.NewService(a.Feed)
 	renderer := template.NewRenderer(images)
 	templates := template.NewService(a.Feed, a.Companies, renderer)
+	accounts := ledger.NewAccounts(a.Feed, a.Companies)
+	journal := ledger.NewJournal(a.Feed, a.Companies)
+	products := catalog.NewService(a.Feed, contacts, accounts)
+	numbers := numbering.NewService(a.Feed, a.Companies)
+	documents := document.NewService(document.Dependencies{
+		Feed:      a.Feed,
+		Companies: a.Companies,
+		Contacts:  contacts,
+		Products:  products,
+		Numbers:   numbers,
+		Journal:   journal,
+		Renderer:  renderer,
+		Files:     a.Files,
+		Mailer:    a.Mailer,
+	})
+	payments := payment.NewService(a.Feed, a.Companies, documents, journal)
 
 	return &handlers{
-		authHandler:     auth.NewHandler(a.Auth),
-		companyHandler:  company.NewHandler(a.Companies),
-		contactHandler:  contact.NewHandler(contacts),
-		feedHandler:     changefeed.NewHandler(a.Feed),
-		mediaHandler:    media.NewHandler(images),
-		templateHandler: template.NewHandler(templates),
+		authHandler:      auth.NewHandler(a.Auth),
+		catalogHandler:   catalog.NewHandler(products),
+		companyHandler:   company.NewHandler(a.Companies),
+		contactHandler:   contact.NewHandler(contacts),
+		documentHandler:  document.NewHandler(documents),
+		feedHandler:      changefeed.NewHandler(a.Feed),
+		ledgerHandler:    ledger.NewHandler(accounts, journal),
+		mediaHandler:     media.NewHandler(images),
+		numberingHandler: numbering.NewHandler(numbers),
+		paymentHandler:   payment.NewHandler(payments),
+		templateHandler:  template.NewHandler(templates),
 	}, nil
 }

@@ -43,8 +43,8 @@ type Position struct {
 	UnitLaborPrice   decimal.Decimal `json:"unitLaborPrice,omitzero"`
 	Components       []Component     `json:"components,omitempty"`
 	TimeEntryIDs     []uuid.UUID     `json:"timeEntryIds,omitempty"`
-	// VatRate is set on every item of a stored document.
-	VatRate *decimal.Decimal `json:"vatRate,omitzero"`
+	// VatRate is set on every item of a stored document. The omitzero option would drop a rate of 0%.
+	VatRate *decimal.Decimal `json:"vatRate,omitempty"`
 	// LineNet is computed. For a group it is the sum of its children that are not optional.
 	LineNet decimal.Decimal `json:"lineNet,omitzero"`
 }

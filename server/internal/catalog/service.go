@@ -1,0 +1,176 @@
+package catalog
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"corbel/server/internal/apperror"
+	"corbel/server/internal/changefeed"
+	"corbel/server/internal/collection"
+	"corbel/server/internal/contact"
+	"corbel/server/internal/database"
+	"corbel/server/internal/ledger"
+)
+
+// Service stores products.
+type Service struct {
+	*collection.Collection[*Product]
+	contacts *contact.Service
+	accounts *ledger.Accounts
+}
+
+// NewService returns the catalog service.
+func NewService(feed *changefeed.Feed, contacts *contact.Service, accounts *ledger.Accounts) *Service {
+	service := &Service{contacts: contacts, accounts: accounts}
+	service.Collection = collection.New(feed, collection.Options[*Product]{
+		EntityType:      "product",
+		Label:           "product",
+		IsSoftDeleted:   true,
+		BuildSortKey:    func(product *Product) string { return product.Name },
+		ListSearchTerms: (*Product).listSearchTerms,
+		EstimateSize:    func(product *Product) int { return len(product.SearchText) + len(product.Description) },
+		BeforePut:       service.prepareProduct,
+		BeforeDelete:    service.checkDeletable,
+		BeforeRestore:   service.prepareRestore,
+	})
+	accounts.AddUsageCheck(service.isRevenueAccountUsed)
+	return service
+}
+
+// SetArchived moves a product into or out of the archive.
+func (s *Service) SetArchived(ctx context.Context, companyID, id uuid.UUID, isArchived bool) (*Product, error) {
+	return s.Write(ctx, companyID, func(tx *changefeed.Tx) (*Product, error) {
+		product, err := s.Find(tx, id)
+		if err != nil || isArchived == (product.ArchivedAt != nil) {
+			return product, err
+		}
+		product.ArchivedAt = nil
+		if isArchived {
+			product.ArchivedAt = &tx.Now
+		}
+		return product, s.Update(tx, product, "archived_at")
+	})
+}
+
+// FindRevenueAccountIDs maps each of productIDs that has its own revenue account to that account.
+func (s *Service) FindRevenueAccountIDs(tx *changefeed.Tx, productIDs []uuid.UUID) (map[uuid.UUID]uuid.UUID, error) {
+	accountIDs := map[uuid.UUID]uuid.UUID{}
+	if len(productIDs) == 0 {
+		return accountIDs, nil
+	}
+	var products []*Product
+	err := s.Select(tx).Select("id", "revenue_account_id").
+		Where("id IN ? AND revenue_account_id IS NOT NULL", productIDs).
+		Find(&products).Error
+	if err != nil {
+		return nil, fmt.Errorf("load revenue accounts of %d products: %w", len(productIDs), err)
+	}
+	for _, product := range products {
+		accountIDs[product.ID] = *product.RevenueAccountID
+	}
+	return accountIDs, nil
+}
+
+func (s *Service) prepareProduct(tx *changefeed.Tx, product, stored *Product) error {
+	product.Normalize()
+	if err := product.Validate(); err != nil {
+		return err
+	}
+	if stored != nil {
+		product.ArchivedAt = stored.ArchivedAt
+		if product.Number == "" {
+			product.setNumber(stored.Number)
+		}
+	}
+	// References come first: restoring a deleted component can take a number.
+	if err := s.checkReferences(tx, product); err != nil {
+		return err
+	}
+	if product.Number == "" {
+		return assignNumber(tx, product)
+	}
+	return s.checkNumberAvailable(tx, product)
+}
+
+// prepareRestore renumbers a deleted product whose number was taken in the meantime.
+func (s *Service) prepareRestore(tx *changefeed.Tx, product *Product) error {
+	if err := s.checkReferences(tx, product); err != nil {
+		return err
+	}
+	isTaken, err := s.isNumberTaken(tx, product)
+	if err != nil || !isTaken {
+		return err
+	}
+	return assignNumber(tx, product)
+}
+
+func (s *Service) checkReferences(tx *changefeed.Tx, product *Product) error {
+	if product.SupplierID != nil {
+		if err := s.contacts.RequireReferences(tx, "supplierId", *product.SupplierID); err != nil {
+			return err
+		}
+	}
+	if product.RevenueAccountID != nil {
+		query := s.accounts.Select(tx).Where("id = ? AND type = ?", *product.RevenueAccountID, ledger.TypeRevenue)
+		isFound, err := database.HasRows(query)
+		if err != nil {
+			return fmt.Errorf("check revenue account %s: %w", *product.RevenueAccountID, err)
+		}
+		if !isFound {
+			return apperror.NewInvalidField("revenueAccountId", "Choose one of your revenue accounts.")
+		}
+	}
+	if err := checkAcyclic(tx, product); err != nil {
+		return err
+	}
+	return s.RequireReferences(tx, "bundleItems", product.listComponentIDs()...)
+}
+
+// checkAcyclic searches the components of bundle, deleted ones included, level by level.
+func checkAcyclic(tx *changefeed.Tx, bundle *Product) error {
+	isVisited := map[uuid.UUID]bool{}
+	for componentIDs := bundle.listComponentIDs(); len(componentIDs) > 0; {
+		if slices.Contains(componentIDs, bundle.ID) {
+			return apperror.NewInvalidField("bundleItems", "A bundle can't contain itself, not even through another bundle.")
+		}
+		var nestedBundles []*Product
+		err := tx.DB.Select("bundle_items").
+			Where("company_id = ? AND kind = ? AND id IN ?", tx.CompanyID, KindBundle, componentIDs).
+			Find(&nestedBundles).Error
+		if err != nil {
+			return fmt.Errorf("load components of bundle %s: %w", bundle.ID, err)
+		}
+		componentIDs = nil
+		for _, nestedBundle := range nestedBundles {
+			for _, id := range nestedBundle.listComponentIDs() {
+				if !isVisited[id] {
+					isVisited[id] = true
+					componentIDs = append(componentIDs, id)
+				}
+			}
+		}
+	}
+	return nil
+}
+
+func (s *Service) checkDeletable(tx *changefeed.Tx, product *Product) error {
+	var bundleNames []string
+	err := s.Select(tx).
+		Where("kind = ? AND bundle_items @> ?", KindBundle, fmt.Sprintf(`[{"productId":%q}]`, product.ID)).
+		Limit(1).Pluck("name", &bundleNames).Error
+	if err != nil {
+		return fmt.Errorf("find bundles with product %s: %w", product.ID, err)
+	}
+	if len(bundleNames) > 0 {
+		detail := fmt.Sprintf("This item is part of the bundle “%s”. Remove it there first, or archive it.", bundleNames[0])
+		return apperror.NewConflict(apperror.CodeRecordInUse, detail)
+	}
+	return nil
+}
+
+func (s *Service) isRevenueAccountUsed(tx *changefeed.Tx, accountID uuid.UUID) (bool, error) {
+	return database.HasRows(s.Select(tx).Where("revenue_account_id = ?", accountID))
+}

@@ -1,0 +1,108 @@
+package document
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"corbel/server/internal/changefeed"
+	"corbel/server/internal/doctype"
+)
+
+// finalization is the state that the steps of Finalize share.
+type finalization struct {
+	tx       *changefeed.Tx
+	document *Document
+	related  relations
+}
+
+// Finalize numbers, snapshots, posts and locks a draft in one transaction, so a failure uses no
+// number. It returns a document that is already final unchanged, whatever version is.
+func (s *Service) Finalize(ctx context.Context, companyID, id uuid.UUID, version int) (*Document, error) {
+	return s.Write(ctx, companyID, func(tx *changefeed.Tx) (*Document, error) {
+		document, err := s.Find(tx, id)
+		if err != nil || document.IsFinal() {
+			return document, err
+		}
+		if err := s.CheckVersion(document, version); err != nil {
+			return nil, err
+		}
+		return document, s.finalizeDraft(tx, document)
+	})
+}
+
+func (s *Service) finalizeDraft(tx *changefeed.Tx, draft *Document) error {
+	steps := []func(*finalization) error{
+		s.resolveRelations,
+		checkComplete,
+		checkSource,
+		s.checkOrderInvoices,
+		s.assignNumber,
+		storeSnapshot,
+		s.postInvoice,
+		s.lockDocument,
+	}
+	state := &finalization{tx: tx, document: draft}
+	for _, runStep := range steps {
+		if err := runStep(state); err != nil {
+			return fmt.Errorf("finalize document %s: %w", draft.ID, err)
+		}
+	}
+	return nil
+}
+
+// resolveRelations also restores a contact or product that was deleted after the draft was saved.
+func (s *Service) resolveRelations(f *finalization) error {
+	if err := s.requireReferences(f.tx, f.document); err != nil {
+		return err
+	}
+	related, err := loadRelations(f.tx.DB, f.document)
+	if err != nil {
+		return err
+	}
+	f.related = related
+	f.document.applyFinalDefaults(related)
+	return nil
+}
+
+func (s *Service) assignNumber(f *finalization) error {
+	number, err := s.deps.Numbers.AllocateNumber(f.tx, f.document.Type, f.document.Date)
+	f.document.Number = &number
+	return err
+}
+
+func storeSnapshot(f *finalization) error {
+	snapshot, err := buildSnapshot(f.tx.DB, f.document, f.related)
+	if err != nil {
+		return err
+	}
+	return f.tx.DB.Create(snapshot).Error
+}
+
+func (s *Service) lockDocument(f *finalization) error {
+	f.document.FinalizedAt = &f.tx.Now
+	f.document.deriveState()
+	return s.Update(f.tx, f.document)
+}
+
+// applyFinalDefaults fills in the values that follow the date and the relations while the
+// document is a draft.
+func (d *Document) applyFinalDefaults(related relations) {
+	if related.source != nil {
+		d.inheritOrder(related.source)
+	}
+	if related.contact != nil {
+		d.ContactName = related.contact.Name
+		d.BuyerReference = cmp.Or(d.BuyerReference, related.contact.BuyerReference)
+	}
+	if d.Type == doctype.Offer {
+		d.DueDate = cmp.Or(d.DueDate, new(d.Date.AddDays(related.company.OfferValidityDays)))
+	}
+	if d.Type.IsInvoice() {
+		d.DueDate = cmp.Or(d.DueDate, new(d.Date.AddDays(related.getPaymentTermDays())))
+		d.ServiceStartDate = cmp.Or(d.ServiceStartDate, d.ServiceEndDate, new(d.Date))
+		d.ServiceEndDate = cmp.Or(d.ServiceEndDate, d.ServiceStartDate)
+	}
+}

@@ -1,0 +1,96 @@
+package document_test
+
+import (
+	"bytes"
+	"image"
+	"image/png"
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"corbel/server/api"
+	"corbel/server/internal/testrecords"
+	"corbel/server/internal/testserver"
+)
+
+func getPreviewText(workspace *testrecords.Workspace, request fields) string {
+	var text strings.Builder
+	for _, page := range testserver.Decode[api.Preview](workspace.Post("/previews", request)).Pages {
+		for _, element := range page.Elements {
+			text.WriteString(element.Text + "\n")
+		}
+	}
+	return text.String()
+}
+
+func TestGetPDFRendersDraft(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+
+	response := workspace.Get(getPath(workspace.CreateDraft(fields{"contactId": nil})) + "/pdf").RequireStatus(http.StatusOK)
+
+	assert.Equal(t, "application/pdf", http.DetectContentType(response.Body))
+}
+
+func TestGetPDFServesStoredFileOfFinalDocument(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	invoice := workspace.CreateFinalDocument(nil)
+	expected := workspace.Get(*invoice.PdfURL).RequireStatus(http.StatusOK).Body
+	workspace.UpdateCompany(fields{"name": "Southfield Roofing"})
+	workspace.CreatePayment(invoice, nil)
+
+	response := workspace.Get(*invoice.PdfURL)
+
+	assert.Equal(t, expected, response.Body)
+	assert.Equal(t, "inline; filename=INV-0001.pdf", response.Header.Get("Content-Disposition"))
+}
+
+func TestGetPDFKeepsLogoFromTimeOfFinalizing(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	var logo bytes.Buffer
+	require.NoError(t, png.Encode(&logo, image.NewGray(image.Rect(0, 0, 40, 40))))
+	workspace.UpdateCompany(fields{"logoUrl": testserver.Decode[fields](workspace.Upload("/media", logo.Bytes(), nil))["url"]})
+	invoice := workspace.CreateFinalDocument(nil)
+
+	workspace.UpdateCompany(fields{"logoUrl": nil})
+
+	assert.True(t, bytes.Contains(workspace.Get(*invoice.PdfURL).Body, []byte("/Subtype /Image")), "the PDF has no image")
+}
+
+func TestPreviewOfFinalDocumentIgnoresLaterEdits(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	invoice := workspace.CreateFinalDocument(nil)
+	workspace.UpdateCompany(fields{"name": "Renamed company"})
+	workspace.Update("/contacts/"+workspace.Customer.ID.String(), fields{"name": "Renamed contact"}).RequireStatus(http.StatusOK)
+
+	text := getPreviewText(workspace, fields{"documentId": invoice.ID})
+
+	assert.Contains(t, text, "Mill Lane Estates")
+	assert.NotContains(t, text, "Renamed")
+}
+
+func TestPreviewPrintsNumberOfOrder(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	draft := workspace.CreateDraft(fields{"sourceDocId": workspace.CreateFinalDocument(fields{"type": "order"}).ID})
+
+	assert.Contains(t, getPreviewText(workspace, fields{"documentId": draft.ID}), "ORD-0001")
+}
+
+func TestPreviewComputesTotalsOfUnsavedDocument(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	unsaved := fields{"version": 0, "type": "offer", "positions": []fields{buildItem(nil)}}
+
+	assert.Contains(t, getPreviewText(workspace, fields{"document": unsaved}), "€1,190.00")
+}
+
+func TestPreviewOfSamplePrintsOwnCompany(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+
+	assert.Contains(t, getPreviewText(workspace, fields{"docType": "invoice"}), "office@northfield.example")
+}
+
+func TestPreviewRequiresData(t *testing.T) {
+	testrecords.StartWorkspace(t).Post("/previews", fields{}).RequireFieldError("documentId")
+}

@@ -1,0 +1,61 @@
+package document
+
+import (
+	"errors"
+	"fmt"
+
+	"gorm.io/gorm"
+
+	"corbel/server/internal/apperror"
+	"corbel/server/internal/company"
+	"corbel/server/internal/contact"
+)
+
+// relations holds the records that a document refers to. All but company may be nil.
+type relations struct {
+	company *company.Company
+	contact *contact.Contact
+	source  *Document
+}
+
+// loadRelations reads through db, so it serves both a transaction and a preview without a lock.
+func loadRelations(db *gorm.DB, document *Document) (relations, error) {
+	var related relations
+	if err := db.Where("company_id = ?", document.CompanyID).Take(&related.company).Error; err != nil {
+		return related, fmt.Errorf("load company %s: %w", document.CompanyID, err)
+	}
+	if document.ContactID != nil {
+		err := db.Where("company_id = ? AND id = ?", document.CompanyID, *document.ContactID).Take(&related.contact).Error
+		if err != nil {
+			return related, wrapReferenceError(err, "contactId", "This contact doesn't exist.")
+		}
+	}
+	if document.SourceDocID != nil {
+		err := db.Where("company_id = ? AND id = ?", document.CompanyID, *document.SourceDocID).Take(&related.source).Error
+		if err != nil {
+			return related, wrapReferenceError(err, "sourceDocId", "The document that this one was made from doesn't exist.")
+		}
+	}
+	return related, nil
+}
+
+func wrapReferenceError(err error, field, notFoundMessage string) error {
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return apperror.NewInvalidField(field, notFoundMessage)
+	}
+	return fmt.Errorf("load %s: %w", field, err)
+}
+
+func (r relations) getDefaultTaxTreatment() TaxTreatment {
+	if r.contact != nil && r.contact.TaxTreatment != nil {
+		return TaxTreatment(*r.contact.TaxTreatment)
+	}
+	return TaxTreatment(r.company.TaxTreatment)
+}
+
+func (r relations) getPaymentTermDays() int {
+	if r.contact != nil && r.contact.PaymentTermDays != nil {
+		return *r.contact.PaymentTermDays
+	}
+	return r.company.PaymentTermDays
+}

@@ -1,0 +1,70 @@
+package ledger
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"corbel/server/internal/apperror"
+)
+
+const defaultPageLimit = 100
+
+// EntryQuery selects one page of the journal. Every field is optional.
+type EntryQuery struct {
+	Limit int
+	// Cursor is the ID of the last entry of the previous page.
+	Cursor string
+	Filter func(statement *gorm.DB) *gorm.DB
+}
+
+// EntryPage is one page of the journal. NextCursor is nil on the last page.
+type EntryPage struct {
+	Items      []*JournalEntry
+	NextCursor *string
+}
+
+// List returns entries with their lines, newest first.
+func (j *Journal) List(ctx context.Context, companyID uuid.UUID, query EntryQuery) (EntryPage, error) {
+	statement := j.feed.DB(ctx).Where("company_id = ?", companyID)
+	if query.Filter != nil {
+		statement = query.Filter(statement)
+	}
+	if query.Cursor != "" {
+		lastID, err := uuid.Parse(query.Cursor)
+		if err != nil {
+			return EntryPage{}, apperror.NewInvalidField("cursor", "Pass the nextCursor of the previous page as the cursor.")
+		}
+		statement = statement.Where("(date, id) < (SELECT date, id FROM journal_entries WHERE company_id = ? AND id = ?)", companyID, lastID)
+	}
+
+	var page EntryPage
+	limit := cmp.Or(query.Limit, defaultPageLimit)
+	if err := statement.Order("date DESC, id DESC").Limit(limit + 1).Find(&page.Items).Error; err != nil {
+		return EntryPage{}, fmt.Errorf("list journal entries: %w", err)
+	}
+	if len(page.Items) > limit {
+		page = EntryPage{Items: page.Items[:limit], NextCursor: new(page.Items[limit-1].ID.String())}
+	}
+	return page, loadLines(j.feed.DB(ctx), companyID, page.Items)
+}
+
+func loadLines(db *gorm.DB, companyID uuid.UUID, entries []*JournalEntry) error {
+	ids := make([]uuid.UUID, len(entries))
+	entriesByID := make(map[uuid.UUID]*JournalEntry, len(entries))
+	for index, entry := range entries {
+		ids[index], entriesByID[entry.ID] = entry.ID, entry
+	}
+	var lines []JournalLine
+	if err := db.Where("company_id = ? AND entry_id IN ?", companyID, ids).Order("line_index").Find(&lines).Error; err != nil {
+		return fmt.Errorf("load lines of %d journal entries: %w", len(ids), err)
+	}
+	for _, line := range lines {
+		entry := entriesByID[line.EntryID]
+		entry.Lines = append(entry.Lines, line)
+	}
+	return nil
+}

@@ -1,0 +1,116 @@
+package ledger
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
+
+	"corbel/server/internal/apperror"
+	"corbel/server/internal/changefeed"
+	"corbel/server/internal/civil"
+	"corbel/server/internal/company"
+)
+
+// Posting describes a journal entry whose accounts are not resolved yet.
+type Posting struct {
+	Date        civil.Date
+	Description string
+	DocumentID  *uuid.UUID
+	PaymentID   *uuid.UUID
+	Lines       []PostingLine
+}
+
+// PostingLine is one line of a Posting.
+type PostingLine struct {
+	Role Role
+	// AccountID replaces the account that is assigned to Role and VatRate.
+	AccountID *uuid.UUID
+	// Amount is positive for a debit and negative for a credit.
+	Amount decimal.Decimal
+	// VatRate is set on VAT lines and on the lines that form their base.
+	VatRate *decimal.Decimal
+	// OpenItemID is required for RoleReceivables.
+	OpenItemID *uuid.UUID
+}
+
+// GetFirstOpenDate returns date, or the day after the lock date of owner if date is locked.
+func GetFirstOpenDate(owner *company.Company, date civil.Date) civil.Date {
+	if owner.LockDate != nil && !date.After(*owner.LockDate) {
+		return owner.LockDate.AddDays(1)
+	}
+	return date
+}
+
+// Post appends posting to the journal of owner. It drops lines of zero and stores nothing if no
+// line remains. An unbalanced posting and a locked date are errors.
+func (j *Journal) Post(tx *changefeed.Tx, owner *company.Company, posting Posting) error {
+	if GetFirstOpenDate(owner, posting.Date) != posting.Date {
+		return apperror.NewInvalid("period_locked", "Your books are locked for this date. Choose a date after the lock date.")
+	}
+	if err := checkBalanced(posting); err != nil {
+		return err
+	}
+	assignments, err := loadAssignments(tx)
+	if err != nil {
+		return err
+	}
+
+	entry := buildEntry(tx, posting, assignments)
+	if len(entry.Lines) == 0 {
+		return nil
+	}
+	if err := tx.DB.Create(entry).Error; err != nil {
+		return fmt.Errorf("insert journal entry %q: %w", posting.Description, err)
+	}
+	if err := tx.DB.Create(entry.Lines).Error; err != nil {
+		return fmt.Errorf("insert lines of journal entry %q: %w", posting.Description, err)
+	}
+	return nil
+}
+
+func checkBalanced(posting Posting) error {
+	difference := decimal.Zero
+	for _, line := range posting.Lines {
+		difference = difference.Add(line.Amount)
+	}
+	if difference.IsZero() {
+		return nil
+	}
+	rejection := apperror.NewInvalid("posting_unbalanced", "This couldn't be booked because the amounts don't add up. Nothing was changed.")
+	return fmt.Errorf("post %q: debit minus credit is %s: %w", posting.Description, difference, rejection)
+}
+
+func buildEntry(tx *changefeed.Tx, posting Posting, assignments assignmentIndex) *JournalEntry {
+	entry := &JournalEntry{
+		CompanyID:   tx.CompanyID,
+		ID:          uuid.Must(uuid.NewV7()),
+		Date:        posting.Date,
+		Description: posting.Description,
+		DocumentID:  posting.DocumentID,
+		PaymentID:   posting.PaymentID,
+		CreatedAt:   tx.Now,
+	}
+	for _, line := range posting.Lines {
+		if line.Amount.IsZero() {
+			continue
+		}
+		accountID := assignments.getAccountID(line.Role, line.VatRate)
+		if line.AccountID != nil {
+			accountID = *line.AccountID
+		}
+		entry.Lines = append(entry.Lines, JournalLine{
+			CompanyID:  entry.CompanyID,
+			EntryID:    entry.ID,
+			LineIndex:  len(entry.Lines),
+			Date:       entry.Date,
+			AccountID:  accountID,
+			Role:       line.Role,
+			Debit:      decimal.Max(line.Amount, decimal.Zero),
+			Credit:     decimal.Max(line.Amount.Neg(), decimal.Zero),
+			VatRate:    line.VatRate,
+			OpenItemID: line.OpenItemID,
+		})
+	}
+	return entry
+}
