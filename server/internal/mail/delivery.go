@@ -49,8 +49,8 @@ func (m *Mailer) deliverMail(ctx context.Context, mailID []byte) error {
 
 func (m *Mailer) handleFailure(ctx context.Context, outgoing OutgoingMail, cause error) error {
 	slog.WarnContext(ctx, "mail not delivered", "mail_id", outgoing.ID, "attempt_count", outgoing.AttemptCount, "error", cause)
-	if isPermanentFailure(cause) {
-		return m.completeMail(ctx, outgoing, Result{FailureMessage: rejectedMessage})
+	if failureMessage, isPermanent := describePermanentFailure(cause); isPermanent {
+		return m.completeMail(ctx, outgoing, Result{FailureMessage: failureMessage})
 	}
 	if outgoing.AttemptCount >= maxAttemptCount {
 		return m.completeMail(ctx, outgoing, Result{FailureMessage: undeliverableMessage})

@@ -17,7 +17,7 @@ import (
 )
 
 const (
-	smtpTimeout           = 45 * time.Second
+	smtpTimeout           = 30 * time.Second
 	minPermanentReplyCode = 500
 )
 
@@ -39,27 +39,39 @@ func sendMessage(ctx context.Context, settings config.SMTP, mailID uuid.UUID, me
 	return nil
 }
 
-// isPermanentFailure reports whether the message itself was rejected. Connection and login errors
-// are not permanent: they end when the operator corrects the settings.
-func isPermanentFailure(err error) bool {
+// describePermanentFailure returns the users' message if the mail itself was rejected. Connection and
+// login errors are not permanent: they end when the operator corrects the settings.
+func describePermanentFailure(err error) (failureMessage string, isPermanent bool) {
 	sendError, isSendError := errors.AsType[*gomail.SendError](err)
-	return errors.Is(err, errInvalidMessage) || (isSendError && sendError.ErrorCode() >= minPermanentReplyCode)
+	switch {
+	case errors.Is(err, errInvalidMessage):
+		return rejectedMessage, true
+	case !isSendError || sendError.ErrorCode() < minPermanentReplyCode:
+		return "", false
+	case sendError.Reason == gomail.ErrSMTPRcptTo:
+		return rejectedMessage, true
+	default:
+		return undeliverableMessage, true
+	}
 }
 
 func buildClientOptions(settings config.SMTP) []gomail.Option {
 	options := []gomail.Option{gomail.WithPort(settings.Port), gomail.WithTimeout(smtpTimeout)}
+	authType := gomail.SMTPAuthAutoDiscover
 	switch settings.TLSMode {
 	case config.TLSModeImplicit:
 		options = append(options, gomail.WithSSL())
 	case config.TLSModeNone:
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+		// Discovery never selects PLAIN on an unencrypted connection, and local relays rarely offer more.
+		authType = gomail.SMTPAuthPlainNoEnc
 	default:
 		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
 	}
 	if settings.Username == "" {
 		return options
 	}
-	return append(options, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+	return append(options, gomail.WithSMTPAuth(authType),
 		gomail.WithUsername(settings.Username), gomail.WithPassword(settings.Password))
 }
 

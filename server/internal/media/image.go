@@ -7,6 +7,7 @@ import (
 	_ "image/gif" // Registers the GIF decoder.
 	"image/jpeg"
 	"image/png"
+	"math"
 	"slices"
 
 	"golang.org/x/image/draw"
@@ -48,17 +49,23 @@ func decodeImage(content []byte, maxEdgePixels int) (*image.RGBA, string, error)
 // downscaleImage fits source within maxEdgePixels on a white background. It at most halves the size
 // in each step: bilinear sampling then reads every pixel, in far less memory than a wider kernel needs.
 func downscaleImage(source image.Image, maxEdgePixels int) *image.RGBA {
-	width, height := source.Bounds().Dx(), source.Bounds().Dy()
-	sourceEdge := max(width, height)
-	targetEdge := min(sourceEdge, max(maxEdgePixels, sourceEdge/2))
-
-	target := image.NewRGBA(image.Rect(0, 0, max(1, width*targetEdge/sourceEdge), max(1, height*targetEdge/sourceEdge)))
-	draw.Draw(target, target.Bounds(), image.White, image.Point{}, draw.Src)
-	draw.ApproxBiLinear.Scale(target, target.Bounds(), source, source.Bounds(), draw.Over, nil)
-	if targetEdge > maxEdgePixels {
-		return downscaleImage(target, maxEdgePixels)
+	finalSize := fitSize(source.Bounds().Size(), maxEdgePixels)
+	for {
+		halfSize := source.Bounds().Size().Div(2)
+		target := image.NewRGBA(image.Rect(0, 0, max(finalSize.X, halfSize.X), max(finalSize.Y, halfSize.Y)))
+		draw.Draw(target, target.Bounds(), image.White, image.Point{}, draw.Src)
+		draw.ApproxBiLinear.Scale(target, target.Bounds(), source, source.Bounds(), draw.Over, nil)
+		if target.Bounds().Size() == finalSize {
+			return target
+		}
+		source = target
 	}
-	return target
+}
+
+func fitSize(size image.Point, maxEdgePixels int) image.Point {
+	scale := min(1, float64(maxEdgePixels)/float64(max(size.X, size.Y)))
+	scaleEdge := func(pixelCount int) int { return max(1, int(math.Round(float64(pixelCount)*scale))) }
+	return image.Pt(scaleEdge(size.X), scaleEdge(size.Y))
 }
 
 // encodeImage keeps line art lossless and compresses photos. It writes no metadata, such as a GPS position.

@@ -1,34 +1,18 @@
 package testserver
 
 import (
-	"bytes"
-	"mime"
-	netmail "net/mail"
 	"sync"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	gomail "github.com/wneessen/go-mail"
-
-	"corbel/server/internal/mail"
 )
 
 const (
 	waitTimeout  = 20 * time.Second
 	pollInterval = 5 * time.Millisecond
 )
-
-// Mail is a received message.
-type Mail struct {
-	SenderName  string
-	Recipients  []string
-	ReplyTo     string
-	Subject     string
-	Text        string
-	Attachments []mail.Attachment
-}
 
 // Inbox is an SMTP server that keeps what it receives.
 type Inbox struct {
@@ -90,42 +74,4 @@ func (i *Inbox) WaitForMail(address string) Mail {
 	unread := i.unreadByRecipient[address]
 	i.unreadByRecipient[address] = unread[1:]
 	return parseMail(i.tb, unread[0])
-}
-
-func parseMail(tb testing.TB, content []byte) Mail {
-	tb.Helper()
-	received := parseHeader(tb, content)
-	message, err := gomail.EMLToMsgFromReader(bytes.NewReader(content))
-	require.NoError(tb, err)
-	text, err := message.GetParts()[0].GetContent()
-	require.NoError(tb, err)
-	received.Text = string(text)
-	for _, file := range message.GetAttachments() {
-		var buffer bytes.Buffer
-		_, err := file.Writer(&buffer)
-		require.NoError(tb, err)
-		attachment := mail.Attachment{Name: file.Name, ContentType: string(file.ContentType), Content: buffer.Bytes()}
-		received.Attachments = append(received.Attachments, attachment)
-	}
-	return received
-}
-
-func parseHeader(tb testing.TB, content []byte) (received Mail) {
-	tb.Helper()
-	message, err := netmail.ReadMessage(bytes.NewReader(content))
-	require.NoError(tb, err)
-	received.Subject, err = new(mime.WordDecoder).DecodeHeader(message.Header.Get("Subject"))
-	require.NoError(tb, err)
-	sender, err := netmail.ParseAddress(message.Header.Get("From"))
-	require.NoError(tb, err)
-	received.SenderName = sender.Name
-	recipients, err := message.Header.AddressList("To")
-	require.NoError(tb, err)
-	for _, recipient := range recipients {
-		received.Recipients = append(received.Recipients, recipient.Address)
-	}
-	if replyTo, err := netmail.ParseAddress(message.Header.Get("Reply-To")); err == nil {
-		received.ReplyTo = replyTo.Address
-	}
-	return received
 }
