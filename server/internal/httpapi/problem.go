@@ -28,7 +28,7 @@ var statusByKind = map[apperror.Kind]int{
 
 // writeProblem ends the request with err. An internal error is logged and its text is never sent.
 func writeProblem(c *gin.Context, err error) {
-	if errors.Is(c.Request.Context().Err(), context.Canceled) {
+	if errors.Is(err, context.Canceled) {
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}

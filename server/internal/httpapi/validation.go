@@ -60,8 +60,12 @@ func validateRequest(c *gin.Context, operation operation) error {
 		return nil
 	}
 	content, err := io.ReadAll(c.Request.Body)
-	if err != nil || (len(content) == 0 && !operation.body.Required) {
-		return err
+	if err != nil {
+		// The context's error tells a disconnected client from a failure of the server.
+		return errors.Join(err, c.Request.Context().Err())
+	}
+	if len(content) == 0 && !operation.body.Required {
+		return nil
 	}
 	value, err := decodeBody(content, jsonContent.Schema.Value)
 	c.Request.Body = validatedBody{ReadCloser: http.NoBody, value: value}
