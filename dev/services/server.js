@@ -1,5 +1,7 @@
+import { execFile } from 'node:child_process';
 import { closeSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { STATE_DIRECTORY } from '../paths.js';
 import { waitUntil } from '../waitUntil.js';
 import { runCommand, startProcess } from './childProcess.js';
@@ -17,7 +19,7 @@ export const buildServer = () =>
   ]);
 
 export const dropTestDatabase = databaseUrl =>
-  runCommand(path.join(BINARY_DIRECTORY, 'droptestdb'), [], {
+  promisify(execFile)(path.join(BINARY_DIRECTORY, 'droptestdb'), {
     env: { ...process.env, DATABASE_URL: databaseUrl },
   });
 
