@@ -3,6 +3,8 @@ import {
   formatNextNumber,
 } from '../../features/numberRanges/numberRangeRules';
 
+const TODAY = '2027-01-09';
+
 const buildRange = fields => ({
   prefix: 'INV-',
   includesYear: false,
@@ -17,7 +19,7 @@ describe('formatNextNumber', () => {
     [{ includesYear: true }, 'INV-2027-0007'],
     [{ nextValue: 123456 }, 'INV-123456'],
   ])('formats %j as %s', (fields, expected) => {
-    expect(formatNextNumber(buildRange(fields), '2027-01-09')).toBe(expected);
+    expect(formatNextNumber(buildRange(fields), TODAY)).toBe(expected);
   });
 });
 
@@ -27,7 +29,7 @@ describe('findRepeatedNumber', () => {
   }));
 
   it('returns the highest number that the range would reach again', () => {
-    expect(findRepeatedNumber(buildRange(), documents)).toBe('INV-0008');
+    expect(findRepeatedNumber(buildRange(), documents, TODAY)).toBe('INV-0008');
   });
 
   it.each([
@@ -36,6 +38,21 @@ describe('findRepeatedNumber', () => {
     { width: 5 },
     { includesYear: true },
   ])('returns undefined with %j', fields => {
-    expect(findRepeatedNumber(buildRange(fields), documents)).toBeUndefined();
+    expect(
+      findRepeatedNumber(buildRange(fields), documents, TODAY),
+    ).toBeUndefined();
+  });
+
+  it('ignores the letter case of the prefix', () => {
+    expect(
+      findRepeatedNumber(buildRange({ prefix: 'inv-' }), documents, TODAY),
+    ).toBe('INV-0008');
+  });
+
+  it('lets a range with the year restart in a new year', () => {
+    const range = buildRange({ includesYear: true, nextValue: 1 });
+    expect(
+      findRepeatedNumber(range, [{ number: 'INV-2026-0040' }], TODAY),
+    ).toBeUndefined();
   });
 });

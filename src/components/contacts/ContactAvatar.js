@@ -3,17 +3,16 @@ import { colors } from '../../constants/colors';
 import { radius, sizes } from '../../constants/spacing';
 import { Text } from '../common';
 
-const isLetter = character =>
-  character.toLowerCase() !== character.toUpperCase();
+const isUpperCase = character => character !== character.toLowerCase();
 
 const getInitials = name => {
   const firstCharacters = name
+    .trim()
     .split(/\s+/)
-    .filter(Boolean)
-    .map(word => [...word][0]);
+    .map(word => [...word][0] ?? '');
   return (
-    firstCharacters.filter(isLetter).slice(0, 2).join('').toUpperCase() ||
-    firstCharacters[0]
+    firstCharacters.filter(isUpperCase).slice(0, 2).join('') ||
+    firstCharacters[0].toUpperCase()
   );
 };
 

@@ -10,6 +10,7 @@ import { AddressFields } from '../../../components/company/AddressFields';
 import { buildAddress } from '../../../components/contacts/contactFormValues';
 import { useCompany } from '../../../features/company/companyHooks';
 import { ADDRESS_TYPE_OPTIONS } from '../../../features/contacts/contactRules';
+import { AddEntryButton } from './AddEntryButton';
 
 const renderTypeControl = ({ field }) => (
   <SegmentedControl
@@ -45,11 +46,8 @@ export const AddressListFields = () => {
           </Stack>
         </Card>
       ))}
-      <Button
+      <AddEntryButton
         title="Add address"
-        icon="add"
-        variant="outline"
-        size="small"
         onPress={() => append(buildAddress({ type: 'delivery', country }))}
       />
     </>

@@ -3,12 +3,16 @@ import { SectionHeader } from '../../../components/common';
 import { getTaxTreatmentLabel } from '../../../features/company/taxTreatments';
 import { formatCount } from '../../../utils/text';
 
+// The top bar can truncate a longer name.
+const MAX_TITLE_LENGTH = 28;
+
 const formatPaymentTerms = days =>
   days === 0 ? 'Due on receipt' : formatCount(days, 'day');
 
 /** Invoicing settings and attributes. */
 export const ContactDetails = ({ contact }) => {
-  const invoicingRows = [
+  const fieldRows = [
+    ['Full name', contact.name.length > MAX_TITLE_LENGTH && contact.name],
     ['VAT ID', contact.vatId],
     [
       'Payment terms',
@@ -18,7 +22,7 @@ export const ContactDetails = ({ contact }) => {
     ['Tax', getTaxTreatmentLabel(contact.taxTreatment)],
     ['Buyer reference', contact.buyerReference],
   ].filter(([, value]) => value);
-  const rows = [...invoicingRows, ...Object.entries(contact.attributes)];
+  const rows = [...fieldRows, ...Object.entries(contact.attributes)];
 
   return (
     rows.length > 0 && (

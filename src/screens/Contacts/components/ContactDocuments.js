@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { DocumentSection } from '../../../components/documents/DocumentSection';
 import { selectContactDocuments } from '../../../features/documents/documentsSelectors';
+import { ContactDocumentRow } from './ContactDocumentRow';
 
 export const ContactDocuments = ({ contactId, openItems }) => {
   const documents = useSelector(state =>
@@ -11,11 +12,13 @@ export const ContactDocuments = ({ contactId, openItems }) => {
   return (
     <>
       <DocumentSection
+        RowComponent={ContactDocumentRow}
         title="Open items"
         documents={openItems}
         filter={{ contactId, status: 'unpaid' }}
       />
       <DocumentSection
+        RowComponent={ContactDocumentRow}
         title="Documents"
         documents={documents.filter(document => !openItemIds.has(document.id))}
         filter={{ contactId }}

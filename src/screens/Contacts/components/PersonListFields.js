@@ -3,6 +3,7 @@ import { Card } from '../../../components/cards';
 import { Button, SectionHeader, Stack } from '../../../components/common';
 import { buildPerson } from '../../../components/contacts/contactFormValues';
 import { FormTextField } from '../../../components/forms';
+import { AddEntryButton } from './AddEntryButton';
 
 export const PersonListFields = () => {
   const { fields, append, remove } = useFieldArray({ name: 'persons' });
@@ -37,11 +38,8 @@ export const PersonListFields = () => {
           </Stack>
         </Card>
       ))}
-      <Button
+      <AddEntryButton
         title="Add person"
-        icon="add"
-        variant="outline"
-        size="small"
         onPress={() => append(buildPerson())}
       />
     </>

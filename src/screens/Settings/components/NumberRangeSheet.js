@@ -16,6 +16,7 @@ import {
 import {
   findRepeatedNumber,
   formatNextNumber,
+  hasSameFormat,
   MAX_NEXT_VALUE,
   MAX_WIDTH,
 } from '../../../features/numberRanges/numberRangeRules';
@@ -29,12 +30,23 @@ export const NumberRangeSheet = ({ range, onClose }) => {
   const dispatch = useDispatch();
   const today = useToday();
   const documents = useRecords('document');
+  const ranges = useRecords('numberRange');
   const form = useForm({
     defaultValues: { prefix, includesYear, width, nextValue },
   });
 
+  const validatePrefix = (_prefix, values) => {
+    const otherRange = ranges.find(
+      other => other.id !== id && hasSameFormat(values, other),
+    );
+    return (
+      !otherRange ||
+      `${DOCUMENT_TYPES[otherRange.documentType].label} numbers already use this prefix.`
+    );
+  };
+
   const validateUniqueness = (_nextValue, values) => {
-    const repeatedNumber = findRepeatedNumber(values, documents);
+    const repeatedNumber = findRepeatedNumber(values, documents, today);
     return (
       !repeatedNumber || `${repeatedNumber} is already used. Start above it.`
     );
@@ -67,6 +79,7 @@ export const NumberRangeSheet = ({ range, onClose }) => {
     >
       <FormTextField
         name="prefix"
+        rules={{ validate: validatePrefix }}
         label="Prefix"
         kind="code"
         maxLength={NUMBER_PREFIX_MAX_LENGTH}
