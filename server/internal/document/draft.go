@@ -35,10 +35,7 @@ func (s *Service) prepareDraft(tx *changefeed.Tx, draft, stored *Document) error
 	if stored != nil {
 		draft.ArchivedAt = stored.ArchivedAt
 	}
-	if err := s.requireReferences(tx, draft); err != nil {
-		return err
-	}
-	related, err := loadRelations(tx.DB, draft)
+	related, err := s.requireRelations(tx, draft)
 	if err != nil {
 		return err
 	}
@@ -51,15 +48,6 @@ func (s *Service) prepareDraft(tx *changefeed.Tx, draft, stored *Document) error
 	}
 	draft.PositionsSize = len(draft.encodedPositions)
 	return nil
-}
-
-func (s *Service) requireReferences(tx *changefeed.Tx, draft *Document) error {
-	if draft.ContactID != nil {
-		if err := s.deps.Contacts.RequireReferences(tx, "contactId", *draft.ContactID); err != nil {
-			return err
-		}
-	}
-	return s.deps.Products.RequireReferences(tx, "positions", draft.listProductIDs()...)
 }
 
 // computeDraft fills in the defaults and every computed field.

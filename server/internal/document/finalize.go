@@ -53,12 +53,8 @@ func (s *Service) finalizeDraft(tx *changefeed.Tx, draft *Document) error {
 	return nil
 }
 
-// resolveRelations also restores a contact or product that was deleted after the draft was saved.
 func (s *Service) resolveRelations(f *finalization) error {
-	if err := s.requireReferences(f.tx, f.document); err != nil {
-		return err
-	}
-	related, err := loadRelations(f.tx.DB, f.document)
+	related, err := s.requireRelations(f.tx, f.document)
 	if err != nil {
 		return err
 	}

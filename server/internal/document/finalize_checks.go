@@ -7,6 +7,9 @@ import (
 	"corbel/server/internal/doctype"
 )
 
+// maxYear is the last year that the YYYY-MM-DD format can hold. A computed due date can exceed it.
+const maxYear = 9999
+
 func checkComplete(f *finalization) error {
 	document := f.document
 	switch {
@@ -22,6 +25,8 @@ func checkComplete(f *finalization) error {
 		return apperror.NewInvalidField("fixedPrice", "A fixed price needs lines that add up to more than zero.")
 	case document.ServiceEndDate != nil && document.ServiceEndDate.Before(getValueOrZero(document.ServiceStartDate)):
 		return apperror.NewInvalidField("serviceEndDate", "The work can't end before it starts.")
+	case getValueOrZero(document.DueDate).Time().Year() > maxYear:
+		return apperror.NewInvalidField("date", "Check the year of this date.")
 	default:
 		return nil
 	}

@@ -82,12 +82,13 @@ func TestFinalizeRejectsIncompleteDraft(t *testing.T) {
 		input         fields
 		expectedField string
 	}{
-		"no contact":              {fields{"contactId": nil}, "contactId"},
-		"no positions":            {fields{"positions": []fields{}}, "positions"},
-		"negative total":          {fields{"positions": []fields{buildItem(fields{"unitPrice": "-1"})}}, "positions"},
-		"fixed price on zero":     {fields{"fixedPrice": "100", "positions": []fields{buildItem(fields{"qty": "0"})}}, "fixedPrice"},
-		"reversed service period": {fields{"serviceStartDate": "2027-03-02", "serviceEndDate": "2027-03-01"}, "serviceEndDate"},
-		"draft source":            {fields{"sourceDocId": workspace.CreateDraft(fields{"type": "order"}).ID}, "sourceDocId"},
+		"no contact":               {fields{"contactId": nil}, "contactId"},
+		"no positions":             {fields{"positions": []fields{}}, "positions"},
+		"negative total":           {fields{"positions": []fields{buildItem(fields{"unitPrice": "-1"})}}, "positions"},
+		"fixed price on zero":      {fields{"fixedPrice": "100", "positions": []fields{buildItem(fields{"qty": "0"})}}, "fixedPrice"},
+		"reversed service period":  {fields{"serviceStartDate": "2027-03-02", "serviceEndDate": "2027-03-01"}, "serviceEndDate"},
+		"due date after year 9999": {fields{"date": "9999-12-31"}, "date"},
+		"draft source":             {fields{"sourceDocId": workspace.CreateDraft(fields{"type": "order"}).ID}, "sourceDocId"},
 	}
 	for name, testCase := range cases {
 		t.Log(name)
@@ -147,4 +148,12 @@ func TestDatabaseRejectsChangesToFinalContent(t *testing.T) {
 	} {
 		assert.ErrorContains(t, workspace.Server.DB.Exec(statement, workspace.CompanyID).Error, "SQLSTATE 23", statement)
 	}
+}
+
+func TestFinalizeRejectsFinalInvoiceThatWouldBillWorkTwice(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	order := workspace.CreateFinalDocument(fields{"type": "order"})
+	workspace.CreateFinalDocument(fields{"type": "partialInvoice", "sourceDocId": order.ID})
+
+	workspace.Finalize(workspace.CreateDraft(fields{"type": "finalInvoice", "sourceDocId": order.ID})).RequireFieldError("type")
 }

@@ -34,7 +34,17 @@ func TestGetPDFRendersDraft(t *testing.T) {
 	assert.Equal(t, "application/pdf", http.DetectContentType(response.Body))
 }
 
-func TestGetPDFServesStoredFileOfFinalDocument(t *testing.T) {
+func TestGetPDFDoesNotRenderAgainOnceStored(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	invoice := workspace.CreateFinalDocument(nil)
+	fileName := "documents/" + invoice.ID.String() + ".pdf"
+	expected, err := workspace.Server.App.Files.WriteOnce(workspace.CompanyID, fileName, []byte("%PDF-1.4 from an earlier release"))
+	require.NoError(t, err)
+
+	assert.Equal(t, expected, workspace.Get(*invoice.PdfURL).Body)
+}
+
+func TestGetPDFOfFinalDocumentIgnoresLaterChanges(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 	invoice := workspace.CreateFinalDocument(nil)
 	expected := workspace.Get(*invoice.PdfURL).RequireStatus(http.StatusOK).Body
@@ -93,4 +103,11 @@ func TestPreviewOfSamplePrintsOwnCompany(t *testing.T) {
 
 func TestPreviewRequiresData(t *testing.T) {
 	testrecords.StartWorkspace(t).Post("/previews", fields{}).RequireFieldError("documentId")
+}
+
+func TestPreviewScalesLaborShareWithFixedPrice(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	draft := workspace.CreateDraft(fields{"fixedPrice": "900", "positions": []fields{buildItem(fields{"unitLaborPrice": "600"})}})
+
+	assert.Contains(t, getPreviewText(workspace, fields{"documentId": draft.ID}), "€642.60")
 }

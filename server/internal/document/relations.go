@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"corbel/server/internal/apperror"
+	"corbel/server/internal/changefeed"
 	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
 )
@@ -16,6 +17,21 @@ type relations struct {
 	company *company.Company
 	contact *contact.Contact
 	source  *Document
+}
+
+// requireRelations loads the relations of draft, and restores its contact and products if they
+// were deleted.
+func (s *Service) requireRelations(tx *changefeed.Tx, draft *Document) (relations, error) {
+	related, err := loadRelations(tx.DB, draft)
+	if err != nil {
+		return related, err
+	}
+	if related.contact != nil && related.contact.DeletedAt != nil {
+		if err := s.deps.Contacts.RequireReferences(tx, "contactId", related.contact.ID); err != nil {
+			return related, err
+		}
+	}
+	return related, s.deps.Products.RequireReferences(tx, "positions", draft.listProductIDs()...)
 }
 
 // loadRelations reads through db, so it serves both a transaction and a preview without a lock.

@@ -77,6 +77,9 @@ func (s *Service) ApplySettlement(tx *changefeed.Tx, document *Document, delta b
 		return apperror.NewInvalidField("documentId", "Only a finalized invoice can be paid or settled.")
 	}
 	document.Settlement = document.Add(delta)
+	if isTooLarge(document.PaidTotal) {
+		return apperror.NewInvalidField("amount", "The paid total would have more than 15 digits. Check the amount.")
+	}
 	return s.UpdateState(tx, document, "paid_total", "credited_total", "written_off_total", "fee_total")
 }
 
