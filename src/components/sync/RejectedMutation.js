@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { spacing } from '../../constants/spacing';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { selectMutationLabel } from '../../features/outbox/mutationLabels';
@@ -8,6 +10,7 @@ import {
   retryMutation,
 } from '../../features/outbox/outboxThunks';
 import { Button, Notice, Row } from '../common';
+import { ConflictValues } from './ConflictValues';
 
 const describeRejection = ({ message, fieldErrors }) =>
   [...new Set([message, ...Object.values(fieldErrors)])].join(' ');
@@ -67,8 +70,9 @@ export const RejectedMutation = ({ mutation }) => {
       title={`Not synced: ${label}`}
       message={describeRejection(rejection)}
     >
+      <ConflictValues conflicts={rejection.conflicts ?? []} />
       {rejection.conflicts ? (
-        <Row gap="sm" wrap>
+        <Row gap="sm" wrap style={styles.choices}>
           <ChoiceButton
             title="Keep mine"
             onPress={() => chooseVersion('local')}
@@ -79,7 +83,7 @@ export const RejectedMutation = ({ mutation }) => {
           />
         </Row>
       ) : (
-        <Row gap="sm" wrap>
+        <Row gap="sm" wrap style={styles.choices}>
           <ChoiceButton
             title="Try again"
             onPress={() => dispatchOrReport(retryMutation(mutationId))}
@@ -94,3 +98,7 @@ export const RejectedMutation = ({ mutation }) => {
     </Notice>
   );
 };
+
+const styles = StyleSheet.create({
+  choices: { paddingTop: spacing.xs },
+});

@@ -39,6 +39,13 @@ const renderWithRejection = async element => {
   return app;
 };
 
+const renderWithConflict = async element => {
+  const app = await renderWithEdit(element);
+  app.server.updateRecord('contact', CONTACT.id, { phone: '333' });
+  await act(() => app.store.dispatch(synchronize()));
+  return app;
+};
+
 const pressButton = async name =>
   userEvent.press(await screen.findByRole('button', { name }));
 const getPhone = store =>
@@ -134,10 +141,16 @@ describe('RejectionNotice', () => {
     expect(getPhone(store)).toBe('111');
   });
 
+  it('shows both values of a conflict', async () => {
+    await renderWithConflict(notice);
+
+    expect(
+      screen.getByText('Phone: “222” here, “333” on the other device'),
+    ).toBeOnTheScreen();
+  });
+
   it("resolves a conflict with the other device's value", async () => {
-    const { store, server } = await renderWithEdit(notice);
-    server.updateRecord('contact', CONTACT.id, { phone: '333' });
-    await act(() => store.dispatch(synchronize()));
+    const { store } = await renderWithConflict(notice);
 
     await pressButton('Use the other');
 
