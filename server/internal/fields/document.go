@@ -49,6 +49,7 @@ func (s *Scope) buildAmountGroup() Group {
 		{"taxNote", "Tax note", printable.Text(s.getTaxNote())},
 		{"paymentReference", "Payment reference", printable.Text(document.PaymentReference())},
 		{"hasPaymentCode", "Can be paid by QR code", printable.Boolean(document.BuildPaymentCode() != "")},
+		{"showsPrices", "Shows prices", printable.Boolean(document.ShowsPrices())},
 		{"hasDeductions", "Deducts earlier invoices", printable.Boolean(len(document.Deductions) > 0)},
 	}}
 }

@@ -76,7 +76,7 @@ func (s *Scope) getTaxNote() string {
 
 func (s *Scope) formatLaborNote() string {
 	net, vat := s.Document.LaborNet, s.Document.LaborVat
-	if !net.IsPositive() {
+	if !net.IsPositive() || !s.Document.ShowsPrices() {
 		return ""
 	}
 	note := s.Locale.Translate("The total includes labor of ", "Im Gesamtbetrag enthaltene Arbeitskosten: ") +

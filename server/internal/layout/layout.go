@@ -66,6 +66,10 @@ func (r *renderer) translate(english, german string) string {
 func (r *renderer) layOutBlocks(blocks []design.Block, parent frame) []fragment {
 	var fragments []fragment
 	for index := range blocks {
+		// A signature never stands on a page without any of what it signs.
+		if blocks[index].Type == design.TypeSignature {
+			keepLastWithNext(fragments)
+		}
 		fragments = append(fragments, r.layOutBlock(&blocks[index], parent)...)
 	}
 	return fragments

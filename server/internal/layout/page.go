@@ -40,7 +40,9 @@ type page struct {
 // actual one. A page's body never grows between passes, so that the count cannot oscillate.
 func (r *renderer) paginate(template design.Template, size paper, body []fragment) []drawing.Page {
 	var pages []*page
+	bodyConditionCount := len(r.conditions)
 	for range maxPassCount {
+		r.conditions = r.conditions[:bodyConditionCount]
 		previousPages, pageCount := pages, max(len(pages), 1)
 		pages = r.distributeFragments(body, func(pageIndex int) *page {
 			r.scope.SetPage(pageIndex+1, pageCount)

@@ -62,6 +62,8 @@ func (p *paginator) addGroup(group []fragment, reservedHeight float64) {
 	if contentIndex < 0 {
 		if p.hasRoom(sumHeights(group) + reservedHeight) {
 			p.appendFragments(group)
+		} else {
+			p.y = p.current.bottom
 		}
 		return
 	}

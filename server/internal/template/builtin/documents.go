@@ -48,7 +48,7 @@ func (b builder) buildContent(docType string) []design.Block {
 			"Falls Sie inzwischen gezahlt haben, betrachten Sie dieses Schreiben bitte als gegenstandslos."))
 		return []design.Block{statement, newTotals(), b.buildPaymentRequest(), overlapNote}
 	case "finalInvoice":
-		deductions := newCondition("Earlier invoices", "hasDeductions",
+		deductions := newCondition("Earlier invoices", "showsPrices and hasDeductions",
 			newHeading(b.Translate("Payments on earlier invoices", "Zahlungen auf bisherige Rechnungen")),
 			newTable("Payments", design.SourceDeductions, design.Style{FontSize: captionSize, SpaceBefore: 4}))
 		return append(newSalesPositions(), newLaborNote(), b.buildPaymentRequest(), deductions)
@@ -61,9 +61,6 @@ func (b builder) buildContent(docType string) []design.Block {
 func (b builder) buildIntro(docType string) design.Block {
 	ownText := newParagraph("Opening text", "{{introText}}")
 	standardText, exists := map[string]string{
-		"inquiry": b.Translate(
-			"Please send us your prices and delivery times for the following.",
-			"Bitte nennen Sie uns Preise und Lieferzeiten für die folgenden Positionen."),
 		"offer": b.Translate(
 			"Thank you for your inquiry. We are pleased to offer the following.",
 			"Vielen Dank für Ihre Anfrage. Gern bieten wir Ihnen die folgenden Leistungen an."),
@@ -109,7 +106,7 @@ func (b builder) buildPaymentRequest() design.Block {
 		`{{amountDue}} is payable{{if(company.iban or company.bankAccountNumber, " to the account below", "")}}.`,
 		`{{amountDue}} sind{{if(company.iban or company.bankAccountNumber, " auf das unten genannte Konto", "")}} zu zahlen.`))
 	panel := design.Style{BackgroundColor: design.ColorPanel, CornerRadius: 6, Padding: 12, SpaceBefore: sectionGap}
-	return newCondition("Payment details", "amountDue > 0",
+	return newCondition("Payment details", "showsPrices and amountDue > 0",
 		newBox("Panel", panel, newConditionWithElse("Payment code", "hasPaymentCode", withCode, withoutCode)),
 	)
 }
