@@ -35,10 +35,14 @@ func (r *renderer) layOutBox(block *design.Block, area frame) []fragment {
 	if missingHeight := style.Height - 2*style.Padding - sumHeights(content); missingHeight > 0 {
 		content = append(content, fragment{height: missingHeight})
 	}
-	if len(content) == 0 || style.BackgroundColor == "" && style.BorderColor == "" && style.Padding == 0 {
+	isPlain := style.BackgroundColor == "" && style.BorderColor == "" && style.Padding == 0
+	if isPlain || len(content) == 0 || r.isOverLimit() {
 		return content
 	}
-	return decorateBox(content, area, style)
+	contentElementCount := countElements(content)
+	decorated := decorateBox(content, area, style)
+	r.elementCount += countElements(decorated) - contentElementCount
+	return decorated
 }
 
 // decorateBox adds the vertical padding, background and border of style to non-empty content.

@@ -100,16 +100,21 @@ func drawStrokes(strokes [][][2]float64, area frame, height float64) []drawing.E
 // layOutPaymentCode draws the QR code with one rectangle for each horizontal run of dark modules.
 func (r *renderer) layOutPaymentCode(block *design.Block, area frame) []fragment {
 	payload := r.scope.Document.BuildPaymentCode()
-	code, err := qr.Encode(payload, qr.M, qr.Unicode)
-	if payload == "" || err != nil {
+	if payload == "" {
 		r.addWarning(block.ID, drawing.WarningMissingData,
 			"The payment code prints only on invoices and reminders in euros, and needs your IBAN.")
+		return nil
+	}
+	code, err := qr.Encode(payload, qr.M, qr.Unicode)
+	if err != nil {
+		r.addWarning(block.ID, drawing.WarningMissingData, "The payment code couldn’t be created.")
 		return nil
 	}
 	area = area.withMaxWidth(min(cmp.Or(block.Style.Width, defaultCodeSize), maxGroupHeight))
 	moduleCount := code.Bounds().Dx()
 	moduleSize := area.width / float64(moduleCount)
-	var elements []drawing.Element
+	// About every fourth module starts a run.
+	elements := make([]drawing.Element, 0, moduleCount*moduleCount/3)
 	for row := range moduleCount {
 		for column := 0; column < moduleCount; column++ {
 			startColumn := column

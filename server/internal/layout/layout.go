@@ -15,10 +15,12 @@ import (
 )
 
 const (
-	// maxElementCount bounds the memory and time of one rendering. The largest document that the
-	// API accepts needs less than this with a built-in template.
-	maxElementCount = 500_000
-	maxWarningCount = 50
+	// maxElementCount bounds the memory and time of one rendering. Blocks, text and expressions
+	// count towards it even if they print nothing, since a header repeats their cost on every page.
+	maxElementCount           = 500_000
+	textBytesPerElement       = 100
+	expressionBytesPerElement = 10
+	maxWarningCount           = 50
 )
 
 // ErrTooLarge reports a rendering with more than maxElementCount elements.

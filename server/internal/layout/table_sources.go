@@ -16,6 +16,9 @@ func (r *renderer) buildTables(block *design.Block) []table {
 	case design.SourceTimeEntries:
 		return []table{r.buildTimeEntryTable()}
 	case design.SourceDeductions:
+		if !r.scope.Document.ShowsPrices() {
+			return nil
+		}
 		return []table{r.buildDeductionTable()}
 	case design.SourceReminder:
 		return []table{r.buildReminderTable()}

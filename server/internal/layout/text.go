@@ -66,6 +66,7 @@ func (r *renderer) layOutLabelledValue(label, value string, area frame) []fragme
 }
 
 func (r *renderer) normalizeText(text string, area frame) string {
+	r.elementCount += len(text) / textBytesPerElement
 	normalized, missing := fonts.GetTypeface(area.isBold).Normalize(text)
 	for _, character := range missing[:min(len(missing), maxWarningCount)] {
 		message := fmt.Sprintf("“%c” can’t be printed and appears as %c.", character, fonts.MissingGlyphMark)

@@ -84,7 +84,7 @@ func (r *renderer) selectBranch(block *design.Block) []design.Block {
 
 // evaluateExpression adds a warning and returns the empty value if source is invalid.
 func (r *renderer) evaluateExpression(blockID, source string) (value printable.Value, isValid bool) {
-	r.elementCount++
+	r.elementCount += 1 + len(source)/expressionBytesPerElement
 	if value, isField := r.scope.LookupField(strings.TrimSpace(source)); isField {
 		return value, true
 	}

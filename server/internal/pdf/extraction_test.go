@@ -1,8 +1,6 @@
 package pdf_test
 
 import (
-	"compress/zlib"
-	"io"
 	"regexp"
 	"strconv"
 	"strings"
@@ -20,8 +18,8 @@ var (
 	textPattern         = regexp.MustCompile(`(?s)/(F\d+) .*?\[<(\w*)>\] TJ`)
 )
 
-// extractText reads text as a PDF reader does: it maps the glyphs in each page's content stream
-// through the ToUnicode table of their font.
+// extractText reads text as a PDF reader does: it maps the glyphs in each uncompressed
+// content stream through the ToUnicode table of their font.
 func extractText(t *testing.T, file []byte) string {
 	t.Helper()
 	content := string(file)
@@ -35,7 +33,7 @@ func extractText(t *testing.T, file []byte) string {
 	}
 	var text strings.Builder
 	for _, page := range contentsPattern.FindAllStringSubmatch(content, -1) {
-		for _, match := range textPattern.FindAllStringSubmatch(inflateStream(t, objects[page[1]]), -1) {
+		for _, match := range textPattern.FindAllStringSubmatch(objects[page[1]], -1) {
 			for glyphs := match[2]; glyphs != ""; glyphs = glyphs[4:] {
 				text.WriteRune(charactersByFont[match[1]][glyphs[:4]])
 			}
@@ -53,14 +51,4 @@ func parseToUnicode(t *testing.T, object string) map[string]rune {
 		characters[match[1]] = rune(codePoint)
 	}
 	return characters
-}
-
-func inflateStream(t *testing.T, object string) string {
-	t.Helper()
-	_, stream, _ := strings.Cut(object, "stream\n")
-	reader, err := zlib.NewReader(strings.NewReader(stream))
-	require.NoError(t, err)
-	inflated, err := io.ReadAll(reader)
-	require.NoError(t, err)
-	return string(inflated)
 }

@@ -14,8 +14,13 @@ import (
 	"corbel/server/internal/fonts"
 )
 
-// cornerPointCount is the number of points with which gopdf approximates a rounded corner.
-const cornerPointCount = 8
+const (
+	// cornerPointCount is the number of points with which gopdf approximates a rounded corner.
+	cornerPointCount = 8
+	// gopdf allocates a 1 MB compressor for each page. That is a third of the time of a short
+	// document, which is small without compression.
+	minCompressedPageCount = 5
+)
 
 var loadFontContainer = sync.OnceValues(func() (*gopdf.FontContainer, error) {
 	container := &gopdf.FontContainer{}
@@ -41,10 +46,14 @@ type Document struct {
 func Write(document Document) ([]byte, error) {
 	output := &writer{images: document.Images, addedFonts: map[string]bool{}}
 	output.pdf.Start(gopdf.Config{PageSize: gopdf.Rect{W: document.Pages[0].Width, H: document.Pages[0].Height}})
-	output.pdf.SetCompressLevel(zlib.BestSpeed)
+	output.pdf.SetNoCompression()
+	if len(document.Pages) >= minCompressedPageCount {
+		output.pdf.SetCompressLevel(zlib.BestSpeed)
+	}
 	output.pdf.SetInfo(gopdf.PdfInfo{Title: document.Title, Author: document.Author, Producer: "Corbel"})
 	for pageIndex, page := range document.Pages {
 		output.pdf.AddPage()
+		output.fillColor = ""
 		for index := range page.Elements {
 			element := &page.Elements[index]
 			if err := output.drawElement(element); err != nil {
@@ -63,6 +72,8 @@ type writer struct {
 	pdf        gopdf.GoPdf
 	images     map[string][]byte
 	addedFonts map[string]bool
+	// fillColor is the color that the page last set for shapes or text, which share it.
+	fillColor string
 }
 
 func (w *writer) drawElement(element *drawing.Element) error {
@@ -87,6 +98,7 @@ func (w *writer) drawText(element *drawing.Element) error {
 		return err
 	}
 	w.pdf.SetTextColor(parseColor(element.Fill))
+	w.fillColor = element.Fill
 	w.pdf.SetXY(element.X, element.Y+element.Baseline)
 	return w.pdf.Text(element.Text)
 }
@@ -146,11 +158,14 @@ func (w *writer) setPaint(element *drawing.Element) string {
 		w.pdf.SetLineWidth(element.StrokeWidth)
 		style += "D"
 	}
-	if element.Fill != "" {
-		w.pdf.SetFillColor(parseColor(element.Fill))
-		style += "F"
+	if element.Fill == "" {
+		return style
 	}
-	return style
+	if element.Fill != w.fillColor {
+		w.pdf.SetFillColor(parseColor(element.Fill))
+		w.fillColor = element.Fill
+	}
+	return style + "F"
 }
 
 // parseColor returns black unless color has the form #RRGGBB.

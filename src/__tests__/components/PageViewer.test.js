@@ -53,6 +53,8 @@ const renderViewer = async ({ pageCount = 1, ...props } = {}) => {
   fireEvent(screen.getByTestId('page-viewer'), 'layout', {
     nativeEvent: { layout: VIEWPORT },
   });
+  // The scroll views register their gestures in an immediate callback.
+  await act(() => new Promise(resolve => setImmediate(resolve)));
 };
 
 const performGesture = (testId, event) =>
