@@ -139,7 +139,7 @@ func (h *Handler) buildPreview(ctx context.Context, companyID uuid.UUID, body *a
 		draft.CompanyID = companyID
 		return h.service.PreviewDocument(ctx, draft, overrides)
 	case body.DocType != "":
-		return h.service.PreviewSample(ctx, companyID, string(body.DocType), overrides)
+		return h.service.PreviewSample(ctx, companyID, body.DocType, overrides)
 	default:
 		return drawing.Result{}, apperror.NewInvalidField("documentId", "Choose a document to preview.")
 	}
