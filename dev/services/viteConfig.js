@@ -40,6 +40,8 @@ export const createViteConfig = ({ mode, inboxUrl, outputDirectory }) => ({
     mainFields: ['browser', 'module', 'main'],
   },
   optimizeDeps: {
+    // The dependency scan does not see the import that the JSX plugin adds.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
       resolve: { extensions: EXTENSIONS },

@@ -16,16 +16,24 @@
   flex: none;
   width: 390px;
   height: min(844px, 100vh - 48px);
-  overflow: hidden;
-  border: 10px solid #101618;
-  border-radius: 54px;
+  border-radius: 44px;
   background: #143f45;
   box-shadow: 0 24px 60px #0f323640;
+
+  &::after {
+    content: '';
+    position: absolute;
+    inset: -10px;
+    border: 11px solid #101618;
+    border-radius: 54px;
+    pointer-events: none;
+  }
 
   iframe {
     width: 100%;
     height: 100%;
     border: 0;
+    clip-path: inset(0 round 44px);
   }
 
   .status-bar {
