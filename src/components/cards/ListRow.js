@@ -39,6 +39,7 @@ export const ListRow = ({
   ...touchableProps
 }) => {
   const syncMark = SYNC_MARKS[syncState];
+  const hasLongTitle = title?.length > MAX_INLINE_TITLE_LENGTH;
   const contentStyle = [
     styles.content,
     dense && styles.dense,
@@ -49,12 +50,7 @@ export const ListRow = ({
     <>
       {thumbnail || (Boolean(icon) && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.body}>
-        <View
-          style={[
-            styles.texts,
-            title?.length > MAX_INLINE_TITLE_LENGTH && styles.wideTexts,
-          ]}
-        >
+        <View style={[styles.texts, hasLongTitle && styles.wideTexts]}>
           <View style={styles.titleRow}>
             <Text
               variant="bodyStrong"
@@ -73,7 +69,7 @@ export const ListRow = ({
           )}
         </View>
         {Boolean(amount || badge) && (
-          <View style={styles.values}>
+          <View style={[styles.values, hasLongTitle && styles.wideValues]}>
             {Boolean(amount) && (
               <Text variant="bodyStrong" color={amountColor} align="right">
                 {amount}
@@ -146,6 +142,14 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
   values: { alignItems: 'flex-end', maxWidth: '100%', gap: 1 },
+  wideValues: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    width: '100%',
+    marginTop: spacing.xs,
+  },
   chevron: { marginHorizontal: -spacing.xs },
   trailing: {
     flexDirection: 'row',

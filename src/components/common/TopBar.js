@@ -15,6 +15,8 @@ import { SearchInput } from './SearchInput';
 import { Tabs } from './Tabs';
 import { Text } from './Text';
 
+const MAX_FULL_SIZE_TITLE_LENGTH = 32;
+
 /** Returns the back handler of a pushed stack screen, and undefined elsewhere. */
 const useStackBack = () => {
   const navigation = useContext(NavigationContext);
@@ -22,6 +24,22 @@ const useStackBack = () => {
   const state = navigation?.getState();
   const isPushed = state?.type === 'stack' && state.routes[0].key !== route.key;
   return isPushed ? () => navigation.goBack() : undefined;
+};
+
+const Title = ({ text, large }) => {
+  const isLong = text?.length > MAX_FULL_SIZE_TITLE_LENGTH;
+  const fullSizeVariant = large ? 'title' : 'barTitle';
+  return (
+    <Text
+      role="heading"
+      variant={isLong ? 'section' : fullSizeVariant}
+      color="onBrand"
+      numberOfLines={4}
+      maxFontSizeMultiplier={1.3}
+    >
+      {text}
+    </Text>
+  );
 };
 
 const SearchRow = ({ search, onFocus, onClose }) => {
@@ -90,14 +108,7 @@ export const TopBar = ({
             )}
             {Boolean(leading) && <View style={styles.leading}>{leading}</View>}
             <View style={styles.titles}>
-              <Text
-                role="heading"
-                variant={large ? 'title' : 'barTitle'}
-                color="onBrand"
-                numberOfLines={2}
-              >
-                {title}
-              </Text>
+              <Title text={title} large={large} />
               {Boolean(subtitle) && (
                 <Text variant="caption" color="onBrandMuted" numberOfLines={1}>
                   {subtitle}
