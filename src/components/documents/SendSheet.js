@@ -95,14 +95,12 @@ export const SendSheet = ({ document, onClose }) => {
         name="subject"
         label="Subject"
         placeholder="Standard subject"
-        maxLength={300}
       />
       <FormTextField
         name="message"
         label="Message"
         placeholder="Leave empty to send a short standard message"
         multiline
-        maxLength={20000}
       />
     </FormSheet>
   );

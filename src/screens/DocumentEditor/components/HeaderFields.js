@@ -113,23 +113,9 @@ export const TextFields = () => (
     title="Texts"
     summary="Intro, closing, customer’s reference"
   >
-    <FormTextField
-      name="introText"
-      label="Intro text"
-      multiline
-      maxLength={20000}
-    />
-    <FormTextField
-      name="closingText"
-      label="Closing text"
-      multiline
-      maxLength={20000}
-    />
-    <FormTextField
-      name="buyerReference"
-      label="Customer’s reference"
-      maxLength={300}
-    />
+    <FormTextField name="introText" label="Intro text" multiline />
+    <FormTextField name="closingText" label="Closing text" multiline />
+    <FormTextField name="buyerReference" label="Customer’s reference" />
   </CollapsibleSection>
 );
 

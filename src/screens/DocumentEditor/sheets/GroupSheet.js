@@ -41,7 +41,7 @@ export const GroupSheet = ({
         label="Name"
         placeholder="Such as Painting or Ground floor"
         required="Enter a name."
-        maxLength={300}
+
         autoFocus={isNew}
       />
       <ParentGroupField editor={editor} position={position} />

@@ -55,7 +55,6 @@ export const HeaderSheet = ({
         name="subject"
         label="Subject"
         placeholder="Such as Repainting the stairwell"
-        maxLength={300}
       />
       <DateFields type={document.type} />
       <TextFields />

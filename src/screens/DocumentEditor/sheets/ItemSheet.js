@@ -55,7 +55,7 @@ const NameField = ({ autoFocus }) => (
     name="text"
     label="Work or material"
     required="Enter what this line is for."
-    maxLength={20000}
+
     autoFocus={autoFocus}
   />
 );
@@ -124,12 +124,7 @@ export const ItemSheet = ({
         initiallyExpanded={position.isOptional}
       >
         {isFromCatalog && <NameField />}
-        <FormTextField
-          name="description"
-          label="Description"
-          multiline
-          maxLength={20000}
-        />
+        <FormTextField name="description" label="Description" multiline />
         <FormSwitchField
           name="isOptional"
           label="Optional line"

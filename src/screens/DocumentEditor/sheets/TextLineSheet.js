@@ -27,7 +27,7 @@ export const TextLineSheet = ({
         label="Text"
         required="Enter the text."
         multiline
-        maxLength={20000}
+
         autoFocus={isNew}
       />
       <ParentGroupField editor={editor} position={position} />

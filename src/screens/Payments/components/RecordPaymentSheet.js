@@ -99,7 +99,7 @@ export const RecordPaymentSheet = ({ document, onClose }) => {
         value={method.value}
         onChange={method.onChange}
       />
-      <FormTextField name="note" label="Note" maxLength={300} />
+      <FormTextField name="note" label="Note" />
     </FormSheet>
   );
 };
