@@ -87,6 +87,68 @@ test('numbers and links an offer, its order and its invoice', async ({
   ).toBeVisible();
 });
 
+test('numbers a document finalized offline after reconnecting', async ({
+  page,
+  device,
+  api,
+}) => {
+  await createDocument(api);
+  await device.signIn();
+  await openDocument(page, 'Invoice');
+  await device.setOffline(true);
+  await finalizeDraft(page, 'invoice');
+  await page.getByText('Pending number').waitFor();
+
+  await device.setOffline(false);
+
+  await expect(
+    page.getByRole('heading', { name: 'Invoice INV-0001' }),
+  ).toBeVisible();
+});
+
+test('copies a final document to a draft', async ({ page, device, api }) => {
+  await createFinalDocument(api);
+  await device.signIn();
+  await openDocument(page, 'INV-0001');
+
+  await pressButton(page, 'Copy');
+
+  await expect
+    .poll(async () => (await api.get('/documents?status=draft')).items)
+    .toMatchObject([{ type: 'invoice', grossTotal: '1190' }]);
+});
+
+test('moves an archived document to the Archive tab', async ({
+  page,
+  device,
+  api,
+}) => {
+  const invoice = await createFinalDocument(api);
+  await device.signIn();
+  await openDocument(page, invoice.number);
+
+  await pressButton(page, 'Archive');
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Archive' }).click();
+
+  await expect(
+    page.getByRole('button', { name: /INV-0001.*Archived$/ }),
+  ).toBeVisible();
+});
+
+test('deletes a draft', async ({ page, device, api }) => {
+  await createDocument(api);
+  await device.signIn();
+  await openDocument(page, 'Invoice');
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete draft');
+  await pressButton(page, 'Delete');
+
+  await expect(page.getByText('No documents yet').last()).toBeVisible();
+  await expect.poll(() => api.get('/documents')).toMatchObject({ items: [] });
+});
+
 test('mails the PDF to the contact', async ({ page, device, api, inbox }) => {
   const contact = await createContact(api);
   await createFinalDocument(api, { contactId: contact.id });

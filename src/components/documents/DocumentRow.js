@@ -3,10 +3,12 @@ import { memo } from 'react';
 import { useFormat } from '../../context/FormatContext';
 import {
   findFailedDelivery,
+  formatDaysLate,
   getStatusBadge,
 } from '../../features/documents/documentStatus';
 import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
 import { useRecord, useSyncState } from '../../features/records/recordsHooks';
+import { getToday } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../cards';
 
@@ -30,7 +32,8 @@ export const DocumentRow = memo(({ document, onPress }) => {
       title={contact?.name ?? 'No contact'}
       subtitle={joinDetails([
         document.number ?? label,
-        formatRelativeDate(document.date),
+        formatDaysLate(document, getToday()) ??
+          formatRelativeDate(document.date),
       ])}
       amount={formatMoney(document.grossTotal)}
       badge={isUndelivered ? FAILED_DELIVERY_BADGE : getStatusBadge(document)}

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
@@ -21,7 +22,8 @@ export const SendSheet = ({ document, onClose }) => {
   const isOnline = useIsOnline();
   const { showToast } = useToast();
   const [sendDocument] = useSendDocumentMutation();
-  const [idempotencyKey] = useState(createId);
+  // A retry of the same mail reuses its key; an edited mail gets a new one.
+  const [getIdempotencyKey] = useState(() => lruMemoize(() => createId()));
   const contact = useRecord('contact', document.contactId);
   const knownAddresses = contact ? listEmailAddresses(contact) : [];
   const form = useForm({
@@ -44,7 +46,7 @@ export const SendSheet = ({ document, onClose }) => {
   const submitMail = async ({ subject, message }) => {
     await sendDocument({
       documentId: document.id,
-      idempotencyKey,
+      idempotencyKey: getIdempotencyKey(recipients.join(), subject, message),
       recipients,
       subject,
       message,

@@ -34,9 +34,7 @@ export const ItemContent = ({ item, number, net }) => {
   return (
     <>
       <View style={styles.label}>
-        <Text variant="bodyMedium" numberOfLines={3}>
-          {item.text}
-        </Text>
+        <Text variant="bodyMedium">{item.text}</Text>
         <Text variant="caption" color="textSecondary">
           {joinDetails([
             number,

@@ -1,3 +1,5 @@
+import { countDaysBetween } from '../../utils/dates';
+import { formatCount } from '../../utils/text';
 import { DOCUMENT_TYPES } from './documentTypes';
 
 export const STATUS_BADGES = {
@@ -20,6 +22,12 @@ export const getStatusBadge = document =>
 
 export const isEditable = document =>
   !document.finalizedAt && !document.isNumberPending;
+
+/** @returns {string | null} Such as "20 days late", for a balance past its dueDate. */
+export const formatDaysLate = ({ balance, dueDate }, today) =>
+  Number(balance) > 0 && dueDate && dueDate < today
+    ? `${formatCount(countDaysBetween(dueDate, today), 'day')} late`
+    : null;
 
 /** @returns The most recent delivery if it failed, otherwise undefined. */
 export const findFailedDelivery = ({ deliveries }) => {

@@ -2,12 +2,14 @@ import { HeroFigure } from '../../../components/cards';
 import { ProgressBar, Text } from '../../../components/common';
 import { useFormat } from '../../../context/FormatContext';
 import { acceptsPayments } from '../../../features/documents/balance';
-import { getStatusBadge } from '../../../features/documents/documentStatus';
+import {
+  formatDaysLate,
+  getStatusBadge,
+} from '../../../features/documents/documentStatus';
 import { getDueDateWording } from '../../../features/documents/documentTypes';
 import { useToday } from '../../../hooks/useToday';
-import { countDaysBetween } from '../../../utils/dates';
 import { toDecimal } from '../../../utils/decimal';
-import { formatCount, joinDetails } from '../../../utils/text';
+import { joinDetails } from '../../../utils/text';
 
 const describeKeyFigure = (document, { today, formatShortDate }) => {
   const { type, dueDate, grossTotal } = document;
@@ -17,9 +19,7 @@ const describeKeyFigure = (document, { today, formatShortDate }) => {
     dueDate && wording && `${wording.prefix} ${formatShortDate(dueDate)}`;
 
   if (balance.gt(0)) {
-    const daysLate = dueDate ? countDaysBetween(dueDate, today) : 0;
-    const timing =
-      daysLate > 0 ? `${formatCount(daysLate, 'day')} late` : dueText;
+    const timing = formatDaysLate(document, today) ?? dueText;
     return { label: joinDetails(['Still to pay', timing]), amount: balance };
   }
   if (balance.lt(0)) {

@@ -1,4 +1,5 @@
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { AmountRow } from '../../../components/cards';
 import { CollapsibleSection, Row } from '../../../components/common';
 import { UnitField } from '../../../components/company/UnitField';
@@ -11,6 +12,7 @@ import {
   FormSwitchField,
   FormTextField,
 } from '../../../components/forms';
+import { spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
 import { calculateLineNet } from '../../../features/positions/lineNet';
 import { applyItemInput } from '../../../features/positions/positionBuilders';
@@ -105,18 +107,22 @@ export const ItemSheet = ({
           autoFocus={isNew && Boolean(position.text)}
         />
         <UnitField control={form.control} name="unit" label="Unit" />
-      </Row>
-      <Row gap="md" align="flex-start" fill>
-        <FormMoneyField
-          name="unitPrice"
-          label="Unit price"
-          allowNegative
-          maxDecimals={QUANTITY_DECIMALS}
-        />
-        <FormPercentField name="discountPct" label="Discount" />
         {editor.document.taxTreatment === 'standard' && (
           <VatRateField control={form.control} name="vatRate" label="VAT" />
         )}
+      </Row>
+      <Row gap="md" align="flex-start">
+        <View style={styles.price}>
+          <FormMoneyField
+            name="unitPrice"
+            label="Unit price"
+            allowNegative
+            maxDecimals={QUANTITY_DECIMALS}
+          />
+        </View>
+        <View style={styles.discount}>
+          <FormPercentField name="discountPct" label="Discount" />
+        </View>
       </Row>
       <CollapsibleSection
         title="More"
@@ -135,3 +141,9 @@ export const ItemSheet = ({
     </FormSheet>
   );
 };
+
+const styles = StyleSheet.create({
+  // Spans two of the three columns above, including the gap between them.
+  price: { flexGrow: 2, flexBasis: spacing.md },
+  discount: { flex: 1 },
+});
