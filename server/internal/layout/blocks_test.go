@@ -1,11 +1,15 @@
 package layout_test
 
 import (
+	"image"
+	"image/draw"
 	"testing"
 	"time"
 
+	"github.com/boombuler/barcode/qr"
 	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"corbel/server/internal/design"
 	"corbel/server/internal/drawing"
@@ -134,6 +138,25 @@ func TestSignaturePrintsStrokesWithSignerAndTime(t *testing.T) {
 
 	assert.Len(t, filterElements(drawing.KindPath, result.Pages...), 2)
 	assert.Contains(t, joinText(result.Pages...), "16 Mar 2027, 09:05 · Erika Muster")
+}
+
+func TestPaymentCodeDrawsExactlyTheDarkModules(t *testing.T) {
+	document := buildDocument("invoice")
+	code, err := qr.Encode(document.BuildPaymentCode(), qr.M, qr.Unicode)
+	require.NoError(t, err)
+	moduleCount := code.Bounds().Dx()
+	expected, actual := image.NewGray(code.Bounds()), image.NewGray(code.Bounds())
+	draw.Draw(expected, code.Bounds(), code, image.Point{}, draw.Src)
+	draw.Draw(actual, code.Bounds(), image.White, image.Point{}, draw.Src)
+
+	result := renderBlocks(t, document, design.Block{Type: design.TypePaymentQR, Style: design.Style{Width: float64(moduleCount)}})
+
+	runs := result.Pages[0].Elements
+	for _, run := range runs {
+		column, row := int(run.X-runs[0].X), int(run.Y-runs[0].Y)
+		draw.Draw(actual, image.Rect(column, row, column+int(run.Width), row+1), image.Black, image.Point{}, draw.Src)
+	}
+	assert.Equal(t, expected.Pix, actual.Pix)
 }
 
 func TestPaymentCodeWithoutIBANIsFlagged(t *testing.T) {

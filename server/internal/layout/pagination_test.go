@@ -44,12 +44,11 @@ func TestHeadingIsNeverLastRowOfPage(t *testing.T) {
 	}
 }
 
-func TestTotalsSharePageWithLastItem(t *testing.T) {
+func TestLastItemSharesPageWithTotalsAndPaymentDetails(t *testing.T) {
 	for itemCount := 1; itemCount <= 30; itemCount++ {
 		pages := renderBuiltIn(t, buildLongInvoice(itemCount)).Pages
 
-		index := slices.IndexFunc(pages, func(page drawing.Page) bool { return strings.Contains(joinText(page), "Amount due") })
-		assert.Contains(t, joinText(pages[index]), fmt.Sprintf("Item #%d;", itemCount-1))
+		assert.Regexp(t, fmt.Sprintf("Item #%d;.*Amount due.*Please pay by", itemCount-1), joinText(pages[len(pages)-1]))
 	}
 }
 

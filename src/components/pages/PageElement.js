@@ -1,6 +1,6 @@
 import { Image, Path, Rect, Text } from 'react-native-svg';
 import { useMediaUri } from '../../features/media/mediaHooks';
-import { buildPathData } from './pageShapes';
+import { buildPathData, preserveSpaces } from './pageShapes';
 
 const PageImage = ({ imageUrl, ...bounds }) => {
   const uri = useMediaUri(imageUrl);
@@ -22,7 +22,7 @@ export const PageElement = ({ element }) => {
           fontFamily={element.font}
           fontSize={element.fontSize}
         >
-          {element.text}
+          {preserveSpaces(element.text)}
         </Text>
       );
     case 'rect':

@@ -7,8 +7,12 @@ import { calculateBlockBounds } from './pageGeometry';
 import { mergeRectangles } from './pageShapes';
 
 const SELECTION_PADDING = 4;
-// The server measures and prints text without kerning or ligatures.
-const PRINT_TEXT_STYLE = { kerning: 0, fontVariantLigatures: 'none' };
+// The server measures and prints text without kerning, ligatures or hinting.
+const PRINT_TEXT_STYLE = {
+  kerning: 0,
+  fontVariantLigatures: 'none',
+  textRendering: 'geometricPrecision',
+};
 
 const PageContent = memo(({ elements }) => (
   <G style={PRINT_TEXT_STYLE}>

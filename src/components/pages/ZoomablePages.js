@@ -17,6 +17,7 @@ import { MAX_TAP_DISTANCE, usePageZoom } from './usePageZoom';
 
 // Scrolling renders again only after this many points.
 const SCROLL_STEP = 40;
+const COUNTER_CLEARANCE = 40;
 
 /** Mounts only the pages within half a viewport of the visible area. */
 export const ZoomablePages = ({
@@ -48,7 +49,9 @@ export const ZoomablePages = ({
     selectGesture,
   );
 
-  const contentHeight = layout.contentHeight + bottomInset;
+  const hasCounter = pages.length > 1;
+  const contentHeight =
+    layout.contentHeight + bottomInset + (hasCounter ? COUNTER_CLEARANCE : 0);
   const firstIndex = getPageIndexAt(layout, scrollY - viewport.height * 0.5);
   const lastIndex = getPageIndexAt(layout, scrollY + viewport.height * 1.5);
   const scrollProgress = scrollY / Math.max(contentHeight - viewport.height, 1);
@@ -95,7 +98,7 @@ export const ZoomablePages = ({
           </Animated.View>
         </View>
       </GestureDetector>
-      {pages.length > 1 && (
+      {hasCounter && (
         <PageCounter
           pageNumber={currentIndex + 1}
           pageCount={pages.length}

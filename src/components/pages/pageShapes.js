@@ -30,3 +30,6 @@ export const buildPathData = ({ x, y, points, fill }) => {
   const coordinates = points.map(([dx, dy]) => `${x + dx} ${y + dy}`);
   return `M${coordinates.join('L')}${fill ? 'z' : ''}`;
 };
+
+/** Replaces leading and repeated spaces, which SVG collapses, with no-break spaces. */
+export const preserveSpaces = text => text.replace(/^ | (?= )/g, '\u00a0');

@@ -128,13 +128,15 @@ func newPricedPositions(columnKeys ...string) []design.Block {
 }
 
 func newSalesPositions() []design.Block {
-	return append(newPricedPositions("number", "text", "qty", "unitPrice", "lineNet"), newParagraph("Tax note", "{{taxNote}}"))
+	taxNote := newText("Tax note", "{{taxNote}}", design.Style{SpaceBefore: paragraphGap, KeepWithNext: true})
+	return append(newPricedPositions("number", "text", "qty", "unitPrice", "lineNet"), taxNote)
 }
 
 func newTotals() design.Block {
-	return design.Block{Type: design.TypeTotals, Style: design.Style{SpaceBefore: paragraphGap}}
+	return design.Block{Type: design.TypeTotals, Style: design.Style{SpaceBefore: paragraphGap, KeepWithNext: true}}
 }
 
 func newLaborNote() design.Block {
-	return newText("Labor share", "{{laborNote}}", design.Style{FontSize: captionSize, Color: design.ColorMuted, SpaceBefore: 6})
+	style := design.Style{FontSize: captionSize, Color: design.ColorMuted, SpaceBefore: 6, KeepWithNext: true}
+	return newText("Labor share", "{{laborNote}}", style)
 }
