@@ -29,6 +29,17 @@ func listNames(client *testserver.Client, search string) (names []string) {
 	return names
 }
 
+func insertContacts(tb testing.TB, server *testserver.Server, companyID uuid.UUID, recordCount int, buildName func(index int) string) {
+	tb.Helper()
+	records := make([]*contact.Contact, recordCount)
+	for index := range records {
+		records[index] = &contact.Contact{Base: collection.Base{ID: uuid.New()}, Name: buildName(index)}
+	}
+	require.NoError(tb, server.App.Feed.Transact(tb.Context(), companyID, func(tx *changefeed.Tx) error {
+		return contact.NewService(server.App.Feed).Insert(tx, records...)
+	}))
+}
+
 func TestListOrderIgnoresCaseAndAccents(t *testing.T) {
 	client := testserver.Start(t).SignIn()
 	for _, name := range []string{"Zeller", "Öztürk", "becker", "Adler"} {
@@ -75,18 +86,13 @@ func BenchmarkSearch50000Records(b *testing.B) {
 	client := server.SignIn()
 	materials := []string{"Acrylic", "Lime", "Gypsum", "Silicate", "Oak", "Spruce", "Zinc", "Copper", "Slate", "Clay", "Steel"}
 	articles := []string{"primer", "plaster", "batten", "gutter", "tile", "screw", "membrane", "filler", "paint", "board"}
-	records := make([]*contact.Contact, 50_000)
-	for index := range records {
-		name := fmt.Sprintf("%s %s %d mm P-%05d", materials[index%len(materials)], articles[index%len(articles)], index%97, index)
-		records[index] = &contact.Contact{Base: collection.Base{ID: uuid.New()}, Name: name}
-	}
-	require.NoError(b, server.App.Feed.Transact(b.Context(), client.CompanyID, func(tx *changefeed.Tx) error {
-		return contact.NewService(server.App.Feed).Insert(tx, records...)
-	}))
+	insertContacts(b, server, client.CompanyID, 50_000, func(index int) string {
+		return fmt.Sprintf("%s %s %d mm P-%05d", materials[index%len(materials)], articles[index%len(articles)], index%97, index)
+	})
 	b.Logf("set-up took %s", b.Elapsed())
 	require.NoError(b, server.DB.Exec("VACUUM ANALYZE contacts").Error)
 
-	for _, search := range []string{"paint", "zinc", "zinc gutter", "steel screw 45", "P-31415", "unknown"} {
+	for _, search := range []string{"mm", "zi", "paint", "zinc", "zinc gutter", "steel screw 45", "P-31415", "unknown"} {
 		b.Run(search, func(b *testing.B) {
 			for b.Loop() {
 				client.Get("/contacts?limit=50&search=" + url.QueryEscape(search)).RequireStatus(http.StatusOK)

@@ -25,14 +25,14 @@ func NewFileStore(rootDirectory string) (*FileStore, error) {
 	return &FileStore{rootDirectory: rootDirectory}, nil
 }
 
-// GetCompanyFS returns the files of one company. No name resolves outside them.
-func (s *FileStore) GetCompanyFS(companyID uuid.UUID) fs.FS {
+// getCompanyFS returns the files of one company. No name resolves outside them.
+func (s *FileStore) getCompanyFS(companyID uuid.UUID) fs.FS {
 	return os.DirFS(filepath.Join(s.rootDirectory, companyID.String()))
 }
 
 // Read returns the content of a file, or an error that matches fs.ErrNotExist.
 func (s *FileStore) Read(companyID uuid.UUID, name string) ([]byte, error) {
-	return fs.ReadFile(s.GetCompanyFS(companyID), name)
+	return fs.ReadFile(s.getCompanyFS(companyID), name)
 }
 
 // WriteOnce stores content under name, a slash-separated path, unless that file exists. It returns

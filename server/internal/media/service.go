@@ -47,7 +47,7 @@ func NewService(files *FileStore) *Service {
 // StoreImage stores every variant of an uploaded image and returns its URL. An id is stored only once.
 func (s *Service) StoreImage(ctx context.Context, companyID, id uuid.UUID, content []byte) (string, error) {
 	url := urlPrefix + id.String()
-	if _, err := fs.Stat(s.files.GetCompanyFS(companyID), variantFull.buildFileName(id)); !errors.Is(err, fs.ErrNotExist) {
+	if _, err := fs.Stat(s.files.getCompanyFS(companyID), variantFull.buildFileName(id)); !errors.Is(err, fs.ErrNotExist) {
 		return url, err
 	}
 	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
