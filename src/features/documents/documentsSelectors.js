@@ -7,15 +7,21 @@ import { selectRecords } from '../records/recordsSelectors';
 const selectDocuments = state => selectRecords(state, 'document');
 const selectArgument = (_state, argument) => argument;
 
-const compareDescending = (left, right) =>
-  Number(left < right) - Number(left > right);
+const compareCreatedAtDescending = (left, right) =>
+  Date.parse(right.createdAt) - Date.parse(left.createdAt);
 
-const sortNewestFirst = documents =>
-  [...documents].sort((left, right) =>
-    left.date === right.date
-      ? compareDescending(left.createdAt, right.createdAt)
-      : compareDescending(left.date, right.date),
-  );
+// Dates are sorted without a comparator, since calling one dominates a sort on Hermes.
+const sortNewestFirst = documents => {
+  const documentsByDate = {};
+  for (const document of documents) {
+    documentsByDate[document.date] ??= [];
+    documentsByDate[document.date].push(document);
+  }
+  return Object.keys(documentsByDate)
+    .sort()
+    .reverse()
+    .flatMap(date => documentsByDate[date].sort(compareCreatedAtDescending));
+};
 
 export const selectSortedDocuments = createSelector(
   [selectDocuments],

@@ -18,7 +18,7 @@ const useSaveStateLabel = documentId => {
   const isOnline = useIsOnline();
   const isLocalOnly =
     syncState === 'rejected' || (syncState === 'pending' && !isOnline);
-  return isLocalOnly ? 'saved on this phone' : 'saved';
+  return isLocalOnly ? 'on this phone' : 'saved';
 };
 
 export const EditorTopBar = ({ editor }) => {
