@@ -47,6 +47,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
+  parserOptions: { ecmaVersion: 'latest' },
   ignorePatterns: ['*.d.ts', '/android/', '/coverage/', '/ios/', '/vendor/'],
   reportUnusedDisableDirectives: true,
   rules: {
