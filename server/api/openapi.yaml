@@ -1501,6 +1501,52 @@ components:
         - items
         - nextCursor
       type: object
+    SampleProject:
+      allOf:
+        - $ref: '#/components/schemas/SampleProjectInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - name
+            - positions
+            - id
+            - createdAt
+            - updatedAt
+          type: object
+    SampleProjectInput:
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        positions:
+          description: Flat, as in a document.
+          items:
+            $ref: '#/components/schemas/Position'
+          maxItems: 20000
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - name
+      type: object
+    SampleProjectPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/SampleProject'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     SendRequest:
       properties:
         message:
@@ -2666,6 +2712,77 @@ paths:
       summary: Take a product out of the archive
       tags:
         - catalog
+  /sample-projects:
+    get:
+      operationId: listSampleProjects
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SampleProjectPage'
+          description: One page of sample projects
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List sample projects
+      tags:
+        - sample-projects
+  /sample-projects/{id}:
+    delete:
+      operationId: deleteSampleProject
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one sample project
+      tags:
+        - sample-projects
+    get:
+      operationId: getSampleProject
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SampleProject'
+          description: The sample project
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one sample project
+      tags:
+        - sample-projects
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putSampleProject
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SampleProjectInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SampleProject'
+          description: The stored sample project
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one sample project
+      tags:
+        - sample-projects
   /sync/changes:
     get:
       operationId: listChanges

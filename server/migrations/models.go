@@ -11,6 +11,7 @@ import (
 	"corbel/server/internal/mail"
 	"corbel/server/internal/numbering"
 	"corbel/server/internal/payment"
+	"corbel/server/internal/sampleproject"
 	"corbel/server/internal/template"
 )
 
@@ -36,5 +37,6 @@ var models = []any{
 	&numbering.AllocatedNumber{},
 	&numbering.NumberRange{},
 	&payment.Payment{},
+	&sampleproject.SampleProject{},
 	&template.Template{},
 }

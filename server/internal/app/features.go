@@ -13,6 +13,7 @@ import (
 	"corbel/server/internal/media"
 	"corbel/server/internal/numbering"
 	"corbel/server/internal/payment"
+	"corbel/server/internal/sampleproject"
 	"corbel/server/internal/template"
 )
 
@@ -28,6 +29,7 @@ type (
 	mediaHandler     = media.Handler
 	numberingHandler = numbering.Handler
 	paymentHandler   = payment.Handler
+	sampleHandler    = sampleproject.Handler
 	templateHandler  = template.Handler
 )
 
@@ -44,6 +46,7 @@ type handlers struct {
 	*mediaHandler
 	*numberingHandler
 	*paymentHandler
+	*sampleHandler
 	*templateHandler
 }
 
@@ -81,6 +84,7 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		mediaHandler:     media.NewHandler(images),
 		numberingHandler: numbering.NewHandler(numbers),
 		paymentHandler:   payment.NewHandler(payments),
+		sampleHandler:    sampleproject.NewHandler(sampleproject.NewService(a.Feed)),
 		templateHandler:  template.NewHandler(templates),
 	}, nil
 }
