@@ -5,8 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
-
-	"corbel/server/internal/changefeed"
+	"gorm.io/gorm"
 )
 
 // Role is the purpose of a journal line, which an assignment maps to an account.
@@ -28,6 +27,11 @@ const (
 	RoleFeeIncome            Role = "feeIncome"
 	RoleExpense              Role = "expense"
 	RoleOpeningBalance       Role = "openingBalance"
+	// The buyer of a reverse-charge service owes the VAT and deducts it at once.
+	RoleReverseChargeInputVat  Role = "reverseChargeInputVat"
+	RoleReverseChargeOutputVat Role = "reverseChargeOutputVat"
+	// RoleManual has no assignment: each of its lines names an account.
+	RoleManual Role = "manual"
 )
 
 // AccountAssignment names the account to which a role posts.
@@ -47,9 +51,9 @@ type assignmentKey struct {
 
 type assignmentIndex map[assignmentKey]uuid.UUID
 
-func loadAssignments(tx *changefeed.Tx) (assignmentIndex, error) {
+func loadAssignments(db *gorm.DB, companyID uuid.UUID) (assignmentIndex, error) {
 	var assignments []AccountAssignment
-	if err := tx.DB.Where("company_id = ?", tx.CompanyID).Find(&assignments).Error; err != nil {
+	if err := db.Where("company_id = ?", companyID).Find(&assignments).Error; err != nil {
 		return nil, fmt.Errorf("load account assignments: %w", err)
 	}
 	index := make(assignmentIndex, len(assignments))

@@ -30,14 +30,18 @@ var chartAccounts = []chartAccount{
 	{"1300", "1570", "1400", scopeRequired, TypeTax, RoleInputVat, "", "Input VAT", "Abziehbare Vorsteuer"},
 	{"1310", "1576", "1406", scopeGerman, TypeTax, RoleInputVat, "19", "Input VAT 19%", "Abziehbare Vorsteuer 19 %"},
 	{"1320", "1571", "1401", scopeGerman, TypeTax, RoleInputVat, "7", "Input VAT 7%", "Abziehbare Vorsteuer 7 %"},
-	{"1330", "1577", "1407", scopeGerman, TypeTax, "", "", "Input VAT, reverse charge", "Abziehbare Vorsteuer nach § 13b UStG"},
+	{"1330", "1577", "1407", scopeRequired, TypeTax, RoleReverseChargeInputVat, "", "Input VAT, reverse charge", "Abziehbare Vorsteuer nach § 13b UStG"},
+	{"1500", "0320", "0520", scopeStandard, TypeAsset, "", "", "Vehicles owned", "Pkw"},
+	{"1510", "0490", "0690", scopeStandard, TypeAsset, "", "", "Machines and equipment", "Sonstige Betriebs- und Geschäftsausstattung"},
 
 	{"2000", "1600", "3300", scopeRequired, TypeLiability, RolePayables, "", "Payables", "Verbindlichkeiten aus Lieferungen und Leistungen"},
 	{"2100", "1718", "3272", scopeStandard, TypeLiability, "", "", "Advance payments received", "Erhaltene Anzahlungen 19 % USt"},
 	{"2200", "1770", "3800", scopeRequired, TypeTax, RoleOutputVat, "", "Output VAT", "Umsatzsteuer"},
 	{"2210", "1776", "3806", scopeGerman, TypeTax, RoleOutputVat, "19", "Output VAT 19%", "Umsatzsteuer 19 %"},
 	{"2220", "1771", "3801", scopeGerman, TypeTax, RoleOutputVat, "7", "Output VAT 7%", "Umsatzsteuer 7 %"},
-	{"2230", "1787", "3837", scopeGerman, TypeTax, "", "", "Output VAT, reverse charge", "Umsatzsteuer nach § 13b UStG"},
+	{"2230", "1787", "3837", scopeRequired, TypeTax, RoleReverseChargeOutputVat, "", "Output VAT, reverse charge", "Umsatzsteuer nach § 13b UStG"},
+	{"2290", "1780", "3820", scopeStandard, TypeTax, "", "", "VAT paid to the tax office", "Umsatzsteuer-Vorauszahlungen"},
+	{"2500", "0630", "3150", scopeStandard, TypeLiability, "", "", "Bank loans", "Verbindlichkeiten gegenüber Kreditinstituten"},
 
 	{"3000", "0880", "2010", scopeStandard, TypeEquity, "", "", "Owner's capital", "Variables Kapital"},
 	{"3100", "1800", "2100", scopeStandard, TypeEquity, "", "", "Owner's drawings", "Privatentnahmen"},
@@ -71,6 +75,7 @@ var chartAccounts = []chartAccount{
 	{"6610", "4930", "6815", scopeStandard, TypeExpense, "", "", "Office supplies", "Bürobedarf"},
 	{"6700", "4950", "6825", scopeStandard, TypeExpense, "", "", "Legal and accounting fees", "Rechts- und Beratungskosten"},
 	{"6710", "4970", "6855", scopeStandard, TypeExpense, "", "", "Bank charges", "Nebenkosten des Geldverkehrs"},
+	{"6750", "4830", "6220", scopeStandard, TypeExpense, "", "", "Depreciation", "Abschreibungen auf Sachanlagen"},
 	{"6800", "2400", "6930", scopeRequired, TypeExpense, RoleBadDebt, "", "Bad debts", "Forderungsverluste"},
 	{"6900", "4900", "6300", scopeRequired, TypeExpense, RoleExpense, "", "Other expenses", "Sonstige betriebliche Aufwendungen"},
 }

@@ -18,7 +18,14 @@ type Posting struct {
 	Description string
 	DocumentID  *uuid.UUID
 	PaymentID   *uuid.UUID
-	Lines       []PostingLine
+	BillID      *uuid.UUID
+	// ContactID and Reference are needed only without DocumentID.
+	ContactID *uuid.UUID
+	Reference string
+	// TaxTreatment is that of the invoice or bill. It selects the tax category of write-off and
+	// expense lines; empty means standard.
+	TaxTreatment string
+	Lines        []PostingLine
 }
 
 // PostingLine is one line of a Posting.
@@ -45,40 +52,39 @@ func GetFirstOpenDate(owner *company.Company, date civil.Date) civil.Date {
 // Post appends posting to the journal of owner. It drops lines of zero and stores nothing if no
 // line remains. An unbalanced posting and a locked date are errors.
 func (j *Journal) Post(tx *changefeed.Tx, owner *company.Company, posting Posting) error {
-	if GetFirstOpenDate(owner, posting.Date) != posting.Date {
-		return apperror.NewInvalid("period_locked", "Your books are locked for this date. Choose a date after the lock date.")
-	}
-	if err := checkBalanced(posting); err != nil {
-		return err
-	}
-	assignments, err := loadAssignments(tx)
+	assignments, err := loadAssignments(tx.DB, tx.CompanyID)
 	if err != nil {
 		return err
 	}
+	return appendEntry(tx, owner, buildEntry(tx, posting, assignments))
+}
 
-	entry := buildEntry(tx, posting, assignments)
-	if len(entry.Lines) == 0 {
-		return nil
+func appendEntry(tx *changefeed.Tx, owner *company.Company, entry *JournalEntry) error {
+	if GetFirstOpenDate(owner, entry.Date) != entry.Date {
+		return apperror.NewInvalid("period_locked", "Your books are locked for this date. Choose a date after the lock date.")
+	}
+	if err := checkBalanced(entry); err != nil || len(entry.Lines) == 0 {
+		return err
 	}
 	if err := tx.DB.Create(entry).Error; err != nil {
-		return fmt.Errorf("insert journal entry %q: %w", posting.Description, err)
+		return fmt.Errorf("insert journal entry %q: %w", entry.Description, err)
 	}
 	if err := tx.DB.Create(entry.Lines).Error; err != nil {
-		return fmt.Errorf("insert lines of journal entry %q: %w", posting.Description, err)
+		return fmt.Errorf("insert lines of journal entry %q: %w", entry.Description, err)
 	}
 	return nil
 }
 
-func checkBalanced(posting Posting) error {
+func checkBalanced(entry *JournalEntry) error {
 	difference := decimal.Zero
-	for _, line := range posting.Lines {
-		difference = difference.Add(line.Amount)
+	for _, line := range entry.Lines {
+		difference = difference.Add(line.GetAmount())
 	}
 	if difference.IsZero() {
 		return nil
 	}
 	rejection := apperror.NewInvalid("posting_unbalanced", "This couldn't be booked because the amounts don't add up. Nothing was changed.")
-	return fmt.Errorf("post %q: debit minus credit is %s: %w", posting.Description, difference, rejection)
+	return fmt.Errorf("post %q: debit minus credit is %s: %w", entry.Description, difference, rejection)
 }
 
 func buildEntry(tx *changefeed.Tx, posting Posting, assignments assignmentIndex) *JournalEntry {
@@ -89,6 +95,9 @@ func buildEntry(tx *changefeed.Tx, posting Posting, assignments assignmentIndex)
 		Description: posting.Description,
 		DocumentID:  posting.DocumentID,
 		PaymentID:   posting.PaymentID,
+		BillID:      posting.BillID,
+		ContactID:   posting.ContactID,
+		Reference:   posting.Reference,
 		CreatedAt:   tx.Now,
 	}
 	for _, line := range posting.Lines {
@@ -100,16 +109,17 @@ func buildEntry(tx *changefeed.Tx, posting Posting, assignments assignmentIndex)
 			accountID = *line.AccountID
 		}
 		entry.Lines = append(entry.Lines, JournalLine{
-			CompanyID:  entry.CompanyID,
-			EntryID:    entry.ID,
-			LineIndex:  len(entry.Lines),
-			Date:       entry.Date,
-			AccountID:  accountID,
-			Role:       line.Role,
-			Debit:      decimal.Max(line.Amount, decimal.Zero),
-			Credit:     decimal.Max(line.Amount.Neg(), decimal.Zero),
-			VatRate:    line.VatRate,
-			OpenItemID: line.OpenItemID,
+			CompanyID:   entry.CompanyID,
+			EntryID:     entry.ID,
+			LineIndex:   len(entry.Lines),
+			Date:        entry.Date,
+			AccountID:   accountID,
+			Role:        line.Role,
+			Debit:       decimal.Max(line.Amount, decimal.Zero),
+			Credit:      decimal.Max(line.Amount.Neg(), decimal.Zero),
+			VatRate:     line.VatRate,
+			TaxCategory: getTaxCategory(line, posting.TaxTreatment),
+			OpenItemID:  line.OpenItemID,
 		})
 	}
 	return entry
