@@ -851,6 +851,137 @@ components:
     LongText:
       maxLength: 20000
       type: string
+    Measurement:
+      allOf:
+        - $ref: '#/components/schemas/MeasurementInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - siteId
+            - label
+            - shape
+            - resultType
+            - dims
+            - count
+            - calculation
+            - grossResult
+            - deductionRows
+            - deductions
+            - result
+            - unit
+            - id
+            - createdAt
+            - updatedAt
+          type: object
+    MeasurementCalculation:
+      description: The formula as it prints, with decimal points, such as "5.00 × 3.00". The server does not evaluate it.
+      maxLength: 300
+      type: string
+    MeasurementCount:
+      description: How many times the shape occurs. Defaults to 1.
+      maximum: 9999
+      minimum: 1
+      type: integer
+    MeasurementDeductionRow:
+      properties:
+        amount:
+          $ref: '#/components/schemas/Decimal'
+        calculation:
+          $ref: '#/components/schemas/MeasurementCalculation'
+        count:
+          $ref: '#/components/schemas/MeasurementCount'
+        dims:
+          $ref: '#/components/schemas/MeasurementDims'
+        isIgnored:
+          description: The opening is listed but too small to be deducted. Its amount is zero.
+          type: boolean
+        label:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - amount
+      type: object
+    MeasurementDims:
+      additionalProperties:
+        $ref: '#/components/schemas/Decimal'
+      description: Lengths in metres by name, and optionally a roof's pitch in degrees.
+      maxProperties: 20
+      type: object
+    MeasurementInput:
+      properties:
+        calculation:
+          $ref: '#/components/schemas/MeasurementCalculation'
+        count:
+          $ref: '#/components/schemas/MeasurementCount'
+        deductionRows:
+          items:
+            $ref: '#/components/schemas/MeasurementDeductionRow'
+          maxItems: 200
+          type: array
+        deductions:
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: Replaced by the sum of deductionRows, if there are any.
+        dims:
+          $ref: '#/components/schemas/MeasurementDims'
+        grossResult:
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: The result before deductions. Defaults to result plus deductions.
+        label:
+          $ref: '#/components/schemas/ShortText'
+        result:
+          $ref: '#/components/schemas/Decimal'
+        resultType:
+          description: Which of the shape's results the app calculated, such as area, walls or perimeter.
+          maxLength: 40
+          type: string
+        shape:
+          $ref: '#/components/schemas/MeasurementShape'
+        siteId:
+          $ref: '#/components/schemas/NullableUuid'
+        unit:
+          $ref: '#/components/schemas/MeasurementUnit'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - shape
+        - dims
+        - result
+      type: object
+    MeasurementPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Measurement'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    MeasurementShape:
+      enum:
+        - rectangle
+        - triangle
+        - circle
+        - trapezoid
+        - cuboid
+        - cylinder
+      type: string
+    MeasurementUnit:
+      enum:
+        - m
+        - m2
+        - m3
+      type: string
     MediaSize:
       enum:
         - full
@@ -875,6 +1006,64 @@ components:
       nullable: true
       type: string
       x-go-type-skip-optional-pointer: false
+    Note:
+      allOf:
+        - $ref: '#/components/schemas/NoteInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - targetType
+            - targetId
+            - text
+            - writtenAt
+            - id
+            - createdAt
+            - updatedAt
+          type: object
+    NoteInput:
+      properties:
+        targetId:
+          $ref: '#/components/schemas/Uuid'
+        targetType:
+          $ref: '#/components/schemas/NoteTargetType'
+        text:
+          $ref: '#/components/schemas/LongText'
+        version:
+          $ref: '#/components/schemas/Version'
+        writtenAt:
+          allOf:
+            - $ref: '#/components/schemas/Timestamp'
+          description: When the note was written, which precedes createdAt on an offline device. Defaults to now.
+      required:
+        - version
+        - targetType
+        - targetId
+        - text
+      type: object
+    NotePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Note'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    NoteTargetType:
+      enum:
+        - contact
+        - product
+        - site
+      type: string
     NullableAmount:
       nullable: true
       pattern: ^-?[0-9]{1,15}(\.[0-9]{1,2})?$
@@ -1598,6 +1787,85 @@ components:
         - email
         - code
       type: object
+    Site:
+      allOf:
+        - $ref: '#/components/schemas/SiteInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - contactId
+            - name
+            - address
+            - lat
+            - lng
+            - photoUrls
+            - isArchived
+            - id
+            - createdAt
+            - updatedAt
+          type: object
+    SiteInput:
+      properties:
+        address:
+          $ref: '#/components/schemas/Address'
+        contactId:
+          $ref: '#/components/schemas/NullableUuid'
+        isArchived:
+          type: boolean
+        lat:
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+          type: number
+          x-go-type-skip-optional-pointer: false
+        lng:
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+          type: number
+          x-go-type-skip-optional-pointer: false
+        name:
+          $ref: '#/components/schemas/Name'
+        photoUrls:
+          $ref: '#/components/schemas/SitePhotoUrls'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - name
+      type: object
+    SitePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Site'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    SitePhotoChange:
+      properties:
+        added:
+          $ref: '#/components/schemas/SitePhotoUrls'
+        removed:
+          $ref: '#/components/schemas/SitePhotoUrls'
+      type: object
+    SitePhotoUrls:
+      items:
+        $ref: '#/components/schemas/MediaUrl'
+      maxItems: 1000
+      type: array
     TaxTreatment:
       enum:
         - standard
@@ -2419,6 +2687,81 @@ paths:
       summary: List journal entries, newest first
       tags:
         - ledger
+  /measurements:
+    get:
+      operationId: listMeasurements
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - in: query
+          name: siteId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MeasurementPage'
+          description: One page of measurements
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List measurements
+      tags:
+        - measurements
+  /measurements/{id}:
+    delete:
+      operationId: deleteMeasurement
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one measurement
+      tags:
+        - measurements
+    get:
+      operationId: getMeasurement
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Measurement'
+          description: The measurement
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one measurement
+      tags:
+        - measurements
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putMeasurement
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeasurementInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Measurement'
+          description: The stored measurement
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one measurement
+      tags:
+        - measurements
   /media:
     post:
       description: JPEG, PNG, GIF or WebP, up to 15 MB and 50 megapixels. An id is stored once.
@@ -2476,6 +2819,85 @@ paths:
         - media
     parameters:
       - $ref: '#/components/parameters/RecordId'
+  /notes:
+    get:
+      operationId: listNotes
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - in: query
+          name: targetType
+          schema:
+            $ref: '#/components/schemas/NoteTargetType'
+        - in: query
+          name: targetId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotePage'
+          description: One page of notes
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List notes
+      tags:
+        - notes
+  /notes/{id}:
+    delete:
+      operationId: deleteNote
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one note
+      tags:
+        - notes
+    get:
+      operationId: getNote
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: The note
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one note
+      tags:
+        - notes
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putNote
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoteInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Note'
+          description: The stored note
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one note
+      tags:
+        - notes
   /number-ranges:
     get:
       operationId: listNumberRanges
@@ -2783,6 +3205,125 @@ paths:
       summary: Create or replace one sample project
       tags:
         - sample-projects
+  /sites:
+    get:
+      operationId: listSites
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - in: query
+          name: contactId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SitePage'
+          description: One page of sites
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List sites
+      tags:
+        - sites
+  /sites/{id}:
+    delete:
+      operationId: deleteSite
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one site
+      tags:
+        - sites
+    get:
+      operationId: getSite
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: The site
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one site
+      tags:
+        - sites
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putSite
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SiteInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: The stored site
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one site
+      tags:
+        - sites
+  /sites/{id}/measurement-sheet:
+    get:
+      operationId: getMeasurementSheet
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The measurement sheet
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Print the measurements of one site
+      tags:
+        - measurements
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+  /sites/{id}/photos:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      description: Takes no version, so photos from several devices never conflict.
+      operationId: changeSitePhotos
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SitePhotoChange'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: The stored site
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Add and remove photos
+      tags:
+        - sites
   /sync/changes:
     get:
       operationId: listChanges

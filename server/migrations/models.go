@@ -9,9 +9,12 @@ import (
 	"corbel/server/internal/document"
 	"corbel/server/internal/ledger"
 	"corbel/server/internal/mail"
+	"corbel/server/internal/measurement"
+	"corbel/server/internal/note"
 	"corbel/server/internal/numbering"
 	"corbel/server/internal/payment"
 	"corbel/server/internal/sampleproject"
+	"corbel/server/internal/site"
 	"corbel/server/internal/template"
 )
 
@@ -34,9 +37,12 @@ var models = []any{
 	&ledger.JournalEntry{},
 	&ledger.JournalLine{},
 	&mail.OutgoingMail{},
+	&measurement.Measurement{},
+	&note.Note{},
 	&numbering.AllocatedNumber{},
 	&numbering.NumberRange{},
 	&payment.Payment{},
 	&sampleproject.SampleProject{},
+	&site.Site{},
 	&template.Template{},
 }

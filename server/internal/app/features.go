@@ -10,27 +10,33 @@ import (
 	"corbel/server/internal/document"
 	"corbel/server/internal/httpapi"
 	"corbel/server/internal/ledger"
+	"corbel/server/internal/measurement"
 	"corbel/server/internal/media"
+	"corbel/server/internal/note"
 	"corbel/server/internal/numbering"
 	"corbel/server/internal/payment"
 	"corbel/server/internal/sampleproject"
+	"corbel/server/internal/site"
 	"corbel/server/internal/template"
 )
 
 // The aliases give the embedded handlers distinct field names.
 type (
-	authHandler      = auth.Handler
-	catalogHandler   = catalog.Handler
-	companyHandler   = company.Handler
-	contactHandler   = contact.Handler
-	documentHandler  = document.Handler
-	feedHandler      = changefeed.Handler
-	ledgerHandler    = ledger.Handler
-	mediaHandler     = media.Handler
-	numberingHandler = numbering.Handler
-	paymentHandler   = payment.Handler
-	sampleHandler    = sampleproject.Handler
-	templateHandler  = template.Handler
+	authHandler        = auth.Handler
+	catalogHandler     = catalog.Handler
+	companyHandler     = company.Handler
+	contactHandler     = contact.Handler
+	documentHandler    = document.Handler
+	feedHandler        = changefeed.Handler
+	ledgerHandler      = ledger.Handler
+	measurementHandler = measurement.Handler
+	mediaHandler       = media.Handler
+	noteHandler        = note.Handler
+	numberingHandler   = numbering.Handler
+	paymentHandler     = payment.Handler
+	sampleHandler      = sampleproject.Handler
+	siteHandler        = site.Handler
+	templateHandler    = template.Handler
 )
 
 // handlers combines the features' handlers into the interface that the contract generates.
@@ -43,10 +49,13 @@ type handlers struct {
 	*documentHandler
 	*feedHandler
 	*ledgerHandler
+	*measurementHandler
 	*mediaHandler
+	*noteHandler
 	*numberingHandler
 	*paymentHandler
 	*sampleHandler
+	*siteHandler
 	*templateHandler
 }
 
@@ -54,6 +63,7 @@ type handlers struct {
 func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 	images := media.NewService(a.Files)
 	contacts := contact.NewService(a.Feed)
+	sites := site.NewService(a.Feed, contacts)
 	renderer := template.NewRenderer(images)
 	templates := template.NewService(a.Feed, a.Companies, renderer)
 	accounts := ledger.NewAccounts(a.Feed, a.Companies)
@@ -74,17 +84,20 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 	payments := payment.NewService(a.Feed, a.Companies, documents, journal)
 
 	return &handlers{
-		authHandler:      auth.NewHandler(a.Auth),
-		catalogHandler:   catalog.NewHandler(products),
-		companyHandler:   company.NewHandler(a.Companies),
-		contactHandler:   contact.NewHandler(contacts),
-		documentHandler:  document.NewHandler(documents),
-		feedHandler:      changefeed.NewHandler(a.Feed),
-		ledgerHandler:    ledger.NewHandler(accounts, journal),
-		mediaHandler:     media.NewHandler(images),
-		numberingHandler: numbering.NewHandler(numbers),
-		paymentHandler:   payment.NewHandler(payments),
-		sampleHandler:    sampleproject.NewHandler(sampleproject.NewService(a.Feed)),
-		templateHandler:  template.NewHandler(templates),
+		authHandler:        auth.NewHandler(a.Auth),
+		catalogHandler:     catalog.NewHandler(products),
+		companyHandler:     company.NewHandler(a.Companies),
+		contactHandler:     contact.NewHandler(contacts),
+		documentHandler:    document.NewHandler(documents),
+		feedHandler:        changefeed.NewHandler(a.Feed),
+		ledgerHandler:      ledger.NewHandler(accounts, journal),
+		measurementHandler: measurement.NewHandler(measurement.NewService(a.Feed, a.Companies, sites, templates)),
+		mediaHandler:       media.NewHandler(images),
+		noteHandler:        note.NewHandler(note.NewService(a.Feed, contacts, products, sites)),
+		numberingHandler:   numbering.NewHandler(numbers),
+		paymentHandler:     payment.NewHandler(payments),
+		sampleHandler:      sampleproject.NewHandler(sampleproject.NewService(a.Feed)),
+		siteHandler:        site.NewHandler(sites),
+		templateHandler:    template.NewHandler(templates),
 	}, nil
 }

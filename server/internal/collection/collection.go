@@ -66,8 +66,9 @@ type Options[R Record] struct {
 // Collection reads and writes records of type R. Methods that take a context run on their own;
 // methods that take a Tx are parts of a larger write.
 type Collection[R Record] struct {
-	feed    *changefeed.Feed
-	options Options[R]
+	feed        *changefeed.Feed
+	options     Options[R]
+	deleteHooks []DeleteHook
 }
 
 // New returns the collection that options describes.

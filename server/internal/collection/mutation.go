@@ -84,6 +84,11 @@ func (c *Collection[R]) Delete(ctx context.Context, companyID, id uuid.UUID, exp
 				return err
 			}
 		}
+		for _, hook := range c.deleteHooks {
+			if err := hook(tx, id); err != nil {
+				return err
+			}
+		}
 		return c.Remove(tx, stored)
 	})
 }
