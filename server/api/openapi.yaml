@@ -40,6 +40,12 @@ components:
       schema:
         maxLength: 200
         type: string
+    SignatureId:
+      in: path
+      name: signatureId
+      required: true
+      schema:
+        $ref: '#/components/schemas/Uuid'
   responses:
     Problem:
       content:
@@ -517,6 +523,23 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    Deduction:
+      description: An earlier document whose amounts the totals leave out.
+      properties:
+        documentId:
+          $ref: '#/components/schemas/Uuid'
+        number:
+          type: string
+        vatBreakdown:
+          description: For an invoice, its amounts less its credit notes.
+          items:
+            $ref: '#/components/schemas/VatAmount'
+          type: array
+      required:
+        - documentId
+        - number
+        - vatBreakdown
+      type: object
     Delivery:
       properties:
         completedAt:
@@ -562,6 +585,8 @@ components:
       allOf:
         - $ref: '#/components/schemas/DocumentInput'
         - properties:
+            acceptedAt:
+              $ref: '#/components/schemas/NullableTimestamp'
             adjustmentNet:
               $ref: '#/components/schemas/Amount'
             archivedAt:
@@ -574,6 +599,12 @@ components:
               $ref: '#/components/schemas/Timestamp'
             creditedTotal:
               $ref: '#/components/schemas/Amount'
+            declinedAt:
+              $ref: '#/components/schemas/NullableTimestamp'
+            deductions:
+              items:
+                $ref: '#/components/schemas/Deduction'
+              type: array
             deliveries:
               items:
                 $ref: '#/components/schemas/Delivery'
@@ -590,10 +621,15 @@ components:
               $ref: '#/components/schemas/Amount'
             id:
               $ref: '#/components/schemas/Uuid'
+            isOpening:
+              description: An unpaid invoice carried over from earlier books. It has no PDF.
+              type: boolean
             itemCount:
               type: integer
             netTotal:
-              $ref: '#/components/schemas/Amount'
+              allOf:
+                - $ref: '#/components/schemas/Amount'
+              description: Like vatTotal and grossTotal, what remains after the deductions.
             number:
               nullable: true
               type: string
@@ -610,11 +646,19 @@ components:
               x-go-type-skip-optional-pointer: false
             sentAt:
               $ref: '#/components/schemas/NullableTimestamp'
+            signedAt:
+              $ref: '#/components/schemas/NullableTimestamp'
             status:
               $ref: '#/components/schemas/DocumentStatus'
+            timeEntryIds:
+              description: The distinct time entries of all positions.
+              items:
+                $ref: '#/components/schemas/Uuid'
+              type: array
             updatedAt:
               $ref: '#/components/schemas/Timestamp'
             vatBreakdown:
+              description: The amounts of the positions, before deductions.
               items:
                 $ref: '#/components/schemas/VatAmount'
               type: array
@@ -636,6 +680,9 @@ components:
             - introText
             - closingText
             - buyerReference
+            - fault
+            - workDone
+            - isCancellation
             - taxTreatment
             - priceMode
             - fixedPrice
@@ -645,9 +692,12 @@ components:
             - number
             - status
             - orderId
+            - isOpening
             - itemCount
+            - timeEntryIds
             - adjustmentNet
             - vatBreakdown
+            - deductions
             - netTotal
             - vatTotal
             - grossTotal
@@ -659,6 +709,9 @@ components:
             - dunningLevel
             - finalizedAt
             - sentAt
+            - acceptedAt
+            - declinedAt
+            - signedAt
             - cancelledAt
             - archivedAt
             - pdfUrl
@@ -679,11 +732,18 @@ components:
         dueDate:
           allOf:
             - $ref: '#/components/schemas/NullableDate'
-          description: For an offer, the last day of its validity.
+          description: For an offer, the last day of its validity. For a purchase order, the delivery date.
+        fault:
+          allOf:
+            - $ref: '#/components/schemas/LongText'
+          description: For a repair order, what the customer reported.
         fixedPrice:
           $ref: '#/components/schemas/NullableAmount'
         introText:
           $ref: '#/components/schemas/LongText'
+        isCancellation:
+          description: Makes a credit note that repeats the amounts of its invoice deduct the earlier credit notes, so that it credits exactly the rest.
+          type: boolean
         positions:
           description: Flat. Absent from the items of a list.
           items:
@@ -710,6 +770,8 @@ components:
           $ref: '#/components/schemas/DocumentType'
         version:
           $ref: '#/components/schemas/Version'
+        workDone:
+          $ref: '#/components/schemas/LongText'
       required:
         - version
         - type
@@ -786,6 +848,10 @@ components:
       type: object
     FinalizeRequest:
       properties:
+        expectedGrossTotal:
+          allOf:
+            - $ref: '#/components/schemas/NullableAmount'
+          description: The total that the user confirmed. If the deductions now give another, the answer is 409 totals_changed.
         version:
           $ref: '#/components/schemas/Version'
       required:
@@ -851,6 +917,16 @@ components:
     LongText:
       maxLength: 20000
       type: string
+    MailText:
+      properties:
+        message:
+          type: string
+        subject:
+          type: string
+      required:
+        - subject
+        - message
+      type: object
     Measurement:
       allOf:
         - $ref: '#/components/schemas/MeasurementInput'
@@ -1346,6 +1422,10 @@ components:
           type: boolean
         isPriceManual:
           type: boolean
+        itemNumber:
+          allOf:
+            - $ref: '#/components/schemas/ShortText'
+          description: Prints in place of the outline number.
         kind:
           $ref: '#/components/schemas/PositionKind'
         lineNet:
@@ -1375,6 +1455,10 @@ components:
           type: integer
           x-omitempty: false
           x-omitzero: false
+        sourcePositionId:
+          allOf:
+            - $ref: '#/components/schemas/NullableUuid'
+          description: The item of the source document whose quantity this one bills or credits.
         text:
           allOf:
             - $ref: '#/components/schemas/LongText'
@@ -1745,6 +1829,10 @@ components:
             $ref: '#/components/schemas/EmailAddress'
           maxItems: 20
           type: array
+        signatureId:
+          allOf:
+            - $ref: '#/components/schemas/NullableUuid'
+          description: Attaches the copy with this signature instead of the original.
         subject:
           $ref: '#/components/schemas/ShortText'
       required:
@@ -1786,6 +1874,58 @@ components:
       required:
         - email
         - code
+      type: object
+    Signature:
+      allOf:
+        - $ref: '#/components/schemas/SignatureInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            documentId:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+            version:
+              $ref: '#/components/schemas/Version'
+          required:
+            - signedAt
+            - documentId
+            - version
+            - createdAt
+            - updatedAt
+          type: object
+    SignatureInput:
+      properties:
+        id:
+          $ref: '#/components/schemas/Uuid'
+        signedAt:
+          allOf:
+            - $ref: '#/components/schemas/Timestamp'
+          description: When the customer signed. An absent or future time means now.
+        signerName:
+          $ref: '#/components/schemas/Name'
+        strokes:
+          description: Polylines of [x, y] points in any unit, with y growing downwards.
+          items:
+            items:
+              items:
+                maximum: 10000
+                minimum: 0
+                type: number
+              maxItems: 2
+              minItems: 2
+              type: array
+            maxItems: 10000
+            minItems: 1
+            type: array
+          maxItems: 200
+          minItems: 1
+          type: array
+          x-go-type: '[][][2]float64'
+      required:
+        - id
+        - signerName
+        - strokes
       type: object
     Site:
       allOf:
@@ -2547,6 +2687,25 @@ paths:
       summary: Create or replace one document
       tags:
         - documents
+  /documents/{id}/accept:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: acceptOffer
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The stored document
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Record that the customer accepted a final offer
+      tags:
+        - documents
   /documents/{id}/archive:
     parameters:
       - $ref: '#/components/parameters/RecordId'
@@ -2564,6 +2723,25 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: Archive a document
+      tags:
+        - documents
+  /documents/{id}/decline:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: declineOffer
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The stored document
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Record that the customer declined a final offer
       tags:
         - documents
   /documents/{id}/finalize:
@@ -2591,6 +2769,23 @@ paths:
       summary: Number, post and lock a draft
       tags:
         - documents
+  /documents/{id}/mail-text:
+    get:
+      operationId: getDocumentMailText
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MailText'
+          description: The standard text in the company's language
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the subject and message that a send request defaults to
+      tags:
+        - documents
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
   /documents/{id}/pdf:
     get:
       operationId: getDocumentPdf
@@ -2614,6 +2809,25 @@ paths:
         - documents
     parameters:
       - $ref: '#/components/parameters/RecordId'
+  /documents/{id}/reopen:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: reopenOffer
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The stored document
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Withdraw the recorded decision on an offer
+      tags:
+        - documents
   /documents/{id}/restore:
     parameters:
       - $ref: '#/components/parameters/RecordId'
@@ -2654,6 +2868,73 @@ paths:
       summary: Mail the PDF of a final document
       tags:
         - documents
+  /documents/{id}/signatures:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: createSignature
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignatureInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Signature'
+          description: The signature, which never changes. The same id is stored once.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Add a customer's signature to a final offer, hourly report, delivery note or repair order
+      tags:
+        - documents
+  /documents/{id}/signatures/{signatureId}/pdf:
+    get:
+      operationId: getSignedPdf
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The signed copy, which never changes
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the copy of a document that carries a signature
+      tags:
+        - documents
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+      - $ref: '#/components/parameters/SignatureId'
+  /documents/{id}/signatures/{signatureId}/preview:
+    get:
+      operationId: getSignedPreview
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Preview'
+          description: The pages
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Lay out the signed copy
+      tags:
+        - documents
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+      - $ref: '#/components/parameters/SignatureId'
   /healthz:
     get:
       operationId: getHealth

@@ -31,6 +31,7 @@ var models = []any{
 	&contact.Contact{},
 	&document.Document{},
 	&document.PositionList{},
+	&document.Signature{},
 	&document.Snapshot{},
 	&ledger.AccountAssignment{},
 	&ledger.Account{},

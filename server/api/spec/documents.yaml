@@ -157,6 +157,68 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Document' }
         default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}/accept:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: acceptOffer
+      tags: [documents]
+      summary: Record that the customer accepted a final offer
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored document
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}/decline:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: declineOffer
+      tags: [documents]
+      summary: Record that the customer declined a final offer
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored document
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}/reopen:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: reopenOffer
+      tags: [documents]
+      summary: Withdraw the recorded decision on an offer
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored document
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Document' }
+        default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}/mail-text:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    get:
+      operationId: getDocumentMailText
+      tags: [documents]
+      summary: Read the subject and message that a send request defaults to
+      responses:
+        '200':
+          description: The standard text in the company's language
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MailText' }
+        default: { $ref: '#/components/responses/Problem' }
   /previews:
     post:
       operationId: createPreview
@@ -210,6 +272,15 @@ components:
       required: [version]
       properties:
         version: { $ref: '#/components/schemas/Version' }
+        expectedGrossTotal:
+          description: The total that the user confirmed. If the deductions now give another, the answer is 409 totals_changed.
+          allOf: [{ $ref: '#/components/schemas/NullableAmount' }]
+    MailText:
+      type: object
+      required: [subject, message]
+      properties:
+        subject: { type: string }
+        message: { type: string }
     SendRequest:
       type: object
       required: [recipients]
@@ -220,6 +291,9 @@ components:
           items: { $ref: '#/components/schemas/EmailAddress' }
         subject: { $ref: '#/components/schemas/ShortText' }
         message: { $ref: '#/components/schemas/LongText' }
+        signatureId:
+          description: Attaches the copy with this signature instead of the original.
+          allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
     PositionComponent:
       description: A bundle component as it was when the position was added, with nested bundles expanded.
       type: object
@@ -248,6 +322,12 @@ components:
           description: Order among the positions with the same parent.
           type: integer
         kind: { $ref: '#/components/schemas/PositionKind' }
+        itemNumber:
+          description: Prints in place of the outline number.
+          allOf: [{ $ref: '#/components/schemas/ShortText' }]
+        sourcePositionId:
+          description: The item of the source document whose quantity this one bills or credits.
+          allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
         text:
           x-omitempty: false
           x-omitzero: false
@@ -305,6 +385,17 @@ components:
         vatRate: { $ref: '#/components/schemas/Percentage' }
         net: { $ref: '#/components/schemas/Amount' }
         vat: { $ref: '#/components/schemas/Amount' }
+    Deduction:
+      description: An earlier document whose amounts the totals leave out.
+      type: object
+      required: [documentId, number, vatBreakdown]
+      properties:
+        documentId: { $ref: '#/components/schemas/Uuid' }
+        number: { type: string }
+        vatBreakdown:
+          description: For an invoice, its amounts less its credit notes.
+          type: array
+          items: { $ref: '#/components/schemas/VatAmount' }
     Delivery:
       type: object
       required: [id, recipients, status, failureMessage, queuedAt, completedAt]
@@ -332,7 +423,7 @@ components:
         sourceDocId: { $ref: '#/components/schemas/NullableUuid' }
         date: { $ref: '#/components/schemas/Date' }
         dueDate:
-          description: For an offer, the last day of its validity.
+          description: For an offer, the last day of its validity. For a purchase order, the delivery date.
           allOf: [{ $ref: '#/components/schemas/NullableDate' }]
         serviceStartDate: { $ref: '#/components/schemas/NullableDate' }
         serviceEndDate: { $ref: '#/components/schemas/NullableDate' }
@@ -340,6 +431,15 @@ components:
         introText: { $ref: '#/components/schemas/LongText' }
         closingText: { $ref: '#/components/schemas/LongText' }
         buyerReference: { $ref: '#/components/schemas/ShortText' }
+        fault:
+          description: For a repair order, what the customer reported.
+          allOf: [{ $ref: '#/components/schemas/LongText' }]
+        workDone: { $ref: '#/components/schemas/LongText' }
+        isCancellation:
+          description: >-
+            Makes a credit note that repeats the amounts of its invoice deduct the earlier credit
+            notes, so that it credits exactly the rest.
+          type: boolean
         taxTreatment: { $ref: '#/components/schemas/TaxTreatment' }
         priceMode: { $ref: '#/components/schemas/PriceMode' }
         fixedPrice: { $ref: '#/components/schemas/NullableAmount' }
@@ -369,6 +469,9 @@ components:
               introText,
               closingText,
               buyerReference,
+              fault,
+              workDone,
+              isCancellation,
               taxTreatment,
               priceMode,
               fixedPrice,
@@ -378,9 +481,12 @@ components:
               number,
               status,
               orderId,
+              isOpening,
               itemCount,
+              timeEntryIds,
               adjustmentNet,
               vatBreakdown,
+              deductions,
               netTotal,
               vatTotal,
               grossTotal,
@@ -392,6 +498,9 @@ components:
               dunningLevel,
               finalizedAt,
               sentAt,
+              acceptedAt,
+              declinedAt,
+              signedAt,
               cancelledAt,
               archivedAt,
               pdfUrl,
@@ -409,13 +518,26 @@ components:
             orderId:
               description: The nearest order up the sourceDocId chain.
               allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
+            isOpening:
+              description: An unpaid invoice carried over from earlier books. It has no PDF.
+              type: boolean
+            timeEntryIds:
+              description: The distinct time entries of all positions.
+              type: array
+              items: { $ref: '#/components/schemas/Uuid' }
             itemCount:
               type: integer
             adjustmentNet: { $ref: '#/components/schemas/Amount' }
             vatBreakdown:
+              description: The amounts of the positions, before deductions.
               type: array
               items: { $ref: '#/components/schemas/VatAmount' }
-            netTotal: { $ref: '#/components/schemas/Amount' }
+            deductions:
+              type: array
+              items: { $ref: '#/components/schemas/Deduction' }
+            netTotal:
+              description: Like vatTotal and grossTotal, what remains after the deductions.
+              allOf: [{ $ref: '#/components/schemas/Amount' }]
             vatTotal: { $ref: '#/components/schemas/Amount' }
             grossTotal: { $ref: '#/components/schemas/Amount' }
             paidTotal: { $ref: '#/components/schemas/Amount' }
@@ -429,6 +551,9 @@ components:
               type: integer
             finalizedAt: { $ref: '#/components/schemas/NullableTimestamp' }
             sentAt: { $ref: '#/components/schemas/NullableTimestamp' }
+            acceptedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+            declinedAt: { $ref: '#/components/schemas/NullableTimestamp' }
+            signedAt: { $ref: '#/components/schemas/NullableTimestamp' }
             cancelledAt: { $ref: '#/components/schemas/NullableTimestamp' }
             archivedAt: { $ref: '#/components/schemas/NullableTimestamp' }
             pdfUrl:

@@ -65,6 +65,11 @@ func CalculateBalance(facts Facts) decimal.Decimal {
 	return facts.applySign(facts.GrossTotal).Add(facts.FeeTotal).Sub(facts.sumSettled())
 }
 
+// CalculateUnpaidFees returns the fees in the balance of an invoice. Payments cover the invoice first.
+func CalculateUnpaidFees(facts Facts) decimal.Decimal {
+	return decimal.Max(decimal.Zero, decimal.Min(facts.FeeTotal, CalculateBalance(facts)))
+}
+
 // DeriveStatus returns the first status that matches facts. Fees do not affect it.
 func DeriveStatus(facts Facts) Status {
 	switch {

@@ -59,13 +59,18 @@ type DunningLevel struct {
 	TemplateID *uuid.UUID      `json:"templateId"`
 }
 
-// GetToday returns the date of now in the company's time zone.
-func (c *Company) GetToday(now time.Time) civil.Date {
+// GetLocation returns the company's time zone.
+func (c *Company) GetLocation() *time.Location {
 	location, err := time.LoadLocation(c.TimeZone)
 	if err != nil {
-		location = time.UTC
+		return time.UTC
 	}
-	return civil.DateOf(now.In(location))
+	return location
+}
+
+// GetToday returns the date of now in the company's time zone.
+func (c *Company) GetToday(now time.Time) civil.Date {
+	return civil.DateOf(now.In(c.GetLocation()))
 }
 
 func buildDefaultCompany(id uuid.UUID, email string) *Company {

@@ -44,3 +44,8 @@ func (t Type) IsInvoice() bool {
 func (t Type) CanConvertTo(target Type) bool {
 	return slices.Contains(conversionTargets[t], target)
 }
+
+// IsSignable reports whether a customer can sign a final document of this type.
+func (t Type) IsSignable() bool {
+	return t == Offer || t == HourlyReport || t == DeliveryNote || t == RepairOrder
+}

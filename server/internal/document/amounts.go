@@ -39,6 +39,7 @@ func (d *Document) calculateTotals() error {
 	}
 
 	input := totals.Input{IsTaxFree: d.TaxTreatment != TaxStandard, PriceMode: d.PriceMode, FixedPrice: d.FixedPrice}
+	input.Deductions = d.listDeductedAmounts()
 	var items []*position.Position
 	for _, node := range tree {
 		if node.Kind == position.KindItem {

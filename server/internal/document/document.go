@@ -44,30 +44,41 @@ type Document struct {
 	IntroText        string           `gorm:"not null"`
 	ClosingText      string           `gorm:"not null"`
 	BuyerReference   string           `gorm:"not null"`
+	Fault            string           `gorm:"not null"`
+	WorkDone         string           `gorm:"not null"`
+	IsCancellation   bool             `gorm:"not null"`
 	TaxTreatment     TaxTreatment     `gorm:"not null"`
 	PriceMode        totals.PriceMode `gorm:"not null"`
 	FixedPrice       *decimal.Decimal `gorm:"type:numeric"`
 	// Positions is stored as a PositionList. It is nil in lists and after FindHeader.
 	Positions []position.Position `gorm:"-"`
 
-	// Computed when a draft is saved. ContactName serves the search.
+	// Computed when a draft is saved. ContactName serves the search. VatBreakdown precedes the
+	// deductions; the three totals are what remains after them.
 	OrderID             *uuid.UUID         `gorm:"type:uuid"`
 	ContactName         string             `gorm:"not null"`
 	ItemCount           int                `gorm:"not null"`
+	TimeEntryIDs        []uuid.UUID        `gorm:"type:jsonb;serializer:json"`
 	PositionsSize       int                `gorm:"not null"`
 	IsFixedPriceIgnored bool               `gorm:"not null"`
 	AdjustmentNet       decimal.Decimal    `gorm:"type:numeric;not null"`
 	VatBreakdown        []totals.VatAmount `gorm:"type:jsonb;serializer:json"`
+	Deductions          []Deduction        `gorm:"type:jsonb;serializer:json"`
 	NetTotal            decimal.Decimal    `gorm:"type:numeric;not null"`
 	VatTotal            decimal.Decimal    `gorm:"type:numeric;not null"`
 	GrossTotal          decimal.Decimal    `gorm:"type:numeric;not null"`
 
 	// Set by commands.
 	balance.Settlement
-	Number       *string
-	DunningLevel int `gorm:"not null"`
+	Number *string
+	// IsOpening marks an invoice carried over from an earlier ledger. It has no snapshot.
+	IsOpening    bool `gorm:"not null"`
+	DunningLevel int  `gorm:"not null"`
 	FinalizedAt  *time.Time
 	SentAt       *time.Time
+	AcceptedAt   *time.Time
+	DeclinedAt   *time.Time
+	SignedAt     *time.Time
 	CancelledAt  *time.Time
 	ArchivedAt   *time.Time
 	Deliveries   []Delivery `gorm:"type:jsonb;serializer:json"`

@@ -56,14 +56,17 @@ func (d *Document) computeDraft(related relations, now time.Time) error {
 		if err := checkConversion(related.source, d); err != nil {
 			return err
 		}
-		d.inheritOrder(related.source)
 	}
 	if related.contact != nil {
 		d.ContactName = related.contact.Name
 	}
 	d.applyDefaults(related, now)
+	d.TimeEntryIDs = d.listTimeEntryIDs()
 	d.deriveState()
-	return d.calculateTotals()
+	if err := d.calculateTotals(); err != nil {
+		return err
+	}
+	return d.applyDeductions(related)
 }
 
 func (d *Document) applyDefaults(related relations, now time.Time) {
@@ -90,6 +93,15 @@ func (d *Document) listProductIDs() []uuid.UUID {
 		}
 	}
 	return slices.Collect(maps.Keys(isListed))
+}
+
+func (d *Document) listTimeEntryIDs() []uuid.UUID {
+	var ids []uuid.UUID
+	for index := range d.Positions {
+		ids = append(ids, d.Positions[index].TimeEntryIDs...)
+	}
+	slices.SortFunc(ids, func(a, b uuid.UUID) int { return slices.Compare(a[:], b[:]) })
+	return slices.Compact(ids)
 }
 
 func (s *Service) checkDeletable(tx *changefeed.Tx, draft *Document) error {

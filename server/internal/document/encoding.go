@@ -26,6 +26,9 @@ func decodeDocument(id uuid.UUID, input *api.DocumentInput) *Document {
 		IntroText:        input.IntroText,
 		ClosingText:      input.ClosingText,
 		BuyerReference:   input.BuyerReference,
+		Fault:            input.Fault,
+		WorkDone:         input.WorkDone,
+		IsCancellation:   input.IsCancellation,
 		FixedPrice:       input.FixedPrice,
 		TaxTreatment:     TaxTreatment(input.TaxTreatment),
 		PriceMode:        totals.PriceMode(input.PriceMode),
@@ -52,6 +55,9 @@ func EncodeDocument(document *Document) api.Document {
 		IntroText:        document.IntroText,
 		ClosingText:      document.ClosingText,
 		BuyerReference:   document.BuyerReference,
+		Fault:            document.Fault,
+		WorkDone:         document.WorkDone,
+		IsCancellation:   document.IsCancellation,
 		FixedPrice:       document.FixedPrice,
 		TaxTreatment:     api.TaxTreatment(document.TaxTreatment),
 		PriceMode:        api.PriceMode(document.PriceMode),
@@ -59,9 +65,12 @@ func EncodeDocument(document *Document) api.Document {
 		Status:           api.DocumentStatus(document.Status),
 		Number:           document.Number,
 		OrderID:          document.OrderID,
+		IsOpening:        document.IsOpening,
+		TimeEntryIds:     append([]uuid.UUID{}, document.TimeEntryIDs...),
 		ItemCount:        document.ItemCount,
 		AdjustmentNet:    document.AdjustmentNet,
 		VatBreakdown:     httpapi.ConvertSlice(document.VatBreakdown, encodeVatAmount),
+		Deductions:       httpapi.ConvertSlice(document.Deductions, encodeDeduction),
 		NetTotal:         document.NetTotal,
 		VatTotal:         document.VatTotal,
 		GrossTotal:       document.GrossTotal,
@@ -73,6 +82,9 @@ func EncodeDocument(document *Document) api.Document {
 		DunningLevel:     document.DunningLevel,
 		FinalizedAt:      document.FinalizedAt,
 		SentAt:           document.SentAt,
+		AcceptedAt:       document.AcceptedAt,
+		DeclinedAt:       document.DeclinedAt,
+		SignedAt:         document.SignedAt,
 		CancelledAt:      document.CancelledAt,
 		ArchivedAt:       document.ArchivedAt,
 		PdfURL:           buildPDFURL(document),
@@ -81,7 +93,7 @@ func EncodeDocument(document *Document) api.Document {
 }
 
 func buildPDFURL(document *Document) *string {
-	if !document.IsFinal() {
+	if !document.IsFinal() || document.IsOpening {
 		return nil
 	}
 	return new("/documents/" + document.ID.String() + "/pdf")
@@ -97,6 +109,14 @@ func encodePositions(positions []position.Position) []api.Position {
 
 func encodeVatAmount(amount totals.VatAmount) api.VatAmount {
 	return api.VatAmount{VatRate: amount.VatRate, Net: amount.Net, Vat: amount.Vat}
+}
+
+func encodeDeduction(deduction Deduction) api.Deduction {
+	return api.Deduction{
+		DocumentID:   deduction.DocumentID,
+		Number:       deduction.Number,
+		VatBreakdown: httpapi.ConvertSlice(deduction.VatBreakdown, encodeVatAmount),
+	}
 }
 
 func encodeDelivery(delivery Delivery) api.Delivery {
@@ -117,6 +137,8 @@ func DecodePosition(input api.Position) position.Position {
 		ParentID:         input.ParentID,
 		Sort:             input.Sort,
 		Kind:             position.Kind(input.Kind),
+		ItemNumber:       input.ItemNumber,
+		SourcePositionID: input.SourcePositionID,
 		Text:             input.Text,
 		Description:      input.Description,
 		ProductID:        input.ProductID,
@@ -144,6 +166,8 @@ func EncodePosition(row position.Position) api.Position {
 		ParentID:         row.ParentID,
 		Sort:             row.Sort,
 		Kind:             api.PositionKind(row.Kind),
+		ItemNumber:       row.ItemNumber,
+		SourcePositionID: row.SourcePositionID,
 		Text:             row.Text,
 		Description:      row.Description,
 		ProductID:        row.ProductID,

@@ -6,6 +6,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/doctype"
@@ -13,38 +14,51 @@ import (
 
 // finalization is the state that the steps of Finalize share.
 type finalization struct {
-	tx       *changefeed.Tx
-	document *Document
-	related  relations
+	tx           *changefeed.Tx
+	document     *Document
+	related      relations
+	confirmation Confirmation
+}
+
+// Confirmation identifies the content that the user asked to finalize.
+type Confirmation struct {
+	Version int
+	// GrossTotal is optional. Deductions can change it without changing Version.
+	GrossTotal *decimal.Decimal
 }
 
 // Finalize numbers, snapshots, posts and locks a draft in one transaction, so a failure uses no
-// number. It returns a document that is already final unchanged, whatever version is.
-func (s *Service) Finalize(ctx context.Context, companyID, id uuid.UUID, version int) (*Document, error) {
+// number. It returns a document that is already final unchanged, whatever confirmation is.
+func (s *Service) Finalize(ctx context.Context, companyID, id uuid.UUID, confirmation Confirmation) (*Document, error) {
 	return s.Write(ctx, companyID, func(tx *changefeed.Tx) (*Document, error) {
 		document, err := s.Find(tx, id)
 		if err != nil || document.IsFinal() {
 			return document, err
 		}
-		if err := s.CheckVersion(document, version); err != nil {
+		if err := s.CheckVersion(document, confirmation.Version); err != nil {
 			return nil, err
 		}
-		return document, s.finalizeDraft(tx, document)
+		return document, s.finalizeDraft(tx, document, confirmation)
 	})
 }
 
-func (s *Service) finalizeDraft(tx *changefeed.Tx, draft *Document) error {
+func (s *Service) finalizeDraft(tx *changefeed.Tx, draft *Document, confirmation Confirmation) error {
 	steps := []func(*finalization) error{
 		s.resolveRelations,
-		checkComplete,
 		checkSource,
-		s.checkOrderInvoices,
+		checkOrderOpen,
+		checkRemainder,
+		checkCredit,
+		checkComplete,
+		checkConfirmedTotal,
 		s.assignNumber,
 		storeSnapshot,
-		s.postInvoice,
+		s.postRevenue,
 		s.lockDocument,
+		s.applyCredit,
+		s.acceptSourceOffer,
 	}
-	state := &finalization{tx: tx, document: draft}
+	state := &finalization{tx: tx, document: draft, confirmation: confirmation}
 	for _, runStep := range steps {
 		if err := runStep(state); err != nil {
 			return fmt.Errorf("finalize document %s: %w", draft.ID, err)
@@ -60,7 +74,7 @@ func (s *Service) resolveRelations(f *finalization) error {
 	}
 	f.related = related
 	f.document.applyFinalDefaults(related)
-	return nil
+	return f.document.applyDeductions(related)
 }
 
 func (s *Service) assignNumber(f *finalization) error {
@@ -70,7 +84,7 @@ func (s *Service) assignNumber(f *finalization) error {
 }
 
 func storeSnapshot(f *finalization) error {
-	snapshot, err := buildSnapshot(f.tx.DB, f.document, f.related)
+	snapshot, err := buildSnapshot(f.tx.DB, f.document, f.related, nil)
 	if err != nil {
 		return err
 	}
@@ -86,9 +100,6 @@ func (s *Service) lockDocument(f *finalization) error {
 // applyFinalDefaults fills in the values that follow the date and the relations while the
 // document is a draft.
 func (d *Document) applyFinalDefaults(related relations) {
-	if related.source != nil {
-		d.inheritOrder(related.source)
-	}
 	if related.contact != nil {
 		d.ContactName = related.contact.Name
 		d.BuyerReference = cmp.Or(d.BuyerReference, related.contact.BuyerReference)

@@ -3,8 +3,11 @@ package document
 import (
 	"fmt"
 
+	"github.com/shopspring/decimal"
+
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/doctype"
+	"corbel/server/internal/locale"
 )
 
 // maxYear is the last year that the YYYY-MM-DD format can hold. A computed due date can exceed it.
@@ -13,13 +16,12 @@ const maxYear = 9999
 func checkComplete(f *finalization) error {
 	document := f.document
 	switch {
-	case document.Type == doctype.CreditNote:
-		return apperror.NewInvalidField("type", "This server can't book credit notes.")
 	case document.ContactID == nil:
 		return apperror.NewInvalidField("contactId", "Choose a contact before finalizing.")
-	case len(document.Positions) == 0:
+	case !document.hasContent():
 		return apperror.NewInvalidField("positions", "Add at least one line before finalizing.")
-	case document.NetTotal.IsNegative() || document.GrossTotal.IsNegative():
+	// Rounding can leave a negative cent of net after deductions, offset by a cent of VAT.
+	case document.GrossTotal.IsNegative() || document.NetTotal.IsNegative() && len(document.Deductions) == 0:
 		return apperror.NewInvalidField("positions", "The total can't be negative.")
 	case document.IsFixedPriceIgnored:
 		return apperror.NewInvalidField("fixedPrice", "A fixed price needs lines that add up to more than zero.")
@@ -30,6 +32,11 @@ func checkComplete(f *finalization) error {
 	default:
 		return nil
 	}
+}
+
+// hasContent accepts a repair order without lines, because a customer may sign it before the work starts.
+func (d *Document) hasContent() bool {
+	return len(d.Positions) > 0 || d.Type == doctype.RepairOrder && d.Fault+d.WorkDone != ""
 }
 
 // checkSource repeats the conversion rule, because a draft source may have changed its type.
@@ -45,32 +52,47 @@ func checkSource(f *finalization) error {
 }
 
 func checkConversion(source, target *Document) error {
-	if source.ID == target.ID || !source.Type.CanConvertTo(target.Type) {
+	if source.ID == target.ID || source.IsOpening || !source.Type.CanConvertTo(target.Type) {
 		return apperror.NewInvalidField("sourceDocId", "That document can't be converted to this type.")
 	}
 	return nil
 }
 
-// checkOrderInvoices rejects an invoice that would bill the work of its order twice.
-func (s *Service) checkOrderInvoices(f *finalization) error {
-	if !f.document.Type.IsInvoice() || f.document.OrderID == nil {
-		return nil
+// checkOrderOpen rejects an invoice for an order that has an active final invoice.
+func checkOrderOpen(f *finalization) error {
+	if finalInvoice := findActiveFinalInvoice(f.related.billingDocuments); finalInvoice != nil {
+		return apperror.NewConflict("order_closed", fmt.Sprintf("This order already has the final invoice %s.", finalInvoice.GetNumber()))
 	}
-	var activeDocuments []*Document
-	err := s.Select(f.tx).
-		Where("order_id = ? AND finalized_at IS NOT NULL AND cancelled_at IS NULL", *f.document.OrderID).
-		Find(&activeDocuments).Error
-	if err != nil {
-		return fmt.Errorf("load documents of order %s: %w", *f.document.OrderID, err)
-	}
-	for _, earlier := range activeDocuments {
-		if earlier.Type == doctype.FinalInvoice {
-			return apperror.NewConflict("order_closed", fmt.Sprintf("This order already has the final invoice %s.", earlier.GetNumber()))
-		}
-		if earlier.Type.IsInvoice() && f.document.Type == doctype.FinalInvoice {
-			message := fmt.Sprintf("%s already bills part of this order. Bill the rest with an invoice.", earlier.GetNumber())
-			return apperror.NewInvalidField("type", message)
+	return nil
+}
+
+func findActiveFinalInvoice(documents []*Document) *Document {
+	for _, document := range documents {
+		if document.Type == doctype.FinalInvoice && document.CancelledAt == nil {
+			return document
 		}
 	}
 	return nil
+}
+
+// checkRemainder rejects a final invoice that is lower than the invoices that it deducts.
+func checkRemainder(f *finalization) error {
+	invoice := f.document
+	if invoice.Type != doctype.FinalInvoice || len(invoice.Deductions) == 0 || !invoice.GrossTotal.IsNegative() {
+		return nil
+	}
+	message := fmt.Sprintf("The earlier invoices bill more than this one. Credit %s of them first.", f.formatMoney(invoice.GrossTotal.Neg()))
+	return apperror.NewInvalid("negative_remainder", message)
+}
+
+func checkConfirmedTotal(f *finalization) error {
+	if confirmed := f.confirmation.GrossTotal; confirmed == nil || confirmed.Equal(f.document.GrossTotal) {
+		return nil
+	}
+	message := fmt.Sprintf("Another invoice or credit note changed the total to %s. Check the draft and finalize it again.", f.formatMoney(f.document.GrossTotal))
+	return apperror.NewConflict("totals_changed", message)
+}
+
+func (f *finalization) formatMoney(amount decimal.Decimal) string {
+	return locale.New(f.related.company.Locale, f.related.company.Currency).FormatMoney(amount)
 }

@@ -3,7 +3,6 @@ package document
 import (
 	"bytes"
 	"context"
-	"mime"
 
 	"github.com/google/uuid"
 
@@ -22,9 +21,10 @@ type Handler struct {
 	service *Service
 }
 
-// NewHandler returns the handler of service and adds documents to the change feed.
+// NewHandler returns the handler of service and adds documents and signatures to the change feed.
 func NewHandler(service *Service) *Handler {
 	service.RegisterFeed(func(document *Document) any { return EncodeDocument(document) })
+	service.signatures.RegisterFeed(func(signature *Signature) any { return encodeSignature(signature) })
 	return &Handler{service: service}
 }
 
@@ -88,9 +88,37 @@ func (h *Handler) RestoreDocument(ctx context.Context, request api.RestoreDocume
 	return api.RestoreDocument200JSONResponse(EncodeDocument(document)), nil
 }
 
+// AcceptOffer implements POST /documents/{id}/accept.
+func (h *Handler) AcceptOffer(ctx context.Context, request api.AcceptOfferRequestObject) (api.AcceptOfferResponseObject, error) {
+	offer, err := h.service.SetDecision(ctx, httpapi.GetCompanyID(ctx), request.ID, DecisionAccepted)
+	if err != nil {
+		return nil, err
+	}
+	return api.AcceptOffer200JSONResponse(EncodeDocument(offer)), nil
+}
+
+// DeclineOffer implements POST /documents/{id}/decline.
+func (h *Handler) DeclineOffer(ctx context.Context, request api.DeclineOfferRequestObject) (api.DeclineOfferResponseObject, error) {
+	offer, err := h.service.SetDecision(ctx, httpapi.GetCompanyID(ctx), request.ID, DecisionDeclined)
+	if err != nil {
+		return nil, err
+	}
+	return api.DeclineOffer200JSONResponse(EncodeDocument(offer)), nil
+}
+
+// ReopenOffer implements POST /documents/{id}/reopen.
+func (h *Handler) ReopenOffer(ctx context.Context, request api.ReopenOfferRequestObject) (api.ReopenOfferResponseObject, error) {
+	offer, err := h.service.SetDecision(ctx, httpapi.GetCompanyID(ctx), request.ID, DecisionNone)
+	if err != nil {
+		return nil, err
+	}
+	return api.ReopenOffer200JSONResponse(EncodeDocument(offer)), nil
+}
+
 // FinalizeDocument implements POST /documents/{id}/finalize.
 func (h *Handler) FinalizeDocument(ctx context.Context, request api.FinalizeDocumentRequestObject) (api.FinalizeDocumentResponseObject, error) {
-	document, err := h.service.Finalize(ctx, httpapi.GetCompanyID(ctx), request.ID, request.Body.Version)
+	confirmation := Confirmation{Version: request.Body.Version, GrossTotal: request.Body.ExpectedGrossTotal}
+	document, err := h.service.Finalize(ctx, httpapi.GetCompanyID(ctx), request.ID, confirmation)
 	if err != nil {
 		return nil, err
 	}
@@ -103,21 +131,30 @@ func (h *Handler) GetDocumentPdf(ctx context.Context, request api.GetDocumentPdf
 	if err != nil {
 		return nil, err
 	}
-	disposition := mime.FormatMediaType("inline", map[string]string{"filename": pdf.FileName})
 	return api.GetDocumentPdf200ApplicationPdfResponse{
 		Body:          bytes.NewReader(pdf.Content),
 		ContentLength: int64(len(pdf.Content)),
-		Headers:       api.GetDocumentPdf200ResponseHeaders{ContentDisposition: disposition},
+		Headers:       api.GetDocumentPdf200ResponseHeaders{ContentDisposition: pdf.formatDisposition()},
 	}, nil
 }
 
 // SendDocument implements POST /documents/{id}/send.
 func (h *Handler) SendDocument(ctx context.Context, request api.SendDocumentRequestObject) (api.SendDocumentResponseObject, error) {
-	options := SendOptions{Recipients: request.Body.Recipients, Subject: request.Body.Subject, Message: request.Body.Message}
+	body := request.Body
+	options := SendOptions{Recipients: body.Recipients, Subject: body.Subject, Message: body.Message, SignatureID: body.SignatureID}
 	if err := h.service.Send(ctx, httpapi.GetCompanyID(ctx), request.ID, options); err != nil {
 		return nil, err
 	}
 	return api.SendDocument202Response{}, nil
+}
+
+// GetDocumentMailText implements GET /documents/{id}/mail-text.
+func (h *Handler) GetDocumentMailText(ctx context.Context, request api.GetDocumentMailTextRequestObject) (api.GetDocumentMailTextResponseObject, error) {
+	text, err := h.service.GetMailText(ctx, httpapi.GetCompanyID(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return api.GetDocumentMailText200JSONResponse{Subject: text.Subject, Message: text.Message}, nil
 }
 
 // CreatePreview implements POST /previews.

@@ -2,8 +2,11 @@ package document
 
 import (
 	"cmp"
+	"context"
 	"fmt"
 	"strings"
+
+	"github.com/google/uuid"
 
 	"corbel/server/internal/company"
 	"corbel/server/internal/fields"
@@ -20,19 +23,43 @@ const (
 		"Mit freundlichen Grüßen\n%s"
 )
 
-func buildMail(document *Document, sender *company.Company, options SendOptions, pdf PDF) mail.Message {
+// MailText is the subject and the body of a mail.
+type MailText struct {
+	Subject string
+	Message string
+}
+
+// GetMailText returns the text that Send uses unless its options replace it.
+func (s *Service) GetMailText(ctx context.Context, companyID, id uuid.UUID) (MailText, error) {
+	document, err := findHeader(s.deps.Feed.DB(ctx), companyID, id)
+	if err != nil {
+		return MailText{}, err
+	}
+	sender, err := s.deps.Companies.Get(ctx, companyID, companyID)
+	if err != nil {
+		return MailText{}, err
+	}
+	return buildStandardText(document, sender), nil
+}
+
+func buildStandardText(document *Document, sender *company.Company) MailText {
 	language := locale.New(sender.Locale, sender.Currency)
 	title := fields.GetTitle(string(document.Type), language) + " " + document.GetNumber()
-	standardSubject := fmt.Sprintf(language.Translate(englishSubjectFormat, germanSubjectFormat), title, sender.Name)
-	standardText := fmt.Sprintf(language.Translate(englishTextFormat, germanTextFormat), title, sender.Name)
+	return MailText{
+		Subject: fmt.Sprintf(language.Translate(englishSubjectFormat, germanSubjectFormat), title, sender.Name),
+		Message: fmt.Sprintf(language.Translate(englishTextFormat, germanTextFormat), title, sender.Name),
+	}
+}
 
+func buildMail(document *Document, sender *company.Company, options SendOptions, pdf PDF) mail.Message {
+	standardText := buildStandardText(document, sender)
 	message := mail.Message{
 		Topic:       mailTopic,
 		ReferenceID: document.ID,
 		SenderName:  sender.Name,
 		Recipients:  options.Recipients,
-		Subject:     cmp.Or(strings.TrimSpace(options.Subject), standardSubject),
-		Text:        cmp.Or(strings.TrimSpace(options.Message), standardText),
+		Subject:     cmp.Or(strings.TrimSpace(options.Subject), standardText.Subject),
+		Text:        cmp.Or(strings.TrimSpace(options.Message), standardText.Message),
 		Attachments: []mail.Attachment{{Name: pdf.FileName, ContentType: "application/pdf", Content: pdf.Content}},
 	}
 	if mail.IsValidAddress(sender.Email) {

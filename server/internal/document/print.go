@@ -6,11 +6,13 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"mime"
 	"regexp"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"corbel/server/internal/apperror"
 	"corbel/server/internal/design"
 	"corbel/server/internal/drawing"
 	"corbel/server/internal/template"
@@ -23,6 +25,10 @@ type PDF struct {
 	// FileName is ASCII and needs no escaping in a header.
 	FileName string
 	Content  []byte
+}
+
+func (p PDF) formatDisposition() string {
+	return mime.FormatMediaType("inline", map[string]string{"filename": p.FileName})
 }
 
 // GetPDF renders a draft on every call. A final document is rendered from its snapshot on the first
@@ -68,6 +74,9 @@ func (s *Service) PreviewSample(ctx context.Context, companyID uuid.UUID, docTyp
 
 // GetSnapshot returns the stored snapshot of a final document, or the one that a draft would get now.
 func (s *Service) GetSnapshot(db *gorm.DB, document *Document) (*Snapshot, error) {
+	if document.IsOpening {
+		return nil, apperror.NewConflict("document_not_printable", "This invoice was carried over from your earlier books, so there is no PDF of it.")
+	}
 	if document.IsFinal() {
 		return findSnapshot(db, document)
 	}
@@ -84,7 +93,7 @@ func (s *Service) GetSnapshot(db *gorm.DB, document *Document) (*Snapshot, error
 		return nil, err
 	}
 	document.applyFinalDefaults(related)
-	return buildSnapshot(db, document, related)
+	return buildSnapshot(db, document, related, nil)
 }
 
 func (s *Service) getPDF(ctx context.Context, document *Document) (PDF, error) {
@@ -96,20 +105,29 @@ func (s *Service) getPDF(ctx context.Context, document *Document) (PDF, error) {
 	if err != nil {
 		return PDF{}, fmt.Errorf("get PDF of document %s: %w", document.ID, err)
 	}
-	baseName := unsafeFileNameCharacters.ReplaceAllString(cmp.Or(document.GetNumber(), "draft"), "-")
-	return PDF{FileName: baseName + ".pdf", Content: content}, nil
+	return PDF{FileName: document.buildFileName(""), Content: content}, nil
+}
+
+func (d *Document) buildFileName(suffix string) string {
+	return unsafeFileNameCharacters.ReplaceAllString(cmp.Or(d.GetNumber(), "draft"), "-") + suffix + ".pdf"
 }
 
 func (s *Service) getStoredPDF(ctx context.Context, document *Document) ([]byte, error) {
-	name := "documents/" + document.ID.String() + ".pdf"
-	content, err := s.deps.Files.Read(document.CompanyID, name)
+	return s.readOrCreateFile(document.CompanyID, "documents/"+document.ID.String()+".pdf", func() ([]byte, error) {
+		return s.renderPDF(ctx, document)
+	})
+}
+
+// readOrCreateFile returns the bytes that were stored first under name.
+func (s *Service) readOrCreateFile(companyID uuid.UUID, name string, createContent func() ([]byte, error)) ([]byte, error) {
+	content, err := s.deps.Files.Read(companyID, name)
 	if !errors.Is(err, fs.ErrNotExist) {
 		return content, err
 	}
-	if content, err = s.renderPDF(ctx, document); err != nil {
+	if content, err = createContent(); err != nil {
 		return nil, err
 	}
-	return s.deps.Files.WriteOnce(document.CompanyID, name, content)
+	return s.deps.Files.WriteOnce(companyID, name, content)
 }
 
 func (s *Service) renderPDF(ctx context.Context, document *Document) ([]byte, error) {

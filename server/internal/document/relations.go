@@ -10,6 +10,7 @@ import (
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
+	"corbel/server/internal/doctype"
 )
 
 // relations holds the records that a document refers to. All but company may be nil.
@@ -17,6 +18,8 @@ type relations struct {
 	company *company.Company
 	contact *contact.Contact
 	source  *Document
+	// billingDocuments are the final invoices and credit notes that an invoice or a credit note follows.
+	billingDocuments []*Document
 }
 
 // requireRelations loads the relations of draft, and restores its contact and products if they
@@ -35,6 +38,7 @@ func (s *Service) requireRelations(tx *changefeed.Tx, draft *Document) (relation
 }
 
 // loadRelations reads through db, so it serves both a transaction and a preview without a lock.
+// It also sets the OrderID of document.
 func loadRelations(db *gorm.DB, document *Document) (relations, error) {
 	var related relations
 	if err := db.Where("company_id = ?", document.CompanyID).Take(&related.company).Error; err != nil {
@@ -51,8 +55,31 @@ func loadRelations(db *gorm.DB, document *Document) (relations, error) {
 		if err != nil {
 			return related, wrapReferenceError(err, "sourceDocId", "The document that this one was made from doesn't exist.")
 		}
+		document.inheritOrder(related.source)
 	}
-	return related, nil
+	var err error
+	related.billingDocuments, err = loadBillingDocuments(db, document)
+	return related, err
+}
+
+// loadBillingDocuments returns, oldest first, the credit notes of a credit note's invoice, or the
+// invoices and credit notes of an invoice's order.
+func loadBillingDocuments(db *gorm.DB, document *Document) ([]*Document, error) {
+	query := db.Where("company_id = ? AND finalized_at IS NOT NULL", document.CompanyID)
+	switch {
+	case document.Type == doctype.CreditNote && document.SourceDocID != nil:
+		query = query.Where("source_doc_id = ? AND type = ?", *document.SourceDocID, doctype.CreditNote)
+	case document.Type.IsInvoice() && document.OrderID != nil:
+		billingTypes := []doctype.Type{doctype.Invoice, doctype.PartialInvoice, doctype.FinalInvoice, doctype.CreditNote}
+		query = query.Where("order_id = ? AND type IN ?", *document.OrderID, billingTypes)
+	default:
+		return nil, nil
+	}
+	var documents []*Document
+	if err := query.Order("finalized_at, number").Find(&documents).Error; err != nil {
+		return nil, fmt.Errorf("load billing documents of document %s: %w", document.ID, err)
+	}
+	return documents, nil
 }
 
 func wrapReferenceError(err error, field, notFoundMessage string) error {
@@ -63,6 +90,9 @@ func wrapReferenceError(err error, field, notFoundMessage string) error {
 }
 
 func (r relations) getDefaultTaxTreatment() TaxTreatment {
+	if r.source != nil {
+		return r.source.TaxTreatment
+	}
 	if r.contact != nil && r.contact.TaxTreatment != nil {
 		return TaxTreatment(*r.contact.TaxTreatment)
 	}

@@ -42,6 +42,8 @@ type SendOptions struct {
 	Recipients []string
 	Subject    string
 	Message    string
+	// SignatureID optionally selects a signed copy as the attachment.
+	SignatureID *uuid.UUID
 }
 
 // Send queues a mail with the PDF of a final document. The document counts as sent once the SMTP
@@ -57,13 +59,20 @@ func (s *Service) Send(ctx context.Context, companyID, id uuid.UUID, options Sen
 	if options.Recipients, err = normalizeRecipients(options.Recipients); err != nil {
 		return err
 	}
-	pdf, err := s.getPDF(ctx, document)
+	pdf, err := s.getAttachment(ctx, document, options.SignatureID)
 	if err != nil {
 		return err
 	}
 	return s.deps.Feed.Write(ctx, companyID, func(tx *changefeed.Tx) error {
 		return s.enqueueDelivery(tx, id, options, pdf)
 	})
+}
+
+func (s *Service) getAttachment(ctx context.Context, document *Document, signatureID *uuid.UUID) (PDF, error) {
+	if signatureID == nil {
+		return s.getPDF(ctx, document)
+	}
+	return s.GetSignedPDF(ctx, document.CompanyID, document.ID, *signatureID)
 }
 
 func (s *Service) enqueueDelivery(tx *changefeed.Tx, id uuid.UUID, options SendOptions, pdf PDF) error {

@@ -41,12 +41,17 @@ type Dependencies struct {
 // Service stores documents and runs their commands.
 type Service struct {
 	*collection.Collection[*Document]
-	deps Dependencies
+	deps        Dependencies
+	signatures  *collection.Collection[*Signature]
+	creditHooks []CreditHook
 }
 
 // NewService returns the document service.
 func NewService(deps Dependencies) *Service {
-	service := &Service{deps: deps}
+	service := &Service{
+		deps:       deps,
+		signatures: collection.New(deps.Feed, collection.Options[*Signature]{EntityType: "signature", Label: signatureLabel}),
+	}
 	service.Collection = collection.New(deps.Feed, collection.Options[*Document]{
 		EntityType:      "document",
 		Label:           label,

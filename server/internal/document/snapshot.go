@@ -3,6 +3,7 @@ package document
 import (
 	"fmt"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"corbel/server/internal/contact"
@@ -12,8 +13,9 @@ import (
 )
 
 // buildSnapshot collects the template and the values that document prints at this moment.
-func buildSnapshot(db *gorm.DB, document *Document, related relations) (*Snapshot, error) {
-	selector := template.Selector{DocType: string(document.Type), Locale: related.company.Locale}
+// templateID optionally selects a template variant.
+func buildSnapshot(db *gorm.DB, document *Document, related relations, templateID *uuid.UUID) (*Snapshot, error) {
+	selector := template.Selector{DocType: string(document.Type), Locale: related.company.Locale, TemplateID: templateID}
 	resolved, err := template.Resolve(db, document.CompanyID, selector)
 	if err != nil {
 		return nil, fmt.Errorf("resolve template for %s: %w", document.Type, err)
@@ -30,6 +32,9 @@ func buildSnapshot(db *gorm.DB, document *Document, related relations) (*Snapsho
 	}
 	if related.source != nil {
 		data.SourceNumber, data.SourceDate = related.source.GetNumber(), related.source.Date
+	}
+	for _, deduction := range document.Deductions {
+		data.Deductions = append(data.Deductions, deduction.buildPrintable(related.billingDocuments))
 	}
 	if document.OrderID != nil {
 		err := db.Model(&Document{}).Select("coalesce(number, '')").
@@ -54,6 +59,8 @@ func buildPrintableDocument(document *Document, tree position.Tree) printable.Do
 		IntroText:        document.IntroText,
 		ClosingText:      document.ClosingText,
 		BuyerReference:   document.BuyerReference,
+		Fault:            document.Fault,
+		WorkDone:         document.WorkDone,
 		TaxTreatment:     string(document.TaxTreatment),
 		AdjustmentNet:    document.AdjustmentNet,
 		NetTotal:         document.NetTotal,

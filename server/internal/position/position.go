@@ -27,6 +27,8 @@ type Position struct {
 	ParentID         *uuid.UUID      `json:"parentId,omitzero"`
 	Sort             int             `json:"sort,omitzero"`
 	Kind             Kind            `json:"kind"`
+	ItemNumber       string          `json:"itemNumber,omitzero"`
+	SourcePositionID *uuid.UUID      `json:"sourcePositionId,omitzero"`
 	Text             string          `json:"text,omitzero"`
 	Description      string          `json:"description,omitzero"`
 	ProductID        *uuid.UUID      `json:"productId,omitzero"`

@@ -2,11 +2,7 @@
 // Every rounding is half away from zero.
 package totals
 
-import (
-	"slices"
-
-	"github.com/shopspring/decimal"
-)
+import "github.com/shopspring/decimal"
 
 // AmountScale is the number of decimal digits of an amount of money.
 const AmountScale = 2
@@ -38,6 +34,8 @@ type Input struct {
 	IsTaxFree  bool
 	PriceMode  PriceMode
 	FixedPrice *decimal.Decimal
+	// Deductions lower the totals, but not the VAT breakdown.
+	Deductions []VatAmount
 }
 
 // VatAmount is the net amount and the VAT of one rate.
@@ -80,23 +78,16 @@ func Calculate(input Input) Result {
 		result.IsFixedPriceIgnored = !isApplied
 	}
 
-	result.NetTotal, result.VatTotal = SumBreakdown(result.VatBreakdown)
+	adjustedNet, _ := SumBreakdown(result.VatBreakdown)
+	result.AdjustmentNet = adjustedNet.Sub(computedNet)
+	result.NetTotal, result.VatTotal = SumBreakdown(SubtractBreakdown(result.VatBreakdown, input.Deductions))
 	result.GrossTotal = result.NetTotal.Add(result.VatTotal)
-	result.AdjustmentNet = result.NetTotal.Sub(computedNet)
 	return result
 }
 
 // CalculateLineNet returns quantity times unit price less discount, rounded once.
 func CalculateLineNet(line Line) decimal.Decimal {
 	return calculatePercentage(line.Qty.Mul(line.UnitPrice), hundred.Sub(line.DiscountPct))
-}
-
-// SumBreakdown returns the net amount and the VAT over all rates.
-func SumBreakdown(breakdown []VatAmount) (net, vat decimal.Decimal) {
-	for _, amount := range breakdown {
-		net, vat = net.Add(amount.Net), vat.Add(amount.Vat)
-	}
-	return net, vat
 }
 
 func calculatePercentage(base, percent decimal.Decimal) decimal.Decimal {
@@ -113,12 +104,8 @@ func sumByRate(input Input, lineNets []decimal.Decimal) []VatAmount {
 		if input.IsTaxFree {
 			rate = decimal.Zero
 		}
-		index, isFound := slices.BinarySearchFunc(breakdown, rate, func(amount VatAmount, rate decimal.Decimal) int {
-			return amount.VatRate.Cmp(rate)
-		})
-		if !isFound {
-			breakdown = slices.Insert(breakdown, index, VatAmount{VatRate: rate})
-		}
+		var index int
+		breakdown, index = findOrInsertRate(breakdown, rate)
 		breakdown[index].Net = breakdown[index].Net.Add(lineNets[lineIndex])
 	}
 	for index, amount := range breakdown {

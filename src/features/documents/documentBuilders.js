@@ -17,12 +17,18 @@ export const buildDocument = fields => ({
   introText: '',
   closingText: '',
   buyerReference: '',
+  fault: '',
+  workDone: '',
+  isCancellation: false,
   taxTreatment: 'standard',
   priceMode: 'net',
   fixedPrice: null,
   positions: [],
+  isOpening: false,
   itemCount: 0,
+  timeEntryIds: [],
   vatBreakdown: [],
+  deductions: [],
   adjustmentNet: '0',
   netTotal: '0',
   vatTotal: '0',
@@ -35,6 +41,9 @@ export const buildDocument = fields => ({
   dunningLevel: 0,
   finalizedAt: null,
   sentAt: null,
+  acceptedAt: null,
+  declinedAt: null,
+  signedAt: null,
   cancelledAt: null,
   archivedAt: null,
   pdfUrl: null,
@@ -55,6 +64,11 @@ export const getContactDefaults = (contact, company) => ({
 export const calculateSummaryFields = (draft, company) => ({
   ...calculateTotals(draft, getDefaultVatRate(company)),
   itemCount: draft.positions.filter(({ kind }) => kind === 'item').length,
+  timeEntryIds: [
+    ...new Set(
+      draft.positions.flatMap(({ timeEntryIds }) => timeEntryIds ?? []),
+    ),
+  ],
 });
 
 /** @returns {number | undefined} Days from the document date to the default dueDate. */

@@ -25,10 +25,12 @@ export const ENTITIES = {
     computedFields: [
       'adjustmentNet',
       'balance',
+      'deductions',
       'grossTotal',
       'itemCount',
       'netTotal',
       'orderId',
+      'timeEntryIds',
       'vatBreakdown',
       'vatTotal',
     ],
