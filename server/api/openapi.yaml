@@ -46,6 +46,27 @@ components:
       required: true
       schema:
         $ref: '#/components/schemas/Uuid'
+    TimeEntryEndDate:
+      description: Inclusive.
+      in: query
+      name: endDate
+      schema:
+        $ref: '#/components/schemas/Date'
+    TimeEntrySiteId:
+      in: query
+      name: siteId
+      schema:
+        $ref: '#/components/schemas/Uuid'
+    TimeEntryStartDate:
+      in: query
+      name: startDate
+      schema:
+        $ref: '#/components/schemas/Date'
+    TimeEntryWorker:
+      in: query
+      name: worker
+      schema:
+        $ref: '#/components/schemas/ShortText'
   responses:
     Problem:
       content:
@@ -2293,6 +2314,86 @@ components:
         type: string
       maxProperties: 200
       type: object
+    TimeEntry:
+      allOf:
+        - $ref: '#/components/schemas/TimeEntryInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            documentId:
+              allOf:
+                - $ref: '#/components/schemas/NullableUuid'
+              description: The final invoice that bills and locks the entry.
+              nullable: true
+              x-go-type-skip-optional-pointer: false
+            id:
+              $ref: '#/components/schemas/Uuid'
+            minutes:
+              description: End minus start minus break.
+              type: integer
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - siteId
+            - date
+            - start
+            - end
+            - breakMin
+            - activity
+            - worker
+            - isNonBillable
+            - id
+            - createdAt
+            - updatedAt
+            - minutes
+            - documentId
+          type: object
+    TimeEntryInput:
+      properties:
+        activity:
+          $ref: '#/components/schemas/ShortText'
+        breakMin:
+          maximum: 1440
+          minimum: 0
+          type: integer
+        date:
+          $ref: '#/components/schemas/Date'
+        end:
+          $ref: '#/components/schemas/TimeOfDay'
+        isNonBillable:
+          description: The time is not charged by the hour, as on a fixed-price job.
+          type: boolean
+        siteId:
+          $ref: '#/components/schemas/NullableUuid'
+        start:
+          $ref: '#/components/schemas/TimeOfDay'
+        version:
+          $ref: '#/components/schemas/Version'
+        worker:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - version
+        - date
+        - start
+        - end
+      type: object
+    TimeEntryPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/TimeEntry'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    TimeOfDay:
+      pattern: ^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$
+      type: string
+      x-error-message: Enter a time from 00:00 to 24:00.
     Timestamp:
       format: date-time
       type: string
@@ -2935,6 +3036,27 @@ paths:
     parameters:
       - $ref: '#/components/parameters/RecordId'
       - $ref: '#/components/parameters/SignatureId'
+  /exports/time-entries:
+    get:
+      operationId: exportTimeEntries
+      parameters:
+        - $ref: '#/components/parameters/TimeEntryStartDate'
+        - $ref: '#/components/parameters/TimeEntryEndDate'
+        - $ref: '#/components/parameters/TimeEntrySiteId'
+        - $ref: '#/components/parameters/TimeEntryWorker'
+      responses:
+        "200":
+          content:
+            text/csv:
+              schema:
+                format: binary
+                type: string
+          description: CSV with the language and separators of the company's locale
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Export time entries for payroll, by worker and date
+      tags:
+        - time-entries
   /healthz:
     get:
       operationId: getHealth
@@ -3713,5 +3835,80 @@ paths:
       summary: Create or replace one template
       tags:
         - templates
+  /time-entries:
+    get:
+      operationId: listTimeEntries
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/TimeEntryStartDate'
+        - $ref: '#/components/parameters/TimeEntryEndDate'
+        - $ref: '#/components/parameters/TimeEntrySiteId'
+        - $ref: '#/components/parameters/TimeEntryWorker'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntryPage'
+          description: One page of time entries
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List time entries, newest first
+      tags:
+        - time-entries
+  /time-entries/{id}:
+    delete:
+      operationId: deleteTimeEntry
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one time entry that is not billed
+      tags:
+        - time-entries
+    get:
+      operationId: getTimeEntry
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+          description: The time entry
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one time entry
+      tags:
+        - time-entries
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putTimeEntry
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TimeEntryInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TimeEntry'
+          description: The stored time entry
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one time entry that is not billed
+      tags:
+        - time-entries
 security:
   - bearerAuth: []

@@ -16,6 +16,7 @@ import (
 	"corbel/server/internal/sampleproject"
 	"corbel/server/internal/site"
 	"corbel/server/internal/template"
+	"corbel/server/internal/timeentry"
 )
 
 // models lists every table that AutoMigrate creates and extends.
@@ -46,4 +47,5 @@ var models = []any{
 	&sampleproject.SampleProject{},
 	&site.Site{},
 	&template.Template{},
+	&timeentry.TimeEntry{},
 }

@@ -7,6 +7,7 @@ import {
 import { outboxReducer } from '../features/outbox/outboxSlice';
 import { recordsReducer } from '../features/records/recordsSlice';
 import { syncReducer } from '../features/sync/syncSlice';
+import { timerReducer } from '../features/time/timerSlice';
 import { api } from './api';
 
 const combinedReducer = combineReducers({
@@ -15,6 +16,7 @@ const combinedReducer = combineReducers({
   outbox: outboxReducer,
   records: recordsReducer,
   sync: syncReducer,
+  timer: timerReducer,
 });
 
 /** Resets every slice between sessions, so no data passes to another account. */

@@ -18,6 +18,7 @@ import (
 	"corbel/server/internal/sampleproject"
 	"corbel/server/internal/site"
 	"corbel/server/internal/template"
+	"corbel/server/internal/timeentry"
 )
 
 // The aliases give the embedded handlers distinct field names.
@@ -37,6 +38,7 @@ type (
 	sampleHandler      = sampleproject.Handler
 	siteHandler        = site.Handler
 	templateHandler    = template.Handler
+	timeEntryHandler   = timeentry.Handler
 )
 
 // handlers combines the features' handlers into the interface that the contract generates.
@@ -57,6 +59,7 @@ type handlers struct {
 	*sampleHandler
 	*siteHandler
 	*templateHandler
+	*timeEntryHandler
 }
 
 // buildFeatures constructs each feature's service and handler, dependencies first.
@@ -70,6 +73,7 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 	journal := ledger.NewJournal(a.Feed, a.Companies)
 	products := catalog.NewService(a.Feed, contacts, accounts)
 	numbers := numbering.NewService(a.Feed, a.Companies)
+	timeEntries := timeentry.NewService(a.Feed, a.Companies, sites)
 	documents := document.NewService(document.Dependencies{
 		Feed:      a.Feed,
 		Companies: a.Companies,
@@ -99,5 +103,6 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		sampleHandler:      sampleproject.NewHandler(sampleproject.NewService(a.Feed)),
 		siteHandler:        site.NewHandler(sites),
 		templateHandler:    template.NewHandler(templates),
+		timeEntryHandler:   timeentry.NewHandler(timeEntries),
 	}, nil
 }

@@ -8,7 +8,7 @@ const buildQueryKey = key => `query/${key}`;
 
 /**
  * The stored data of one account: a database for each entity type with a row
- * for each record, and one for the outbox, the feed cursor and query results.
+ * for each record, and one for the outbox, the feed cursor, the timer and query results.
  */
 export const createAccountStorage = (openDatabase, companyId) => {
   const account = openDatabase(`corbel-${companyId}`);
@@ -35,6 +35,13 @@ export const createAccountStorage = (openDatabase, companyId) => {
     },
 
     writeFeed: feed => account.writeValues({ feed }),
+
+    async readTimer() {
+      const [timer] = await account.readValues(['timer']);
+      return timer;
+    },
+
+    writeTimer: timer => account.writeValues({ timer }),
 
     async readOutbox() {
       const [mutationIds = []] = await account.readValues(['outbox']);

@@ -1,0 +1,109 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { selectRecords } from '../records/recordsSelectors';
+import { getBillingStatus, isUnbilled } from './timeBilling';
+
+const selectTimeEntries = state => selectRecords(state, 'timeEntry');
+const selectArgument = (_state, argument) => argument;
+
+const compareStartDescending = (left, right) =>
+  left.start > right.start ? -1 : Number(left.start < right.start);
+
+export const selectEntriesByDate = createSelector(
+  [selectTimeEntries],
+  entries => {
+    const entriesByDate = {};
+    for (const entry of entries) {
+      entriesByDate[entry.date] ??= [];
+      entriesByDate[entry.date].push(entry);
+    }
+    return entriesByDate;
+  },
+);
+
+/** Newest first. */
+export const selectSortedEntries = createSelector(
+  [selectEntriesByDate],
+  entriesByDate =>
+    Object.keys(entriesByDate)
+      .sort()
+      .reverse()
+      .flatMap(date => [...entriesByDate[date]].sort(compareStartDescending)),
+);
+
+const canLeadToBilling = ({ type, cancelledAt, archivedAt }) =>
+  type !== 'creditNote' && !cancelledAt && !archivedAt;
+
+/** Maps a time entry's ID to the newest active document that has a line for it. */
+export const selectDocumentsByEntryId = createSelector(
+  [state => selectRecords(state, 'document')],
+  documents =>
+    new Map(
+      documents
+        .filter(
+          document =>
+            document.timeEntryIds?.length && canLeadToBilling(document),
+        )
+        .sort(
+          (left, right) =>
+            Date.parse(left.createdAt) - Date.parse(right.createdAt),
+        )
+        .flatMap(document => document.timeEntryIds.map(id => [id, document])),
+    ),
+);
+
+export const selectBillingStatus = (state, entry) =>
+  getBillingStatus(entry, selectDocumentsByEntryId(state).get(entry.id));
+
+/** Entries that are to be billed and are on no finalized invoice; newest first. */
+export const selectUnbilledEntries = createSelector(
+  [selectSortedEntries, selectDocumentsByEntryId],
+  (entries, documentsByEntryId) =>
+    entries.filter(entry =>
+      isUnbilled(getBillingStatus(entry, documentsByEntryId.get(entry.id))),
+    ),
+);
+
+/**
+ * Sums the unbilled entries by the document that has them, or else by their site.
+ *
+ * @returns {{id: string, siteId: string | null, document?: object, minutes: number}[]} Largest first.
+ */
+export const selectUnbilledGroups = createSelector(
+  [selectUnbilledEntries, selectDocumentsByEntryId],
+  (entries, documentsByEntryId) => {
+    const groupsById = {};
+    for (const entry of entries) {
+      const document = documentsByEntryId.get(entry.id);
+      const id = document?.id ?? entry.siteId ?? 'noSite';
+      groupsById[id] ??= { id, siteId: entry.siteId, document, minutes: 0 };
+      groupsById[id].minutes += entry.minutes;
+    }
+    return Object.values(groupsById).sort(
+      (left, right) => right.minutes - left.minutes,
+    );
+  },
+);
+
+/** `(state, {siteId, worker, billing})`; newest first. */
+export const selectFilteredEntries = createSelector(
+  [selectSortedEntries, selectDocumentsByEntryId, selectArgument],
+  (entries, documentsByEntryId, { siteId, worker, billing }) => {
+    const matchesBilling = entry => {
+      const status = getBillingStatus(entry, documentsByEntryId.get(entry.id));
+      return billing === 'notBilled' ? isUnbilled(status) : status === billing;
+    };
+    return entries.filter(
+      entry =>
+        (!siteId || entry.siteId === siteId) &&
+        (!worker || entry.worker === worker) &&
+        (!billing || matchesBilling(entry)),
+    );
+  },
+);
+
+/** `(state, 'worker' | 'activity')`: the field's distinct values, most recently used first. */
+export const selectUsedValues = createSelector(
+  [selectSortedEntries, selectArgument],
+  (entries, field) =>
+    [...new Set(entries.map(entry => entry[field]))].filter(Boolean),
+);
