@@ -1,6 +1,7 @@
 import { contactCommands } from '../features/contacts/contactCommands';
 import { documentCommands } from '../features/documents/documentCommands';
 import { paymentCommands } from '../features/payments/paymentCommands';
+import { siteCommands } from '../features/sites/siteCommands';
 
 /**
  * A server action that queues in the outbox like an edit.
@@ -33,4 +34,5 @@ export const commands = {
   ...contactCommands,
   ...documentCommands,
   ...paymentCommands,
+  ...siteCommands,
 };

@@ -1,0 +1,48 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { createSearchFilter } from '../../utils/search';
+import { sortByName } from '../../utils/sorting';
+import { selectSortedDocuments } from '../documents/documentsSelectors';
+import { selectRecords } from '../records/recordsSelectors';
+
+export const selectSortedSites = createSelector(
+  [state => selectRecords(state, 'site')],
+  sortByName,
+);
+
+export const selectActiveSites = createSelector([selectSortedSites], sites =>
+  sites.filter(site => !site.isArchived),
+);
+
+/** Archived sites come last. */
+export const selectContactSites = createSelector(
+  [state => selectSortedSites(state), (_state, contactId) => contactId],
+  (sites, contactId) =>
+    sites
+      .filter(site => site.contactId === contactId)
+      .sort((first, second) => first.isArchived - second.isArchived),
+);
+
+/** The active sites that suit a contact: its own, then those of no contact. Without a contact, all. */
+export const selectSelectableSites = createSelector(
+  [state => selectActiveSites(state), (_state, contactId) => contactId],
+  (sites, contactId) =>
+    contactId
+      ? [
+          ...sites.filter(site => site.contactId === contactId),
+          ...sites.filter(site => !site.contactId),
+        ]
+      : sites,
+);
+
+export const selectSiteDocuments = createSelector(
+  [state => selectSortedDocuments(state), (_state, siteId) => siteId],
+  (documents, siteId) =>
+    documents.filter(document => document.siteId === siteId),
+);
+
+export const searchSites = createSearchFilter(({ name, address }) => [
+  name,
+  address.street,
+  address.zip,
+  address.city,
+]);
