@@ -94,6 +94,54 @@ components:
             - createdAt
             - updatedAt
           type: object
+    AccountAssignment:
+      allOf:
+        - $ref: '#/components/schemas/AccountAssignmentInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - id
+            - version
+            - createdAt
+            - updatedAt
+            - role
+            - vatRate
+            - accountId
+          type: object
+    AccountAssignmentInput:
+      properties:
+        accountId:
+          $ref: '#/components/schemas/Uuid'
+        role:
+          $ref: '#/components/schemas/PostingRole'
+        vatRate:
+          allOf:
+            - $ref: '#/components/schemas/NullablePercentage'
+          description: Null in the role's default, which covers every rate without an assignment.
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - role
+        - accountId
+      type: object
+    AccountAssignmentPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/AccountAssignment'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     AccountInput:
       properties:
         name:
@@ -157,6 +205,143 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    Bill:
+      allOf:
+        - $ref: '#/components/schemas/BillInput'
+        - properties:
+            balance:
+              $ref: '#/components/schemas/Amount'
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            grossTotal:
+              $ref: '#/components/schemas/Amount'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            netTotal:
+              $ref: '#/components/schemas/Amount'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - id
+            - version
+            - createdAt
+            - updatedAt
+            - date
+            - dueDate
+            - description
+            - reference
+            - contactId
+            - siteId
+            - purchaseOrderId
+            - isReverseCharge
+            - isOpeningBalance
+            - lines
+            - payments
+            - receiptUrls
+            - netTotal
+            - grossTotal
+            - balance
+          type: object
+    BillInput:
+      properties:
+        contactId:
+          $ref: '#/components/schemas/NullableUuid'
+        date:
+          $ref: '#/components/schemas/Date'
+        description:
+          $ref: '#/components/schemas/Name'
+        dueDate:
+          $ref: '#/components/schemas/NullableDate'
+        isOpeningBalance:
+          description: Unpaid when the books were opened. It posts to opening balances, not to expenses.
+          type: boolean
+        isReverseCharge:
+          description: The company owes the VAT to the tax office and pays the supplier the net.
+          type: boolean
+        lines:
+          items:
+            $ref: '#/components/schemas/BillLine'
+          maxItems: 100
+          minItems: 1
+          type: array
+        payments:
+          items:
+            $ref: '#/components/schemas/BillPayment'
+          maxItems: 100
+          type: array
+        purchaseOrderId:
+          $ref: '#/components/schemas/NullableUuid'
+        receiptUrls:
+          items:
+            $ref: '#/components/schemas/MediaUrl'
+          maxItems: 10
+          type: array
+        reference:
+          allOf:
+            - $ref: '#/components/schemas/ShortText'
+          description: The supplier's invoice or receipt number.
+        siteId:
+          $ref: '#/components/schemas/NullableUuid'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - date
+        - description
+        - lines
+      type: object
+    BillLine:
+      description: The amounts as the supplier states them. Both are negative on a supplier's credit.
+      properties:
+        accountId:
+          allOf:
+            - $ref: '#/components/schemas/NullableUuid'
+          description: An expense or asset account. Null selects the account assigned to the expense role.
+        net:
+          $ref: '#/components/schemas/Amount'
+        vat:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          x-omitempty: false
+          x-omitzero: false
+        vatRate:
+          allOf:
+            - $ref: '#/components/schemas/Percentage'
+          x-omitempty: false
+          x-omitzero: false
+      required:
+        - net
+      type: object
+    BillPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Bill'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    BillPayment:
+      properties:
+        amount:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: Negative for a refund from the supplier.
+        date:
+          $ref: '#/components/schemas/Date'
+        id:
+          $ref: '#/components/schemas/Uuid'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+      required:
+        - id
+        - date
+        - amount
+        - method
+      type: object
     BlockStyle:
       additionalProperties: false
       description: Lengths are points. Nested blocks inherit fontSize, weight, color and align.
@@ -290,6 +475,9 @@ components:
         - properties:
             createdAt:
               $ref: '#/components/schemas/Timestamp'
+            hasPostings:
+              description: True from the first journal entry on, when the currency is fixed.
+              type: boolean
             id:
               $ref: '#/components/schemas/Uuid'
             isSetupComplete:
@@ -327,7 +515,10 @@ components:
             - id
             - createdAt
             - updatedAt
+            - datevAdviserNumber
+            - datevClientNumber
             - isSetupComplete
+            - hasPostings
           type: object
     CompanyInput:
       properties:
@@ -348,6 +539,18 @@ components:
         currency:
           pattern: ^[A-Z]{3}$
           type: string
+        datevAdviserNumber:
+          maximum: 9999999
+          minimum: 1001
+          nullable: true
+          type: integer
+          x-go-type-skip-optional-pointer: false
+        datevClientNumber:
+          maximum: 99999
+          minimum: 1
+          nullable: true
+          type: integer
+          x-go-type-skip-optional-pointer: false
         defaultVat:
           description: The first rate is the default.
           items:
@@ -880,6 +1083,10 @@ components:
       type: object
     JournalEntry:
       properties:
+        billId:
+          $ref: '#/components/schemas/NullableUuid'
+        createdAt:
+          $ref: '#/components/schemas/Timestamp'
         date:
           $ref: '#/components/schemas/Date'
         description:
@@ -888,18 +1095,31 @@ components:
           $ref: '#/components/schemas/NullableUuid'
         id:
           $ref: '#/components/schemas/Uuid'
+        isReversed:
+          type: boolean
         lines:
           items:
             $ref: '#/components/schemas/JournalLine'
           type: array
+        manualEntryId:
+          $ref: '#/components/schemas/NullableUuid'
         paymentId:
           $ref: '#/components/schemas/NullableUuid'
+        reversedEntryId:
+          allOf:
+            - $ref: '#/components/schemas/NullableUuid'
+          description: The entry that this one reverses.
       required:
         - id
         - date
+        - createdAt
         - description
         - documentId
         - paymentId
+        - billId
+        - manualEntryId
+        - reversedEntryId
+        - isReversed
         - lines
       type: object
     JournalEntryPage:
@@ -947,6 +1167,76 @@ components:
       required:
         - subject
         - message
+      type: object
+    ManualEntry:
+      allOf:
+        - $ref: '#/components/schemas/ManualEntryInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - id
+            - version
+            - createdAt
+            - updatedAt
+            - date
+            - description
+            - reference
+            - isOpeningBalance
+            - lines
+          type: object
+    ManualEntryInput:
+      properties:
+        date:
+          $ref: '#/components/schemas/Date'
+        description:
+          $ref: '#/components/schemas/Name'
+        isOpeningBalance:
+          description: The difference between debits and credits posts to the opening balance account.
+          type: boolean
+        lines:
+          items:
+            $ref: '#/components/schemas/ManualEntryLine'
+          maxItems: 500
+          type: array
+        reference:
+          $ref: '#/components/schemas/ShortText'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - date
+        - description
+        - lines
+      type: object
+    ManualEntryLine:
+      properties:
+        accountId:
+          $ref: '#/components/schemas/Uuid'
+        credit:
+          $ref: '#/components/schemas/Amount'
+        debit:
+          $ref: '#/components/schemas/Amount'
+      required:
+        - accountId
+        - debit
+        - credit
+      type: object
+    ManualEntryPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ManualEntry'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
       type: object
     Measurement:
       allOf:
@@ -1545,6 +1835,25 @@ components:
         - item
         - text
       type: string
+    PostingRole:
+      enum:
+        - bank
+        - cash
+        - receivables
+        - payables
+        - revenue
+        - reverseChargeRevenue
+        - exemptRevenue
+        - outputVat
+        - inputVat
+        - reverseChargeOutputVat
+        - reverseChargeInputVat
+        - cashDiscount
+        - badDebt
+        - feeIncome
+        - expense
+        - openingBalance
+      type: string
     Preview:
       properties:
         conditions:
@@ -2027,6 +2336,14 @@ components:
         $ref: '#/components/schemas/MediaUrl'
       maxItems: 1000
       type: array
+    TaxCategory:
+      enum:
+        - sales
+        - reverseChargeSales
+        - exemptSales
+        - purchases
+        - reverseChargePurchases
+      type: string
     TaxTreatment:
       enum:
         - standard
@@ -2430,6 +2747,76 @@ info:
   version: 1.0.0
 openapi: 3.0.3
 paths:
+  /account-assignments:
+    get:
+      operationId: listAccountAssignments
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountAssignmentPage'
+          description: One page of account assignments
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List account assignments
+      tags:
+        - ledger
+  /account-assignments/{id}:
+    delete:
+      operationId: deleteAccountAssignment
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete the assignment of one VAT rate
+      tags:
+        - ledger
+    get:
+      operationId: getAccountAssignment
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountAssignment'
+          description: The account assignment
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one account assignment
+      tags:
+        - ledger
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putAccountAssignment
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountAssignmentInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountAssignment'
+          description: The stored account assignment
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one account assignment; it applies to later postings
+      tags:
+        - ledger
   /accounts:
     get:
       operationId: listAccounts
@@ -2554,6 +2941,87 @@ paths:
       tags:
         - auth
       x-body-limit-mb: 1
+  /bills:
+    get:
+      operationId: listBills
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+        - in: query
+          name: siteId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+          x-go-type-skip-optional-pointer: false
+        - in: query
+          name: purchaseOrderId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+          x-go-type-skip-optional-pointer: false
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillPage'
+          description: One page of bills
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List bills
+      tags:
+        - bills
+  /bills/{id}:
+    delete:
+      operationId: deleteBill
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse the postings of one bill and remove it
+      tags:
+        - bills
+    get:
+      operationId: getBill
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bill'
+          description: The bill
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one bill
+      tags:
+        - bills
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putBill
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BillInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bill'
+          description: The stored bill
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one bill; a posting that changes is reversed and posted anew
+      tags:
+        - bills
   /company:
     get:
       operationId: getCompany
@@ -3078,6 +3546,48 @@ paths:
           schema:
             $ref: '#/components/schemas/Uuid'
           x-go-type-skip-optional-pointer: false
+        - in: query
+          name: billId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+          x-go-type-skip-optional-pointer: false
+        - in: query
+          name: startDate
+          schema:
+            $ref: '#/components/schemas/Date'
+        - in: query
+          name: endDate
+          schema:
+            $ref: '#/components/schemas/Date'
+        - description: Words that must all occur in the description, ignoring letter case.
+          in: query
+          name: search
+          schema:
+            maxLength: 200
+            type: string
+        - description: Entries with a line on this account.
+          in: query
+          name: accountId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+        - description: Entries with a line on an account of one of these types.
+          explode: false
+          in: query
+          name: accountTypes
+          schema:
+            items:
+              $ref: '#/components/schemas/AccountType'
+            type: array
+        - description: Entries with a line in this category, at vatRate if that is given.
+          in: query
+          name: taxCategory
+          schema:
+            $ref: '#/components/schemas/TaxCategory'
+        - in: query
+          name: vatRate
+          schema:
+            $ref: '#/components/schemas/Percentage'
+          x-go-type-skip-optional-pointer: false
       responses:
         "200":
           content:
@@ -3088,6 +3598,76 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: List journal entries, newest first
+      tags:
+        - ledger
+  /manual-entries:
+    get:
+      operationId: listManualEntries
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManualEntryPage'
+          description: One page of manual entries
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List manual entries
+      tags:
+        - ledger
+  /manual-entries/{id}:
+    delete:
+      operationId: deleteManualEntry
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse the posting of one manual entry and remove it
+      tags:
+        - ledger
+    get:
+      operationId: getManualEntry
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManualEntry'
+          description: The manual entry
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one manual entry
+      tags:
+        - ledger
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putManualEntry
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ManualEntryInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManualEntry'
+          description: The stored manual entry
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Post one manual entry; replacing it reverses the earlier posting
       tags:
         - ledger
   /measurements:

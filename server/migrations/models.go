@@ -2,6 +2,7 @@ package migrations
 
 import (
 	"corbel/server/internal/auth"
+	"corbel/server/internal/bill"
 	"corbel/server/internal/catalog"
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/company"
@@ -24,6 +25,7 @@ var models = []any{
 	&auth.Session{},
 	&auth.SignInCode{},
 	&auth.User{},
+	&bill.Bill{},
 	&catalog.Product{},
 	&changefeed.Change{},
 	&changefeed.CompanyRevision{},
@@ -38,6 +40,7 @@ var models = []any{
 	&ledger.Account{},
 	&ledger.JournalEntry{},
 	&ledger.JournalLine{},
+	&ledger.ManualEntry{},
 	&mail.OutgoingMail{},
 	&measurement.Measurement{},
 	&note.Note{},

@@ -112,6 +112,18 @@ components:
         lockDate:
           description: Nothing posts on or before this date.
           allOf: [{ $ref: '#/components/schemas/NullableDate' }]
+        datevAdviserNumber:
+          type: integer
+          minimum: 1001
+          maximum: 9999999
+          nullable: true
+          x-go-type-skip-optional-pointer: false
+        datevClientNumber:
+          type: integer
+          minimum: 1
+          maximum: 99999
+          nullable: true
+          x-go-type-skip-optional-pointer: false
         ignoredOpeningArea:
           description: Openings up to this size in square metres are not deducted.
           allOf: [{ $ref: '#/components/schemas/Decimal' }]
@@ -151,11 +163,17 @@ components:
               id,
               createdAt,
               updatedAt,
+              datevAdviserNumber,
+              datevClientNumber,
               isSetupComplete,
+              hasPostings,
             ]
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             createdAt: { $ref: '#/components/schemas/Timestamp' }
             updatedAt: { $ref: '#/components/schemas/Timestamp' }
+            hasPostings:
+              description: True from the first journal entry on, when the currency is fixed.
+              type: boolean
             isSetupComplete:
               type: boolean

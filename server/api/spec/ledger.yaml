@@ -70,6 +70,38 @@ paths:
           in: query
           x-go-type-skip-optional-pointer: false
           schema: { $ref: '#/components/schemas/Uuid' }
+        - name: billId
+          in: query
+          x-go-type-skip-optional-pointer: false
+          schema: { $ref: '#/components/schemas/Uuid' }
+        - name: startDate
+          in: query
+          schema: { $ref: '#/components/schemas/Date' }
+        - name: endDate
+          in: query
+          schema: { $ref: '#/components/schemas/Date' }
+        - name: search
+          in: query
+          description: Words that must all occur in the description, ignoring letter case.
+          schema: { type: string, maxLength: 200 }
+        - name: accountId
+          in: query
+          description: Entries with a line on this account.
+          schema: { $ref: '#/components/schemas/Uuid' }
+        - name: accountTypes
+          in: query
+          description: Entries with a line on an account of one of these types.
+          explode: false
+          schema:
+            { type: array, items: { $ref: '#/components/schemas/AccountType' } }
+        - name: taxCategory
+          in: query
+          description: Entries with a line in this category, at vatRate if that is given.
+          schema: { $ref: '#/components/schemas/TaxCategory' }
+        - name: vatRate
+          in: query
+          x-go-type-skip-optional-pointer: false
+          schema: { $ref: '#/components/schemas/Percentage' }
       responses:
         '200':
           description: One page of journal entries
@@ -110,6 +142,16 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Account' }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    TaxCategory:
+      type: string
+      enum:
+        [
+          sales,
+          reverseChargeSales,
+          exemptSales,
+          purchases,
+          reverseChargePurchases,
+        ]
     JournalLine:
       type: object
       required: [accountId, debit, credit, vatRate, openItemId]
@@ -123,7 +165,20 @@ components:
           allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
     JournalEntry:
       type: object
-      required: [id, date, description, documentId, paymentId, lines]
+      required:
+        [
+          id,
+          date,
+          createdAt,
+          description,
+          documentId,
+          paymentId,
+          billId,
+          manualEntryId,
+          reversedEntryId,
+          isReversed,
+          lines,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         date: { $ref: '#/components/schemas/Date' }
@@ -131,6 +186,14 @@ components:
           type: string
         documentId: { $ref: '#/components/schemas/NullableUuid' }
         paymentId: { $ref: '#/components/schemas/NullableUuid' }
+        billId: { $ref: '#/components/schemas/NullableUuid' }
+        manualEntryId: { $ref: '#/components/schemas/NullableUuid' }
+        reversedEntryId:
+          description: The entry that this one reverses.
+          allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
+        isReversed:
+          type: boolean
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
         lines:
           type: array
           items: { $ref: '#/components/schemas/JournalLine' }

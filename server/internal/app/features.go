@@ -3,6 +3,7 @@ package app
 import (
 	"corbel/server/api"
 	"corbel/server/internal/auth"
+	"corbel/server/internal/bill"
 	"corbel/server/internal/catalog"
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/company"
@@ -24,6 +25,7 @@ import (
 // The aliases give the embedded handlers distinct field names.
 type (
 	authHandler        = auth.Handler
+	billHandler        = bill.Handler
 	catalogHandler     = catalog.Handler
 	companyHandler     = company.Handler
 	contactHandler     = contact.Handler
@@ -45,6 +47,7 @@ type (
 type handlers struct {
 	httpapi.HealthHandler
 	*authHandler
+	*billHandler
 	*catalogHandler
 	*companyHandler
 	*contactHandler
@@ -86,9 +89,19 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		Mailer:    a.Mailer,
 	})
 	payments := payment.NewService(a.Feed, a.Companies, documents, journal)
+	bills := bill.NewService(bill.Dependencies{
+		Feed:      a.Feed,
+		Companies: a.Companies,
+		Contacts:  contacts,
+		Sites:     sites,
+		Documents: documents,
+		Accounts:  accounts,
+		Journal:   journal,
+	})
 
 	return &handlers{
 		authHandler:        auth.NewHandler(a.Auth),
+		billHandler:        bill.NewHandler(bills),
 		catalogHandler:     catalog.NewHandler(products),
 		companyHandler:     company.NewHandler(a.Companies),
 		contactHandler:     contact.NewHandler(contacts),

@@ -59,6 +59,8 @@ func decodeCompany(id uuid.UUID, input *api.CompanyInput) *Company {
 	company.BankCode = input.BankCode
 	company.LogoURL = input.LogoURL
 	company.LockDate = input.LockDate
+	company.DatevAdviserNumber = input.DatevAdviserNumber
+	company.DatevClientNumber = input.DatevClientNumber
 	company.IgnoredOpeningArea = input.IgnoredOpeningArea
 	company.Currency = cmp.Or(input.Currency, company.Currency)
 	company.Locale = cmp.Or(input.Locale, company.Locale)
@@ -114,6 +116,9 @@ func encodeCompany(company *Company) api.Company {
 		ChartTemplate:      api.ChartTemplate(company.ChartTemplate),
 		LockDate:           company.LockDate,
 		IgnoredOpeningArea: company.IgnoredOpeningArea,
+		DatevAdviserNumber: company.DatevAdviserNumber,
+		DatevClientNumber:  company.DatevClientNumber,
+		HasPostings:        company.HasPostings,
 		IsSetupComplete:    company.IsSetupComplete,
 		DunningLevels: httpapi.ConvertSlice(company.DunningLevels, func(level DunningLevel) api.DunningLevel {
 			return api.DunningLevel(level)

@@ -40,7 +40,11 @@ type Company struct {
 	ChartTemplate      string
 	LockDate           *civil.Date
 	IgnoredOpeningArea decimal.Decimal `gorm:"type:numeric"`
+	DatevAdviserNumber *int
+	DatevClientNumber  *int
 	IsSetupComplete    bool
+	// HasPostings is set by the first journal entry, and fixes the currency.
+	HasPostings bool
 }
 
 // Address is a postal address. Country is an ISO 3166-1 alpha-2 code.

@@ -14,7 +14,7 @@ import (
 
 func prepareCompany(tx *changefeed.Tx, company, stored *Company) error {
 	company.Name, company.Email = strings.TrimSpace(company.Name), strings.TrimSpace(company.Email)
-	company.IsSetupComplete = true
+	company.IsSetupComplete, company.HasPostings = true, stored.HasPostings
 
 	if company.Name == "" {
 		return apperror.NewInvalidField("name", "Enter your company's name.")
@@ -24,6 +24,10 @@ func prepareCompany(tx *changefeed.Tx, company, stored *Company) error {
 	}
 	if _, err := currency.ParseISO(company.Currency); err != nil {
 		return apperror.NewInvalidField("currency", "Choose a currency such as EUR or GBP.")
+	}
+	if stored.HasPostings && company.Currency != stored.Currency {
+		message := fmt.Sprintf("Your books already have entries in %s, so the currency can't change.", stored.Currency)
+		return apperror.NewInvalidField("currency", message)
 	}
 	if _, err := time.LoadLocation(company.TimeZone); err != nil || company.TimeZone == "Local" {
 		return apperror.NewInvalidField("timeZone", "Choose a time zone such as Europe/Berlin.")

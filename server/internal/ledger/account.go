@@ -3,6 +3,7 @@ package ledger
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -40,9 +41,10 @@ type Account struct {
 // UsageCheck reports whether any record refers to the account.
 type UsageCheck func(tx *changefeed.Tx, accountID uuid.UUID) (bool, error)
 
-// Accounts stores the charts of accounts.
+// Accounts stores the charts of accounts and their assignments.
 type Accounts struct {
 	*collection.Collection[*Account]
+	Assignments *collection.Collection[*AccountAssignment]
 	usageChecks []UsageCheck
 }
 
@@ -57,6 +59,12 @@ func NewAccounts(feed *changefeed.Feed, companies *company.Service) *Accounts {
 		BeforePut:       accounts.prepareAccount,
 		BeforeDelete:    accounts.checkDeletable,
 	})
+	accounts.Assignments = collection.New(feed, collection.Options[*AccountAssignment]{
+		EntityType:   "accountAssignment",
+		Label:        "account assignment",
+		BeforePut:    accounts.prepareAssignment,
+		BeforeDelete: checkAssignmentDeletable,
+	})
 	companies.OnSave(accounts.applyChartTemplate)
 	return accounts
 }
@@ -64,6 +72,29 @@ func NewAccounts(feed *changefeed.Feed, companies *company.Service) *Accounts {
 // AddUsageCheck protects the accounts for which check is true from deletion and changes of type.
 func (a *Accounts) AddUsageCheck(check UsageCheck) {
 	a.usageChecks = append(a.usageChecks, check)
+}
+
+// CheckPostable returns an error on field unless a user may direct postings to the account: it must
+// exist, not be the account of a control role, and have one of allowedTypes if any are given.
+func (a *Accounts) CheckPostable(tx *changefeed.Tx, field string, accountID uuid.UUID, allowedTypes ...AccountType) error {
+	account, err := a.Find(tx, accountID)
+	if apperror.HasCode(err, apperror.CodeNotFound) {
+		return apperror.NewInvalidField(field, "The selected account doesn't exist.")
+	}
+	if err != nil {
+		return err
+	}
+	if len(allowedTypes) > 0 && !slices.Contains(allowedTypes, account.Type) {
+		return apperror.NewInvalidField(field, fmt.Sprintf("Choose an account of the type “%s”.", allowedTypes[0]))
+	}
+	isControlAccount, err := database.HasRows(a.Assignments.Select(tx).Where("account_id = ? AND role IN ?", accountID, controlRoles))
+	if err != nil {
+		return fmt.Errorf("check assignments of account %s: %w", accountID, err)
+	}
+	if isControlAccount {
+		return apperror.NewInvalidField(field, fmt.Sprintf("“%s” changes only through invoices, bills and their payments.", account.Name))
+	}
+	return nil
 }
 
 func (a *Accounts) prepareAccount(tx *changefeed.Tx, account, stored *Account) error {

@@ -1,11 +1,17 @@
 package ledger
 
 import (
+	"cmp"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
+
+	"corbel/server/internal/apperror"
+	"corbel/server/internal/changefeed"
+	"corbel/server/internal/collection"
 )
 
 // Role is the purpose of a journal line, which an assignment maps to an account.
@@ -34,14 +40,80 @@ const (
 	RoleManual Role = "manual"
 )
 
+// accountTypesByRole holds the type of account that each assignable role needs.
+var accountTypesByRole = map[Role]AccountType{
+	RoleBank: TypeAsset, RoleCash: TypeAsset, RoleReceivables: TypeAsset,
+	RolePayables: TypeLiability, RoleOpeningBalance: TypeEquity,
+	RoleRevenue: TypeRevenue, RoleReverseChargeRevenue: TypeRevenue, RoleExemptRevenue: TypeRevenue,
+	RoleCashDiscount: TypeRevenue, RoleFeeIncome: TypeRevenue,
+	RoleExpense: TypeExpense, RoleBadDebt: TypeExpense,
+	RoleOutputVat: TypeTax, RoleInputVat: TypeTax, RoleReverseChargeOutputVat: TypeTax, RoleReverseChargeInputVat: TypeTax,
+}
+
+// controlRoles have accounts that take no other postings, so that they equal the open items and the unpaid bills.
+var controlRoles = []Role{RoleReceivables, RolePayables}
+
+// rateRoles can have an assignment for each VAT rate.
+var rateRoles = []Role{RoleRevenue, RoleCashDiscount, RoleBadDebt, RoleOutputVat, RoleInputVat}
+
 // AccountAssignment names the account to which a role posts.
 type AccountAssignment struct {
-	CompanyID uuid.UUID `gorm:"type:uuid;primaryKey"`
-	Role      Role      `gorm:"primaryKey"`
-	// VatRate has no trailing zeros. It is empty in the role's default assignment, which always
-	// exists and covers every rate that has none of its own.
-	VatRate   string    `gorm:"primaryKey"`
-	AccountID uuid.UUID `gorm:"type:uuid;not null"`
+	collection.Base
+	Role Role `gorm:"not null"`
+	// VatRate is nil in the role's default assignment, which always exists and covers every rate
+	// that has none of its own.
+	VatRate   *decimal.Decimal `gorm:"type:numeric"`
+	AccountID uuid.UUID        `gorm:"type:uuid;not null"`
+}
+
+func (a *Accounts) prepareAssignment(tx *changefeed.Tx, assignment, stored *AccountAssignment) error {
+	if err := checkAssignmentKey(tx, assignment, stored); err != nil {
+		return err
+	}
+	if stored != nil && stored.AccountID == assignment.AccountID {
+		return nil
+	}
+	if err := a.CheckPostable(tx, "accountId", assignment.AccountID, accountTypesByRole[assignment.Role]); err != nil {
+		return err
+	}
+	if stored == nil || !slices.Contains(controlRoles, assignment.Role) {
+		return nil
+	}
+	isPosted, err := hasJournalLines(tx, stored.AccountID)
+	if err != nil {
+		return err
+	}
+	if isPosted {
+		return apperror.NewInvalidField("accountId", "The current account already has entries. Change its number or name instead.")
+	}
+	return a.rejectIfUsed(tx, assignment.AccountID, apperror.NewInvalidField("accountId", "Choose an account that nothing else uses."))
+}
+
+func checkAssignmentKey(tx *changefeed.Tx, assignment, stored *AccountAssignment) error {
+	if stored != nil {
+		if assignment.getKey() != stored.getKey() {
+			return apperror.NewInvalidField("role", "Only the account of an assignment can change.")
+		}
+		return nil
+	}
+	if assignment.VatRate != nil && !slices.Contains(rateRoles, assignment.Role) {
+		return apperror.NewInvalidField("vatRate", "This kind of posting has one account for all VAT rates.")
+	}
+	index, err := loadAssignments(tx.DB, tx.CompanyID)
+	if err != nil {
+		return err
+	}
+	if _, isAssigned := index[assignment.getKey()]; isAssigned {
+		return apperror.NewInvalidField("vatRate", "This already has an account. Change that assignment instead.")
+	}
+	return nil
+}
+
+func checkAssignmentDeletable(_ *changefeed.Tx, stored *AccountAssignment) error {
+	if stored.VatRate == nil {
+		return apperror.NewConflict(apperror.CodeRecordInUse, "Postings need this assignment. Choose another account instead.")
+	}
+	return nil
 }
 
 type assignmentKey struct {
@@ -49,25 +121,32 @@ type assignmentKey struct {
 	vatRate string
 }
 
+func (a *AccountAssignment) getKey() assignmentKey {
+	return assignmentKey{a.Role, formatRate(a.VatRate)}
+}
+
+// formatRate returns vatRate without trailing zeros, or "" for nil.
+func formatRate(vatRate *decimal.Decimal) string {
+	if vatRate == nil {
+		return ""
+	}
+	return vatRate.String()
+}
+
 type assignmentIndex map[assignmentKey]uuid.UUID
 
 func loadAssignments(db *gorm.DB, companyID uuid.UUID) (assignmentIndex, error) {
 	var assignments []AccountAssignment
-	if err := db.Where("company_id = ?", companyID).Find(&assignments).Error; err != nil {
+	if err := db.Select("role", "vat_rate", "account_id").Where("company_id = ?", companyID).Find(&assignments).Error; err != nil {
 		return nil, fmt.Errorf("load account assignments: %w", err)
 	}
 	index := make(assignmentIndex, len(assignments))
 	for _, assignment := range assignments {
-		index[assignmentKey{assignment.Role, assignment.VatRate}] = assignment.AccountID
+		index[assignment.getKey()] = assignment.AccountID
 	}
 	return index, nil
 }
 
 func (index assignmentIndex) getAccountID(role Role, vatRate *decimal.Decimal) uuid.UUID {
-	if vatRate != nil {
-		if accountID, isAssigned := index[assignmentKey{role, vatRate.String()}]; isAssigned {
-			return accountID
-		}
-	}
-	return index[assignmentKey{role: role}]
+	return cmp.Or(index[assignmentKey{role, formatRate(vatRate)}], index[assignmentKey{role: role}])
 }

@@ -5,7 +5,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
+	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
@@ -32,8 +32,13 @@ func (a *Accounts) applyChartTemplate(tx *changefeed.Tx, saved, previous *compan
 		return fmt.Errorf("load accounts: %w", err)
 	}
 
+	assigned, err := loadAssignments(tx.DB, tx.CompanyID)
+	if err != nil {
+		return err
+	}
+
 	var created []*Account
-	var assignments []AccountAssignment
+	var assignments []*AccountAssignment
 	for _, definition := range chartAccounts {
 		index := slices.IndexFunc(existing, func(account *Account) bool { return account.TemplateKey == definition.generalNumber })
 		if index >= 0 {
@@ -43,8 +48,8 @@ func (a *Accounts) applyChartTemplate(tx *changefeed.Tx, saved, previous *compan
 		} else if definition.isPartOf(template) {
 			account := definition.buildAccount(template)
 			created = append(created, account)
-			if definition.role != "" {
-				assignments = append(assignments, AccountAssignment{tx.CompanyID, definition.role, definition.vatRate, account.ID})
+			if _, isAssigned := assigned[assignmentKey{definition.role, definition.vatRate}]; definition.role != "" && !isAssigned {
+				assignments = append(assignments, definition.buildAssignment(account.ID))
 			}
 		}
 	}
@@ -55,10 +60,7 @@ func (a *Accounts) applyChartTemplate(tx *changefeed.Tx, saved, previous *compan
 	if err := a.Insert(tx, created...); err != nil {
 		return err
 	}
-	if len(assignments) == 0 {
-		return nil
-	}
-	return tx.DB.Clauses(clause.OnConflict{DoNothing: true}).Create(assignments).Error
+	return a.Assignments.Insert(tx, assignments...)
 }
 
 // renumberAccount gives account its number in template, and its name unless the user renamed it.
@@ -108,4 +110,12 @@ func (c chartAccount) buildAccount(template string) *Account {
 		account.Number, account.Name = c.generalNumber, c.englishName
 	}
 	return account
+}
+
+func (c chartAccount) buildAssignment(accountID uuid.UUID) *AccountAssignment {
+	assignment := &AccountAssignment{Base: collection.Base{ID: uuid.New()}, Role: c.role, AccountID: accountID}
+	if c.vatRate != "" {
+		assignment.VatRate = new(decimal.RequireFromString(c.vatRate))
+	}
+	return assignment
 }

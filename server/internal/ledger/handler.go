@@ -10,16 +10,20 @@ import (
 	"corbel/server/internal/httpapi"
 )
 
-// Handler serves /accounts and /journal-entries.
+// Handler serves accounts, their assignments, manual entries and the journal.
 type Handler struct {
-	accounts *Accounts
-	journal  *Journal
+	accounts      *Accounts
+	journal       *Journal
+	manualEntries *ManualEntries
 }
 
-// NewHandler returns the handler and adds accounts to the change feed.
+// NewHandler returns the handler and adds its collections to the change feed.
 func NewHandler(accounts *Accounts, journal *Journal) *Handler {
+	manualEntries := newManualEntries(accounts, journal)
 	accounts.RegisterFeed(func(account *Account) any { return encodeAccount(account) })
-	return &Handler{accounts: accounts, journal: journal}
+	accounts.Assignments.RegisterFeed(func(assignment *AccountAssignment) any { return encodeAssignment(assignment) })
+	manualEntries.RegisterFeed(func(entry *ManualEntry) any { return encodeManualEntry(entry) })
+	return &Handler{accounts: accounts, journal: journal, manualEntries: manualEntries}
 }
 
 // ListAccounts implements GET /accounts.
@@ -62,8 +66,17 @@ func (h *Handler) DeleteAccount(ctx context.Context, request api.DeleteAccountRe
 // ListJournalEntries implements GET /journal-entries.
 func (h *Handler) ListJournalEntries(ctx context.Context, request api.ListJournalEntriesRequestObject) (api.ListJournalEntriesResponseObject, error) {
 	params := request.Params
-	query := EntryQuery{Limit: params.Limit, Cursor: params.Cursor}
-	query.Filter = collection.FilterByExample(&JournalEntry{DocumentID: params.DocumentID})
+	query := EntryQuery{Limit: params.Limit, Cursor: params.Cursor, Filter: EntryFilter{
+		DocumentID:   params.DocumentID,
+		BillID:       params.BillID,
+		StartDate:    params.StartDate,
+		EndDate:      params.EndDate,
+		Search:       params.Search,
+		AccountID:    params.AccountID,
+		AccountTypes: httpapi.ConvertSlice(params.AccountTypes, func(value api.AccountType) AccountType { return AccountType(value) }),
+		TaxCategory:  TaxCategory(params.TaxCategory),
+		VatRate:      params.VatRate,
+	}}
 	page, err := h.journal.List(ctx, httpapi.GetCompanyID(ctx), query)
 	if err != nil {
 		return nil, err
@@ -94,12 +107,17 @@ func encodeAccount(account *Account) api.Account {
 
 func encodeEntry(entry *JournalEntry) api.JournalEntry {
 	return api.JournalEntry{
-		ID:          entry.ID,
-		Date:        entry.Date,
-		Description: entry.Description,
-		DocumentID:  entry.DocumentID,
-		PaymentID:   entry.PaymentID,
-		Lines:       httpapi.ConvertSlice(entry.Lines, encodeLine),
+		ID:              entry.ID,
+		Date:            entry.Date,
+		Description:     entry.Description,
+		DocumentID:      entry.DocumentID,
+		PaymentID:       entry.PaymentID,
+		BillID:          entry.BillID,
+		ManualEntryID:   entry.ManualEntryID,
+		ReversedEntryID: entry.ReversedEntryID,
+		IsReversed:      entry.IsReversed,
+		CreatedAt:       entry.CreatedAt,
+		Lines:           httpapi.ConvertSlice(entry.Lines, encodeLine),
 	}
 }
 

@@ -1,33 +1,31 @@
 package ledger
 
 import (
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
-	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/civil"
 	"corbel/server/internal/company"
-	"corbel/server/internal/database"
 )
 
 // JournalEntry is a balanced set of lines. PostgreSQL rejects every change to a stored one.
 type JournalEntry struct {
 	CompanyID uuid.UUID `gorm:"type:uuid;primaryKey"`
 	// ID is a version 7 UUID, so the entries of one date sort in posting order.
-	ID          uuid.UUID  `gorm:"type:uuid;primaryKey"`
-	Date        civil.Date `gorm:"not null"`
-	Description string     `gorm:"not null"`
-	DocumentID  *uuid.UUID `gorm:"type:uuid"`
-	PaymentID   *uuid.UUID `gorm:"type:uuid"`
-	BillID      *uuid.UUID `gorm:"type:uuid"`
+	ID            uuid.UUID  `gorm:"type:uuid;primaryKey"`
+	Date          civil.Date `gorm:"not null"`
+	Description   string     `gorm:"not null"`
+	DocumentID    *uuid.UUID `gorm:"type:uuid"`
+	PaymentID     *uuid.UUID `gorm:"type:uuid"`
+	BillID        *uuid.UUID `gorm:"type:uuid"`
+	BillPaymentID *uuid.UUID `gorm:"type:uuid"`
+	ManualEntryID *uuid.UUID `gorm:"type:uuid"`
 	// ContactID and Reference name the other party and the voucher of an entry without a document.
 	ContactID *uuid.UUID `gorm:"type:uuid"`
 	Reference string     `gorm:"not null"`
-	IsManual  bool       `gorm:"not null"`
 	// ReversedEntryID names the entry that this one reverses. IsReversed is computed by Journal.List.
 	ReversedEntryID *uuid.UUID    `gorm:"type:uuid"`
 	IsReversed      bool          `gorm:"->;-:migration"`
@@ -55,26 +53,11 @@ func (l JournalLine) GetAmount() decimal.Decimal { return l.Debit.Sub(l.Credit) 
 
 // Journal appends and reads journal entries.
 type Journal struct {
-	feed *changefeed.Feed
+	feed      *changefeed.Feed
+	companies *company.Service
 }
 
-// NewJournal returns the journal and fixes the currency of each company that has an entry.
+// NewJournal returns the journal.
 func NewJournal(feed *changefeed.Feed, companies *company.Service) *Journal {
-	companies.OnSave(checkCurrencyChange)
-	return &Journal{feed: feed}
-}
-
-func checkCurrencyChange(tx *changefeed.Tx, saved, previous *company.Company) error {
-	if previous == nil || saved.Currency == previous.Currency {
-		return nil
-	}
-	hasEntries, err := database.HasRows(tx.DB.Model(&JournalEntry{}).Where("company_id = ?", tx.CompanyID))
-	if err != nil {
-		return fmt.Errorf("check for journal entries: %w", err)
-	}
-	if hasEntries {
-		message := fmt.Sprintf("Your books already have entries in %s, so the currency can't change.", previous.Currency)
-		return apperror.NewInvalidField("currency", message)
-	}
-	return nil
+	return &Journal{feed: feed, companies: companies}
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -11,14 +12,18 @@ import (
 	"corbel/server/internal/apperror"
 )
 
-const defaultPageLimit = 100
+const (
+	defaultPageLimit = 100
+	// lineBatchSize is the number of entries whose lines one statement reads.
+	lineBatchSize = 2000
+)
 
 // EntryQuery selects one page of the journal. Every field is optional.
 type EntryQuery struct {
 	Limit int
 	// Cursor is the ID of the last entry of the previous page.
 	Cursor string
-	Filter func(statement *gorm.DB) *gorm.DB
+	Filter EntryFilter
 }
 
 // EntryPage is one page of the journal. NextCursor is nil on the last page.
@@ -29,10 +34,7 @@ type EntryPage struct {
 
 // List returns entries with their lines, newest first.
 func (j *Journal) List(ctx context.Context, companyID uuid.UUID, query EntryQuery) (EntryPage, error) {
-	statement := j.feed.DB(ctx).Where("company_id = ?", companyID)
-	if query.Filter != nil {
-		statement = query.Filter(statement)
-	}
+	statement := query.Filter.selectEntries(j.feed.DB(ctx), companyID).Select("*, " + isReversedExpression + " AS is_reversed")
 	if query.Cursor != "" {
 		lastID, err := uuid.Parse(query.Cursor)
 		if err != nil {
@@ -50,6 +52,20 @@ func (j *Journal) List(ctx context.Context, companyID uuid.UUID, query EntryQuer
 		page = EntryPage{Items: page.Items[:limit], NextCursor: new(page.Items[limit-1].ID.String())}
 	}
 	return page, loadLines(j.feed.DB(ctx), companyID, page.Items)
+}
+
+// ListEntries returns every entry that matches filter with its lines, oldest first.
+func ListEntries(db *gorm.DB, companyID uuid.UUID, filter EntryFilter) ([]*JournalEntry, error) {
+	var entries []*JournalEntry
+	if err := filter.selectEntries(db, companyID).Order("date, id").Find(&entries).Error; err != nil {
+		return nil, fmt.Errorf("list journal entries: %w", err)
+	}
+	for batch := range slices.Chunk(entries, lineBatchSize) {
+		if err := loadLines(db, companyID, batch); err != nil {
+			return nil, err
+		}
+	}
+	return entries, nil
 }
 
 func loadLines(db *gorm.DB, companyID uuid.UUID, entries []*JournalEntry) error {

@@ -2,6 +2,8 @@ package ledger
 
 import (
 	"fmt"
+	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -12,13 +14,17 @@ import (
 	"corbel/server/internal/company"
 )
 
+var errPeriodLocked = apperror.NewInvalid("period_locked", "Your books are locked for this date. Choose a date after the lock date.")
+
 // Posting describes a journal entry whose accounts are not resolved yet.
 type Posting struct {
-	Date        civil.Date
-	Description string
-	DocumentID  *uuid.UUID
-	PaymentID   *uuid.UUID
-	BillID      *uuid.UUID
+	Date          civil.Date
+	Description   string
+	DocumentID    *uuid.UUID
+	PaymentID     *uuid.UUID
+	BillID        *uuid.UUID
+	BillPaymentID *uuid.UUID
+	ManualEntryID *uuid.UUID
 	// ContactID and Reference are needed only without DocumentID.
 	ContactID *uuid.UUID
 	Reference string
@@ -41,6 +47,11 @@ type PostingLine struct {
 	OpenItemID *uuid.UUID
 }
 
+// JoinDescription joins the parts of a description that are not empty.
+func JoinDescription(parts ...string) string {
+	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), " · ")
+}
+
 // GetFirstOpenDate returns date, or the day after the lock date of owner if date is locked.
 func GetFirstOpenDate(owner *company.Company, date civil.Date) civil.Date {
 	if owner.LockDate != nil && !date.After(*owner.LockDate) {
@@ -56,12 +67,20 @@ func (j *Journal) Post(tx *changefeed.Tx, owner *company.Company, posting Postin
 	if err != nil {
 		return err
 	}
-	return appendEntry(tx, owner, buildEntry(tx, posting, assignments))
+	entry := buildEntry(tx, posting, assignments)
+	if err := appendEntry(tx, owner, entry); err != nil {
+		return err
+	}
+	if owner.HasPostings || len(entry.Lines) == 0 {
+		return nil
+	}
+	owner.HasPostings = true
+	return j.companies.UpdateKeepingVersion(tx, owner, "has_postings")
 }
 
 func appendEntry(tx *changefeed.Tx, owner *company.Company, entry *JournalEntry) error {
 	if GetFirstOpenDate(owner, entry.Date) != entry.Date {
-		return apperror.NewInvalid("period_locked", "Your books are locked for this date. Choose a date after the lock date.")
+		return errPeriodLocked
 	}
 	if err := checkBalanced(entry); err != nil || len(entry.Lines) == 0 {
 		return err
@@ -89,16 +108,18 @@ func checkBalanced(entry *JournalEntry) error {
 
 func buildEntry(tx *changefeed.Tx, posting Posting, assignments assignmentIndex) *JournalEntry {
 	entry := &JournalEntry{
-		CompanyID:   tx.CompanyID,
-		ID:          uuid.Must(uuid.NewV7()),
-		Date:        posting.Date,
-		Description: posting.Description,
-		DocumentID:  posting.DocumentID,
-		PaymentID:   posting.PaymentID,
-		BillID:      posting.BillID,
-		ContactID:   posting.ContactID,
-		Reference:   posting.Reference,
-		CreatedAt:   tx.Now,
+		CompanyID:     tx.CompanyID,
+		ID:            uuid.Must(uuid.NewV7()),
+		Date:          posting.Date,
+		Description:   posting.Description,
+		DocumentID:    posting.DocumentID,
+		PaymentID:     posting.PaymentID,
+		BillID:        posting.BillID,
+		BillPaymentID: posting.BillPaymentID,
+		ManualEntryID: posting.ManualEntryID,
+		ContactID:     posting.ContactID,
+		Reference:     posting.Reference,
+		CreatedAt:     tx.Now,
 	}
 	for _, line := range posting.Lines {
 		if line.Amount.IsZero() {

@@ -17,21 +17,52 @@ const isReversedExpression = `EXISTS (
 
 // ReversePayment reverses every entry that was posted with paymentID, such as a payment and its write-off.
 func (j *Journal) ReversePayment(tx *changefeed.Tx, owner *company.Company, paymentID uuid.UUID) error {
-	return reverseEntries(tx, owner, "payment_id = ?", paymentID)
+	return reverseEntries(tx, owner, map[string]any{"payment_id": paymentID})
 }
 
-// ReverseBill reverses every entry that was posted with billID.
-func (j *Journal) ReverseBill(tx *changefeed.Tx, owner *company.Company, billID uuid.UUID) error {
-	return reverseEntries(tx, owner, "bill_id = ?", billID)
+// Repost brings the journal in step with an edited bill or manual entry: it reverses the postings
+// that are only in previous, and posts those that are only in current, each on its first open day.
+// A change of Description alone posts nothing.
+func (j *Journal) Repost(tx *changefeed.Tx, owner *company.Company, previous, current []Posting) error {
+	for _, posting := range previous {
+		if slices.ContainsFunc(current, posting.isEquivalentTo) {
+			continue
+		}
+		source := map[string]any{"bill_id": posting.BillID, "bill_payment_id": posting.BillPaymentID, "manual_entry_id": posting.ManualEntryID}
+		if err := reverseEntries(tx, owner, source); err != nil {
+			return err
+		}
+	}
+	for _, posting := range current {
+		if slices.ContainsFunc(previous, posting.isEquivalentTo) {
+			continue
+		}
+		posting.Date = GetFirstOpenDate(owner, posting.Date)
+		if err := j.Post(tx, owner, posting); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
-// reverseEntries appends the reversal of each matching entry that has none and is not one itself.
-func reverseEntries(tx *changefeed.Tx, owner *company.Company, condition string, arguments ...any) error {
+func (p Posting) isEquivalentTo(other Posting) bool {
+	return p.Date == other.Date && p.Reference == other.Reference && p.TaxTreatment == other.TaxTreatment &&
+		isSameID(p.BillPaymentID, other.BillPaymentID) && isSameID(p.ContactID, other.ContactID) &&
+		slices.EqualFunc(p.Lines, other.Lines, func(a, b PostingLine) bool {
+			return a.Role == b.Role && isSameID(a.AccountID, b.AccountID) && a.Amount.Equal(b.Amount) &&
+				formatRate(a.VatRate) == formatRate(b.VatRate)
+		})
+}
+
+func isSameID(a, b *uuid.UUID) bool { return a == b || (a != nil && b != nil && *a == *b) }
+
+// reverseEntries appends the reversal of each entry of source that has none and is not one itself.
+func reverseEntries(tx *changefeed.Tx, owner *company.Company, source map[string]any) error {
 	var entries []*JournalEntry
 	err := tx.DB.Where("company_id = ? AND reversed_entry_id IS NULL AND NOT "+isReversedExpression, tx.CompanyID).
-		Where(condition, arguments...).Order("id").Find(&entries).Error
+		Where(source).Order("id").Find(&entries).Error
 	if err != nil {
-		return fmt.Errorf("find journal entries where %s: %w", condition, err)
+		return fmt.Errorf("find journal entries of source %v: %w", source, err)
 	}
 	if err := loadLines(tx.DB, tx.CompanyID, entries); err != nil {
 		return err

@@ -11,7 +11,15 @@
  */
 export const ENTITIES = {
   account: { path: '/accounts', label: 'Account' },
-  bill: { path: '/bills', label: 'Bill' },
+  accountAssignment: {
+    path: '/account-assignments',
+    label: 'Account assignment',
+  },
+  bill: {
+    path: '/bills',
+    label: 'Bill',
+    computedFields: ['balance', 'grossTotal', 'netTotal'],
+  },
   company: {
     path: '/company',
     label: 'Company',
@@ -38,6 +46,7 @@ export const ENTITIES = {
     isLocked: record => Boolean(record.finalizedAt),
     draftFields: { status: 'draft', number: null, finalizedAt: null },
   },
+  manualEntry: { path: '/manual-entries', label: 'Journal entry' },
   measurement: { path: '/measurements', label: 'Measurement' },
   note: { path: '/notes', label: 'Note' },
   numberRange: { path: '/number-ranges', label: 'Number range' },
