@@ -124,11 +124,11 @@ components:
         description: { $ref: '#/components/schemas/LongText' }
         techData: { $ref: '#/components/schemas/TextMap' }
         buyPrice:
-          description: Per buyUnit.
+          description: Per buyUnit. Computed for a bundle with components.
           allOf: [{ $ref: '#/components/schemas/Decimal' }]
         buyUnit: { $ref: '#/components/schemas/Unit' }
         sellPrice:
-          description: Per sellUnit.
+          description: Per sellUnit. Computed for a bundle with components.
           allOf: [{ $ref: '#/components/schemas/Decimal' }]
         sellUnit: { $ref: '#/components/schemas/Unit' }
         unitFactor:

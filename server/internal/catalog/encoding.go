@@ -63,3 +63,24 @@ func encodeProduct(product *Product) api.Product {
 		BundleItems:      httpapi.ConvertSlice(product.BundleItems, func(item BundleItem) api.BundleItem { return api.BundleItem(item) }),
 	}
 }
+
+func decodePriceList(id uuid.UUID, input *api.PriceListInput) *PriceList {
+	return &PriceList{
+		Base:       collection.Base{ID: id, Version: input.Version},
+		Name:       input.Name,
+		ContactIDs: input.ContactIds,
+		Entries:    httpapi.ConvertSlice(input.Entries, func(entry api.PriceListEntry) PriceListEntry { return PriceListEntry(entry) }),
+	}
+}
+
+func encodePriceList(list *PriceList) api.PriceList {
+	return api.PriceList{
+		ID:         list.ID,
+		Version:    list.Version,
+		CreatedAt:  list.CreatedAt,
+		UpdatedAt:  list.UpdatedAt,
+		Name:       list.Name,
+		ContactIds: httpapi.EnsureSlice(list.ContactIDs),
+		Entries:    httpapi.ConvertSlice(list.Entries, func(entry PriceListEntry) api.PriceListEntry { return api.PriceListEntry(entry) }),
+	}
+}

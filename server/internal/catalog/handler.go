@@ -8,14 +8,15 @@ import (
 	"corbel/server/internal/httpapi"
 )
 
-// Handler serves /products.
+// Handler serves /products and /price-lists.
 type Handler struct {
 	service *Service
 }
 
-// NewHandler returns the handler of service and adds products to the change feed.
+// NewHandler returns the handler of service and adds its collections to the change feed.
 func NewHandler(service *Service) *Handler {
 	service.RegisterFeed(func(product *Product) any { return encodeProduct(product) })
+	service.PriceLists.RegisterFeed(func(list *PriceList) any { return encodePriceList(list) })
 	return &Handler{service: service}
 }
 

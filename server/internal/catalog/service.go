@@ -3,7 +3,6 @@ package catalog
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -15,11 +14,12 @@ import (
 	"corbel/server/internal/ledger"
 )
 
-// Service stores products.
+// Service stores products and price lists.
 type Service struct {
 	*collection.Collection[*Product]
-	contacts *contact.Service
-	accounts *ledger.Accounts
+	PriceLists *collection.Collection[*PriceList]
+	contacts   *contact.Service
+	accounts   *ledger.Accounts
 }
 
 // NewService returns the catalog service.
@@ -33,9 +33,11 @@ func NewService(feed *changefeed.Feed, contacts *contact.Service, accounts *ledg
 		ListSearchTerms: (*Product).listSearchTerms,
 		EstimateSize:    func(product *Product) int { return len(product.SearchText) + len(product.Description) },
 		BeforePut:       service.prepareProduct,
+		AfterPut:        service.propagatePriceChange,
 		BeforeDelete:    service.checkDeletable,
 		BeforeRestore:   service.prepareRestore,
 	})
+	service.PriceLists = service.buildPriceLists(feed)
 	accounts.AddUsageCheck(service.isRevenueAccountUsed)
 	return service
 }
@@ -89,6 +91,9 @@ func (s *Service) prepareProduct(tx *changefeed.Tx, product, stored *Product) er
 	if err := s.checkReferences(tx, product); err != nil {
 		return err
 	}
+	if err := s.priceBundle(tx, product); err != nil {
+		return err
+	}
 	if product.Number == "" {
 		return assignNumber(tx, product)
 	}
@@ -98,6 +103,9 @@ func (s *Service) prepareProduct(tx *changefeed.Tx, product, stored *Product) er
 // prepareRestore renumbers a deleted product whose number was taken in the meantime.
 func (s *Service) prepareRestore(tx *changefeed.Tx, product *Product) error {
 	if err := s.checkReferences(tx, product); err != nil {
+		return err
+	}
+	if err := s.priceBundle(tx, product); err != nil {
 		return err
 	}
 	isTaken, err := s.isNumberTaken(tx, product)
@@ -127,48 +135,6 @@ func (s *Service) checkReferences(tx *changefeed.Tx, product *Product) error {
 		return err
 	}
 	return s.RequireReferences(tx, "bundleItems", product.listComponentIDs()...)
-}
-
-// checkAcyclic searches the components of bundle, deleted ones included, level by level.
-func checkAcyclic(tx *changefeed.Tx, bundle *Product) error {
-	isVisited := map[uuid.UUID]bool{}
-	for componentIDs := bundle.listComponentIDs(); len(componentIDs) > 0; {
-		if slices.Contains(componentIDs, bundle.ID) {
-			return apperror.NewInvalidField("bundleItems", "A bundle can't contain itself, not even through another bundle.")
-		}
-		var nestedBundles []*Product
-		err := tx.DB.Select("bundle_items").
-			Where("company_id = ? AND kind = ? AND id IN ?", tx.CompanyID, KindBundle, componentIDs).
-			Find(&nestedBundles).Error
-		if err != nil {
-			return fmt.Errorf("load components of bundle %s: %w", bundle.ID, err)
-		}
-		componentIDs = nil
-		for _, nestedBundle := range nestedBundles {
-			for _, id := range nestedBundle.listComponentIDs() {
-				if !isVisited[id] {
-					isVisited[id] = true
-					componentIDs = append(componentIDs, id)
-				}
-			}
-		}
-	}
-	return nil
-}
-
-func (s *Service) checkDeletable(tx *changefeed.Tx, product *Product) error {
-	var bundleNames []string
-	err := s.Select(tx).
-		Where("kind = ? AND bundle_items @> ?", KindBundle, fmt.Sprintf(`[{"productId":%q}]`, product.ID)).
-		Limit(1).Pluck("name", &bundleNames).Error
-	if err != nil {
-		return fmt.Errorf("find bundles with product %s: %w", product.ID, err)
-	}
-	if len(bundleNames) > 0 {
-		detail := fmt.Sprintf("This item is part of the bundle “%s”. Remove it there first, or archive it.", bundleNames[0])
-		return apperror.NewConflict(apperror.CodeRecordInUse, detail)
-	}
-	return nil
 }
 
 func (s *Service) isRevenueAccountUsed(tx *changefeed.Tx, accountID uuid.UUID) (bool, error) {
