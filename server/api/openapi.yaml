@@ -1948,6 +1948,72 @@ components:
       x-go-type: drawing.Warning
       x-go-type-import:
         path: corbel/server/internal/drawing
+    PriceList:
+      allOf:
+        - $ref: '#/components/schemas/PriceListInput'
+        - properties:
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+            id:
+              $ref: '#/components/schemas/Uuid'
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+          required:
+            - version
+            - name
+            - contactIds
+            - entries
+            - id
+            - createdAt
+            - updatedAt
+          type: object
+    PriceListEntry:
+      properties:
+        price:
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: Net, per sellUnit.
+        productId:
+          $ref: '#/components/schemas/Uuid'
+      required:
+        - productId
+        - price
+      type: object
+    PriceListInput:
+      description: The IDs of contacts and products stay in a list after their deletion.
+      properties:
+        contactIds:
+          items:
+            $ref: '#/components/schemas/Uuid'
+          maxItems: 10000
+          type: array
+          uniqueItems: true
+        entries:
+          description: At most one for each product.
+          items:
+            $ref: '#/components/schemas/PriceListEntry'
+          maxItems: 10000
+          type: array
+        name:
+          $ref: '#/components/schemas/Name'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - name
+      type: object
+    PriceListPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/PriceList'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     PriceMode:
       enum:
         - net
@@ -2030,7 +2096,7 @@ components:
         buyPrice:
           allOf:
             - $ref: '#/components/schemas/Decimal'
-          description: Per buyUnit.
+          description: Per buyUnit. Computed for a bundle with components.
         buyUnit:
           $ref: '#/components/schemas/Unit'
         description:
@@ -2064,7 +2130,7 @@ components:
         sellPrice:
           allOf:
             - $ref: '#/components/schemas/Decimal'
-          description: Per sellUnit.
+          description: Per sellUnit. Computed for a bundle with components.
         sellUnit:
           $ref: '#/components/schemas/Unit'
         supplierId:
@@ -4004,6 +4070,77 @@ paths:
       summary: Lay out a document as it would print; nothing is stored
       tags:
         - documents
+  /price-lists:
+    get:
+      operationId: listPriceLists
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceListPage'
+          description: One page of price lists
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List price lists
+      tags:
+        - catalog
+  /price-lists/{id}:
+    delete:
+      operationId: deletePriceList
+      parameters:
+        - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "204":
+          description: Deleted
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete one price list
+      tags:
+        - catalog
+    get:
+      operationId: getPriceList
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceList'
+          description: The price list
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one price list
+      tags:
+        - catalog
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    put:
+      operationId: putPriceList
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PriceListInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceList'
+          description: The stored price list
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create or replace one price list
+      tags:
+        - catalog
   /products:
     get:
       operationId: listProducts

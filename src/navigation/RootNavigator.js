@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { CatalogPreloader } from '../components/catalog/CatalogPreloader';
 import { selectAuthStatus } from '../features/auth/authSelectors';
 import { useSignInLink } from '../features/auth/useSignInLink';
 import { LaunchScreen } from '../screens/Auth/LaunchScreen';
@@ -12,7 +13,12 @@ export const RootNavigator = ({ navigatorOptions }) => {
 
   switch (authStatus) {
     case 'signedIn':
-      return <MainNavigator navigatorOptions={navigatorOptions} />;
+      return (
+        <>
+          <MainNavigator navigatorOptions={navigatorOptions} />
+          <CatalogPreloader />
+        </>
+      );
     case 'signedOut':
       return (
         <AuthNavigator

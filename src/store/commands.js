@@ -1,3 +1,4 @@
+import { productCommands } from '../features/catalog/productCommands';
 import { contactCommands } from '../features/contacts/contactCommands';
 import { documentCommands } from '../features/documents/documentCommands';
 import { paymentCommands } from '../features/payments/paymentCommands';
@@ -34,5 +35,6 @@ export const commands = {
   ...contactCommands,
   ...documentCommands,
   ...paymentCommands,
+  ...productCommands,
   ...siteCommands,
 };

@@ -39,6 +39,7 @@ export const matchesSearchTerms = (normalizedText, terms) =>
 /**
  * Returns `(items, query) => items` that keeps the items containing every word
  * of `query`. The normalized text is cached per item, so items must be immutable.
+ * The function's `indexItems` fills that cache ahead of the first query.
  *
  * @param {(item: object) => Array<string | null | undefined>} getFields
  */
@@ -54,10 +55,12 @@ export const createSearchFilter = getFields => {
     return text;
   };
 
-  return (items, query) => {
+  const filterItems = (items, query) => {
     const terms = splitSearchTerms(query);
     return terms.length === 0
       ? items
       : items.filter(item => matchesSearchTerms(getSearchText(item), terms));
   };
+  filterItems.indexItems = items => items.forEach(getSearchText);
+  return filterItems;
 };

@@ -23,3 +23,40 @@ export const sortByName = records =>
     .map(getSortEntry)
     .sort(compareEntries)
     .map(entry => entry.record);
+
+const MAX_INSERTION_COUNT = 2000;
+
+const findInsertionIndex = (sortedRecords, record) => {
+  const { key } = getSortEntry(record);
+  let [lowIndex, highIndex] = [0, sortedRecords.length];
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (getSortEntry(sortedRecords[middleIndex]).key > key) {
+      highIndex = middleIndex;
+    } else {
+      lowIndex = middleIndex + 1;
+    }
+  }
+  return lowIndex;
+};
+
+/** Returns a `sortByName` for one large collection, which inserts changed records into its previous result. */
+export const createIncrementalNameSort = () => {
+  let sortedRecords = [];
+  return records => {
+    const addedRecords = new Set(records);
+    sortedRecords = sortedRecords.filter(record => addedRecords.delete(record));
+    if (addedRecords.size > MAX_INSERTION_COUNT) {
+      sortedRecords = sortByName(records);
+    } else {
+      addedRecords.forEach(record =>
+        sortedRecords.splice(
+          findInsertionIndex(sortedRecords, record),
+          0,
+          record,
+        ),
+      );
+    }
+    return sortedRecords;
+  };
+};

@@ -1,9 +1,18 @@
 import { useProductForm } from '../../features/catalog/useProductForm';
+import { useCompany } from '../../features/company/companyHooks';
+import { VatRateField } from '../company/VatRateField';
 import { FormSheet } from '../forms';
 import { ProductBasicFields } from './ProductBasicFields';
+import { ProductNumberField } from './ProductNumberField';
+
+// A bundle needs the full form for its components.
+const KINDS = ['material', 'service', 'labor'];
 
 export const NewProductSheet = ({ name, onClose, onCreated }) => {
-  const { form, saveProduct } = useProductForm({ name });
+  const company = useCompany();
+  const { form, productId, saveProduct } = useProductForm({
+    initialFields: { name },
+  });
 
   const createProduct = async values => {
     const product = await saveProduct(values);
@@ -18,7 +27,11 @@ export const NewProductSheet = ({ name, onClose, onCreated }) => {
       onSubmit={createProduct}
       onClose={onClose}
     >
-      <ProductBasicFields />
+      <ProductBasicFields isNew kinds={KINDS} />
+      {company.taxTreatment !== 'exempt' && (
+        <VatRateField name="vatRate" nullable />
+      )}
+      <ProductNumberField productId={productId} />
     </FormSheet>
   );
 };

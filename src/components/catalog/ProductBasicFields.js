@@ -1,32 +1,27 @@
 import { useController, useFormContext } from 'react-hook-form';
+import { NAME_MAX_LENGTH } from '../../constants/limits';
 import {
-  NAME_MAX_LENGTH,
-  PRODUCT_NUMBER_MAX_LENGTH,
-} from '../../constants/limits';
-import {
-  findProductByNumber,
   getDefaultUnit,
   PRODUCT_KINDS,
   suggestProductNumber,
 } from '../../features/catalog/productRules';
 import { useCompany } from '../../features/company/companyHooks';
 import { useRecords } from '../../features/records/recordsHooks';
+import { QUANTITY_DECIMALS } from '../../utils/decimal';
 import { Row, SegmentedControl } from '../common';
 import { UnitField } from '../company/UnitField';
-import { VatRateField } from '../company/VatRateField';
 import { FormMoneyField, FormTextField } from '../forms';
 
-const KIND_OPTIONS = Object.entries(PRODUCT_KINDS).map(
-  ([value, { label }]) => ({ value, label }),
-);
-
-/** `productId` is undefined for a new product, whose number and unit follow its kind until they are edited. */
-export const ProductBasicFields = ({ productId }) => {
+/** The number and unit of a new product follow its kind until they are edited. */
+export const ProductBasicFields = ({
+  isNew,
+  kinds = Object.keys(PRODUCT_KINDS),
+  isPriceComputed = false,
+}) => {
   const company = useCompany();
   const products = useRecords('product');
-  const { getValues, setValue } = useFormContext();
+  const { getValues, setValue, formState } = useFormContext();
   const { field: kindField } = useController({ name: 'kind' });
-  const chargesVat = company.taxTreatment !== 'exempt';
 
   const getSuggestions = kind => ({
     number: suggestProductNumber(products, kind),
@@ -34,7 +29,7 @@ export const ProductBasicFields = ({ productId }) => {
   });
 
   const changeKind = kind => {
-    if (!productId) {
+    if (isNew) {
       const previousSuggestions = getSuggestions(kindField.value);
       Object.entries(getSuggestions(kind))
         .filter(([name]) => getValues(name) === previousSuggestions[name])
@@ -43,19 +38,13 @@ export const ProductBasicFields = ({ productId }) => {
     kindField.onChange(kind);
   };
 
-  const validateNumber = number => {
-    const match = number.trim() && findProductByNumber(products, number);
-    return (
-      !match ||
-      match.id === productId ||
-      `“${match.name}” already has this number.`
-    );
-  };
-
   return (
     <>
       <SegmentedControl
-        options={KIND_OPTIONS}
+        options={kinds.map(value => ({
+          value,
+          label: PRODUCT_KINDS[value].label,
+        }))}
         value={kindField.value}
         onChange={changeKind}
       />
@@ -66,21 +55,18 @@ export const ProductBasicFields = ({ productId }) => {
         required="Enter a name."
       />
       <Row gap="md" align="flex-start" fill>
-        <FormMoneyField
-          name="sellPrice"
-          label={chargesVat ? 'Price excl. VAT' : 'Price'}
-          maxDecimals={4}
-        />
+        {!isPriceComputed && (
+          <FormMoneyField
+            name="sellPrice"
+            label={
+              company.taxTreatment === 'exempt' ? 'Price' : 'Price excl. VAT'
+            }
+            maxDecimals={QUANTITY_DECIMALS}
+            allowNegative={formState.defaultValues.sellPrice.startsWith('-')}
+          />
+        )}
         <UnitField name="sellUnit" />
       </Row>
-      {chargesVat && <VatRateField name="vatRate" nullable />}
-      <FormTextField
-        name="number"
-        label="Number"
-        kind="code"
-        maxLength={PRODUCT_NUMBER_MAX_LENGTH}
-        rules={{ validate: validateNumber }}
-      />
     </>
   );
 };

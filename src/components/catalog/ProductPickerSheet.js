@@ -1,32 +1,43 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../context/FormatContext';
 import {
   searchProducts,
   selectActiveProducts,
 } from '../../features/catalog/catalogSelectors';
-import { useIsCollectionLoading } from '../../features/records/recordsHooks';
+import { usePricingContext } from '../../features/catalog/usePricingContext';
 import { formatCount } from '../../utils/text';
 import { Button, EmptyState, ListSkeleton } from '../common';
 import { PickerSheet } from '../modals';
 import { NewProductSheet } from './NewProductSheet';
-import { getProductRowProps } from './ProductRow';
+import { getProductRowProps, getPurchaseRowProps } from './ProductRow';
 
 const OpenProductPickerSheet = ({
   onClose,
   onSelect,
   onFreeText,
+  contactId,
+  isPurchase = false,
+  excludedIds,
   title = 'Add from catalog',
 }) => {
   const format = useFormat();
-  const products = useSelector(selectActiveProducts);
-  const isLoading = useIsCollectionLoading('product');
+  const pricingContext = usePricingContext(contactId);
+  const activeProducts = useSelector(selectActiveProducts);
+  const products = useMemo(
+    () =>
+      excludedIds
+        ? activeProducts.filter(({ id }) => !excludedIds.has(id))
+        : activeProducts,
+    [activeProducts, excludedIds],
+  );
+  const getRowProps = isPurchase ? getPurchaseRowProps : getProductRowProps;
   const [selectedIds, setSelectedIds] = useState([]);
   const [newProductName, setNewProductName] = useState(null);
 
   const submitSelection = (createdProducts = []) => {
     const selectedProducts = selectedIds
-      .map(id => products.find(product => product.id === id))
+      .map(id => pricingContext.getProduct(id))
       .filter(Boolean)
       .concat(createdProducts);
     onClose();
@@ -51,7 +62,7 @@ const OpenProductPickerSheet = ({
         onClose={onClose}
         getValue={product => product.id}
         getLabel={product => product.name}
-        getRowProps={product => getProductRowProps(product, format)}
+        getRowProps={product => getRowProps(product, format, pricingContext)}
         filterOptions={searchProducts}
         searchPlaceholder="Search name or number"
         queryActions={
@@ -66,7 +77,7 @@ const OpenProductPickerSheet = ({
         createLabel="New catalog item"
         onCreate={setNewProductName}
         empty={
-          isLoading ? (
+          pricingContext.isLoading ? (
             <ListSkeleton />
           ) : (
             <EmptyState
@@ -97,6 +108,9 @@ const OpenProductPickerSheet = ({
   );
 };
 
-/** Picks or creates products. `onSelect` receives them in the order of selection. */
+/**
+ * Picks or creates products. `onSelect` receives them in the order of selection. It shows the
+ * prices of `contactId`, or purchase prices with `isPurchase`, and omits the Set `excludedIds`.
+ */
 export const ProductPickerSheet = ({ visible = true, ...props }) =>
   visible ? <OpenProductPickerSheet {...props} /> : null;

@@ -12,7 +12,7 @@ const UNIT_RULES = {
 };
 
 /** Picks one of the company's units, or takes any other as text. */
-export const UnitField = ({ control, name, label = 'Unit' }) => {
+export const UnitField = ({ control, name, label = 'Unit', ...props }) => {
   const { units } = useCompany();
   const { prompt } = useDialog();
   const { field, fieldState } = useController({
@@ -45,6 +45,7 @@ export const UnitField = ({ control, name, label = 'Unit' }) => {
       searchable={false}
       createLabel="Other unit"
       onCreate={enterUnit}
+      {...props}
     />
   );
 };

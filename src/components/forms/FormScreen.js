@@ -16,6 +16,7 @@ export const FormScreen = ({
   caption,
   figure,
   onBack,
+  scroll,
   children,
 }) => {
   const { isDirty } = useFormState({ control: form.control });
@@ -41,6 +42,7 @@ export const FormScreen = ({
             onBack={onBack}
           />
         }
+        scroll={scroll}
         banner={banner}
         bottomBar={
           <BottomBar

@@ -160,6 +160,9 @@ export const choosePrice = (product, qty, context) => {
   };
 };
 
+export const describeDiscountTier = ({ minQty, percent }, unit, format) =>
+  `${format.formatPercent(percent)} off from ${format.formatQuantity(minQty, unit)}`;
+
 /** Tells the user where the result of `choosePrice` comes from. */
 export const explainPrice = (
   product,
@@ -169,7 +172,7 @@ export const explainPrice = (
   joinDetails([
     priceListName ? `Price list “${priceListName}”` : 'Catalog price',
     discountTier &&
-      `${format.formatPercent(discountTier.percent)} off from ${format.formatQuantity(discountTier.minQty, product.sellUnit)}`,
+      describeDiscountTier(discountTier, product.sellUnit, format),
   ]);
 
 /** Returns `part` as a percentage of `total` with one decimal, or undefined unless `total` is positive. */

@@ -25,6 +25,11 @@ export const PRODUCT_KINDS = {
   },
 };
 
+/** Limits of the API schema. */
+export const MAX_IMAGE_COUNT = 20;
+export const MAX_DISCOUNT_TIER_COUNT = 50;
+export const MAX_BUNDLE_ITEM_COUNT = 200;
+
 const NUMBER_WIDTH = 4;
 
 /** @returns {Omit<import('../../services/api/schema').ProductInput, 'version'>} */

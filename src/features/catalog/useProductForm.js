@@ -1,60 +1,66 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { pickChangedFields, trimFields } from '../../utils/recordFields';
 import { createId } from '../../utils/ids';
+import { pickChangedFields } from '../../utils/recordFields';
 import { useCompany } from '../company/companyHooks';
 import { useRecords } from '../records/recordsHooks';
 import { saveRecord } from '../records/recordsThunks';
+import { saveListPrices } from './priceListThunks';
+import { toProductFields, toProductFormValues } from './productFormValues';
 import {
   buildProduct,
   getDefaultUnit,
   suggestProductNumber,
 } from './productRules';
 
-const toFormValues = product => ({
-  kind: product.kind,
-  name: product.name,
-  number: product.number,
-  description: product.description,
-  sellPrice: product.sellPrice,
-  sellUnit: product.sellUnit,
-  vatRate: product.vatRate,
-});
-
-const toProductFields = values => ({
-  ...trimFields(values),
-  sellPrice: values.sellPrice || '0',
-});
-
-/** Edits `product`, or else a new product with `kind` and `name`. `saveProduct` resolves to the saved product. */
-export const useProductForm = ({ product, kind = 'material', name = '' }) => {
+/**
+ * Edits `product`, or else a new product that starts from `initialFields`.
+ * `saveProduct` resolves to the saved product.
+ */
+export const useProductForm = ({ product, initialFields }) => {
   const dispatch = useDispatch();
   const company = useCompany();
   const products = useRecords('product');
-  const [defaultValues] = useState(() =>
-    toFormValues(
-      product ??
-        buildProduct({
-          kind,
-          name,
-          number: suggestProductNumber(products, kind),
-          sellPrice: '',
-          sellUnit: getDefaultUnit(kind, company),
-        }),
+  const priceLists = useRecords('priceList');
+
+  const buildNewProduct = ({ kind = 'material', ...fields }) =>
+    buildProduct({
+      kind,
+      sellUnit: getDefaultUnit(kind, company),
+      ...fields,
+      number: suggestProductNumber(products, kind),
+    });
+
+  const [{ productId, isNew, defaultValues }] = useState(() => ({
+    productId: product?.id ?? createId(),
+    isNew: !product,
+    defaultValues: toProductFormValues(
+      product ?? buildNewProduct(initialFields),
+      priceLists,
     ),
-  );
+  }));
   const form = useForm({ defaultValues });
 
+  const pickChanges = (initial, edited) =>
+    isNew ? edited : pickChangedFields(initial, edited);
+
   const saveProduct = async values => {
-    const id = product?.id ?? createId();
-    const fields = toProductFields(values);
-    const changes = product
-      ? pickChangedFields(toProductFields(defaultValues), fields)
-      : buildProduct({ buyUnit: fields.sellUnit, ...fields });
-    await dispatch(saveRecord({ entityType: 'product', id, changes }));
-    return { ...product, ...changes, id };
+    const changes = pickChanges(
+      toProductFields(defaultValues),
+      toProductFields(values),
+    );
+    await dispatch(
+      saveRecord({ entityType: 'product', id: productId, changes }),
+    );
+    await dispatch(
+      saveListPrices(
+        productId,
+        pickChanges(defaultValues.listPrices, values.listPrices),
+      ),
+    );
+    return { ...product, ...changes, id: productId };
   };
 
-  return { form, saveProduct };
+  return { form, productId, isNew, saveProduct };
 };

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { CardList } from '../../components/cards';
 import { ProductRow } from '../../components/catalog/ProductRow';
 import { Fab, Screen, TopBar } from '../../components/common';
@@ -12,7 +12,9 @@ import {
 import { PRODUCT_KINDS } from '../../features/catalog/productRules';
 import { useIsCollectionLoading } from '../../features/records/recordsHooks';
 import { synchronize } from '../../features/sync/syncThunks';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { CatalogEmptyState } from './components/CatalogEmptyState';
+import { CatalogShortcuts } from './components/CatalogShortcuts';
 
 const TAB_OPTIONS = Object.entries(PRODUCT_KINDS).map(
   ([value, { pluralLabel }]) => ({ value, label: pluralLabel }),
@@ -25,15 +27,27 @@ export const CatalogScreen = ({ navigation }) => {
   const [kind, setKind] = useState('material');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const products = useSelector(selectActiveProducts);
+  const products = useFocusedSelector(selectActiveProducts);
   const isLoading = useIsCollectionLoading('product');
-  const matches = useMemo(
-    () => searchProducts(products, deferredQuery),
-    [products, deferredQuery],
+  const kindProducts = useMemo(
+    () => products.filter(product => product.kind === kind),
+    [products, kind],
+  );
+  const otherProducts = useMemo(
+    () => products.filter(product => product.kind !== kind),
+    [products, kind],
   );
   const visibleProducts = useMemo(
-    () => matches.filter(product => product.kind === kind),
-    [matches, kind],
+    () => searchProducts(kindProducts, deferredQuery),
+    [kindProducts, deferredQuery],
+  );
+  const hasMatches = visibleProducts.length > 0;
+  const matchingKind = useMemo(
+    () =>
+      hasMatches
+        ? undefined
+        : searchProducts(otherProducts, deferredQuery)[0]?.kind,
+    [hasMatches, otherProducts, deferredQuery],
   );
 
   const addLabel = `Add ${PRODUCT_KINDS[kind].label.toLowerCase()}`;
@@ -57,7 +71,7 @@ export const CatalogScreen = ({ navigation }) => {
       }
       banner={<OfflineBanner />}
       fab={
-        (visibleProducts.length > 0 || query !== '') && (
+        (hasMatches || query !== '') && (
           <Fab label={addLabel} onPress={addProduct} />
         )
       }
@@ -66,13 +80,14 @@ export const CatalogScreen = ({ navigation }) => {
         key={kind}
         items={visibleProducts}
         renderItem={renderProduct}
+        header={query === '' && <CatalogShortcuts />}
         isLoading={isLoading}
         onRefresh={() => dispatch(synchronize())}
         empty={
           <CatalogEmptyState
             kind={kind}
             query={deferredQuery}
-            matchingKind={matches[0]?.kind}
+            matchingKind={matchingKind}
             addLabel={addLabel}
             onAdd={addProduct}
             onSelectKind={setKind}

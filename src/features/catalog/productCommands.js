@@ -1,0 +1,6 @@
+import { defineArchiveCommand } from '../records/archiveCommands';
+
+export const productCommands = {
+  archiveProduct: defineArchiveCommand('product', 'archive'),
+  restoreProduct: defineArchiveCommand('product', 'restore'),
+};

@@ -1,0 +1,32 @@
+import { Row, Text } from '../../../components/common';
+import { FormDecimalField } from '../../../components/forms';
+import { useFormat } from '../../../context/FormatContext';
+import { describeSalesQuantity } from '../../../features/catalog/productTexts';
+import { ProductSection } from './ProductSection';
+
+export const SalesQuantitySection = ({ fields }) => {
+  const format = useFormat();
+  return (
+    <ProductSection
+      title="Sales quantity"
+      summary={describeSalesQuantity(fields, format) || 'Any quantity'}
+    >
+      <Row align="flex-start" fill>
+        <FormDecimalField
+          name="sellMin"
+          label="Minimum sale"
+          suffix={fields.sellUnit}
+        />
+        <FormDecimalField
+          name="sellMultiple"
+          label="Sales multiple"
+          suffix={fields.sellUnit}
+        />
+      </Row>
+      <Text variant="caption" color="textSecondary">
+        A quantity on a document is raised to the minimum, then rounded up to
+        the next multiple.
+      </Text>
+    </ProductSection>
+  );
+};
