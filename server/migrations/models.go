@@ -26,6 +26,7 @@ var models = []any{
 	&auth.SignInCode{},
 	&auth.User{},
 	&bill.Bill{},
+	&catalog.PriceList{},
 	&catalog.Product{},
 	&changefeed.Change{},
 	&changefeed.CompanyRevision{},
