@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/spacing';
 import { useFormat } from '../../context/FormatContext';
+import { formatLevel } from '../../features/positions/outline';
 import { GROUP_KIND_LABELS } from '../../features/positions/positionKinds';
 import { joinDetails } from '../../utils/text';
 import { Badge, Icon, Text } from '../common';
 
-export const GroupContent = ({ group, number, net, isCollapsed }) => {
+// Without `net`, a row shows no prices.
+
+export const GroupContent = ({ group, number, depth, net, isCollapsed }) => {
   const { formatMoney } = useFormat();
   return (
     <>
@@ -19,33 +22,38 @@ export const GroupContent = ({ group, number, net, isCollapsed }) => {
       <Text variant="bodyStrong" color="brand" style={styles.label}>
         {`${number} ${group.text ?? ''} `}
         <Text variant="caption" color="textSecondary">
-          {GROUP_KIND_LABELS[group.kind]}
+          {joinDetails([GROUP_KIND_LABELS[group.kind], formatLevel(depth)])}
         </Text>
       </Text>
-      <Text variant="bodyStrong">{formatMoney(net)}</Text>
+      {Boolean(net) && <Text variant="bodyStrong">{formatMoney(net)}</Text>}
     </>
   );
 };
 
-export const ItemContent = ({ item, number, net }) => {
+export const ItemContent = ({ item, number, depth, net }) => {
   const { formatMoney, formatPercent, formatQuantity, formatUnitPrice } =
     useFormat();
   const { qty = '0', unit, unitPrice = '0', discountPct, isOptional } = item;
+  const quantity = formatQuantity(qty, unit);
+  const priceDetails = net
+    ? [
+        `${quantity} × ${formatUnitPrice(unitPrice)}`,
+        Number(discountPct) > 0 && `−${formatPercent(discountPct)}`,
+      ]
+    : [item.productNumber];
   return (
     <>
       <View style={styles.label}>
-        <Text variant="bodyMedium">{item.text}</Text>
+        <Text variant="bodyMedium" numberOfLines={6}>
+          {item.text}
+        </Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails([
-            number,
-            `${formatQuantity(qty, unit)} × ${formatUnitPrice(unitPrice)}`,
-            Number(discountPct) > 0 && `−${formatPercent(discountPct)}`,
-          ])}
+          {joinDetails([number, formatLevel(depth), ...priceDetails])}
         </Text>
       </View>
       <View style={styles.amount}>
         <Text color={isOptional ? 'textSecondary' : 'text'}>
-          {formatMoney(net)}
+          {net ? formatMoney(net) : quantity}
         </Text>
         {isOptional && <Badge label="Optional" tone="neutral" />}
       </View>

@@ -3,12 +3,16 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, sizes, spacing } from '../../constants/spacing';
+import { MAX_DISPLAY_DEPTH } from '../../features/positions/outline';
 import { isGroup } from '../../features/positions/positionKinds';
-import { IconButton, Touchable } from '../common';
+import { IconButton, Row, Touchable } from '../common';
+import { DragHandle } from '../reorder/DragHandle';
+import { DropIndicator } from '../reorder/DropIndicator';
+import { MarginText } from './MarginText';
 import { GroupContent, ItemContent, TextContent } from './PositionContent';
 
-// Deeper rows share one indent and are told apart by their outline number.
-const MAX_INDENT_DEPTH = 4;
+const getIndent = depth =>
+  spacing.md + spacing.sm * Math.min(depth, MAX_DISPLAY_DEPTH);
 
 const getBackgroundColor = (position, depth) => {
   if (!isGroup(position)) {
@@ -17,59 +21,64 @@ const getBackgroundColor = (position, depth) => {
   return depth === 0 ? colors.brandTint : colors.brandTintLight;
 };
 
-const RowBody = ({
-  position,
-  number,
-  depth,
-  net,
-  isCollapsed,
-  onToggle,
-  onEdit,
-}) => {
-  const style = [
-    styles.body,
-    {
-      paddingLeft: spacing.md + spacing.sm * Math.min(depth, MAX_INDENT_DEPTH),
-    },
-  ];
-
+const RowContent = ({ position, ...props }) => {
   if (isGroup(position)) {
+    return <GroupContent group={position} {...props} />;
+  }
+  return position.kind === 'text' ? (
+    <TextContent text={position.text} />
+  ) : (
+    <ItemContent item={position} {...props} />
+  );
+};
+
+const RowBody = ({ cost, onToggle, onEdit, onOpenMenu, ...contentProps }) => {
+  const { position, depth, net, isCollapsed } = contentProps;
+  const style = [styles.body, { paddingLeft: getIndent(depth) }];
+  const content = (
+    <>
+      <Row gap="sm">
+        <RowContent {...contentProps} />
+      </Row>
+      {Boolean(cost) && position.kind !== 'text' && (
+        <MarginText net={net} cost={cost} />
+      )}
+    </>
+  );
+
+  if (!isGroup(position) && !onEdit) {
     return (
-      <Touchable
-        style={style}
-        aria-expanded={!isCollapsed}
-        onPress={() => onToggle(position.id)}
-      >
-        <GroupContent
-          group={position}
-          number={number}
-          net={net}
-          isCollapsed={isCollapsed}
-        />
-      </Touchable>
+      <View style={style} accessible>
+        {content}
+      </View>
     );
   }
-  const content =
-    position.kind === 'text' ? (
-      <TextContent text={position.text} />
-    ) : (
-      <ItemContent item={position} number={number} net={net} />
-    );
-  return onEdit ? (
-    <Touchable style={style} onPress={() => onEdit(position)}>
+  return (
+    <Touchable
+      style={style}
+      aria-expanded={isGroup(position) ? !isCollapsed : undefined}
+      onPress={() =>
+        isGroup(position) ? onToggle(position.id) : onEdit(position)
+      }
+      onLongPress={onOpenMenu && (() => onOpenMenu(position))}
+    >
       {content}
     </Touchable>
-  ) : (
-    <View style={style} accessible>
-      {content}
-    </View>
   );
 };
 
 // Props are compared by value, because a sync replaces positions with equal copies.
 export const PositionRow = memo(
-  ({ isFirst, isLast, onOpenMenu, ...bodyProps }) => {
-    const { position, depth } = bodyProps;
+  ({
+    isFirst,
+    isLast,
+    isDragged,
+    dropIndicator,
+    dragHandlers,
+    onCopy,
+    ...bodyProps
+  }) => {
+    const { position, depth, onOpenMenu } = bodyProps;
     return (
       <View
         style={[
@@ -77,16 +86,33 @@ export const PositionRow = memo(
           { backgroundColor: getBackgroundColor(position, depth) },
           isFirst && styles.first,
           isLast ? styles.last : styles.divided,
-          !onOpenMenu && styles.readOnly,
+          isDragged && styles.dragged,
+          !onOpenMenu && !onCopy && styles.withoutButton,
         ]}
       >
         <RowBody {...bodyProps} />
         {onOpenMenu && (
-          <IconButton
-            icon="more-vert"
-            color="textSecondary"
+          <DragHandle
+            rowId={position.id}
             label={`Options for ${position.text}`}
+            accessibilityHint="Move, copy or delete this row"
+            dragHandlers={dragHandlers}
             onPress={() => onOpenMenu(position)}
+          />
+        )}
+        {onCopy && (
+          <IconButton
+            icon="content-copy"
+            size={18}
+            color="textSecondary"
+            label={`Copy ${position.text}`}
+            onPress={() => onCopy(position)}
+          />
+        )}
+        {dropIndicator && (
+          <DropIndicator
+            edge={dropIndicator.edge}
+            indent={getIndent(dropIndicator.depth)}
           />
         )}
       </View>
@@ -106,12 +132,11 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.card,
   },
   divided: { borderBottomWidth: 1, borderBottomColor: colors.divider },
-  readOnly: { paddingRight: spacing.lg },
+  dragged: { opacity: 0.4 },
+  withoutButton: { paddingRight: spacing.lg },
   body: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },

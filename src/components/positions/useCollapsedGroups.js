@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
-const omitId = (ids, omittedId) =>
-  new Set([...ids].filter(id => id !== omittedId));
+const omitIds = (ids, omittedIds) =>
+  new Set([...ids].filter(id => !omittedIds.includes(id)));
 
 export const useCollapsedGroups = () => {
   const [collapsedIds, setCollapsedIds] = useState(() => new Set());
@@ -9,13 +9,15 @@ export const useCollapsedGroups = () => {
   const toggleGroup = useCallback(
     groupId =>
       setCollapsedIds(ids =>
-        ids.has(groupId) ? omitId(ids, groupId) : new Set(ids).add(groupId),
+        ids.has(groupId) ? omitIds(ids, [groupId]) : new Set(ids).add(groupId),
       ),
     [],
   );
 
-  const expandGroup = groupId =>
-    setCollapsedIds(ids => (ids.has(groupId) ? omitId(ids, groupId) : ids));
-
-  return { collapsedIds, toggleGroup, expandGroup };
+  return {
+    collapsedIds,
+    toggleGroup,
+    expandGroups: groupIds => setCollapsedIds(ids => omitIds(ids, groupIds)),
+    setCollapsedGroups: groupIds => setCollapsedIds(new Set(groupIds)),
+  };
 };

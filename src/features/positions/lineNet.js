@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { isBillable } from './positionKinds';
 
 /** @typedef {import('../../services/api/schema').Position} Position */
 
@@ -34,3 +35,11 @@ export const convertCentsToAmount = cents => {
 /** @param {Position} line */
 export const calculateLineNet = line =>
   convertCentsToAmount(calculateLineCents(line));
+
+/** @param {Position[]} positions @returns {string} The net sum before any fixed price. */
+export const sumLineNets = positions =>
+  convertCentsToAmount(
+    positions
+      .filter(isBillable)
+      .reduce((cents, line) => cents + calculateLineCents(line), 0n),
+  );

@@ -7,9 +7,13 @@ import { isGroup, isOptionalItem } from './positionKinds';
  * @property {Position} position
  * @property {OutlineRow | null} parent
  * @property {number} depth Zero at the top level.
+ * @property {number} ordinal The last part of `number`.
  * @property {string} number Such as "1.2.3"; empty for a text line.
  * @property {bigint} netCents For a group, the sum of its billable descendants.
  */
+
+/** Deeper rows share one indent, and show their level with a shortened number. */
+export const MAX_DISPLAY_DEPTH = 4;
 
 const indexByParentId = positions => {
   const childrenByParentId = new Map();
@@ -25,19 +29,25 @@ const indexByParentId = positions => {
   return childrenByParentId;
 };
 
-const compareSort = (left, right) => (left.sort ?? 0) - (right.sort ?? 0);
+export const compareSort = (left, right) =>
+  (left.sort ?? 0) - (right.sort ?? 0);
 
 const buildSiblingRows = (siblings, parent) => {
   const prefix = parent ? `${parent.number}.` : '';
   const depth = parent ? parent.depth + 1 : 0;
   let ordinal = 0;
-  return siblings.sort(compareSort).map(position => ({
-    position,
-    parent,
-    depth,
-    number: position.kind === 'text' ? '' : `${prefix}${++ordinal}`,
-    netCents: position.kind === 'item' ? calculateLineCents(position) : 0n,
-  }));
+  return siblings.sort(compareSort).map(position => {
+    const isNumbered = position.kind !== 'text';
+    ordinal += Number(isNumbered);
+    return {
+      position,
+      parent,
+      depth,
+      ordinal,
+      number: isNumbered ? `${prefix}${ordinal}` : '',
+      netCents: position.kind === 'item' ? calculateLineCents(position) : 0n,
+    };
+  });
 };
 
 // Descendants follow their group, so a reverse pass completes each group before its parent.
@@ -100,3 +110,18 @@ export const findTrailingGroupId = rows => {
   }
   return isGroup(position) ? position.id : (position.parentId ?? null);
 };
+
+/** @param {OutlineRow} row */
+export const formatRowNumber = ({ position, parent, depth, ordinal, number }) =>
+  position.itemNumber ||
+  (number && depth > MAX_DISPLAY_DEPTH
+    ? `…${parent.ordinal}.${ordinal}`
+    : number);
+
+/** @returns {string} Empty while the indent shows the depth. */
+export const formatLevel = depth =>
+  depth > MAX_DISPLAY_DEPTH ? `Level ${depth + 1}` : '';
+
+/** @param {OutlineRow} row */
+export const formatGroupLabel = row =>
+  `${formatRowNumber(row)} ${row.position.text ?? ''}`;

@@ -9,3 +9,6 @@ export const isBillable = position =>
 
 export const isOptionalItem = position =>
   position.kind === 'item' && Boolean(position.isOptional);
+
+export const countItems = positions =>
+  positions.filter(({ kind }) => kind === 'item').length;

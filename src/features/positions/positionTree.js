@@ -4,7 +4,7 @@ import { buildOutline } from './outline';
 // Edits of the flat position list. Each returns a new list in which unchanged
 // positions keep their identity, which the line cache and row memoization rely on.
 
-const isChildOf = (position, parentId) =>
+export const isChildOf = (position, parentId) =>
   (position.parentId ?? null) === (parentId ?? null);
 
 /** Adds `position` as the last child of `position.parentId`. */
@@ -37,6 +37,24 @@ export const collectSubtreeIds = (positions, rootId) => {
   }
   return ids;
 };
+
+/** Returns the position `rootId`, made top-level, and its descendants. */
+export const extractSubtree = (positions, rootId) => {
+  const ids = collectSubtreeIds(positions, rootId);
+  return positions
+    .filter(({ id }) => ids.has(id))
+    .map(position =>
+      position.id === rootId ? { ...position, parentId: null } : position,
+    );
+};
+
+/** Omits the fields that are valid only in the document that `position` comes from. */
+export const omitDocumentLinks = ({
+  timeEntryIds,
+  sourcePositionId,
+  itemNumber,
+  ...position
+}) => position;
 
 export const removeSubtree = (positions, rootId) => {
   const removedIds = collectSubtreeIds(positions, rootId);

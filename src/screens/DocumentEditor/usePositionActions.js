@@ -8,7 +8,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 export const usePositionActions = (
   { positions, applyChanges, revertEdit },
-  { expandGroup },
+  { expandGroups },
 ) => {
   const { showToast } = useToast();
   const undoEdit = useAsyncAction(revertEdit);
@@ -18,7 +18,7 @@ export const usePositionActions = (
     await applyChanges({
       positions: changedPositions.reduce(upsertPosition, positions),
     });
-    changedPositions.forEach(({ parentId }) => expandGroup(parentId));
+    expandGroups(changedPositions.map(({ parentId }) => parentId));
   };
 
   const deletePosition = useAsyncAction(async position => {
