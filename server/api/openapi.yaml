@@ -1558,6 +1558,37 @@ components:
         - items
         - nextCursor
       type: object
+    OpeningReceivableInput:
+      properties:
+        amount:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: What is still owed, including VAT.
+        contactId:
+          $ref: '#/components/schemas/Uuid'
+        date:
+          $ref: '#/components/schemas/Date'
+        dueDate:
+          allOf:
+            - $ref: '#/components/schemas/NullableDate'
+          description: The default is the date plus the payment term.
+        id:
+          $ref: '#/components/schemas/Uuid'
+        number:
+          description: The number that the invoice has in the earlier books.
+          maxLength: 40
+          type: string
+        vatRate:
+          allOf:
+            - $ref: '#/components/schemas/Percentage'
+          description: The rate included in amount. Only a later write-off posts VAT.
+      required:
+        - id
+        - contactId
+        - number
+        - date
+        - amount
+      type: object
     PageElement:
       description: A drawing primitive with its bounding box.
       properties:
@@ -1640,6 +1671,8 @@ components:
           $ref: '#/components/schemas/PaymentMethod'
         note:
           $ref: '#/components/schemas/ShortText'
+        reversedAt:
+          $ref: '#/components/schemas/NullableTimestamp'
         updatedAt:
           $ref: '#/components/schemas/Timestamp'
         version:
@@ -1654,6 +1687,7 @@ components:
         - amount
         - method
         - note
+        - reversedAt
       type: object
     PaymentInput:
       properties:
@@ -2169,6 +2203,26 @@ components:
       required:
         - items
         - nextCursor
+      type: object
+    ReminderRequest:
+      properties:
+        id:
+          allOf:
+            - $ref: '#/components/schemas/Uuid'
+          description: The ID of the new reminder.
+        recipients:
+          description: If not empty, the reminder is also mailed to these addresses.
+          items:
+            $ref: '#/components/schemas/EmailAddress'
+          maxItems: 20
+          type: array
+        version:
+          allOf:
+            - $ref: '#/components/schemas/Version'
+          description: The version of the invoice.
+      required:
+        - id
+        - version
       type: object
     SampleProject:
       allOf:
@@ -2803,6 +2857,87 @@ components:
       description: Zero to create a record, otherwise the version last read.
       minimum: 0
       type: integer
+    WriteOff:
+      properties:
+        amount:
+          $ref: '#/components/schemas/Amount'
+        createdAt:
+          $ref: '#/components/schemas/Timestamp'
+        date:
+          $ref: '#/components/schemas/Date'
+        documentId:
+          $ref: '#/components/schemas/Uuid'
+        id:
+          $ref: '#/components/schemas/Uuid'
+        kind:
+          $ref: '#/components/schemas/WriteOffKind'
+        paymentId:
+          $ref: '#/components/schemas/NullableUuid'
+        reversedAt:
+          $ref: '#/components/schemas/NullableTimestamp'
+        updatedAt:
+          $ref: '#/components/schemas/Timestamp'
+        vatBreakdown:
+          description: The corrected net amount and VAT of each rate. Empty for a fee waiver.
+          items:
+            $ref: '#/components/schemas/VatAmount'
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - version
+        - createdAt
+        - updatedAt
+        - documentId
+        - paymentId
+        - kind
+        - date
+        - amount
+        - vatBreakdown
+        - reversedAt
+      type: object
+    WriteOffInput:
+      properties:
+        amount:
+          allOf:
+            - $ref: '#/components/schemas/NullableAmount'
+          description: Including VAT. The default is what is open of the invoice or, for a fee waiver, of its fees.
+        date:
+          $ref: '#/components/schemas/Date'
+        documentId:
+          $ref: '#/components/schemas/Uuid'
+        id:
+          $ref: '#/components/schemas/Uuid'
+        kind:
+          $ref: '#/components/schemas/WriteOffKind'
+        paymentId:
+          allOf:
+            - $ref: '#/components/schemas/NullableUuid'
+          description: The short payment that this write-off completes. Reversing it reverses the write-off.
+      required:
+        - id
+        - documentId
+        - kind
+      type: object
+    WriteOffKind:
+      enum:
+        - cashDiscount
+        - badDebt
+        - feeWaiver
+      type: string
+    WriteOffPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/WriteOff'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
   securitySchemes:
     bearerAuth:
       scheme: bearer
@@ -3444,6 +3579,31 @@ paths:
         - documents
     parameters:
       - $ref: '#/components/parameters/RecordId'
+  /documents/{id}/reminders:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: createReminder
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReminderRequest'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The finalized reminder
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Issue the next reminder of an overdue invoice; the same id issues once
+      tags:
+        - payments
   /documents/{id}/reopen:
     parameters:
       - $ref: '#/components/parameters/RecordId'
@@ -4005,6 +4165,48 @@ paths:
       summary: Replace one number range
       tags:
         - documents
+  /opening-receivables:
+    post:
+      operationId: createOpeningReceivable
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OpeningReceivableInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: A final invoice with isOpening set
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Carry over an unpaid invoice from earlier books; the same id posts once
+      tags:
+        - payments
+  /opening-receivables/{id}/cancel:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: cancelOpeningReceivable
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: The cancelled invoice
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse an opening receivable that has no payments, write-offs or fees
+      tags:
+        - payments
   /payments:
     get:
       operationId: listPayments
@@ -4047,6 +4249,25 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: Record and post a payment; the same id posts once
+      tags:
+        - payments
+  /payments/{id}/reverse:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: reversePayment
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: The reversed payment; a repeated request changes nothing
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse a payment together with its write-offs
       tags:
         - payments
   /previews:
@@ -4627,5 +4848,68 @@ paths:
       summary: Create or replace one time entry that is not billed
       tags:
         - time-entries
+  /write-offs:
+    get:
+      operationId: listWriteOffs
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+        - in: query
+          name: documentId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteOffPage'
+          description: One page of write-offs
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List write-offs
+      tags:
+        - payments
+    post:
+      operationId: createWriteOff
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WriteOffInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteOff'
+          description: The stored write-off
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Settle an open amount without money; the same id posts once
+      tags:
+        - payments
+  /write-offs/{id}/reverse:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: reverseWriteOff
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WriteOff'
+          description: The reversed write-off; a repeated request changes nothing
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Reverse a write-off, so that its amount is open again
+      tags:
+        - payments
 security:
   - bearerAuth: []

@@ -48,6 +48,7 @@ var models = []any{
 	&numbering.AllocatedNumber{},
 	&numbering.NumberRange{},
 	&payment.Payment{},
+	&payment.WriteOff{},
 	&sampleproject.SampleProject{},
 	&site.Site{},
 	&template.Template{},

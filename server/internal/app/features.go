@@ -9,6 +9,7 @@ import (
 	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
 	"corbel/server/internal/document"
+	"corbel/server/internal/dunning"
 	"corbel/server/internal/httpapi"
 	"corbel/server/internal/ledger"
 	"corbel/server/internal/measurement"
@@ -30,6 +31,7 @@ type (
 	companyHandler     = company.Handler
 	contactHandler     = contact.Handler
 	documentHandler    = document.Handler
+	dunningHandler     = dunning.Handler
 	feedHandler        = changefeed.Handler
 	ledgerHandler      = ledger.Handler
 	measurementHandler = measurement.Handler
@@ -52,6 +54,7 @@ type handlers struct {
 	*companyHandler
 	*contactHandler
 	*documentHandler
+	*dunningHandler
 	*feedHandler
 	*ledgerHandler
 	*measurementHandler
@@ -106,6 +109,7 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		companyHandler:     company.NewHandler(a.Companies),
 		contactHandler:     contact.NewHandler(contacts),
 		documentHandler:    document.NewHandler(documents),
+		dunningHandler:     dunning.NewHandler(dunning.NewService(a.Feed, a.Companies, documents, payments, journal)),
 		feedHandler:        changefeed.NewHandler(a.Feed),
 		ledgerHandler:      ledger.NewHandler(accounts, journal),
 		measurementHandler: measurement.NewHandler(measurement.NewService(a.Feed, a.Companies, sites, templates)),

@@ -6,7 +6,6 @@ import (
 	"unicode"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
@@ -46,12 +45,11 @@ func (s *Service) AllocateNumber(tx *changefeed.Tx, documentType doctype.Type, d
 	}
 	number := numberRange.formatNextNumber(date.Time().Year())
 
-	allocation := &AllocatedNumber{CompanyID: tx.CompanyID, Number: strings.ToUpper(number)}
-	result := tx.DB.Clauses(clause.OnConflict{DoNothing: true}).Create(allocation)
-	if result.Error != nil {
-		return "", fmt.Errorf("allocate number %q: %w", number, result.Error)
+	isInserted, err := insertAllocation(tx, number)
+	if err != nil {
+		return "", err
 	}
-	if result.RowsAffected == 0 {
+	if !isInserted {
 		detail := fmt.Sprintf("The number %s is already used. Check the date, or change the number range in Settings.", number)
 		return "", apperror.NewConflict("number_taken", detail)
 	}

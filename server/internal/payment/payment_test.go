@@ -1,7 +1,6 @@
 package payment_test
 
 import (
-	"fmt"
 	"net/http"
 	"sync"
 	"testing"
@@ -15,11 +14,6 @@ import (
 )
 
 type fields = testrecords.Fields
-
-func getState(workspace *testrecords.Workspace, invoice api.Document) string {
-	stored := workspace.ReloadDocument(invoice)
-	return fmt.Sprintf("%s, balance %s", stored.Status, stored.Balance)
-}
 
 func TestPaymentsChangeStatusAndBalance(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
@@ -39,7 +33,7 @@ func TestPaymentsChangeStatusAndBalance(t *testing.T) {
 			workspace.CreatePayment(invoice, fields{"amount": amount})
 		}
 
-		assert.Equal(t, testCase.expected, getState(workspace, invoice), name)
+		assert.Equal(t, testCase.expected, workspace.FormatState(invoice), name)
 	}
 }
 
@@ -62,7 +56,7 @@ func TestRepeatedPaymentIDPostsOnce(t *testing.T) {
 
 	workspace.CreatePayment(invoice, fields{"id": first.ID, "amount": "500"})
 
-	assert.Equal(t, "partlyPaid, balance 690", getState(workspace, invoice))
+	assert.Equal(t, "partlyPaid, balance 690", workspace.FormatState(invoice))
 	assert.Len(t, workspace.ListJournalEntries(invoice), 2)
 }
 
@@ -84,7 +78,7 @@ func TestConcurrentPaymentsAllCount(t *testing.T) {
 	}
 	requests.Wait()
 
-	assert.Equal(t, "paid, balance 0", getState(workspace, invoice))
+	assert.Equal(t, "paid, balance 0", workspace.FormatState(invoice))
 }
 
 func TestPaymentInLockedPeriodPostsOnFirstOpenDay(t *testing.T) {
@@ -129,4 +123,19 @@ func TestListPaymentsFiltersByDocument(t *testing.T) {
 
 	require.Len(t, page.Items, 1)
 	assert.Equal(t, expected.ID, page.Items[0].ID)
+}
+
+func TestRefundSettlesCreditNoteWithoutSource(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	creditNote := workspace.CreateFinalDocument(fields{"type": "creditNote"})
+
+	workspace.CreatePayment(creditNote, fields{"amount": "-1190"})
+
+	assert.Equal(t, "paid, balance 0", workspace.FormatState(creditNote))
+}
+
+func TestCreditNoteRejectsIncomingPayment(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+
+	workspace.PostPayment(workspace.CreateFinalDocument(fields{"type": "creditNote"}), nil).RequireFieldError("amount")
 }

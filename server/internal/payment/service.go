@@ -3,25 +3,28 @@ package payment
 import (
 	"cmp"
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/balance"
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/collection"
 	"corbel/server/internal/company"
+	"corbel/server/internal/doctype"
 	"corbel/server/internal/document"
 	"corbel/server/internal/ledger"
-	"corbel/server/internal/locale"
 )
 
-// Service records payments. They are never edited or deleted.
+// Service records payments. A wrong one is reversed, never edited or deleted.
 type Service struct {
 	*collection.Collection[*Payment]
 	companies *company.Service
 	documents *document.Service
 	journal   *ledger.Journal
+	writeOffs *WriteOffs
 }
 
 // NewService returns the payment service.
@@ -32,7 +35,8 @@ func NewService(feed *changefeed.Feed, companies *company.Service, documents *do
 		BuildSortKey: func(payment *Payment) string { return collection.BuildDateSortKey(payment.Date, payment.CreatedAt) },
 		IsDescending: true,
 	})
-	return &Service{Collection: payments, companies: companies, documents: documents, journal: journal}
+	writeOffs := newWriteOffs(feed, companies, documents, journal)
+	return &Service{Collection: payments, companies: companies, documents: documents, journal: journal, writeOffs: writeOffs}
 }
 
 // Create stores and posts payment, and updates its document. Repeating a payment's ID returns the
@@ -61,8 +65,8 @@ func (s *Service) recordPayment(tx *changefeed.Tx, payment *Payment) error {
 	if err != nil {
 		return err
 	}
-	if openItem.Type.IsInvoice() && openItem.PaidTotal.Add(payment.Amount).IsNegative() {
-		return apperror.NewInvalidField("amount", "A refund can't be more than what was paid.")
+	if err := checkDirection(openItem, payment.Amount); err != nil {
+		return err
 	}
 	owner, err := s.companies.Find(tx, tx.CompanyID)
 	if err != nil {
@@ -77,31 +81,66 @@ func (s *Service) recordPayment(tx *changefeed.Tx, payment *Payment) error {
 	if err := s.Insert(tx, payment); err != nil {
 		return err
 	}
-	return s.journal.Post(tx, owner, buildPosting(payment, openItem, owner))
+	if err := s.journal.Post(tx, owner, buildPaymentPosting(payment, openItem, owner)); err != nil {
+		return err
+	}
+	return s.writeOffs.recoverBadDebts(tx, openItem, payment)
 }
 
-// buildPosting dates the entry on the first open day, because a payment may arrive from an offline
-// client after its date was locked.
-func buildPosting(payment *Payment, openItem *document.Document, owner *company.Company) ledger.Posting {
-	moneyRole := ledger.RoleBank
-	if payment.Method == MethodCash {
-		moneyRole = ledger.RoleCash
-	}
-	return ledger.Posting{
-		Date:        ledger.GetFirstOpenDate(owner, payment.Date),
-		Description: getJournalLabel(payment, locale.New(owner.Locale, owner.Currency)) + " " + openItem.FormatReference(),
-		DocumentID:  &openItem.ID,
-		PaymentID:   &payment.ID,
-		Lines: []ledger.PostingLine{
-			{Role: moneyRole, Amount: payment.Amount},
-			{Role: ledger.RoleReceivables, Amount: payment.Amount.Neg(), OpenItemID: &openItem.ID},
-		},
+// checkDirection keeps the paid total of an invoice at or above zero, and that of a credit note at or below it.
+func checkDirection(openItem *document.Document, amount decimal.Decimal) error {
+	paidTotal := openItem.PaidTotal.Add(amount)
+	switch {
+	case openItem.Type.IsInvoice() && paidTotal.IsNegative():
+		return apperror.NewInvalidField("amount", "A refund can't be more than what was paid.")
+	case openItem.Type == doctype.CreditNote && openItem.IsOpenItem() && paidTotal.IsPositive():
+		return apperror.NewInvalidField("amount", "A credit note is settled by a refund, which is a negative amount.")
+	default:
+		return nil
 	}
 }
 
-func getJournalLabel(payment *Payment, language locale.Locale) string {
-	if payment.Amount.IsNegative() {
-		return language.Translate("Refund", "Erstattung")
+// Reverse undoes a payment and its write-offs. It returns a reversed payment unchanged.
+func (s *Service) Reverse(ctx context.Context, companyID, id uuid.UUID) (*Payment, error) {
+	return s.Write(ctx, companyID, func(tx *changefeed.Tx) (*Payment, error) {
+		payment, err := s.Find(tx, id)
+		if err != nil || payment.ReversedAt != nil {
+			return payment, err
+		}
+		return payment, s.reversePayment(tx, payment)
+	})
+}
+
+func (s *Service) reversePayment(tx *changefeed.Tx, payment *Payment) error {
+	openItem, err := s.documents.FindHeader(tx, payment.DocumentID)
+	if err != nil {
+		return err
 	}
-	return language.Translate("Payment", "Zahlung")
+	if checkDirection(openItem, payment.Amount.Neg()) != nil {
+		return apperror.NewConflict("payment_refunded", "Some of this money was paid back. Reverse that first.")
+	}
+	owner, err := s.companies.Find(tx, tx.CompanyID)
+	if err != nil {
+		return err
+	}
+	if err := s.writeOffs.reverseForPayment(tx, openItem, payment.ID); err != nil {
+		return err
+	}
+	if err := s.documents.ApplySettlement(tx, openItem, balance.Settlement{PaidTotal: payment.Amount.Neg()}); err != nil {
+		return err
+	}
+	if err := s.journal.ReversePayment(tx, owner, payment.ID); err != nil {
+		return err
+	}
+	payment.ReversedAt = &tx.Now
+	return s.Update(tx, payment, "reversed_at")
+}
+
+// ListActive returns the payments of a document that are not reversed, oldest first.
+func (s *Service) ListActive(tx *changefeed.Tx, documentID uuid.UUID) ([]*Payment, error) {
+	var payments []*Payment
+	if err := s.Select(tx).Where("document_id = ? AND reversed_at IS NULL", documentID).Order("sort_key").Find(&payments).Error; err != nil {
+		return nil, fmt.Errorf("load payments of document %s: %w", documentID, err)
+	}
+	return payments, nil
 }
