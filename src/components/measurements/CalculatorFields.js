@@ -10,6 +10,7 @@ import {
 import { toDecimal } from '../../utils/decimal';
 import { Card } from '../cards';
 import { ChoiceChips, Notice, Stack, Text } from '../common';
+import { FormTextField } from '../forms';
 import { DeductionList } from './DeductionList';
 import { DimensionField, DimensionFields } from './DimensionFields';
 import { ShapeDrawing } from './ShapeDrawing';
@@ -98,6 +99,11 @@ export const CalculatorFields = ({ calculated }) => {
             message="The deductions are larger than the shape, so the result is 0."
           />
         )}
+      <FormTextField
+        name="label"
+        label="Name"
+        placeholder="Living room, north wall"
+      />
     </>
   );
 };

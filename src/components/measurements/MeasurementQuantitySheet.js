@@ -6,7 +6,7 @@ import { buildCalculatorInput } from '../../features/measurements/calculatorInpu
 import { UNITS, parseLineUnit } from '../../features/measurements/units';
 import { useRecord, useRecords } from '../../features/records/recordsHooks';
 import { Notice, SegmentedControl } from '../common';
-import { FormSheet, FormTextField, SwitchField } from '../forms';
+import { FormSheet, SwitchField } from '../forms';
 import { SiteField } from '../sites/SiteField';
 import { CalculatorFields } from './CalculatorFields';
 import { MeasurementChecklist } from './MeasurementChecklist';
@@ -92,11 +92,6 @@ const OpenQuantitySheet = ({
       {isCalculating ? (
         <>
           <CalculatorFields calculated={calculator.calculated} />
-          <FormTextField
-            name="label"
-            label="Name"
-            placeholder="Living room, north wall"
-          />
           {site && (
             <SwitchField
               label={`Save to ${site.name}`}

@@ -1,8 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDevice } from '../../context/DeviceContext';
 import { addImage } from '../../features/media/mediaThunks';
+import { useDeniedPermission } from '../../hooks/useDeniedPermission';
 import { AppError } from '../../services/api/errors';
 import { PermissionDeniedError } from '../../services/device/PermissionDeniedError';
 
@@ -11,27 +11,13 @@ const FAILURE_MESSAGE = "That picture couldn't be added. Try another one.";
 /** Takes or picks images and queues their upload. `onAdd` receives the media URLs. */
 export const useImageSelection = onAdd => {
   const dispatch = useDispatch();
-  const { images, permissions } = useDevice();
-  const [isDenied, setIsDenied] = useState({ camera: false, photos: false });
+  const { images } = useDevice();
+  const permissions = {
+    camera: useDeniedPermission('camera'),
+    photos: useDeniedPermission('photos'),
+  };
   const [isAdding, setIsAdding] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
-
-  const refreshPermissions = useCallback(async () => {
-    setIsDenied({
-      camera: await permissions.isPermissionDenied('camera'),
-      photos: await permissions.isPermissionDenied('photos'),
-    });
-  }, [permissions]);
-
-  // The user can return from the system settings with a new permission.
-  useEffect(() => {
-    refreshPermissions();
-    const subscription = AppState.addEventListener(
-      'change',
-      refreshPermissions,
-    );
-    return () => subscription.remove();
-  }, [refreshPermissions]);
 
   const addImages = async selectFiles => {
     const urls = [];
@@ -43,7 +29,7 @@ export const useImageSelection = onAdd => {
       }
     } catch (error) {
       if (error instanceof PermissionDeniedError) {
-        setIsDenied(previous => ({ ...previous, [error.permission]: true }));
+        permissions[error.permission].markDenied();
       } else {
         setErrorMessage(
           error instanceof AppError ? error.message : FAILURE_MESSAGE,
@@ -57,7 +43,10 @@ export const useImageSelection = onAdd => {
   };
 
   return {
-    isDenied,
+    isDenied: {
+      camera: permissions.camera.isDenied,
+      photos: permissions.photos.isDenied,
+    },
     isAdding,
     errorMessage,
     capturePhoto: () =>

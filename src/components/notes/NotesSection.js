@@ -9,6 +9,7 @@ import {
   useIsCollectionLoading,
   useSyncState,
 } from '../../features/records/recordsHooks';
+import { useExpandableList } from '../../hooks/useExpandableList';
 import { joinDetails } from '../../utils/text';
 import { ListCard, ListRow } from '../cards';
 import {
@@ -51,11 +52,11 @@ export const NotesSection = ({ targetType, targetId }) => {
   const isLoading = useIsCollectionLoading('note');
   const notes = useSelector(state => selectTargetNotes(state, targetId));
   const [editedNote, setEditedNote] = useState(null);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { visibleItems, moreButtonProps } = useExpandableList(
+    notes,
+    COLLAPSED_NOTE_COUNT,
+  );
 
-  const visibleNotes = isExpanded
-    ? notes
-    : notes.slice(0, COLLAPSED_NOTE_COUNT);
   const addNote = () => setEditedNote({ targetType, targetId, text: '' });
 
   return (
@@ -69,20 +70,14 @@ export const NotesSection = ({ targetType, targetId }) => {
         <ListSkeleton rowCount={1} />
       ) : (
         <ListCard>
-          {visibleNotes.map(note => (
+          {visibleItems.map(note => (
             <NoteRow
               key={note.id}
               note={note}
               onPress={() => setEditedNote(note)}
             />
           ))}
-          {visibleNotes.length < notes.length && (
-            <Button
-              title={`Show all ${notes.length} notes`}
-              variant="text"
-              onPress={() => setIsExpanded(true)}
-            />
-          )}
+          {moreButtonProps && <Button {...moreButtonProps} />}
           {notes.length === 0 && (
             <ListRow
               icon="edit-note"

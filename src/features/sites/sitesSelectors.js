@@ -4,22 +4,22 @@ import { sortByName } from '../../utils/sorting';
 import { selectSortedDocuments } from '../documents/documentsSelectors';
 import { selectRecords } from '../records/recordsSelectors';
 
+/** By name, with archived sites last. */
 export const selectSortedSites = createSelector(
   [state => selectRecords(state, 'site')],
-  sortByName,
+  sites =>
+    sortByName(sites).sort(
+      (first, second) => first.isArchived - second.isArchived,
+    ),
 );
 
 export const selectActiveSites = createSelector([selectSortedSites], sites =>
   sites.filter(site => !site.isArchived),
 );
 
-/** Archived sites come last. */
 export const selectContactSites = createSelector(
   [state => selectSortedSites(state), (_state, contactId) => contactId],
-  (sites, contactId) =>
-    sites
-      .filter(site => site.contactId === contactId)
-      .sort((first, second) => first.isArchived - second.isArchived),
+  (sites, contactId) => sites.filter(site => site.contactId === contactId),
 );
 
 /** The active sites that suit a contact: its own, then those of no contact. Without a contact, all. */

@@ -2,6 +2,7 @@ import { catalogRoutes } from './catalogRoutes';
 import { contactRoutes } from './contactRoutes';
 import { documentRoutes } from './documentRoutes';
 import { settingsRoutes } from './settingsRoutes';
+import { siteRoutes } from './siteRoutes';
 
 /** The screens that stack above the tabs, by route name. */
 export const stackRoutes = {
@@ -9,4 +10,5 @@ export const stackRoutes = {
   ...contactRoutes,
   ...documentRoutes,
   ...settingsRoutes,
+  ...siteRoutes,
 };

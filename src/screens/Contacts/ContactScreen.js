@@ -2,15 +2,15 @@ import { useSelector } from 'react-redux';
 import {
   BottomBar,
   Button,
-  EmptyState,
   IconButton,
-  ListSkeleton,
   Notice,
   Screen,
   TopBar,
 } from '../../components/common';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { NewDocumentSheet } from '../../components/documents/NewDocumentSheet';
 import { ActionMenu } from '../../components/modals';
+import { NotesSection } from '../../components/notes/NotesSection';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { formatRoles } from '../../features/contacts/contactRules';
@@ -25,6 +25,7 @@ import { ContactChannels } from './components/ContactChannels';
 import { ContactDetails } from './components/ContactDetails';
 import { ContactDocuments } from './components/ContactDocuments';
 import { ContactPersons } from './components/ContactPersons';
+import { ContactSites } from './components/ContactSites';
 import { useContactActions } from './useContactActions';
 
 const ContactOverview = ({ contact, onEdit }) => {
@@ -86,6 +87,8 @@ const ContactOverview = ({ contact, onEdit }) => {
       )}
       <ContactChannels contact={contact} onEdit={onEdit} />
       <ContactPersons persons={contact.persons} />
+      <ContactSites contactId={contact.id} />
+      <NotesSection targetType="contact" targetId={contact.id} />
       <ContactDocuments contactId={contact.id} openItems={openItems} />
       <ContactDetails contact={contact} />
       <NewDocumentSheet
@@ -125,18 +128,11 @@ export const ContactScreen = ({ navigation, route }) => {
 
   if (isLoading || !contact) {
     return (
-      <Screen topBar={<TopBar title="Contact" />}>
-        {isLoading ? (
-          <ListSkeleton />
-        ) : (
-          <EmptyState
-            illustration="contacts"
-            title="This contact was deleted"
-            actionLabel="Go back"
-            onAction={navigation.goBack}
-          />
-        )}
-      </Screen>
+      <MissingRecordScreen
+        title="Contact"
+        illustration="contacts"
+        isLoading={isLoading}
+      />
     );
   }
   return (

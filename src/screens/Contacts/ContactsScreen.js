@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { CardList } from '../../components/cards';
 import {
+  Button,
   ChoiceChips,
   EmptyState,
   Fab,
@@ -73,7 +74,18 @@ export const ContactsScreen = ({ navigation }) => {
             onChange: setQuery,
             placeholder: 'Search name, city or phone',
           }}
-          actions={<SyncStatusButton />}
+          actions={
+            <>
+              <Button
+                title="Sites"
+                icon="home-work"
+                variant="onBrand"
+                size="small"
+                onPress={() => navigation.navigate('Sites')}
+              />
+              <SyncStatusButton />
+            </>
+          }
         />
       }
       banner={<OfflineBanner />}

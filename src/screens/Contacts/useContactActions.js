@@ -7,6 +7,7 @@ import {
   deleteRecord,
   enqueueCommand,
 } from '../../features/records/recordsThunks';
+import { selectContactSites } from '../../features/sites/sitesSelectors';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatCount } from '../../utils/text';
 
@@ -21,6 +22,9 @@ export const useContactActions = contact => {
   const { showToast } = useToast();
   const documents = useSelector(state =>
     selectContactDocuments(state, contact.id),
+  );
+  const hasSites = useSelector(
+    state => selectContactSites(state, contact.id).length > 0,
   );
 
   const runCommand = (name, payload) =>
@@ -59,10 +63,14 @@ export const useContactActions = contact => {
   const confirmDeletion = async () => {
     const isConfirmed = await dialog.confirm({
       title: `Delete “${contact.name}”?`,
-      message:
-        documents.length > 0
-          ? `${formatCount(documents.length, 'draft')} will need another contact. This can’t be undone.`
-          : 'This can’t be undone.',
+      message: [
+        documents.length > 0 &&
+          `${formatCount(documents.length, 'draft')} will need another contact.`,
+        hasSites && 'Its sites are kept.',
+        'This can’t be undone.',
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: 'Delete',
       destructive: true,
     });

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
+import { ContactDocumentRow } from '../../../components/contacts/ContactDocumentRow';
 import { DocumentSection } from '../../../components/documents/DocumentSection';
 import { selectContactDocuments } from '../../../features/documents/documentsSelectors';
-import { ContactDocumentRow } from './ContactDocumentRow';
 
 export const ContactDocuments = ({ contactId, openItems }) => {
   const documents = useSelector(state =>

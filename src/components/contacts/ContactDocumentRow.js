@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListRow } from '../../../components/cards';
-import { useFormat } from '../../../context/FormatContext';
-import { getStatusBadge } from '../../../features/documents/documentStatus';
+import { ListRow } from '../cards';
+import { useFormat } from '../../context/FormatContext';
+import { getStatusBadge } from '../../features/documents/documentStatus';
 import {
   DOCUMENT_TYPES,
   getDocumentTitle,
-} from '../../../features/documents/documentTypes';
-import { useSyncState } from '../../../features/records/recordsHooks';
-import { toDecimal } from '../../../utils/decimal';
-import { joinDetails } from '../../../utils/text';
+} from '../../features/documents/documentTypes';
+import { useSyncState } from '../../features/records/recordsHooks';
+import { toDecimal } from '../../utils/decimal';
+import { joinDetails } from '../../utils/text';
 
 /** An open item shows its balance and due date, so that the rows add up to what the contact owes. */
 export const ContactDocumentRow = ({ document }) => {
