@@ -20,6 +20,18 @@ components:
       schema:
         maxLength: 100
         type: string
+    LedgerEndDate:
+      description: Included in the period. Defaults to today.
+      in: query
+      name: endDate
+      schema:
+        $ref: '#/components/schemas/Date'
+    LedgerStartDate:
+      description: Defaults to 1 January of the year of endDate.
+      in: query
+      name: startDate
+      schema:
+        $ref: '#/components/schemas/Date'
     Limit:
       in: query
       name: limit
@@ -94,6 +106,22 @@ components:
             - createdAt
             - updatedAt
           type: object
+    AccountAmount:
+      properties:
+        accountId:
+          $ref: '#/components/schemas/Uuid'
+        amount:
+          $ref: '#/components/schemas/Amount'
+        name:
+          type: string
+        number:
+          type: string
+      required:
+        - accountId
+        - number
+        - name
+        - amount
+      type: object
     AccountAssignment:
       allOf:
         - $ref: '#/components/schemas/AccountAssignmentInput'
@@ -205,6 +233,50 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    BalanceSheet:
+      description: The tax accounts are assets if their sum is a debit, and liabilities otherwise.
+      properties:
+        assetRows:
+          items:
+            $ref: '#/components/schemas/AccountAmount'
+          type: array
+        assetTotal:
+          $ref: '#/components/schemas/Amount'
+        currentProfit:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: The profit from 1 January to date.
+        date:
+          $ref: '#/components/schemas/Date'
+        equityRows:
+          items:
+            $ref: '#/components/schemas/AccountAmount'
+          type: array
+        equityTotal:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: The sum of equityRows, retainedProfit and currentProfit.
+        liabilityRows:
+          items:
+            $ref: '#/components/schemas/AccountAmount'
+          type: array
+        liabilityTotal:
+          $ref: '#/components/schemas/Amount'
+        retainedProfit:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: The profit of earlier calendar years.
+      required:
+        - date
+        - assetTotal
+        - liabilityTotal
+        - equityTotal
+        - assetRows
+        - liabilityRows
+        - equityRows
+        - retainedProfit
+        - currentProfit
+      type: object
     Bill:
       allOf:
         - $ref: '#/components/schemas/BillInput'
@@ -1155,6 +1227,15 @@ components:
         - vatRate
         - openItemId
       type: object
+    LedgerReportType:
+      enum:
+        - profitAndLoss
+        - balanceSheet
+        - taxSummary
+        - trialBalance
+        - journal
+        - accountLedger
+      type: string
     LongText:
       maxLength: 20000
       type: string
@@ -2204,6 +2285,66 @@ components:
         - items
         - nextCursor
       type: object
+    ProfitAndLoss:
+      properties:
+        endDate:
+          $ref: '#/components/schemas/Date'
+        expenseRows:
+          items:
+            $ref: '#/components/schemas/AccountAmount'
+          type: array
+        expenseTotal:
+          $ref: '#/components/schemas/Amount'
+        intervalUnit:
+          $ref: '#/components/schemas/ProfitIntervalUnit'
+        intervals:
+          items:
+            $ref: '#/components/schemas/ProfitInterval'
+          type: array
+        profit:
+          $ref: '#/components/schemas/Amount'
+        revenueRows:
+          items:
+            $ref: '#/components/schemas/AccountAmount'
+          type: array
+        revenueTotal:
+          $ref: '#/components/schemas/Amount'
+        startDate:
+          $ref: '#/components/schemas/Date'
+      required:
+        - startDate
+        - endDate
+        - revenueTotal
+        - expenseTotal
+        - profit
+        - revenueRows
+        - expenseRows
+        - intervalUnit
+        - intervals
+      type: object
+    ProfitInterval:
+      properties:
+        endDate:
+          $ref: '#/components/schemas/Date'
+        expenses:
+          $ref: '#/components/schemas/Amount'
+        revenue:
+          $ref: '#/components/schemas/Amount'
+        startDate:
+          $ref: '#/components/schemas/Date'
+      required:
+        - startDate
+        - endDate
+        - revenue
+        - expenses
+      type: object
+    ProfitIntervalUnit:
+      enum:
+        - week
+        - month
+        - quarter
+        - year
+      type: string
     ReminderRequest:
       properties:
         id:
@@ -2464,6 +2605,61 @@ components:
         - purchases
         - reverseChargePurchases
       type: string
+    TaxSummary:
+      properties:
+        endDate:
+          $ref: '#/components/schemas/Date'
+        inputVat:
+          $ref: '#/components/schemas/Amount'
+        manualTotal:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: Credits minus debits of manual entries on tax accounts, such as payments to the tax office.
+        outputVat:
+          $ref: '#/components/schemas/Amount'
+        rows:
+          items:
+            $ref: '#/components/schemas/TaxSummaryRow'
+          type: array
+        startDate:
+          $ref: '#/components/schemas/Date'
+        taxAccountTotal:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: vatPayable plus manualTotal, which is the change of all tax accounts in the period.
+        vatPayable:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: outputVat minus inputVat.
+      required:
+        - startDate
+        - endDate
+        - rows
+        - outputVat
+        - inputVat
+        - vatPayable
+        - manualTotal
+        - taxAccountTotal
+      type: object
+    TaxSummaryRow:
+      properties:
+        category:
+          $ref: '#/components/schemas/TaxCategory'
+        inputVat:
+          $ref: '#/components/schemas/Amount'
+        net:
+          $ref: '#/components/schemas/Amount'
+        outputVat:
+          $ref: '#/components/schemas/Amount'
+        vatRate:
+          $ref: '#/components/schemas/Percentage'
+      required:
+        - category
+        - vatRate
+        - net
+        - outputVat
+        - inputVat
+      type: object
     TaxTreatment:
       enum:
         - standard
@@ -2834,6 +3030,47 @@ components:
     Timestamp:
       format: date-time
       type: string
+    TrialBalance:
+      properties:
+        endDate:
+          $ref: '#/components/schemas/Date'
+        rows:
+          items:
+            $ref: '#/components/schemas/TrialBalanceRow'
+          type: array
+        startDate:
+          $ref: '#/components/schemas/Date'
+      required:
+        - startDate
+        - endDate
+        - rows
+      type: object
+    TrialBalanceRow:
+      description: Balances are debits minus credits. Revenue and expense accounts start at zero on 1 January.
+      properties:
+        accountId:
+          $ref: '#/components/schemas/Uuid'
+        closingBalance:
+          $ref: '#/components/schemas/Amount'
+        credit:
+          $ref: '#/components/schemas/Amount'
+        debit:
+          $ref: '#/components/schemas/Amount'
+        name:
+          type: string
+        number:
+          type: string
+        openingBalance:
+          $ref: '#/components/schemas/Amount'
+      required:
+        - accountId
+        - number
+        - name
+        - openingBalance
+        - debit
+        - credit
+        - closingBalance
+      type: object
     Unit:
       maxLength: 20
       type: string
@@ -3730,6 +3967,99 @@ paths:
     parameters:
       - $ref: '#/components/parameters/RecordId'
       - $ref: '#/components/parameters/SignatureId'
+  /exports/datev:
+    get:
+      operationId: exportDatevBatch
+      parameters:
+        - in: query
+          name: startDate
+          required: true
+          schema:
+            $ref: '#/components/schemas/Date'
+        - description: In the calendar year of startDate.
+          in: query
+          name: endDate
+          required: true
+          schema:
+            $ref: '#/components/schemas/Date'
+        - in: query
+          name: adviserNumber
+          required: true
+          schema:
+            maximum: 9999999
+            minimum: 1001
+            type: integer
+        - in: query
+          name: clientNumber
+          required: true
+          schema:
+            maximum: 99999
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            text/csv:
+              schema:
+                format: binary
+                type: string
+          description: An EXTF file of format version 13, in Windows-1252
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Write the journal of a period as a DATEV posting batch
+      tags:
+        - ledger
+  /exports/ledger-report:
+    get:
+      operationId: exportLedgerReport
+      parameters:
+        - in: query
+          name: type
+          required: true
+          schema:
+            $ref: '#/components/schemas/LedgerReportType'
+        - in: query
+          name: format
+          required: true
+          schema:
+            enum:
+              - pdf
+              - csv
+            type: string
+        - $ref: '#/components/parameters/LedgerStartDate'
+        - $ref: '#/components/parameters/LedgerEndDate'
+        - description: Required for accountLedger.
+          in: query
+          name: accountId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+            text/csv:
+              schema:
+                format: binary
+                type: string
+          description: The file. A balance sheet is dated endDate.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Write a report as a file
+      tags:
+        - ledger
   /exports/time-entries:
     get:
       operationId: exportTimeEntries
@@ -4475,6 +4805,81 @@ paths:
       summary: Take a product out of the archive
       tags:
         - catalog
+  /reports/balance-sheet:
+    get:
+      operationId: getBalanceSheet
+      parameters:
+        - description: Defaults to today.
+          in: query
+          name: date
+          schema:
+            $ref: '#/components/schemas/Date'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BalanceSheet'
+          description: The report
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Report assets, liabilities and equity at the end of a day
+      tags:
+        - ledger
+  /reports/profit-and-loss:
+    get:
+      operationId: getProfitAndLoss
+      parameters:
+        - $ref: '#/components/parameters/LedgerStartDate'
+        - $ref: '#/components/parameters/LedgerEndDate'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfitAndLoss'
+          description: The report
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Report revenue and expenses of a period
+      tags:
+        - ledger
+  /reports/tax-summary:
+    get:
+      operationId: getTaxSummary
+      parameters:
+        - $ref: '#/components/parameters/LedgerStartDate'
+        - $ref: '#/components/parameters/LedgerEndDate'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaxSummary'
+          description: The report
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Report output and input VAT of a period by rate
+      tags:
+        - ledger
+  /reports/trial-balance:
+    get:
+      operationId: getTrialBalance
+      parameters:
+        - $ref: '#/components/parameters/LedgerStartDate'
+        - $ref: '#/components/parameters/LedgerEndDate'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TrialBalance'
+          description: The report
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Report the turnover and balance of each account that has postings
+      tags:
+        - ledger
   /sample-projects:
     get:
       operationId: listSampleProjects

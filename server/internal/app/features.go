@@ -8,10 +8,12 @@ import (
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
+	"corbel/server/internal/datev"
 	"corbel/server/internal/document"
 	"corbel/server/internal/dunning"
 	"corbel/server/internal/httpapi"
 	"corbel/server/internal/ledger"
+	"corbel/server/internal/ledgerreport"
 	"corbel/server/internal/measurement"
 	"corbel/server/internal/media"
 	"corbel/server/internal/note"
@@ -30,10 +32,12 @@ type (
 	catalogHandler     = catalog.Handler
 	companyHandler     = company.Handler
 	contactHandler     = contact.Handler
+	datevHandler       = datev.Handler
 	documentHandler    = document.Handler
 	dunningHandler     = dunning.Handler
 	feedHandler        = changefeed.Handler
 	ledgerHandler      = ledger.Handler
+	statementHandler   = ledgerreport.Handler
 	measurementHandler = measurement.Handler
 	mediaHandler       = media.Handler
 	noteHandler        = note.Handler
@@ -53,10 +57,12 @@ type handlers struct {
 	*catalogHandler
 	*companyHandler
 	*contactHandler
+	*datevHandler
 	*documentHandler
 	*dunningHandler
 	*feedHandler
 	*ledgerHandler
+	*statementHandler
 	*measurementHandler
 	*mediaHandler
 	*noteHandler
@@ -108,6 +114,7 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		catalogHandler:     catalog.NewHandler(products),
 		companyHandler:     company.NewHandler(a.Companies),
 		contactHandler:     contact.NewHandler(contacts),
+		datevHandler:       datev.NewHandler(datev.NewService(a.Feed, a.Companies)),
 		documentHandler:    document.NewHandler(documents),
 		dunningHandler:     dunning.NewHandler(dunning.NewService(a.Feed, a.Companies, documents, payments, journal)),
 		feedHandler:        changefeed.NewHandler(a.Feed),
@@ -119,6 +126,7 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		paymentHandler:     payment.NewHandler(payments),
 		sampleHandler:      sampleproject.NewHandler(sampleproject.NewService(a.Feed)),
 		siteHandler:        site.NewHandler(sites),
+		statementHandler:   ledgerreport.NewHandler(ledgerreport.NewService(a.Feed, a.Companies, templates)),
 		templateHandler:    template.NewHandler(templates),
 		timeEntryHandler:   timeentry.NewHandler(timeEntries),
 	}, nil

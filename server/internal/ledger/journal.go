@@ -28,7 +28,7 @@ type JournalEntry struct {
 	Reference string     `gorm:"not null"`
 	// ReversedEntryID names the entry that this one reverses. IsReversed is computed by Journal.List.
 	ReversedEntryID *uuid.UUID    `gorm:"type:uuid"`
-	IsReversed      bool          `gorm:"->;-:migration"`
+	IsReversed      bool          `gorm:"-"`
 	CreatedAt       time.Time     `gorm:"not null"`
 	Lines           []JournalLine `gorm:"-"`
 }

@@ -34,7 +34,7 @@ type EntryPage struct {
 
 // List returns entries with their lines, newest first.
 func (j *Journal) List(ctx context.Context, companyID uuid.UUID, query EntryQuery) (EntryPage, error) {
-	statement := query.Filter.selectEntries(j.feed.DB(ctx), companyID).Select("*, " + isReversedExpression + " AS is_reversed")
+	statement := query.Filter.selectEntries(j.feed.DB(ctx), companyID)
 	if query.Cursor != "" {
 		lastID, err := uuid.Parse(query.Cursor)
 		if err != nil {
@@ -50,6 +50,9 @@ func (j *Journal) List(ctx context.Context, companyID uuid.UUID, query EntryQuer
 	}
 	if len(page.Items) > limit {
 		page = EntryPage{Items: page.Items[:limit], NextCursor: new(page.Items[limit-1].ID.String())}
+	}
+	if err := markReversed(j.feed.DB(ctx), companyID, page.Items); err != nil {
+		return EntryPage{}, err
 	}
 	return page, loadLines(j.feed.DB(ctx), companyID, page.Items)
 }
@@ -68,12 +71,31 @@ func ListEntries(db *gorm.DB, companyID uuid.UUID, filter EntryFilter) ([]*Journ
 	return entries, nil
 }
 
-func loadLines(db *gorm.DB, companyID uuid.UUID, entries []*JournalEntry) error {
+func indexEntries(entries []*JournalEntry) ([]uuid.UUID, map[uuid.UUID]*JournalEntry) {
 	ids := make([]uuid.UUID, len(entries))
 	entriesByID := make(map[uuid.UUID]*JournalEntry, len(entries))
 	for index, entry := range entries {
 		ids[index], entriesByID[entry.ID] = entry.ID, entry
 	}
+	return ids, entriesByID
+}
+
+func markReversed(db *gorm.DB, companyID uuid.UUID, entries []*JournalEntry) error {
+	ids, entriesByID := indexEntries(entries)
+	var reversedIDs []uuid.UUID
+	err := db.Model(&JournalEntry{}).Where("company_id = ? AND reversed_entry_id IN ?", companyID, ids).
+		Pluck("reversed_entry_id", &reversedIDs).Error
+	if err != nil {
+		return fmt.Errorf("find reversals of %d journal entries: %w", len(ids), err)
+	}
+	for _, id := range reversedIDs {
+		entriesByID[id].IsReversed = true
+	}
+	return nil
+}
+
+func loadLines(db *gorm.DB, companyID uuid.UUID, entries []*JournalEntry) error {
+	ids, entriesByID := indexEntries(entries)
 	var lines []JournalLine
 	if err := db.Where("company_id = ? AND entry_id IN ?", companyID, ids).Order("line_index").Find(&lines).Error; err != nil {
 		return fmt.Errorf("load lines of %d journal entries: %w", len(ids), err)
