@@ -16,6 +16,8 @@ const buildTextStyle = (fontFamily, fontSize, lineHeight) => ({
 });
 
 export const typography = {
+  clock: buildTextStyle(fonts.headingBold, 52, 64),
+  clockSeconds: buildTextStyle(fonts.headingBold, 28, 64),
   figure: buildTextStyle(fonts.headingBold, 32, 40),
   title: buildTextStyle(fonts.headingBold, 22, 28),
   barTitle: buildTextStyle(fonts.headingSemiBold, 18, 24),

@@ -43,37 +43,51 @@ export const isUnbilled = status =>
 export const isHourlyRate = ({ kind, sellUnit, archivedAt }) =>
   kind === 'labor' && !archivedAt && HOUR_UNIT_PATTERN.test(sellUnit);
 
-const describeEntries = (entries, formatDate) => {
+/** Returns the first and the last date of `entries`. */
+export const getDateRange = entries => {
   const dates = entries.map(({ date }) => date).sort();
-  const period = [...new Set([dates[0], dates.at(-1)])].map(formatDate);
-  return `${period.join(' – ')}, ${formatHours(sumMinutes(entries))}`;
+  return [dates[0], dates.at(-1)];
+};
+
+const describeEntries = (entries, formatDate) => {
+  const dates = [...new Set(getDateRange(entries))].map(formatDate);
+  return `${dates.join(' – ')}, ${formatHours(sumMinutes(entries))}`;
 };
 
 /**
  * Returns one labor item for each activity of `entries`.
  *
  * @param {TimeEntry[]} entries
- * @param {{rateItem: Partial<Position>, formatDate: (date: string) => string}} options
- *   `rateItem` is one hour of work: its `unitPrice` and, from the catalog, its product and cost.
+ * @param {{unitPrice: string, unitCost?: string, product?: object}} rate The price and cost of one
+ *   hour, and the catalog's labor item if they come from one.
+ * @param {(date: string) => string} formatDate
  * @returns {Position[]}
  */
-export const buildTimePositions = (entries, { rateItem, formatDate }) => {
-  const { text, unit, unitPrice, productId, productNumber, unitCost, vatRate } =
-    rateItem;
+export const buildTimePositions = (
+  entries,
+  { unitPrice, unitCost = '0', product },
+  formatDate,
+) => {
   const activities = [...new Set(entries.map(({ activity }) => activity))];
-  return activities.map(activity => {
+  return activities.map((activity, index) => {
     const activityEntries = entries.filter(
       entry => entry.activity === activity,
     );
     const hours = toDecimal(sumMinutes(activityEntries)).div(MINUTES_PER_HOUR);
     return buildItem({
-      ...(productId && { productId, productNumber, unitCost, vatRate }),
+      ...(product && {
+        productId: product.id,
+        productNumber: product.number,
+        vatRate: product.vatRate,
+      }),
       productKind: 'labor',
-      text: activity || text || 'Labor',
+      sort: index,
+      text: activity || product?.name || 'Labor',
       description: describeEntries(activityEntries, formatDate),
       qty: toDecimalString(roundQuantity(hours)),
-      unit: unit || 'h',
+      unit: product?.sellUnit || 'h',
       unitPrice,
+      unitCost,
       unitLaborPrice: unitPrice,
       isPriceManual: true,
       timeEntryIds: activityEntries.map(({ id }) => id),

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectRecords } from '../records/recordsSelectors';
 import { getBillingStatus, isUnbilled } from './timeBilling';
+import { matchesFilter } from './timeList';
 
 const selectTimeEntries = state => selectRecords(state, 'timeEntry');
 const selectArgument = (_state, argument) => argument;
@@ -41,7 +42,7 @@ export const selectDocumentsByEntryId = createSelector(
       documents
         .filter(
           document =>
-            document.timeEntryIds?.length && canLeadToBilling(document),
+            document.timeEntryIds.length > 0 && canLeadToBilling(document),
         )
         .sort(
           (left, right) =>
@@ -87,18 +88,10 @@ export const selectUnbilledGroups = createSelector(
 /** `(state, {siteId, worker, billing})`; newest first. */
 export const selectFilteredEntries = createSelector(
   [selectSortedEntries, selectDocumentsByEntryId, selectArgument],
-  (entries, documentsByEntryId, { siteId, worker, billing }) => {
-    const matchesBilling = entry => {
-      const status = getBillingStatus(entry, documentsByEntryId.get(entry.id));
-      return billing === 'notBilled' ? isUnbilled(status) : status === billing;
-    };
-    return entries.filter(
-      entry =>
-        (!siteId || entry.siteId === siteId) &&
-        (!worker || entry.worker === worker) &&
-        (!billing || matchesBilling(entry)),
-    );
-  },
+  (entries, documentsByEntryId, filter) =>
+    entries.filter(entry =>
+      matchesFilter(entry, filter, documentsByEntryId.get(entry.id)),
+    ),
 );
 
 /** `(state, 'worker' | 'activity')`: the field's distinct values, most recently used first. */

@@ -1,0 +1,5 @@
+import { TimeScreen } from '../../screens/Time/TimeScreen';
+
+export const homeRoutes = {
+  Time: TimeScreen,
+};
