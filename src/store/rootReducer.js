@@ -5,6 +5,7 @@ import {
   sessionOpened,
 } from '../features/auth/authSlice';
 import { outboxReducer } from '../features/outbox/outboxSlice';
+import { clipboardReducer } from '../features/positions/clipboardSlice';
 import { recordsReducer } from '../features/records/recordsSlice';
 import { syncReducer } from '../features/sync/syncSlice';
 import { timerReducer } from '../features/time/timerSlice';
@@ -13,6 +14,7 @@ import { api } from './api';
 const combinedReducer = combineReducers({
   [api.reducerPath]: api.reducer,
   auth: authReducer,
+  clipboard: clipboardReducer,
   outbox: outboxReducer,
   records: recordsReducer,
   sync: syncReducer,

@@ -70,7 +70,7 @@ describe('DocumentEditorScreen', () => {
   it('restores a deleted group with its lines on undo', async () => {
     await renderDocument(draft);
     await pressButton('Options for Plastering');
-    await pressButton('Delete group and its lines');
+    await pressButton('Delete group');
     expect(screen.queryByText('Skim coat')).toBeNull();
 
     await pressButton('Undo last change');

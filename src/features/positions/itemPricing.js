@@ -39,11 +39,19 @@ export const buildPurchaseContext = context => ({
   },
 });
 
-/** Returns the product whose rules apply to `item`. A line in another unit follows none. */
+/**
+ * Returns the product whose rules apply to `item`. None apply to a line in another
+ * unit, to tracked time, or to a share of another document's line.
+ */
 export const findPricedProduct = (item, context) => {
-  const product = item.productId
-    ? context.getProduct(item.productId)
-    : undefined;
+  if (
+    !item.productId ||
+    item.sourcePositionId ||
+    item.timeEntryIds?.length > 0
+  ) {
+    return undefined;
+  }
+  const product = context.getProduct(item.productId);
   return product?.sellUnit === (item.unit ?? '') ? product : undefined;
 };
 

@@ -1,5 +1,8 @@
 import { roundQuantity, toDecimal, toDecimalString } from '../../utils/decimal';
 import { createId } from '../../utils/ids';
+import { parseLineUnit } from '../measurements/units';
+
+export const joinLines = lines => lines.filter(Boolean).join('\n');
 
 /** @returns {import('../../services/api/schema').Position} */
 const buildPosition = fields => ({
@@ -28,23 +31,15 @@ export const buildItem = fields =>
     ...fields,
   });
 
-/** @param {import('../../services/api/schema').Product} product */
-export const buildProductItem = (product, fields) =>
-  buildItem({
-    productId: product.id,
-    productNumber: product.number,
-    productKind: product.kind,
-    text: product.name,
-    description: product.description,
-    unit: product.sellUnit,
-    unitPrice: product.sellPrice,
-    vatRate: product.vatRate,
-    unitCost: toDecimalString(
-      roundQuantity(toDecimal(product.buyPrice).div(product.unitFactor)),
-    ),
-    unitLaborPrice: product.kind === 'labor' ? product.sellPrice : '0',
-    ...fields,
-  });
+/** Adds the measurement's formula to a new item, and its result unless the item has another unit. */
+export const applyMeasurement = (item, { qty, unit, description }) => ({
+  ...item,
+  description: joinLines([item.description, description]),
+  ...((!item.unit || parseLineUnit(item.unit) === parseLineUnit(unit)) && {
+    qty,
+    unit: item.unit || unit,
+  }),
+});
 
 const scaleLaborPrice = (item, unitPrice) => {
   if (item.productKind === 'labor') {

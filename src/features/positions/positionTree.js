@@ -38,6 +38,17 @@ export const collectSubtreeIds = (positions, rootId) => {
   return ids;
 };
 
+export const listAncestorIds = (positions, positionId) => {
+  const parentIds = new Map(
+    positions.map(({ id, parentId }) => [id, parentId]),
+  );
+  const ancestorIds = [];
+  for (let id = parentIds.get(positionId); id; id = parentIds.get(id)) {
+    ancestorIds.push(id);
+  }
+  return ancestorIds;
+};
+
 /** Returns the position `rootId`, made top-level, and its descendants. */
 export const extractSubtree = (positions, rootId) => {
   const ids = collectSubtreeIds(positions, rootId);

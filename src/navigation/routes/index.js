@@ -1,6 +1,7 @@
 import { catalogRoutes } from './catalogRoutes';
 import { contactRoutes } from './contactRoutes';
 import { documentRoutes } from './documentRoutes';
+import { sampleRoutes } from './sampleRoutes';
 import { settingsRoutes } from './settingsRoutes';
 import { siteRoutes } from './siteRoutes';
 
@@ -9,6 +10,7 @@ export const stackRoutes = {
   ...catalogRoutes,
   ...contactRoutes,
   ...documentRoutes,
+  ...sampleRoutes,
   ...settingsRoutes,
   ...siteRoutes,
 };

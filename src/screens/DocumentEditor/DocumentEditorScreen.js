@@ -1,29 +1,43 @@
 import { useCallback, useMemo, useState } from 'react';
-import {
-  EmptyState,
-  ListSkeleton,
-  Screen,
-  Stack,
-} from '../../components/common';
+import { ListSkeleton, Screen, Stack } from '../../components/common';
 import { PositionList } from '../../components/positions/PositionList';
 import { useCollapsedGroups } from '../../components/positions/useCollapsedGroups';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
+import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
 import { useDraftEditor } from '../../features/documents/useDraftEditor';
+import { calculateCosts } from '../../features/positions/costs';
 import { buildOutline } from '../../features/positions/outline';
 import { EditorBottomBar } from './components/EditorBottomBar';
+import { EditorEmptyState } from './components/EditorEmptyState';
 import { EditorFooter } from './components/EditorFooter';
 import { EditorTopBar } from './components/EditorTopBar';
 import { HeaderCard } from './components/HeaderCard';
+import { RepairCard } from './components/RepairCard';
 import { EDITOR_SHEETS } from './sheets/editorSheets';
 import { usePositionActions } from './usePositionActions';
 
+// With more rows the list's end is off screen, so the add buttons move to the bottom bar.
+const MAX_SHORT_LIST_LENGTH = 7;
+
 export const DocumentEditorScreen = ({ document }) => {
+  const behavior = DOCUMENT_TYPES[document.type];
   const draftEditor = useDraftEditor(document.id);
   const { positions } = draftEditor;
   const rows = useMemo(() => buildOutline(positions ?? []), [positions]);
   const collapsedGroups = useCollapsedGroups();
-  const positionActions = usePositionActions(draftEditor, collapsedGroups);
+  const positionActions = usePositionActions(
+    document,
+    draftEditor,
+    collapsedGroups,
+  );
   const [sheet, setSheet] = useState(null);
+  const [isMarginRequested, setIsMarginRequested] = useState(false);
+  const showsMargin = isMarginRequested && behavior.priceSide === 'sell';
+  const costs = useMemo(
+    () =>
+      showsMargin ? calculateCosts(rows, document.adjustmentNet) : undefined,
+    [showsMargin, rows, document.adjustmentNet],
+  );
 
   const openSheet = useCallback((name, props) => setSheet({ name, props }), []);
   const editPosition = useCallback(
@@ -40,7 +54,13 @@ export const DocumentEditorScreen = ({ document }) => {
 
   const editor = {
     document,
+    behavior,
+    showsPrices: behavior.priceSide !== null,
     rows,
+    isLongList: rows.length > MAX_SHORT_LIST_LENGTH,
+    collapsedGroups,
+    costs,
+    toggleMargin: () => setIsMarginRequested(!isMarginRequested),
     openSheet,
     editPosition,
     ...draftEditor,
@@ -59,18 +79,17 @@ export const DocumentEditorScreen = ({ document }) => {
     <Screen
       scroll={false}
       topBar={<EditorTopBar editor={editor} />}
-      bottomBar={
-        <EditorBottomBar
-          document={document}
-          onFinalize={() => openSheet('finalize')}
-        />
-      }
+      bottomBar={<EditorBottomBar editor={editor} />}
     >
       <PositionList
         rows={rows}
         collapsedGroups={collapsedGroups}
+        showsPrices={editor.showsPrices}
+        getRowCost={costs?.getRowCost}
+        scrollRequest={editor.scrollRequest}
         onEdit={editPosition}
         onOpenMenu={openPositionMenu}
+        onMove={editor.movePosition}
         header={
           <Stack gap="md">
             <RejectionNotice recordId={document.id} />
@@ -78,15 +97,18 @@ export const DocumentEditorScreen = ({ document }) => {
               document={document}
               onPress={() => openSheet('header')}
             />
+            {behavior.hasRepairDetails && (
+              <RepairCard
+                document={document}
+                onPress={focusedField => openSheet('repair', { focusedField })}
+              />
+            )}
           </Stack>
         }
         empty={
-          <EmptyState
-            compact
-            illustration="documents"
-            title="No lines yet"
-            message="Add work and materials from your catalog, or type your own."
-          />
+          behavior.hasRepairDetails ? null : (
+            <EditorEmptyState type={document.type} />
+          )
         }
         footer={<EditorFooter editor={editor} />}
       />

@@ -1,25 +1,76 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useCopyRows } from '../../components/positions/useCopyRows';
 import { useToast } from '../../context/ToastContext';
+import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
+import { selectClipboard } from '../../features/positions/clipboardSlice';
+import { insertCopies, moveSubtree } from '../../features/positions/placement';
 import { isGroup } from '../../features/positions/positionKinds';
+import { readClipboard } from '../../features/positions/positionsThunks';
 import {
+  extractSubtree,
+  listAncestorIds,
+  omitDocumentLinks,
   removeSubtree,
   upsertPosition,
 } from '../../features/positions/positionTree';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
+/** Each action is one undo step. `savePositions` and `insertTree` reject on failure; the others show a toast. */
 export const usePositionActions = (
+  document,
   { positions, applyChanges, revertEdit },
   { expandGroups },
 ) => {
+  const dispatch = useDispatch();
   const { showToast } = useToast();
+  const { priceSide } = DOCUMENT_TYPES[document.type];
+  const canPaste = useSelector(selectClipboard) !== null;
+  const copyPosition = useCopyRows(positions, priceSide);
   const undoEdit = useAsyncAction(revertEdit);
+  const [scrollRequest, setScrollRequest] = useState(null);
 
-  /** Adds or replaces `changedPositions` as one undo step. Rejects if storage fails. */
-  const savePositions = async changedPositions => {
-    await applyChanges({
-      positions: changedPositions.reduce(upsertPosition, positions),
-    });
-    expandGroups(changedPositions.map(({ parentId }) => parentId));
+  const saveAndReveal = async (nextPositions, positionId) => {
+    await applyChanges({ positions: nextPositions });
+    expandGroups(listAncestorIds(nextPositions, positionId));
+    setScrollRequest({ positionId });
   };
+
+  /** Adds or replaces `changedPositions`. */
+  const savePositions = changedPositions =>
+    saveAndReveal(
+      changedPositions.reduce(upsertPosition, positions),
+      changedPositions[0].id,
+    );
+
+  const insertTree = async (source, destination) => {
+    const nextPositions = insertCopies(positions, source, destination);
+    await saveAndReveal(nextPositions, nextPositions[positions.length]?.id);
+  };
+
+  const movePosition = useAsyncAction(async (positionId, destination) => {
+    const nextPositions = moveSubtree(positions, positionId, destination);
+    if (nextPositions !== positions) {
+      await saveAndReveal(nextPositions, positionId);
+    }
+  });
+
+  const duplicatePosition = useAsyncAction(({ id }) =>
+    insertTree(extractSubtree(positions, id).map(omitDocumentLinks), {
+      anchorId: id,
+      placement: 'after',
+    }),
+  );
+
+  const pastePositions = useAsyncAction(async destination => {
+    const source = await dispatch(
+      readClipboard({
+        contactId: document.contactId,
+        isPurchase: priceSide === 'buy',
+      }),
+    );
+    await insertTree(source, destination);
+  });
 
   const deletePosition = useAsyncAction(async position => {
     const edit = await applyChanges({
@@ -30,5 +81,16 @@ export const usePositionActions = (
     });
   });
 
-  return { savePositions, deletePosition, undoEdit };
+  return {
+    scrollRequest,
+    canPaste,
+    savePositions,
+    insertTree,
+    movePosition,
+    copyPosition,
+    duplicatePosition,
+    pastePositions,
+    deletePosition,
+    undoEdit,
+  };
 };

@@ -1,20 +1,56 @@
-import { BottomBar, Button } from '../../../components/common';
+import { View } from 'react-native';
+import { BottomBar, Button, Text } from '../../../components/common';
+import { MarginText } from '../../../components/positions/MarginText';
 import { useFormat } from '../../../context/FormatContext';
 import { getTaxTreatmentLabel } from '../../../features/company/taxTreatments';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { AddButtons } from './AddButtons';
 
-export const EditorBottomBar = ({ document, onFinalize }) => {
+const MarginSummary = ({ costs: { net, cost, missingCostCount } }) => (
+  <View accessible>
+    <MarginText variant="bodyStrong" net={net} cost={cost} />
+    <Text variant="caption" color="textSecondary">
+      {joinDetails([
+        missingCostCount > 0 &&
+          `${formatCount(missingCostCount, 'line')} without a cost`,
+        'Never printed',
+      ])}
+    </Text>
+  </View>
+);
+
+const describeTotals = (
+  { taxTreatment, netTotal, vatTotal, grossTotal },
+  formatMoney,
+) => ({
+  caption:
+    taxTreatment === 'standard'
+      ? `Net ${formatMoney(netTotal)} + VAT ${formatMoney(vatTotal)}`
+      : getTaxTreatmentLabel(taxTreatment),
+  figure: formatMoney(grossTotal),
+});
+
+export const EditorBottomBar = ({ editor }) => {
   const { formatMoney } = useFormat();
-  const { taxTreatment, netTotal, vatTotal, grossTotal } = document;
+  const { document, showsPrices, costs, isLongList, openSheet } = editor;
+  const summary = showsPrices
+    ? describeTotals(document, formatMoney)
+    : {
+        caption: 'Prints without prices',
+        figure: formatCount(document.itemCount, 'line'),
+      };
+
   return (
     <BottomBar
-      caption={
-        taxTreatment === 'standard'
-          ? `Net ${formatMoney(netTotal)} + VAT ${formatMoney(vatTotal)}`
-          : getTaxTreatmentLabel(taxTreatment)
+      {...summary}
+      header={
+        <>
+          {isLongList && <AddButtons editor={editor} size="small" />}
+          {costs && <MarginSummary costs={costs} />}
+        </>
       }
-      figure={formatMoney(grossTotal)}
     >
-      <Button title="Finalize" onPress={onFinalize} />
+      <Button title="Finalize" onPress={() => openSheet('finalize')} />
     </BottomBar>
   );
 };

@@ -1,44 +1,31 @@
 import { Card } from '../../../components/cards';
-import { Button, Row, Stack } from '../../../components/common';
+import { Icon, Row, Stack, Text } from '../../../components/common';
 import { TotalsRows } from '../../../components/documents/TotalsRows';
 import { findTrailingGroupId } from '../../../features/positions/outline';
-import {
-  buildGroup,
-  buildTextLine,
-} from '../../../features/positions/positionBuilders';
+import { AddButtons } from './AddButtons';
+import { SourceChips } from './SourceChips';
+
+const hasBreakdown = ({ fixedPrice, vatBreakdown, deductions }) =>
+  fixedPrice !== null || vatBreakdown.length > 1 || deductions.length > 0;
 
 export const EditorFooter = ({ editor }) => {
-  const { document, rows, openSheet, editPosition } = editor;
-  const parentId = findTrailingGroupId(rows);
-  const hasBreakdown =
-    document.fixedPrice !== null || document.vatBreakdown.length > 1;
-
+  const { document, rows, showsPrices, isLongList } = editor;
   return (
     <Stack gap="sm">
-      <Row gap="sm" fill>
-        <Button
-          variant="outline"
-          icon="add"
-          title="Add line"
-          onPress={() => openSheet('lineSource', { parentId })}
-        />
-        <Button
-          variant="outline"
-          icon="create-new-folder"
-          title="Add group"
-          onPress={() => editPosition(buildGroup())}
-        />
-      </Row>
-      <Button
-        variant="text"
-        icon="notes"
-        title="Add text"
-        onPress={() => editPosition(buildTextLine({ parentId }))}
-      />
-      {hasBreakdown && (
+      {!isLongList && <AddButtons editor={editor} />}
+      <SourceChips editor={editor} parentId={findTrailingGroupId(rows)} />
+      {showsPrices && hasBreakdown(document) && (
         <Card>
           <TotalsRows document={document} />
         </Card>
+      )}
+      {rows.length > 0 && (
+        <Row gap="xs" justify="center" wrap>
+          <Icon name="drag-indicator" size={18} color="textSecondary" />
+          <Text variant="caption" color="textSecondary">
+            Drag to move a row, tap for more
+          </Text>
+        </Row>
       )}
     </Stack>
   );

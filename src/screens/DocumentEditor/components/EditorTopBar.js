@@ -1,17 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
 import { IconButton, TopBar } from '../../../components/common';
 import { useDocumentActions } from '../../../components/documents/useDocumentActions';
 import { ActionMenu } from '../../../components/modals';
-import { useDialog } from '../../../context/DialogContext';
-import { useToast } from '../../../context/ToastContext';
 import { getDocumentTitle } from '../../../features/documents/documentTypes';
 import { useSyncState } from '../../../features/records/recordsHooks';
-import { deleteRecord } from '../../../features/records/recordsThunks';
 import { useIsOnline } from '../../../features/sync/syncHooks';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { joinDetails } from '../../../utils/text';
+import { useEditorMenu } from '../useEditorMenu';
 
 const useSaveStateLabel = documentId => {
   const syncState = useSyncState(documentId);
@@ -23,27 +18,10 @@ const useSaveStateLabel = documentId => {
 
 export const EditorTopBar = ({ editor }) => {
   const { document, lastEdit, undoEdit } = editor;
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const menuActions = useEditorMenu(editor);
   const actions = useDocumentActions(document);
   const saveStateLabel = useSaveStateLabel(document.id);
   const menu = useDisclosure();
-
-  const deleteDraft = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
-      title: 'Delete this draft?',
-      message: 'The draft and all its lines are removed for good.',
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (isConfirmed) {
-      await dispatch(deleteRecord({ entityType: 'document', id: document.id }));
-      navigation.goBack();
-      showToast('Draft deleted');
-    }
-  });
 
   return (
     <>
@@ -74,17 +52,7 @@ export const EditorTopBar = ({ editor }) => {
         visible={menu.visible}
         onClose={menu.close}
         title={getDocumentTitle(document)}
-        actions={[
-          actions.openContact,
-          actions.copy,
-          actions.archive,
-          {
-            icon: 'delete',
-            label: 'Delete draft',
-            destructive: true,
-            onPress: deleteDraft,
-          },
-        ]}
+        actions={menuActions}
       />
     </>
   );

@@ -11,6 +11,7 @@ export const HeaderCard = ({ document, onPress }) => {
   const { formatShortDate } = useFormat();
   const company = useCompany();
   const contact = useRecord('contact', document.contactId);
+  const site = useRecord('site', document.siteId);
   const source = useRecord('document', document.sourceDocId);
   const dueDateWording = getDueDateWording(document.type);
   const dueDate = resolveDueDate({ document, contact, company });
@@ -21,8 +22,10 @@ export const HeaderCard = ({ document, onPress }) => {
         icon="person"
         title={contact?.name ?? 'Choose a contact'}
         subtitle={joinDetails([
-          document.subject || formatShortDate(document.date),
+          joinDetails([site?.name, document.subject]) ||
+            formatShortDate(document.date),
           dueDateWording &&
+            dueDate &&
             `${dueDateWording.prefix} ${formatShortDate(dueDate)}`,
         ])}
         chevron

@@ -1,32 +1,26 @@
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import {
   CollapsibleSection,
   Row,
   SegmentedControl,
 } from '../../../components/common';
-import { ContactPickerSheet } from '../../../components/contacts/ContactPickerSheet';
 import {
   FormDateField,
   FormMoneyField,
   FormSelectField,
   FormTextField,
-  PickerField,
 } from '../../../components/forms';
 import { useCompany } from '../../../features/company/companyHooks';
 import {
   getTaxTreatmentLabel,
   TAX_TREATMENT_OPTIONS,
 } from '../../../features/company/taxTreatments';
-import {
-  getContactDefaults,
-  getDefaultTermDays,
-} from '../../../features/documents/documentBuilders';
+import { getDefaultTermDays } from '../../../features/documents/documentBuilders';
 import {
   DOCUMENT_TYPES,
   getDueDateWording,
 } from '../../../features/documents/documentTypes';
 import { useRecord } from '../../../features/records/recordsHooks';
-import { useDisclosure } from '../../../hooks/useDisclosure';
 import { formatCount } from '../../../utils/text';
 
 const PRICE_MODE_OPTIONS = [
@@ -39,43 +33,11 @@ const buildNotBeforeRule = (startField, message) => ({
     !date || !values[startField] || date >= values[startField] || message,
 });
 
-export const ContactField = ({ type }) => {
-  const { setValue } = useFormContext();
-  const company = useCompany();
-  const contact = useRecord('contact', useWatch({ name: 'contactId' }));
-  const picker = useDisclosure();
-
-  const selectContact = selected => {
-    if (selected.id !== contact?.id) {
-      Object.entries(getContactDefaults(selected, company)).forEach(
-        ([field, value]) => setValue(field, value, { shouldDirty: true }),
-      );
-    }
-  };
-
-  return (
-    <>
-      <PickerField
-        label="Contact"
-        text={contact?.name}
-        placeholder="Choose a contact"
-        onPress={picker.open}
-      />
-      <ContactPickerSheet
-        visible={picker.visible}
-        selectedId={contact?.id}
-        role={DOCUMENT_TYPES[type].contactRole}
-        onSelect={selectContact}
-        onClose={picker.close}
-      />
-    </>
-  );
-};
-
 export const DateFields = ({ type }) => {
   const company = useCompany();
   const contact = useRecord('contact', useWatch({ name: 'contactId' }));
   const dueDateWording = getDueDateWording(type);
+  const termDays = getDefaultTermDays({ type, contact, company });
 
   return (
     <>
@@ -85,7 +47,11 @@ export const DateFields = ({ type }) => {
           <FormDateField
             name="dueDate"
             label={dueDateWording.label}
-            placeholder={`In ${formatCount(getDefaultTermDays({ type, contact, company }), 'day')}`}
+            placeholder={
+              termDays === undefined
+                ? 'Open'
+                : `In ${formatCount(termDays, 'day')}`
+            }
             rules={buildNotBeforeRule(
               'date',
               'This is before the document’s date.',
@@ -93,17 +59,19 @@ export const DateFields = ({ type }) => {
           />
         )}
       </Row>
-      <Row gap="md" align="flex-start" fill>
-        <FormDateField name="serviceStartDate" label="Work from" />
-        <FormDateField
-          name="serviceEndDate"
-          label="Work until"
-          rules={buildNotBeforeRule(
-            'serviceStartDate',
-            'This is before the work starts.',
-          )}
-        />
-      </Row>
+      {DOCUMENT_TYPES[type].hasServicePeriod && (
+        <Row gap="md" align="flex-start" fill>
+          <FormDateField name="serviceStartDate" label="Work from" />
+          <FormDateField
+            name="serviceEndDate"
+            label="Work until"
+            rules={buildNotBeforeRule(
+              'serviceStartDate',
+              'This is before the work starts.',
+            )}
+          />
+        </Row>
+      )}
     </>
   );
 };
@@ -119,7 +87,7 @@ export const TextFields = () => (
   </CollapsibleSection>
 );
 
-export const PriceFields = ({ hasFixedPrice }) => {
+export const PriceFields = ({ hasFixedPrice, isTaxTreatmentLocked }) => {
   const [taxTreatment, fixedPrice] = useWatch({
     name: ['taxTreatment', 'fixedPrice'],
   });
@@ -134,6 +102,7 @@ export const PriceFields = ({ hasFixedPrice }) => {
       <FormSelectField
         name="taxTreatment"
         label="VAT treatment"
+        disabled={isTaxTreatmentLocked}
         options={TAX_TREATMENT_OPTIONS}
         getRowProps={option => ({ subtitle: option.description })}
       />

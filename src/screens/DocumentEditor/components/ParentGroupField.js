@@ -1,20 +1,9 @@
-import { useMemo } from 'react';
 import { FormSelectField } from '../../../components/forms';
-import { isGroup } from '../../../features/positions/positionKinds';
-import { collectSubtreeIds } from '../../../features/positions/positionTree';
+import { useGroupOptions } from '../useGroupOptions';
 
-export const formatGroupLabel = row =>
-  `${row.number} ${row.position.text ?? ''}`;
-
-/** Selects `parentId` among the groups outside the subtree of `position`. Hidden if there are none. */
-export const ParentGroupField = ({ editor: { rows, positions }, position }) => {
-  const options = useMemo(() => {
-    const subtreeIds = collectSubtreeIds(positions, position.id);
-    return rows
-      .filter(row => isGroup(row.position) && !subtreeIds.has(row.position.id))
-      .map(row => ({ value: row.position.id, label: formatGroupLabel(row) }));
-  }, [rows, positions, position.id]);
-
+/** Selects `parentId`. Hidden if no group can contain `position`. */
+export const ParentGroupField = ({ editor, position }) => {
+  const options = useGroupOptions(editor.rows, position.id);
   if (options.length === 0) {
     return null;
   }
@@ -22,6 +11,7 @@ export const ParentGroupField = ({ editor: { rows, positions }, position }) => {
     <FormSelectField
       name="parentId"
       label="In group"
+      placeholder="No group"
       clearLabel="No group"
       options={options}
     />

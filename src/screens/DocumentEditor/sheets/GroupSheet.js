@@ -41,7 +41,6 @@ export const GroupSheet = ({
         label="Name"
         placeholder="Such as Painting or Ground floor"
         required="Enter a name."
-
         autoFocus={isNew}
       />
       <ParentGroupField editor={editor} position={position} />

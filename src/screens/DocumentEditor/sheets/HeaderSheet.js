@@ -1,15 +1,22 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { FormSheet, FormTextField } from '../../../components/forms';
-import { getDocumentTitle } from '../../../features/documents/documentTypes';
+import { useCurrentPricesPrompt } from '../../../components/positions/useCurrentPricesPrompt';
 import {
-  ContactField,
+  DOCUMENT_TYPES,
+  getDocumentTitle,
+} from '../../../features/documents/documentTypes';
+import { pickChangedFields } from '../../../utils/recordFields';
+import {
   DateFields,
   PriceFields,
   TextFields,
 } from '../components/HeaderFields';
+import { PartyFields, TypeField } from '../components/PartyFields';
 
 const HEADER_FIELDS = [
+  'type',
   'contactId',
+  'siteId',
   'subject',
   'date',
   'dueDate',
@@ -23,22 +30,33 @@ const HEADER_FIELDS = [
   'fixedPrice',
 ];
 
-const pickFields = (source, fields) =>
-  Object.fromEntries(fields.map(field => [field, source[field]]));
-
 export const HeaderSheet = ({
-  editor: { document, applyChanges },
+  editor: { document, positions, applyChanges },
   onClose,
 }) => {
-  const form = useForm({ defaultValues: pickFields(document, HEADER_FIELDS) });
+  const form = useForm({
+    defaultValues: Object.fromEntries(
+      HEADER_FIELDS.map(field => [field, document[field]]),
+    ),
+  });
+  const type = useWatch({ control: form.control, name: 'type' });
+  const offerCurrentPrices = useCurrentPricesPrompt();
+  const { priceSide } = DOCUMENT_TYPES[type];
+  const isCreditingInvoice =
+    type === 'creditNote' && Boolean(document.sourceDocId);
 
   const saveHeader = async values => {
-    const changedFields = HEADER_FIELDS.filter(
-      field => values[field] !== form.formState.defaultValues[field],
-    );
-    if (changedFields.length > 0) {
-      await applyChanges(pickFields(values, changedFields));
+    const changes = pickChangedFields(form.formState.defaultValues, values);
+    if (changes.contactId && priceSide === 'sell') {
+      const { current, changedCount, isDeclined } = await offerCurrentPrices(
+        positions,
+        changes.contactId,
+      );
+      if (changedCount > 0 && !isDeclined) {
+        changes.positions = current;
+      }
     }
+    await applyChanges(changes);
     onClose();
   };
 
@@ -46,19 +64,24 @@ export const HeaderSheet = ({
     <FormSheet
       form={form}
       title={`${getDocumentTitle(document)} details`}
-      submitLabel="Save"
       onSubmit={saveHeader}
       onClose={onClose}
     >
-      <ContactField type={document.type} />
+      <PartyFields type={type} isContactLocked={isCreditingInvoice} />
       <FormTextField
         name="subject"
         label="Subject"
         placeholder="Such as Repainting the stairwell"
       />
-      <DateFields type={document.type} />
+      <DateFields type={type} />
+      <TypeField document={document} />
       <TextFields />
-      <PriceFields hasFixedPrice={document.fixedPrice !== null} />
+      {priceSide !== null && (
+        <PriceFields
+          hasFixedPrice={document.fixedPrice !== null}
+          isTaxTreatmentLocked={isCreditingInvoice}
+        />
+      )}
     </FormSheet>
   );
 };

@@ -1,54 +1,49 @@
-import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { AmountRow } from '../../../components/cards';
-import { CollapsibleSection, Row } from '../../../components/common';
+import { CollapsibleSection } from '../../../components/common';
 import { UnitField } from '../../../components/company/UnitField';
-import { VatRateField } from '../../../components/company/VatRateField';
 import {
-  FormDecimalField,
   FormMoneyField,
-  FormPercentField,
   FormSheet,
   FormSwitchField,
   FormTextField,
 } from '../../../components/forms';
-import { spacing } from '../../../constants/spacing';
+import { MarginText } from '../../../components/positions/MarginText';
 import { useFormat } from '../../../context/FormatContext';
+import { useToast } from '../../../context/ToastContext';
 import { calculateLineNet } from '../../../features/positions/lineNet';
-import { applyItemInput } from '../../../features/positions/positionBuilders';
+import { formatGroupLabel } from '../../../features/positions/outline';
 import { QUANTITY_DECIMALS, toDecimalOrZero } from '../../../utils/decimal';
 import { joinDetails } from '../../../utils/text';
-import {
-  formatGroupLabel,
-  ParentGroupField,
-} from '../components/ParentGroupField';
+import { getMaxTextLength } from '../../../utils/validation';
+import { BundleContents } from '../components/BundleContents';
+import { ItemPriceFields } from '../components/ItemPriceFields';
+import { ItemQuantityField } from '../components/ItemQuantityField';
+import { ParentGroupField } from '../components/ParentGroupField';
+import { useItemForm } from '../useItemForm';
+import { useLinePricing } from '../useLinePricing';
+import { useRoundingNotice } from '../useRoundingNotice';
 
-const hideZero = value => (Number(value ?? 0) === 0 ? '' : value);
+const EMPTY_CATALOG = { getProduct: () => undefined, isLoading: false };
 
-const buildFormValues = item => ({
-  text: item.text ?? '',
-  description: item.description ?? '',
-  qty: item.qty ?? '0',
-  unit: item.unit ?? '',
-  unitPrice: hideZero(item.unitPrice),
-  discountPct: hideZero(item.discountPct),
-  vatRate: item.vatRate ?? null,
-  isOptional: item.isOptional ?? false,
-  parentId: item.parentId ?? null,
-});
-
-const LineTotal = ({ control }) => {
+const LineTotal = ({ control, qty, showsMargin }) => {
   const { formatMoney } = useFormat();
-  const [qty, unitPrice, discountPct] = useWatch({
+  const [unitPrice, discountPct, unitCost] = useWatch({
     control,
-    name: ['qty', 'unitPrice', 'discountPct'],
+    name: ['unitPrice', 'discountPct', 'unitCost'],
   }).map(toDecimalOrZero);
+  const net = calculateLineNet({ qty, unitPrice, discountPct });
   return (
-    <AmountRow
-      large
-      label="Line total"
-      amount={formatMoney(calculateLineNet({ qty, unitPrice, discountPct }))}
-    />
+    <View>
+      <AmountRow large label="Line total" amount={formatMoney(net)} />
+      {showsMargin && (
+        <MarginText
+          net={net}
+          cost={calculateLineNet({ qty, unitPrice: unitCost })}
+        />
+      )}
+    </View>
   );
 };
 
@@ -57,7 +52,7 @@ const NameField = ({ autoFocus }) => (
     name="text"
     label="Work or material"
     required="Enter what this line is for."
-
+    maxLength={getMaxTextLength(true)}
     autoFocus={autoFocus}
   />
 );
@@ -70,19 +65,34 @@ export const ItemSheet = ({
   onSave,
   onClose,
 }) => {
-  const form = useForm({ defaultValues: buildFormValues(position) });
+  const { document, behavior, rows, showsPrices, costs } = editor;
+  const { showToast } = useToast();
+  const explainRounding = useRoundingNotice();
+  const linePricing = useLinePricing(editor);
+  // A credit repeats what was invoiced, whatever the catalog says today.
+  const isCredited =
+    document.type === 'creditNote' && Boolean(document.sourceDocId) && !isNew;
+  const itemForm = useItemForm(position, {
+    context: isCredited ? EMPTY_CATALOG : linePricing,
+    isNew,
+  });
+  const { form, context, pricedItem } = itemForm;
   const parentId = useWatch({ control: form.control, name: 'parentId' });
-  const parentRow = editor.rows.find(row => row.position.id === parentId);
+  const parentRow = rows.find(row => row.position.id === parentId);
   const isFromCatalog = Boolean(position.productId);
+  const canBeOptional = behavior.hasOptionalItems || position.isOptional;
 
-  const saveItem = values =>
-    onSave(
-      applyItemInput(position, {
-        ...values,
-        unitPrice: values.unitPrice || '0',
-        discountPct: values.discountPct || '0',
-      }),
+  const saveItem = async values => {
+    await onSave(itemForm.buildEditedItem(values));
+    // The field shows the raised quantity only once it has lost focus.
+    const notice = explainRounding(
+      itemForm.product,
+      itemForm.enteredQty && values.qty,
     );
+    if (notice) {
+      showToast(notice);
+    }
+  };
 
   return (
     <FormSheet
@@ -92,58 +102,59 @@ export const ItemSheet = ({
         position.productNumber,
         parentRow && `in ${formatGroupLabel(parentRow)}`,
       ])}
-      summary={<LineTotal control={form.control} />}
+      summary={
+        showsPrices && (
+          <LineTotal
+            control={form.control}
+            qty={pricedItem.qty}
+            showsMargin={Boolean(costs)}
+          />
+        )
+      }
       submitLabel={submitLabel}
+      submitDisabled={isFromCatalog && context.isLoading}
       onSubmit={saveItem}
       onClose={onClose}
     >
       {!isFromCatalog && <NameField autoFocus={!position.text} />}
-      <Row gap="md" align="flex-start" fill>
-        <FormDecimalField
-          name="qty"
-          label="Quantity"
-          required="Enter a quantity."
+      <ItemQuantityField
+        itemForm={itemForm}
+        siteId={document.siteId}
+        autoFocus={Boolean(position.text)}
+      />
+      {showsPrices && <ItemPriceFields editor={editor} itemForm={itemForm} />}
+      {!showsPrices && !isFromCatalog && <UnitField name="unit" />}
+      {costs && (
+        <FormMoneyField
+          name="unitCost"
+          label="Your cost per unit"
           maxDecimals={QUANTITY_DECIMALS}
-          autoFocus={isNew && Boolean(position.text)}
         />
-        <UnitField control={form.control} name="unit" label="Unit" />
-        {editor.document.taxTreatment === 'standard' && (
-          <VatRateField control={form.control} name="vatRate" label="VAT" />
-        )}
-      </Row>
-      <Row gap="md" align="flex-start">
-        <View style={styles.price}>
-          <FormMoneyField
-            name="unitPrice"
-            label="Unit price"
-            allowNegative
-            maxDecimals={QUANTITY_DECIMALS}
-          />
-        </View>
-        <View style={styles.discount}>
-          <FormPercentField name="discountPct" label="Discount" />
-        </View>
-      </Row>
+      )}
+      {pricedItem.components?.length > 0 && (
+        <BundleContents item={pricedItem} />
+      )}
       <CollapsibleSection
         title="More"
-        summary="Description, optional line, group"
+        summary={
+          canBeOptional
+            ? 'Description, optional line, group'
+            : 'Description, group'
+        }
         initiallyExpanded={position.isOptional}
       >
         {isFromCatalog && <NameField />}
         <FormTextField name="description" label="Description" multiline />
-        <FormSwitchField
-          name="isOptional"
-          label="Optional line"
-          hint="Shows its price but isn’t counted in the total."
-        />
+        {isFromCatalog && <UnitField name="unit" />}
+        {canBeOptional && (
+          <FormSwitchField
+            name="isOptional"
+            label="Optional line"
+            hint="Shows its price but isn’t counted in the total."
+          />
+        )}
         <ParentGroupField editor={editor} position={position} />
       </CollapsibleSection>
     </FormSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  // Spans two of the three columns above, including the gap between them.
-  price: { flexGrow: 2, flexBasis: spacing.md },
-  discount: { flex: 1 },
-});

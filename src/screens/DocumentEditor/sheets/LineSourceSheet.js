@@ -1,44 +1,58 @@
 import { useRef } from 'react';
 import { ProductPickerSheet } from '../../../components/catalog/ProductPickerSheet';
+import { useFormat } from '../../../context/FormatContext';
 import { useCompany } from '../../../features/company/companyHooks';
 import { getDefaultVatRate } from '../../../features/documents/documentBuilders';
+import { buildCatalogItem } from '../../../features/positions/itemPricing';
 import {
+  applyMeasurement,
   buildItem,
-  buildProductItem,
 } from '../../../features/positions/positionBuilders';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useLinePricing } from '../useLinePricing';
 
-export const LineSourceSheet = ({ editor, parentId, onClose }) => {
+/** Picks catalog items or free text. An optional `measurement` supplies their quantity. */
+export const LineSourceSheet = ({ editor, parentId, measurement, onClose }) => {
+  const { formatQuantity } = useFormat();
   const defaultVatRate = getDefaultVatRate(useCompany());
+  const context = useLinePricing(editor);
   const addItems = useAsyncAction(editor.savePositions);
-  const unsavedItem = useRef(null);
+  const unsavedItems = useRef([]);
+
+  const setQuantity = item =>
+    measurement ? applyMeasurement(item, measurement) : item;
 
   const addProducts = products => {
-    const items = products.map(product =>
-      buildProductItem(product, {
-        parentId,
-        vatRate: product.vatRate ?? defaultVatRate,
-      }),
+    const items = products.map(({ id }) =>
+      setQuantity(buildCatalogItem(id, context, { parentId, defaultVatRate })),
     );
+    unsavedItems.current = items;
     if (items.length === 1) {
-      unsavedItem.current = items[0];
       editor.editPosition(items[0]);
     } else {
-      addItems(items);
+      editor.openSheet('quantities', { items });
     }
   };
 
   // The picker reports checked products just before free text, whose sheet replaces theirs.
   const addFreeText = text => {
-    if (unsavedItem.current) {
-      addItems([unsavedItem.current]);
+    if (unsavedItems.current.length > 0) {
+      addItems(unsavedItems.current);
     }
-    editor.editPosition(buildItem({ text, parentId, vatRate: defaultVatRate }));
+    editor.editPosition(
+      setQuantity(buildItem({ text, parentId, vatRate: defaultVatRate })),
+    );
   };
 
   return (
     <ProductPickerSheet
       visible
+      title={
+        measurement &&
+        `${formatQuantity(measurement.qty, measurement.unit)} of what?`
+      }
+      contactId={editor.document.contactId}
+      isPurchase={editor.behavior.priceSide === 'buy'}
       onSelect={addProducts}
       onFreeText={addFreeText}
       onClose={onClose}

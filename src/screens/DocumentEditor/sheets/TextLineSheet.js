@@ -27,7 +27,6 @@ export const TextLineSheet = ({
         label="Text"
         required="Enter the text."
         multiline
-
         autoFocus={isNew}
       />
       <ParentGroupField editor={editor} position={position} />

@@ -1,0 +1,118 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import {
+  applyCurrentPrice,
+  applyQuantity,
+  findPricedProduct,
+} from '../../features/positions/itemPricing';
+import {
+  applyItemInput,
+  joinLines,
+} from '../../features/positions/positionBuilders';
+import { isDecimal } from '../../utils/decimal';
+
+const DIRTY = { shouldDirty: true };
+
+const hideZero = value => (Number(value ?? 0) === 0 ? '' : value);
+
+const buildFormValues = item => ({
+  text: item.text ?? '',
+  description: item.description ?? '',
+  qty: item.qty ?? '0',
+  unit: item.unit ?? '',
+  unitPrice: hideZero(item.unitPrice),
+  discountPct: hideZero(item.discountPct),
+  unitCost: hideZero(item.unitCost),
+  vatRate: item.vatRate ?? null,
+  isOptional: item.isOptional ?? false,
+  isPriceManual: item.isPriceManual ?? false,
+  isDiscountManual: item.isDiscountManual ?? false,
+  parentId: item.parentId ?? null,
+});
+
+/** The form of one item. Its price and discount follow the quantity until the user types them. */
+export const useItemForm = (position, { context, isNew }) => {
+  const form = useForm({ defaultValues: buildFormValues(position) });
+  const { control, getValues, setValue } = form;
+  const unit = useWatch({ control, name: 'unit' });
+  const [baseItem, setBaseItem] = useState(position);
+  // The last valid quantity as typed, before rounding; null while it is unedited.
+  const [enteredQty, setEnteredQty] = useState(isNew ? position.qty : null);
+
+  const pricedItem = useMemo(
+    () =>
+      enteredQty === null
+        ? { ...baseItem, unit }
+        : applyQuantity({ ...baseItem, unit }, enteredQty, context),
+    [baseItem, unit, enteredQty, context],
+  );
+
+  useEffect(() => {
+    if (!getValues('isPriceManual')) {
+      setValue('unitPrice', hideZero(pricedItem.unitPrice));
+    }
+    if (!getValues('isDiscountManual')) {
+      setValue('discountPct', hideZero(pricedItem.discountPct));
+    }
+  }, [pricedItem, getValues, setValue]);
+
+  const enterQuantity = qty => setEnteredQty(isDecimal(qty) ? qty : null);
+
+  const showRoundedQuantity = () => {
+    if (enteredQty !== null) {
+      setValue('qty', pricedItem.qty);
+    }
+  };
+
+  const applyMeasurement = measurement => {
+    const item = { ...pricedItem, unit: unit || measurement.unit };
+    setEnteredQty(measurement.qty);
+    setValue('unit', item.unit, DIRTY);
+    setValue('qty', applyQuantity(item, measurement.qty, context).qty, DIRTY);
+    setValue(
+      'description',
+      joinLines([getValues('description'), measurement.description]),
+      DIRTY,
+    );
+  };
+
+  const resetPrice = () => {
+    const item = applyCurrentPrice(
+      { ...pricedItem, isPriceManual: false, isDiscountManual: false },
+      context,
+    );
+    setValue('isPriceManual', false, DIRTY);
+    setValue('isDiscountManual', false, DIRTY);
+    setValue('unitCost', hideZero(item.unitCost));
+    setBaseItem(item);
+  };
+
+  const restorePrice = () => {
+    setValue('isPriceManual', true, DIRTY);
+    setValue('unitPrice', hideZero(position.unitPrice));
+  };
+
+  const buildEditedItem = values =>
+    applyItemInput(pricedItem, {
+      ...values,
+      qty: pricedItem.qty,
+      unitPrice: values.unitPrice || '0',
+      discountPct: values.discountPct || '0',
+      unitCost: values.unitCost || '0',
+    });
+
+  return {
+    form,
+    context,
+    product: findPricedProduct(pricedItem, context),
+    storedItem: position,
+    pricedItem,
+    enteredQty,
+    enterQuantity,
+    showRoundedQuantity,
+    applyMeasurement,
+    resetPrice,
+    restorePrice,
+    buildEditedItem,
+  };
+};
