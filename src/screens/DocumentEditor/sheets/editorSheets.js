@@ -8,6 +8,7 @@ import { PositionSheet } from './PositionSheet';
 import { QuantitiesSheet } from './QuantitiesSheet';
 import { RepairSheet } from './RepairSheet';
 import { SampleSourceSheet } from './SampleSourceSheet';
+import { TimeSourceSheet } from './TimeSourceSheet';
 
 /** Opened by `editor.openSheet(name, props)`. Each receives `editor` and `onClose` as well. */
 export const EDITOR_SHEETS = {
@@ -21,4 +22,5 @@ export const EDITOR_SHEETS = {
   quantities: QuantitiesSheet,
   repair: RepairSheet,
   sample: SampleSourceSheet,
+  time: TimeSourceSheet,
 };
