@@ -36,6 +36,23 @@ components:
             properties:
               blockId: { type: string }
               isShown: { type: boolean }
+        chart:
+          description: The data that chart blocks draw. Absent if there is none.
+          type: object
+          required: [labels, series]
+          properties:
+            labels: { type: array, items: { type: string } }
+            series:
+              type: array
+              items:
+                type: object
+                required: [name, values]
+                properties:
+                  name: { type: string }
+                  values:
+                    description: One decimal for each label.
+                    type: array
+                    items: { type: string }
     PreviewPage:
       description: Lengths are points from the top left corner.
       type: object

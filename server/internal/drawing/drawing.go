@@ -2,11 +2,26 @@
 // are points from the top left corner of the page, and colors have the form #RRGGBB.
 package drawing
 
+import "github.com/shopspring/decimal"
+
 // Result is a template laid out with its data.
 type Result struct {
 	Pages      []Page      `json:"pages"`
 	Warnings   []Warning   `json:"warnings"`
 	Conditions []Condition `json:"conditions"`
+	Chart      *Chart      `json:"chart,omitempty"`
+}
+
+// Chart holds the data that chart blocks draw.
+type Chart struct {
+	Labels []string `json:"labels"`
+	Series []Series `json:"series"`
+}
+
+// Series has one value for each label of its chart.
+type Series struct {
+	Name   string            `json:"name"`
+	Values []decimal.Decimal `json:"values"`
 }
 
 // Page holds elements in drawing order.

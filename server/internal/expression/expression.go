@@ -39,7 +39,7 @@ func (e *Error) Error() string { return e.Message }
 
 // NewUnknownFieldError returns the error for a path that names no field.
 func NewUnknownFieldError(path string) *Error {
-	return &Error{Message: fmt.Sprintf("There is no field “%s”.", path), IsUnknownField: true}
+	return &Error{Message: fmt.Sprintf("“%s” is not a field, so it stays empty.", path), IsUnknownField: true}
 }
 
 // Scope provides the values of fields.

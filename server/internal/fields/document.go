@@ -38,8 +38,8 @@ func (s *Scope) buildDocumentGroup() Group {
 func (s *Scope) buildAmountGroup() Group {
 	document := s.Document
 	return Group{"Amounts", []Field{
-		{"grossTotal", "Total incl. VAT", printable.Money(document.GrossTotal)},
-		{"netTotal", "Total excl. VAT", printable.Money(document.NetTotal)},
+		{"grossTotal", "Gross total", printable.Money(document.GrossTotal)},
+		{"netTotal", "Net total", printable.Money(document.NetTotal)},
 		{"vatTotal", "VAT", printable.Money(document.VatTotal)},
 		{"adjustmentNet", "Fixed price adjustment", printable.Money(document.AdjustmentNet)},
 		{"amountDue", "Amount due", printable.Money(document.AmountDue())},

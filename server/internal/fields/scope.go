@@ -69,6 +69,11 @@ func (s *Scope) LookupField(path string) (value printable.Value, exists bool) {
 	if key, isAttribute := strings.CutPrefix(path, attributePrefix); isAttribute && !s.IsReport() {
 		return printable.Text(s.Document.Contact.Attributes[key]), true
 	}
+	return s.LookupCatalogField(path)
+}
+
+// LookupCatalogField is LookupField without attributes, whose keys can be any text.
+func (s *Scope) LookupCatalogField(path string) (value printable.Value, exists bool) {
 	value, exists = s.values[path]
 	return value, exists
 }

@@ -73,6 +73,21 @@ func (r *renderer) selectChartData() printable.Chart {
 	return printable.Chart{Labels: labels, Series: []printable.Series{{Values: values}}}
 }
 
+// describeChartData returns nil if a chart block would print nothing.
+func (r *renderer) describeChartData() *drawing.Chart {
+	data := r.selectChartData()
+	if len(data.Labels) == 0 || len(data.Series) == 0 {
+		return nil
+	}
+	chart := &drawing.Chart{Labels: data.Labels}
+	for _, series := range data.Series {
+		values := make([]decimal.Decimal, len(data.Labels))
+		copy(values, series.Values)
+		chart.Series = append(chart.Series, drawing.Series{Name: series.Name, Values: values})
+	}
+	return chart
+}
+
 // limitCategories sums the categories beyond maxCategoryCount into the last one.
 func (r *renderer) limitCategories(labels []string, values []decimal.Decimal) ([]string, []decimal.Decimal) {
 	if len(labels) <= maxCategoryCount {

@@ -41,7 +41,7 @@ func Render(template design.Template, scope *fields.Scope, imageSizes map[string
 	if r.isOverLimit() {
 		return drawing.Result{}, ErrTooLarge
 	}
-	return drawing.Result{Pages: pages, Warnings: r.warnings, Conditions: r.conditions}, nil
+	return drawing.Result{Pages: pages, Warnings: r.warnings, Conditions: r.conditions, Chart: r.describeChartData()}, nil
 }
 
 type renderer struct {

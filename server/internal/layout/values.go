@@ -47,7 +47,8 @@ func (r *renderer) interpolateText(block *design.Block) string {
 func (r *renderer) formatField(block *design.Block) string {
 	value, exists := r.scope.LookupField(block.Field)
 	if !exists {
-		r.addWarning(block.ID, drawing.WarningUnknownField, expression.NewUnknownFieldError(block.Field).Message)
+		// The parser reads a path with brackets, and flags any other as unknown.
+		value, _ = r.evaluateExpression(block.ID, block.Field)
 	}
 	return r.formatResult(value)
 }
@@ -85,7 +86,7 @@ func (r *renderer) selectBranch(block *design.Block) []design.Block {
 // evaluateExpression adds a warning and returns the empty value if source is invalid.
 func (r *renderer) evaluateExpression(blockID, source string) (value printable.Value, isValid bool) {
 	r.elementCount += 1 + len(source)/expressionBytesPerElement
-	if value, isField := r.scope.LookupField(strings.TrimSpace(source)); isField {
+	if value, isField := r.scope.LookupCatalogField(strings.TrimSpace(source)); isField {
 		return value, true
 	}
 	value, err := expression.Evaluate(source, r.scope)
