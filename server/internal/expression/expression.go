@@ -37,8 +37,7 @@ type Error struct {
 
 func (e *Error) Error() string { return e.Message }
 
-// NewUnknownFieldError returns the error for a path that names no field.
-func NewUnknownFieldError(path string) *Error {
+func newUnknownFieldError(path string) *Error {
 	return &Error{Message: fmt.Sprintf("“%s” is not a field, so it stays empty.", path), IsUnknownField: true}
 }
 
@@ -130,7 +129,7 @@ func (c *compiler) compileField(node ast.Node) (evaluator, error) {
 	}
 	value, exists := c.scope.LookupField(path)
 	if !exists {
-		return nil, NewUnknownFieldError(path)
+		return nil, newUnknownFieldError(path)
 	}
 	return newConstant(value), nil
 }

@@ -77,7 +77,7 @@ func TestEvaluateExplainsInvalidExpression(t *testing.T) {
 		"syntax":             {"grossTotal >", "can’t be read"},
 		"exponent":           {"1e300", "can’t be read"},
 		"division by zero":   {"grossTotal / itemCount", "divides by zero"},
-		"unknown field":      {"contact.age > 1", "no field “contact.age”"},
+		"unknown field":      {"contact.age > 1", "“contact.age” is not a field"},
 		"text arithmetic":    {"subject + 1", "Only numbers"},
 		"mixed comparison":   {"subject > 1", "different kinds"},
 		"date literal":       {`date > "soon"`, "2027-01-31"},

@@ -44,7 +44,7 @@ func TestEveryBuiltInTemplateCanBeSavedUnchanged(t *testing.T) {
 func TestFieldCatalogHasLabelsAndSampleValues(t *testing.T) {
 	client := testserver.Start(t).SignIn()
 
-	expected := api.TemplateField{Path: "grossTotal", Label: "Total incl. VAT", Group: "Amounts", Kind: "money", SampleValue: "€4,233.60"}
+	expected := api.TemplateField{Path: "grossTotal", Label: "Gross total", Group: "Amounts", Kind: "money", SampleValue: "€4,233.60"}
 	assert.Contains(t, listTypes(client)[0].Fields, expected)
 }
 

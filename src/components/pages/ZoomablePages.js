@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -6,9 +6,11 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { PageCounter } from './PageCounter';
 import {
   calculatePageLayout,
+  calculateRevealOffset,
   findBlockIdAt,
   getPageIndexAt,
 } from './pageGeometry';
@@ -32,6 +34,20 @@ export const ZoomablePages = ({
     setScrollY(Math.round(offset.y / SCROLL_STEP) * SCROLL_STEP),
   );
   const layout = calculatePageLayout(pages, viewport.width, pageZoom.zoom);
+
+  const revealBlocks = useLatestCallback((currentPages, blockIds) => {
+    const visibleArea = { y: pageZoom.offsetRef.current.y, height: viewport.height };
+    const offset = calculateRevealOffset(currentPages, layout, blockIds, visibleArea);
+    if (offset !== null) {
+      pageZoom.scrollToY(offset);
+    }
+  });
+
+  useEffect(() => {
+    if (selectedBlockIds) {
+      revealBlocks(pages, selectedBlockIds);
+    }
+  }, [pages, selectedBlockIds, revealBlocks]);
 
   const selectGesture = useTapGesture({
     testID: 'page-tap',

@@ -3,6 +3,7 @@ import { spacing } from '../../constants/spacing';
 /** The margin around and between pages at zoom 1. It scales with the pages. */
 export const PAGE_MARGIN = spacing.md;
 const HIT_SLOP_POINTS = 10;
+const REVEAL_MARGIN = spacing.lg;
 
 /**
  * Positions equally sized pages in a column that fills `viewportWidth` at zoom 1.
@@ -83,4 +84,18 @@ export const findBlockIdAt = (pages, layout, contentPoint) => {
     }
   }
   return nearest.blockId;
+};
+
+/** Returns the vertical offset that brings `blockIds` into view, or null if they are visible or not printed. */
+export const calculateRevealOffset = (pages, layout, blockIds, visibleArea) => {
+  const extents = pages.flatMap((page, index) => {
+    const bounds = calculateBlockBounds(page, blockIds);
+    if (!bounds) {
+      return [];
+    }
+    const top = layout.margin + index * layout.stride + bounds.y * layout.scale;
+    return { top, bottom: top + bounds.height * layout.scale };
+  });
+  const isVisible = ({ top, bottom }) => bottom > visibleArea.y && top < visibleArea.y + visibleArea.height - REVEAL_MARGIN;
+  return extents.length === 0 || extents.some(isVisible) ? null : Math.max(0, extents[0].top - visibleArea.height / 3);
 };

@@ -94,6 +94,7 @@ export const usePageZoom = (viewport, onOffsetChange) => {
   return {
     zoom,
     offsetRef,
+    scrollToY: y => verticalRef.current.scrollTo({ y }),
     pinchGesture,
     doubleTapGesture,
     pinchStyle: pinchFocus && {

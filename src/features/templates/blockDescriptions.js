@@ -1,5 +1,7 @@
 import { formatCount, joinDetails } from '../../utils/text';
+import { SECTION_LABELS } from './blockOutline';
 import { toMillimeters } from './blockStyle';
+import { findEntry, listSubtreeIds } from './blockTree';
 import { BLOCK_TYPES, CHART_TYPE_LABELS, DEFAULT_TABLE_COLUMNS, TABLE_SOURCE_LABELS } from './blockTypes';
 import { describeCalculation } from './calculations';
 import { describeCondition } from './conditionRules';
@@ -40,3 +42,26 @@ export const getBlockTitle = ({ type, name, label }) =>
 /** Describes what `block` prints, in the user's words. */
 export const summarizeBlock = (block, fields, format) =>
   (SUMMARIZERS[block.type]?.(block, fields, format) || BLOCK_TYPES[block.type].description).slice(0, MAX_SUMMARY_LENGTH);
+
+/** Names a slot by its path, such as "Page › Warranty (otherwise)". */
+export const describeLocation = (design, { parentId, slotKey }) => {
+  if (!parentId) {
+    return SECTION_LABELS[slotKey];
+  }
+  const { block, location } = findEntry(design, parentId);
+  const suffix = slotKey === 'elseBlocks' ? ' (otherwise)' : '';
+  return `${describeLocation(design, location)} › ${getBlockTitle(block)}${suffix}`;
+};
+
+/** Returns the badge for a warning in or at `block`, or else for the outcome of a condition. */
+export const getBlockBadge = (block, { warnings, conditions }) => {
+  const blockIds = listSubtreeIds(block);
+  if (warnings.some(({ blockId }) => blockIds.includes(blockId))) {
+    return { label: 'Check', tone: 'warning' };
+  }
+  const condition = conditions.find(({ blockId }) => blockId === block.id);
+  if (!condition) {
+    return undefined;
+  }
+  return condition.isShown ? { label: 'Shown', tone: 'success' } : { label: 'Not shown', tone: 'neutral' };
+};

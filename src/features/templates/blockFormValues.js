@@ -2,7 +2,7 @@ import { createId } from '../../utils/ids';
 import { buildStyle, toStyleFormValues } from './blockStyle';
 import { DEFAULT_TABLE_COLUMNS } from './blockTypes';
 import { parseCalculation, serializeCalculation } from './calculations';
-import { buildRule, parseCondition, serializeCondition } from './conditionRules';
+import { buildInitialRule, parseCondition, serializeCondition } from './conditionRules';
 import { isNumericField, toEditableText, toTemplateText } from './templateFields';
 
 const omitEmptyValues = object =>
@@ -17,7 +17,7 @@ const buildTextBlocks = (text, fields) =>
 export const readCondition = (expression, fields) =>
   expression.trim()
     ? parseCondition(expression, fields)
-    : { connective: 'and', rules: [buildRule(fields.find(isNumericField) ?? fields[0])] };
+    : { connective: 'and', rules: [buildInitialRule(fields)] };
 
 /** Like readCondition, for a formula. */
 export const readCalculation = (expression, fields) =>
@@ -36,14 +36,14 @@ const CONVERTERS = {
     write: ({ field, label }) => ({ field, label }),
   },
   formula: {
-    read: ({ expression = '', label = '', format }, fields) => {
+    read: ({ expression = '', label = '', format = null }, fields) => {
       const builder = readCalculation(expression, fields);
       return { expression, builder, isTyped: !builder, label, format };
     },
     write: ({ expression, builder, isTyped, label, format }) => ({
       expression: isTyped ? expression : serializeCalculation(builder),
       label,
-      format,
+      format: format ?? undefined,
     }),
   },
   condition: {

@@ -1,7 +1,7 @@
-import { findEntry, offsetLocation, removeBlock } from './blockTree';
+import { findEntry, listSubtreeIds, offsetLocation, removeBlock } from './blockTree';
 import { BLOCK_TYPES } from './blockTypes';
 
-const SECTION_LABELS = { header: 'Header', blocks: 'Page', footer: 'Footer' };
+export const SECTION_LABELS = { header: 'Header', blocks: 'Page', footer: 'Footer' };
 
 export const isContainer = block => Boolean(BLOCK_TYPES[block.type].slotLabels);
 
@@ -40,19 +40,27 @@ export const listDestinations = (design, blockId) =>
   buildOutline(removeBlock(design, blockId), () => true).filter(row => !row.block);
 
 /**
- * Returns the location of the gap before `rows[gapIndex]`. A gap at the end of
- * nested blocks belongs to several levels, of which the nearest to `depth` wins.
+ * Finds where the block `blockId` drops when the pointer is at `fraction` of `rows[rowIndex]`.
+ * A gap after nested blocks belongs to several levels, of which the nearest to the block's own wins.
+ *
+ * @returns {{previousKey: string, depth: number, location: object}} `previousKey` is the row above the gap.
  */
-export const findGapLocation = (design, rows, gapIndex, depth) => {
-  const previous = rows[Math.max(gapIndex - 1, 0)];
-  const next = rows[gapIndex];
+export const findDropTarget = (design, rows, blockId, { rowIndex, fraction }) => {
+  const dragged = findEntry(design, blockId);
+  const draggedIds = listSubtreeIds(dragged.block);
+  const isStationary = row => row.key !== blockId && !draggedIds.includes(row.location.parentId);
+  const gapIndex = Math.max(fraction < 0.5 ? rowIndex : rowIndex + 1, 1);
+  const rowAbove = rows.slice(0, gapIndex).filter(isStationary).pop();
+  const rowBelow = rows.slice(gapIndex).find(isStationary);
+  // The first heading of an expanded block is part of that block.
+  const previous = rowAbove.isExpanded ? rowBelow : rowAbove;
   if (!previous.block) {
-    return previous.location;
+    return { previousKey: previous.key, depth: previous.depth, location: previous.location };
   }
-  if (previous.isExpanded) {
-    return next.location;
-  }
-  const { ancestorIds } = findEntry(design, previous.key);
-  const siblingId = ancestorIds[Math.max(depth, next?.depth ?? 0)] ?? previous.key;
-  return offsetLocation(findEntry(design, siblingId).location, 1);
+
+  const depth = Math.min(Math.max(dragged.ancestorIds.length, rowBelow?.depth ?? 0), previous.depth);
+  const remainder = removeBlock(design, blockId);
+  const siblingId = findEntry(remainder, previous.key).ancestorIds[depth] ?? previous.key;
+  const location = offsetLocation(findEntry(remainder, siblingId).location, 1);
+  return { previousKey: previous.key, depth, location };
 };

@@ -26,7 +26,6 @@ export const BLOCK_TYPES = {
     icon: 'functions',
     description: 'A calculated amount, such as a deposit',
     styleKeys: TEXT_STYLE_KEYS,
-    defaults: { format: 'money' },
   },
   table: { label: 'Table', icon: 'table-rows', description: 'The lines, in rows and columns', styleKeys: ['fontSize', 'accentColor'] },
   totals: { label: 'Totals', icon: 'calculate', description: 'The sums and the final amount', styleKeys: ['fontSize', 'accentColor'] },

@@ -43,6 +43,8 @@ export const buildRule = field => ({
   value: '',
 });
 
+export const buildInitialRule = fields => buildRule(fields.find(isNumericField) ?? fields[0]);
+
 const serializeRule = ({ path, operator, value }, fields) => {
   if (!requiresValue(operator)) {
     return operator === 'falsy' ? `not ${path}` : path;

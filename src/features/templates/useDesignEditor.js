@@ -40,7 +40,6 @@ export const useDesignEditor = initialDesign => {
     design,
     rows,
     selection,
-    expandedIds,
     canUndo,
     canRedo,
     undo,

@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/common';
+import { PageViewer } from '../../../components/pages/PageViewer';
+import { PreviewFallback } from '../../../components/pages/PreviewFallback';
+import { colors, shadows } from '../../../constants/colors';
+import { radius, spacing } from '../../../constants/spacing';
+import { listSubtreeIds } from '../../../features/templates/blockTree';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { PreviewDocumentSheet } from './PreviewDocumentSheet';
+
+export const PreviewPane = ({ editor, previewState, previewSource, isMaximized, onToggleSize }) => {
+  const { preview, error, isFetching, refetch } = previewState;
+  const documentPicker = useDisclosure();
+  const selectedBlock = editor.selection?.block;
+  const selectedBlockIds = useMemo(() => selectedBlock && listSubtreeIds(selectedBlock), [selectedBlock]);
+
+  return (
+    <View style={styles.pane}>
+      {preview ? (
+        <PageViewer pages={preview.pages} selectedBlockIds={selectedBlockIds} onSelectBlock={editor.selectBlock} />
+      ) : (
+        <ScrollView>
+          <PreviewFallback compact error={error} onRetry={refetch} />
+        </ScrollView>
+      )}
+      {Boolean(preview) && isFetching && (
+        <ActivityIndicator aria-label="Updating the preview" color={colors.brand} style={styles.spinner} />
+      )}
+      <View style={styles.controls}>
+        {previewSource.documents.length > 0 && (
+          <IconButton icon="find-in-page" label="Preview another document" color="onBrand" size={22} onPress={documentPicker.open} />
+        )}
+        <IconButton
+          icon={isMaximized ? 'close-fullscreen' : 'open-in-full'}
+          label={isMaximized ? 'Show the blocks' : 'Enlarge the preview'}
+          color="onBrand"
+          size={20}
+          onPress={onToggleSize}
+        />
+      </View>
+      {documentPicker.visible && <PreviewDocumentSheet previewSource={previewSource} onClose={documentPicker.close} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, backgroundColor: colors.backgroundDark },
+  spinner: { position: 'absolute', top: spacing.lg, left: spacing.lg },
+  controls: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand,
+    boxShadow: shadows.floating,
+  },
+});

@@ -1,0 +1,84 @@
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useDialog } from '../../context/DialogContext';
+import { useToast } from '../../context/ToastContext';
+import { useCompany } from '../../features/company/companyHooks';
+import { useRecords } from '../../features/records/recordsHooks';
+import { extractDesign } from '../../features/templates/blockTree';
+import { findDefaultTemplate, findTargetTemplate } from '../../features/templates/templateTargets';
+import { applyLetterhead, deleteTargetTemplate, saveDesign } from '../../features/templates/templatesThunks';
+import { useDesignEditor } from '../../features/templates/useDesignEditor';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+
+const LETTERHEAD_DIALOG = {
+  title: 'Use this letterhead everywhere?',
+  message:
+    'This layout is saved. Its header, footer and paper size then replace those of all other documents and reports.',
+  confirmLabel: 'Use for all',
+};
+
+const buildResetDialog = ({ dunningLevel }) => ({
+  title: 'Reset this layout?',
+  message: `Your changes are removed, and the ${dunningLevel ? 'Reminder' : 'standard'} layout prints again. Final documents stay as they are.`,
+  confirmLabel: 'Reset',
+  destructive: true,
+});
+
+/** Connects a design editor to the stored template of `target`. */
+export const useTemplateEditing = (target, typeDescriptions) => {
+  const dispatch = useDispatch();
+  const { confirm } = useDialog();
+  const { showToast } = useToast();
+  const { dunningLevels } = useCompany();
+  const templates = useRecords('template');
+
+  const builtIn = typeDescriptions.find(({ docType }) => docType === target.docType);
+  const template = findTargetTemplate(target, templates, dunningLevels);
+  const fallback = (target.dunningLevel && findDefaultTemplate(templates, target.docType)) || builtIn;
+  const [savedDesign, setSavedDesign] = useState(() => extractDesign(template ?? fallback));
+  const editor = useDesignEditor(savedDesign);
+  const isDirty = !isEqual(editor.design, savedDesign);
+  useUnsavedChangesGuard(isDirty);
+
+  const storeDesign = async () => {
+    await dispatch(saveDesign(target, editor.design, savedDesign));
+    setSavedDesign(editor.design);
+  };
+
+  const saveTemplate = useAsyncAction(async () => {
+    await storeDesign();
+    showToast('Saved as a new version');
+  });
+
+  const resetTemplate = useAsyncAction(async () => {
+    if (await confirm(buildResetDialog(target))) {
+      await dispatch(deleteTargetTemplate(target));
+      const design = extractDesign(fallback);
+      setSavedDesign(design);
+      editor.setDesign(design);
+      showToast('Layout reset');
+    }
+  });
+
+  const shareLetterhead = useAsyncAction(async () => {
+    if (await confirm(LETTERHEAD_DIALOG)) {
+      if (isDirty) {
+        await storeDesign();
+      }
+      await dispatch(applyLetterhead(target, editor.design, typeDescriptions));
+      showToast('Letterhead applied to all layouts');
+    }
+  });
+
+  return {
+    editor,
+    fields: builtIn.fields,
+    isDirty,
+    canReset: isDirty || Boolean(template),
+    saveTemplate,
+    resetTemplate,
+    shareLetterhead,
+  };
+};
