@@ -175,3 +175,30 @@ func TestTablePrintsChosenColumnsAndLabels(t *testing.T) {
 
 	assert.Contains(t, text, "Work|Quantity|Unit|Painting|Walls, two coats|120|m²|")
 }
+
+func TestExpressionComparesContactAttribute(t *testing.T) {
+	document := buildDocument("offer")
+	document.Contact.Attributes = map[string]string{"tier": "gold"}
+
+	result := renderBlocks(t, document, design.Block{
+		Type: design.TypeCondition, Expression: `contact.attributes.tier == "gold"`, Blocks: []design.Block{newTextBlock("Welcome")},
+	})
+
+	assert.Equal(t, "Welcome", joinText(result.Pages...))
+}
+
+func TestFieldPrintsAttributeWithBracketPath(t *testing.T) {
+	document := buildDocument("offer")
+	document.Contact.Attributes = map[string]string{"Customer no.": "K-17"}
+
+	result := renderBlocks(t, document, design.Block{Type: design.TypeField, Field: `contact.attributes["Customer no."]`})
+
+	assert.Equal(t, "K-17", joinText(result.Pages...))
+}
+
+func TestResultListsChartData(t *testing.T) {
+	result := renderBlocks(t, buildDocument("offer"))
+
+	assert.Equal(t, []string{"Painting", "Plastering"}, result.Chart.Labels)
+	assert.Equal(t, "540", result.Chart.Series[0].Values[1].String())
+}

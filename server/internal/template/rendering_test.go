@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"image"
 	"image/png"
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -93,4 +94,16 @@ func TestReportPDFEmbedsImageOfCompanyLetterhead(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Contains(t, string(file), "/Subtype /Image")
+}
+
+func TestEditingTemplateLogoOrContactLeavesPDFBytesUnchanged(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	invoice := workspace.CreateFinalDocument(testrecords.Fields{"type": "invoice"})
+	expected := workspace.Get(*invoice.PdfURL).RequireStatus(http.StatusOK).Body
+
+	createTemplate(workspace.Client, api.TemplateInput{DocType: "invoice", Blocks: buildTextBlocks("Redesigned")})
+	workspace.UpdateCompany(testrecords.Fields{"logoUrl": uploadImage(t, workspace.Client)})
+	workspace.Update("/contacts/"+workspace.Customer.ID.String(), testrecords.Fields{"name": "Renamed"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, expected, workspace.Get(*invoice.PdfURL).Body)
 }

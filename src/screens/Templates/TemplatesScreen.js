@@ -12,6 +12,7 @@ import { findTargetTemplate, getTargetLabel, listTargets } from '../../features/
 import { REPORT_TYPES, TEMPLATE_TYPES } from '../../features/templates/templateTypes';
 import { toLocalDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import { VariantMenu } from './VariantMenu';
 
 const OWN_LAYOUT_BADGE = { label: 'Your layout', tone: 'brand' };
 
@@ -32,12 +33,13 @@ const TemplateRow = ({ target, template }) => {
   return (
     <ListRow
       dense
-      chevron
+      chevron={!target.templateId}
       icon={target.dunningLevel || target.templateId ? 'subdirectory-arrow-right' : TEMPLATE_TYPES[target.docType].icon}
       title={getTargetLabel(target)}
       subtitle={getSubtitle()}
       badge={template && !target.templateId ? OWN_LAYOUT_BADGE : undefined}
       syncState={template && syncState}
+      trailing={target.templateId && <VariantMenu target={target} />}
       onPress={() => navigation.navigate('TemplateDesigner', target)}
     />
   );
