@@ -1,10 +1,27 @@
-import { buildItem, createFinalDocument, createRecord, expect, test } from './support';
+import {
+  buildItem,
+  createFinalDocument,
+  createRecord,
+  expect,
+  test,
+} from './support';
 import { pressButton } from './support/documentSteps';
 
-const buildTextBlock = text => ({ id: text, type: 'text', name: text, text, style: { spaceAfter: 20 } });
+const buildTextBlock = text => ({
+  id: text,
+  type: 'text',
+  name: text,
+  text,
+  style: { spaceAfter: 20 },
+});
 
 const createInvoiceTemplate = (api, fields) =>
-  createRecord(api, 'templates', { docType: 'invoice', header: [], footer: [], ...fields });
+  createRecord(api, 'templates', {
+    docType: 'invoice',
+    header: [],
+    footer: [],
+    ...fields,
+  });
 
 const listTemplates = async api => (await api.get('/templates')).items;
 
@@ -30,16 +47,24 @@ const previewDocument = async (page, { number }) => {
   await expect(getFirstPage(page)).toContainText(number);
 };
 
-test('a condition shows its block only above a gross total of 1,000', async ({ page, device, api }) => {
+test('a condition shows its block only above a gross total of 1,000', async ({
+  page,
+  device,
+  api,
+}) => {
   const largeInvoice = await createFinalDocument(api);
-  const smallInvoice = await createFinalDocument(api, { positions: [buildItem({ qty: '10' })] });
+  const smallInvoice = await createFinalDocument(api, {
+    positions: [buildItem({ qty: '10' })],
+  });
   await device.signIn();
   await openDesigner(page, 'Invoice');
 
   await pressButton(page, 'Add block');
   await pressButton(page, 'Condition');
   await page.getByRole('textbox', { name: 'Value' }).fill('1000');
-  await page.getByRole('textbox', { name: 'Text to print' }).fill('Five years of warranty');
+  await page
+    .getByRole('textbox', { name: 'Text to print' })
+    .fill('Five years of warranty');
   await pressButton(page, 'Add');
 
   await expect(page.getByText('Gross total is more than 1,000')).toBeVisible();
@@ -49,8 +74,14 @@ test('a condition shows its block only above a gross total of 1,000', async ({ p
   await expect(getFirstPage(page)).not.toContainText('Five years of warranty');
 });
 
-test('Fix opens the block with an unknown field', async ({ page, device, api }) => {
-  await createInvoiceTemplate(api, { blocks: [{ type: 'field', field: 'contact.fax' }] });
+test('Fix opens the block with an unknown field', async ({
+  page,
+  device,
+  api,
+}) => {
+  await createInvoiceTemplate(api, {
+    blocks: [{ type: 'field', field: 'contact.fax' }],
+  });
   await device.signIn();
   await openDesigner(page, 'Invoice');
 
@@ -64,7 +95,11 @@ test('Fix opens the block with an unknown field', async ({ page, device, api }) 
   await expect(page.getByText(/is not a field/)).toBeHidden();
 });
 
-test('a tap in the preview selects the block', async ({ page, device, api }) => {
+test('a tap in the preview selects the block', async ({
+  page,
+  device,
+  api,
+}) => {
   const box = { type: 'box', blocks: [buildTextBlock('Nested')] };
   await createInvoiceTemplate(api, { blocks: [buildTextBlock('First'), box] });
   await device.signIn();
@@ -74,24 +109,40 @@ test('a tap in the preview selects the block', async ({ page, device, api }) => 
   const { x, y } = await getFirstPage(page).getByText('Nested').boundingBox();
   await page.mouse.click(x + 2, y + 2);
 
-  await expect(page.getByRole('button', { name: 'Nested, Nested' })).toHaveAttribute('aria-selected', 'true');
+  await expect(
+    page.getByRole('button', { name: 'Nested, Nested' }),
+  ).toHaveAttribute('aria-selected', 'true');
 });
 
-test('dragging a block changes the print order', async ({ page, device, api }) => {
-  await createInvoiceTemplate(api, { blocks: ['First', 'Second', 'Third'].map(buildTextBlock) });
+test('dragging a block changes the print order', async ({
+  page,
+  device,
+  api,
+}) => {
+  await createInvoiceTemplate(api, {
+    blocks: ['First', 'Second', 'Third'].map(buildTextBlock),
+  });
   await device.signIn();
   await openDesigner(page, 'Invoice');
 
   await page.getByRole('button', { name: 'Actions for First' }).hover();
-  const target = await page.getByRole('button', { name: 'Actions for Second' }).boundingBox();
+  const target = await page
+    .getByRole('button', { name: 'Actions for Second' })
+    .boundingBox();
   await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 10 });
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height, {
+    steps: 10,
+  });
   await page.mouse.up();
 
   await expect(getFirstPage(page)).toHaveText('SecondFirstThird');
 });
 
-test('an offline edit keeps the last preview, marked as out of date, and is sent later', async ({ page, device, api }) => {
+test('an offline edit keeps the last preview, marked as out of date, and is sent later', async ({
+  page,
+  device,
+  api,
+}) => {
   await createInvoiceTemplate(api, { blocks: [buildTextBlock('First')] });
   await device.signIn();
   await openDesigner(page, 'Invoice');
@@ -104,7 +155,11 @@ test('an offline edit keeps the last preview, marked as out of date, and is sent
   await expect(getFirstPage(page)).toHaveText('First');
   await device.setOffline(false);
   await expect(getFirstPage(page)).toHaveText('FirstSecond');
-  await expect.poll(() => listTemplates(api)).toMatchObject([{ version: 2, blocks: [{ text: 'First' }, { text: 'Second' }] }]);
+  await expect
+    .poll(() => listTemplates(api))
+    .toMatchObject([
+      { version: 2, blocks: [{ text: 'First' }, { text: 'Second' }] },
+    ]);
 });
 
 test('reset restores the built-in template', async ({ page, device, api }) => {
@@ -131,7 +186,9 @@ test('a letterhead applies to every type', async ({ page, device, api }) => {
 
   const { items: types } = await api.get('/template-types');
   await expect
-    .poll(async () => (await listTemplates(api)).map(({ header }) => header[0].text))
+    .poll(async () =>
+      (await listTemplates(api)).map(({ header }) => header[0].text),
+    )
     .toEqual(types.map(() => 'Since 1962'));
 });
 
@@ -142,7 +199,11 @@ test('a reminder level gets its own variant', async ({ page, device, api }) => {
   await addTextBlock(page, 'Second notice');
   await pressButton(page, 'Save');
 
-  await expect.poll(() => listTemplates(api)).toMatchObject([{ isVariant: true }]);
+  await expect
+    .poll(() => listTemplates(api))
+    .toMatchObject([{ isVariant: true }]);
   const [variant] = await listTemplates(api);
-  await expect.poll(async () => (await api.get('/company')).dunningLevels[1].templateId).toBe(variant.id);
+  await expect
+    .poll(async () => (await api.get('/company')).dunningLevels[1].templateId)
+    .toBe(variant.id);
 });

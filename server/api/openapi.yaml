@@ -1971,6 +1971,32 @@ components:
       type: string
     Preview:
       properties:
+        chart:
+          description: The data that chart blocks draw. Absent if there is none.
+          properties:
+            labels:
+              items:
+                type: string
+              type: array
+            series:
+              items:
+                properties:
+                  name:
+                    type: string
+                  values:
+                    description: One decimal for each label.
+                    items:
+                      type: string
+                    type: array
+                required:
+                  - name
+                  - values
+                type: object
+              type: array
+          required:
+            - labels
+            - series
+          type: object
         conditions:
           description: The outcome of each condition block that was evaluated.
           items:

@@ -21,7 +21,10 @@ export const ChartFrame = ({ height = 168, legendEntries, renderChart }) => {
   const [width, setWidth] = useState(0);
   return (
     <View>
-      <View style={{ height }} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        style={{ height }}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
         {width > 0 && renderChart({ width, height })}
       </View>
       {legendEntries.length > 1 && <Legend entries={legendEntries} />}
@@ -30,6 +33,11 @@ export const ChartFrame = ({ height = 168, legendEntries, renderChart }) => {
 };
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.lg },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+  },
   marker: { width: spacing.sm, height: spacing.sm, borderRadius: radius.pill },
 });

@@ -11,7 +11,13 @@ export const LineChart = ({ height, ...props }) => {
     <ChartFrame
       height={height}
       legendEntries={chartProps.series}
-      renderChart={size => <ChartKitLineChart {...chartProps} {...size} formatYLabel={value => formatQuantity(value)} />}
+      renderChart={size => (
+        <ChartKitLineChart
+          {...chartProps}
+          {...size}
+          formatYLabel={value => formatQuantity(value)}
+        />
+      )}
     />
   );
 };

@@ -10,7 +10,15 @@ import { fonts } from '../../constants/fonts';
  * @property {number} [height]
  */
 
-const SECONDARY_COLORS = [colors.accent, colors.info, colors.danger, colors.placeholder, colors.success, colors.warning, colors.onBrandMuted];
+const SECONDARY_COLORS = [
+  colors.accent,
+  colors.info,
+  colors.danger,
+  colors.placeholder,
+  colors.success,
+  colors.warning,
+  colors.onBrandMuted,
+];
 
 export const CHART_THEME = {
   background: colors.card,
@@ -23,7 +31,9 @@ export const CHART_THEME = {
 };
 
 export const getChartColor = (index, firstColor = colors.brandMid) =>
-  index === 0 ? firstColor : SECONDARY_COLORS[(index - 1) % SECONDARY_COLORS.length];
+  index === 0
+    ? firstColor
+    : SECONDARY_COLORS[(index - 1) % SECONDARY_COLORS.length];
 
 /** Converts ChartProps to the props that the library's bar and line charts share. */
 export const buildAxisChartProps = ({ label, categories, series, color }) => ({
@@ -35,7 +45,11 @@ export const buildAxisChartProps = ({ label, categories, series, color }) => ({
   })),
   xKey: 'category',
   formatXLabel: category => categories[Number(category)],
-  series: series.map((item, index) => ({ yKey: String(index), label: item.label, color: getChartColor(index, color) })),
+  series: series.map((item, index) => ({
+    yKey: String(index),
+    label: item.label,
+    color: getChartColor(index, color),
+  })),
   theme: CHART_THEME,
   legend: false,
 });

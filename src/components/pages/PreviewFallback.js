@@ -7,8 +7,15 @@ export const PreviewFallback = ({ error, ...props }) => {
     return <PageSkeleton />;
   }
   return error.isNetworkError ? (
-    <OfflineState message="The first preview needs a connection. After that it stays on this phone." {...props} />
+    <OfflineState
+      message="The first preview needs a connection. After that it stays on this phone."
+      {...props}
+    />
   ) : (
-    <ErrorState title="The preview couldn’t be made" message={error.message} {...props} />
+    <ErrorState
+      title="The preview couldn’t be made"
+      message={error.message}
+      {...props}
+    />
   );
 };

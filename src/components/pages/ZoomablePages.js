@@ -36,8 +36,16 @@ export const ZoomablePages = ({
   const layout = calculatePageLayout(pages, viewport.width, pageZoom.zoom);
 
   const revealBlocks = useLatestCallback((currentPages, blockIds) => {
-    const visibleArea = { y: pageZoom.offsetRef.current.y, height: viewport.height };
-    const offset = calculateRevealOffset(currentPages, layout, blockIds, visibleArea);
+    const visibleArea = {
+      y: pageZoom.offsetRef.current.y,
+      height: viewport.height,
+    };
+    const offset = calculateRevealOffset(
+      currentPages,
+      layout,
+      blockIds,
+      visibleArea,
+    );
     if (offset !== null) {
       pageZoom.scrollToY(offset);
     }

@@ -96,6 +96,10 @@ export const calculateRevealOffset = (pages, layout, blockIds, visibleArea) => {
     const top = layout.margin + index * layout.stride + bounds.y * layout.scale;
     return { top, bottom: top + bounds.height * layout.scale };
   });
-  const isVisible = ({ top, bottom }) => bottom > visibleArea.y && top < visibleArea.y + visibleArea.height - REVEAL_MARGIN;
-  return extents.length === 0 || extents.some(isVisible) ? null : Math.max(0, extents[0].top - visibleArea.height / 3);
+  const isVisible = ({ top, bottom }) =>
+    bottom > visibleArea.y &&
+    top < visibleArea.y + visibleArea.height - REVEAL_MARGIN;
+  return extents.length === 0 || extents.some(isVisible)
+    ? null
+    : Math.max(0, extents[0].top - visibleArea.height / 3);
 };

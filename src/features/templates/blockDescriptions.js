@@ -2,29 +2,48 @@ import { formatCount, joinDetails } from '../../utils/text';
 import { SECTION_LABELS } from './blockOutline';
 import { toMillimeters } from './blockStyle';
 import { findEntry, listSubtreeIds } from './blockTree';
-import { BLOCK_TYPES, CHART_TYPE_LABELS, DEFAULT_TABLE_COLUMNS, TABLE_SOURCE_LABELS } from './blockTypes';
+import {
+  BLOCK_TYPES,
+  CHART_TYPE_LABELS,
+  DEFAULT_TABLE_COLUMNS,
+  TABLE_SOURCE_LABELS,
+} from './blockTypes';
 import { describeCalculation } from './calculations';
 import { describeCondition } from './conditionRules';
 import { findField, toEditableText } from './templateFields';
 
 const MAX_SUMMARY_LENGTH = 120;
 
-export const ALIGNMENT_LABELS = { left: 'Left', center: 'Center', right: 'Right' };
+export const ALIGNMENT_LABELS = {
+  left: 'Left',
+  center: 'Center',
+  right: 'Right',
+};
 
 const formatHeight = (style, format) =>
   style?.height && format.formatQuantity(toMillimeters(style.height), 'mm');
 
 const SUMMARIZERS = {
-  text: ({ text = '' }, fields) => joinDetails(toEditableText(text, fields).split('\n')),
+  text: ({ text = '' }, fields) =>
+    joinDetails(toEditableText(text, fields).split('\n')),
   field: ({ field }, fields) => findField(fields, field)?.label ?? field,
-  formula: ({ expression = '' }, fields, format) => describeCalculation(expression, fields, format),
-  condition: ({ expression = '' }, fields, format) => describeCondition(expression, fields, format),
+  formula: ({ expression = '' }, fields, format) =>
+    describeCalculation(expression, fields, format),
+  condition: ({ expression = '' }, fields, format) =>
+    describeCondition(expression, fields, format),
   image: ({ imageUrl, style }, _fields, format) =>
-    joinDetails([imageUrl ? 'Own picture' : 'Your logo', ALIGNMENT_LABELS[style?.align], formatHeight(style, format)]),
+    joinDetails([
+      imageUrl ? 'Own picture' : 'Your logo',
+      ALIGNMENT_LABELS[style?.align],
+      formatHeight(style, format),
+    ]),
   table: ({ source = 'positions', columns, hasGroupTotals }) =>
     source === 'positions'
       ? joinDetails([
-          formatCount(columns?.length || DEFAULT_TABLE_COLUMNS.length, 'column'),
+          formatCount(
+            columns?.length || DEFAULT_TABLE_COLUMNS.length,
+            'column',
+          ),
           hasGroupTotals && 'group totals',
         ])
       : TABLE_SOURCE_LABELS[source],
@@ -41,7 +60,10 @@ export const getBlockTitle = ({ type, name, label }) =>
 
 /** Describes what `block` prints, in the user's words. */
 export const summarizeBlock = (block, fields, format) =>
-  (SUMMARIZERS[block.type]?.(block, fields, format) || BLOCK_TYPES[block.type].description).slice(0, MAX_SUMMARY_LENGTH);
+  (
+    SUMMARIZERS[block.type]?.(block, fields, format) ||
+    BLOCK_TYPES[block.type].description
+  ).slice(0, MAX_SUMMARY_LENGTH);
 
 /** Names a slot by its path, such as "Page › Warranty (otherwise)". */
 export const describeLocation = (design, { parentId, slotKey }) => {
@@ -63,5 +85,7 @@ export const getBlockBadge = (block, { warnings, conditions }) => {
   if (!condition) {
     return undefined;
   }
-  return condition.isShown ? { label: 'Shown', tone: 'success' } : { label: 'Not shown', tone: 'neutral' };
+  return condition.isShown
+    ? { label: 'Shown', tone: 'success' }
+    : { label: 'Not shown', tone: 'neutral' };
 };

@@ -2,16 +2,28 @@ import { createId } from '../../utils/ids';
 import { buildStyle, toStyleFormValues } from './blockStyle';
 import { DEFAULT_TABLE_COLUMNS } from './blockTypes';
 import { parseCalculation, serializeCalculation } from './calculations';
-import { buildInitialRule, parseCondition, serializeCondition } from './conditionRules';
-import { isNumericField, toEditableText, toTemplateText } from './templateFields';
+import {
+  buildInitialRule,
+  parseCondition,
+  serializeCondition,
+} from './conditionRules';
+import {
+  isNumericField,
+  toEditableText,
+  toTemplateText,
+} from './templateFields';
 
 const omitEmptyValues = object =>
   Object.fromEntries(
-    Object.entries(object).filter(([, value]) => value !== undefined && value !== ''),
+    Object.entries(object).filter(
+      ([, value]) => value !== undefined && value !== '',
+    ),
   );
 
 const buildTextBlocks = (text, fields) =>
-  text.trim() ? [{ id: createId(), type: 'text', text: toTemplateText(text, fields) }] : [];
+  text.trim()
+    ? [{ id: createId(), type: 'text', text: toTemplateText(text, fields) }]
+    : [];
 
 /** Returns the builder's values for `expression`, or null if it is too complex for the builder. */
 export const readCondition = (expression, fields) =>
@@ -23,7 +35,11 @@ export const readCondition = (expression, fields) =>
 export const readCalculation = (expression, fields) =>
   expression.trim()
     ? parseCalculation(expression, fields)
-    : { path: fields.find(isNumericField)?.path ?? '', operation: 'percentOf', operand: '' };
+    : {
+        path: fields.find(isNumericField)?.path ?? '',
+        operation: 'percentOf',
+        operand: '',
+      };
 
 /** For each type with content, `read` maps a block to form values and `write` maps them back. */
 const CONVERTERS = {
@@ -51,20 +67,28 @@ const CONVERTERS = {
       const builder = readCondition(expression, fields);
       return { expression, builder, isTyped: !builder, text: '' };
     },
-    write: ({ expression, builder, isTyped, text }, fields, { blocks = [] }) => ({
+    write: (
+      { expression, builder, isTyped, text },
+      fields,
+      { blocks = [] },
+    ) => ({
       expression: isTyped ? expression : serializeCondition(builder, fields),
       blocks: [...blocks, ...buildTextBlocks(text, fields)],
     }),
   },
   image: {
     read: ({ imageUrl = null }) => ({ imageUrl, isLogo: !imageUrl }),
-    write: ({ imageUrl, isLogo }) => ({ imageUrl: isLogo ? undefined : imageUrl }),
+    write: ({ imageUrl, isLogo }) => ({
+      imageUrl: isLogo ? undefined : imageUrl,
+    }),
   },
   table: {
     read: ({ source = 'positions', columns, hasGroupTotals = false }) => ({
       source,
       hasGroupTotals,
-      columns: (columns?.length ? columns : DEFAULT_TABLE_COLUMNS).map(column => ({ label: '', ...column })),
+      columns: (columns?.length ? columns : DEFAULT_TABLE_COLUMNS).map(
+        column => ({ label: '', ...column }),
+      ),
     }),
     write: ({ source, columns, hasGroupTotals }) =>
       source === 'positions'

@@ -14,7 +14,15 @@ export const FONT_SIZE_LIMITS = { min: 5, max: 48 };
 
 const STYLE_KEYS = [
   ...Object.keys(MAX_MILLIMETERS),
-  'fontSize', 'weight', 'align', 'verticalAlign', 'color', 'accentColor', 'backgroundColor', 'borderColor', 'keepWithNext',
+  'fontSize',
+  'weight',
+  'align',
+  'verticalAlign',
+  'color',
+  'accentColor',
+  'backgroundColor',
+  'borderColor',
+  'keepWithNext',
 ];
 
 export const isHexColor = text => /^#[0-9a-f]{6}$/i.test(text);
@@ -45,7 +53,9 @@ const toStyleValue = (key, value) => {
 
 /** Lengths become millimeters, and absent properties empty strings. */
 export const toStyleFormValues = (style = {}) =>
-  Object.fromEntries(STYLE_KEYS.map(key => [key, toFormValue(key, style[key])]));
+  Object.fromEntries(
+    STYLE_KEYS.map(key => [key, toFormValue(key, style[key])]),
+  );
 
 /** An unchanged length keeps its exact points from `initialStyle`. */
 export const buildStyle = (values, initialStyle = {}) =>

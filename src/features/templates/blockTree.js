@@ -19,7 +19,9 @@ const mapSlots = (node, mapBlocks) => ({
 });
 
 const mapDescendants = (node, mapBlock) =>
-  mapSlots(node, blocks => blocks.map(block => mapBlock(mapDescendants(block, mapBlock))));
+  mapSlots(node, blocks =>
+    blocks.map(block => mapBlock(mapDescendants(block, mapBlock))),
+  );
 
 /** @returns {{block: Block, location: BlockLocation, ancestorIds: string[]}[]} The descendants of `node`, in print order. */
 export const listEntries = (node, ancestorIds = []) =>
@@ -43,7 +45,9 @@ export const getSlotBlocks = (design, { parentId, slotKey }) =>
 
 /** @returns {'header' | 'blocks' | 'footer'} */
 export const getSectionKey = (design, { parentId, slotKey }) =>
-  parentId ? getSectionKey(design, findEntry(design, parentId).location) : slotKey;
+  parentId
+    ? getSectionKey(design, findEntry(design, parentId).location)
+    : slotKey;
 
 export const offsetLocation = (location, offset) => ({
   ...location,
@@ -66,11 +70,15 @@ export const cloneBlock = block => ({
 });
 
 export const replaceBlock = (design, replacement) =>
-  mapDescendants(design, block => (block.id === replacement.id ? replacement : block));
+  mapDescendants(design, block =>
+    block.id === replacement.id ? replacement : block,
+  );
 
 export const removeBlock = (node, blockId) =>
   mapSlots(node, blocks =>
-    blocks.filter(block => block.id !== blockId).map(block => removeBlock(block, blockId)),
+    blocks
+      .filter(block => block.id !== blockId)
+      .map(block => removeBlock(block, blockId)),
   );
 
 export const insertBlock = (design, block, { parentId, slotKey, index }) => {
@@ -88,4 +96,8 @@ export const insertBlock = (design, block, { parentId, slotKey, index }) => {
 
 /** `location` refers to the design without the moved block. */
 export const moveBlock = (design, blockId, location) =>
-  insertBlock(removeBlock(design, blockId), findEntry(design, blockId).block, location);
+  insertBlock(
+    removeBlock(design, blockId),
+    findEntry(design, blockId).block,
+    location,
+  );

@@ -11,9 +11,24 @@ const SPACE_BEFORE_NEW_BLOCK = 10;
  * - `defaults`: the properties of a new block.
  */
 export const BLOCK_TYPES = {
-  text: { label: 'Text', icon: 'notes', description: 'Your own words, with fields if you like', styleKeys: TEXT_STYLE_KEYS },
-  field: { label: 'Field', icon: 'label', description: 'One value, such as the date', styleKeys: TEXT_STYLE_KEYS },
-  image: { label: 'Picture', icon: 'image', description: 'Your logo, a photo or a seal', styleKeys: ['height', 'align'] },
+  text: {
+    label: 'Text',
+    icon: 'notes',
+    description: 'Your own words, with fields if you like',
+    styleKeys: TEXT_STYLE_KEYS,
+  },
+  field: {
+    label: 'Field',
+    icon: 'label',
+    description: 'One value, such as the date',
+    styleKeys: TEXT_STYLE_KEYS,
+  },
+  image: {
+    label: 'Picture',
+    icon: 'image',
+    description: 'Your logo, a photo or a seal',
+    styleKeys: ['height', 'align'],
+  },
   condition: {
     label: 'Condition',
     icon: 'call-split',
@@ -27,8 +42,18 @@ export const BLOCK_TYPES = {
     description: 'A calculated amount, such as a deposit',
     styleKeys: TEXT_STYLE_KEYS,
   },
-  table: { label: 'Table', icon: 'table-rows', description: 'The lines, in rows and columns', styleKeys: ['fontSize', 'accentColor'] },
-  totals: { label: 'Totals', icon: 'calculate', description: 'The sums and the final amount', styleKeys: ['fontSize', 'accentColor'] },
+  table: {
+    label: 'Table',
+    icon: 'table-rows',
+    description: 'The lines, in rows and columns',
+    styleKeys: ['fontSize', 'accentColor'],
+  },
+  totals: {
+    label: 'Totals',
+    icon: 'calculate',
+    description: 'The sums and the final amount',
+    styleKeys: ['fontSize', 'accentColor'],
+  },
   chart: {
     label: 'Chart',
     icon: 'bar-chart',
@@ -36,15 +61,40 @@ export const BLOCK_TYPES = {
     styleKeys: ['height', 'accentColor'],
     defaults: { chartType: 'bar' },
   },
-  signature: { label: 'Signature', icon: 'draw', description: 'The customer’s signature, or a line for it', styleKeys: ['align'], isDocumentOnly: true },
-  paymentQr: { label: 'Payment code', icon: 'qr-code-2', description: 'A QR code for banking apps', styleKeys: ['align'], isDocumentOnly: true },
+  signature: {
+    label: 'Signature',
+    icon: 'draw',
+    description: 'The customer’s signature, or a line for it',
+    styleKeys: ['align'],
+    isDocumentOnly: true,
+  },
+  paymentQr: {
+    label: 'Payment code',
+    icon: 'qr-code-2',
+    description: 'A QR code for banking apps',
+    styleKeys: ['align'],
+    isDocumentOnly: true,
+  },
   box: {
     label: 'Box',
     icon: 'crop-square',
     description: 'A frame or background around blocks',
-    styleKeys: ['backgroundColor', 'borderColor', 'padding', 'cornerRadius', 'height', ...TEXT_STYLE_KEYS],
+    styleKeys: [
+      'backgroundColor',
+      'borderColor',
+      'padding',
+      'cornerRadius',
+      'height',
+      ...TEXT_STYLE_KEYS,
+    ],
     slotLabels: { blocks: 'In the box' },
-    defaults: { style: { backgroundColor: printColors.panel, padding: 12, cornerRadius: 6 } },
+    defaults: {
+      style: {
+        backgroundColor: printColors.panel,
+        padding: 12,
+        cornerRadius: 6,
+      },
+    },
   },
   columns: {
     label: 'Columns',
@@ -53,7 +103,12 @@ export const BLOCK_TYPES = {
     styleKeys: ['verticalAlign', ...TEXT_STYLE_KEYS],
     slotLabels: { blocks: 'From left to right' },
   },
-  line: { label: 'Line', icon: 'horizontal-rule', description: 'A rule across the page', styleKeys: ['height', 'color'] },
+  line: {
+    label: 'Line',
+    icon: 'horizontal-rule',
+    description: 'A rule across the page',
+    styleKeys: ['height', 'color'],
+  },
   spacer: {
     label: 'Space',
     icon: 'height',
@@ -89,7 +144,13 @@ export const TABLE_COLUMN_LABELS = {
   lineNet: 'Net amount',
 };
 
-export const DEFAULT_TABLE_COLUMNS = ['number', 'text', 'qty', 'unitPrice', 'lineNet'].map(key => ({ key }));
+export const DEFAULT_TABLE_COLUMNS = [
+  'number',
+  'text',
+  'qty',
+  'unitPrice',
+  'lineNet',
+].map(key => ({ key }));
 
 export const CHART_TYPE_LABELS = { bar: 'Bars', line: 'Line', pie: 'Pie' };
 
@@ -97,14 +158,19 @@ export const hasSettings = block => block.type !== 'pageBreak';
 
 export const listAddableTypes = (docType, sectionKey) =>
   Object.keys(BLOCK_TYPES)
-    .filter(type => !(BLOCK_TYPES[type].isDocumentOnly && isReportType(docType)))
+    .filter(
+      type => !(BLOCK_TYPES[type].isDocumentOnly && isReportType(docType)),
+    )
     .filter(type => type !== 'pageBreak' || sectionKey === 'blocks');
 
 const getTableDefaults = docType =>
-  isReportType(docType) ? { source: 'report' } : { source: 'positions', hasGroupTotals: true };
+  isReportType(docType)
+    ? { source: 'report' }
+    : { source: 'positions', hasGroupTotals: true };
 
 export const buildBlock = (type, docType) => {
-  const defaults = type === 'table' ? getTableDefaults(docType) : BLOCK_TYPES[type].defaults;
+  const defaults =
+    type === 'table' ? getTableDefaults(docType) : BLOCK_TYPES[type].defaults;
   return {
     ...defaults,
     id: createId(),

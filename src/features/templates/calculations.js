@@ -10,9 +10,24 @@ const OPERAND_PATTERN = /\d+(?:\.\d{1,4})?/g;
 
 /** In `source` and `summary`, # stands for the operand. */
 export const OPERATIONS = {
-  percentOf: { label: 'Take a percentage of it', source: '* # / 100', summary: '× #%', isPercent: true },
-  subtractPercent: { label: 'Take off a percentage', source: '* (100 - #) / 100', summary: 'less #%', isPercent: true },
-  addPercent: { label: 'Add a percentage', source: '* (100 + #) / 100', summary: 'plus #%', isPercent: true },
+  percentOf: {
+    label: 'Take a percentage of it',
+    source: '* # / 100',
+    summary: '× #%',
+    isPercent: true,
+  },
+  subtractPercent: {
+    label: 'Take off a percentage',
+    source: '* (100 - #) / 100',
+    summary: 'less #%',
+    isPercent: true,
+  },
+  addPercent: {
+    label: 'Add a percentage',
+    source: '* (100 + #) / 100',
+    summary: 'plus #%',
+    isPercent: true,
+  },
   add: { label: 'Add', source: '+ #', summary: '+ #' },
   subtract: { label: 'Subtract', source: '- #', summary: '− #' },
   multiply: { label: 'Multiply by', source: '* #', summary: '× #' },
@@ -33,7 +48,10 @@ export const parseCalculation = (expression, fields) => {
   const candidates = (source.match(OPERAND_PATTERN) ?? []).flatMap(operand =>
     Object.keys(OPERATIONS).map(operation => ({ path, operation, operand })),
   );
-  return candidates.find(candidate => serializeCalculation(candidate) === source) ?? null;
+  return (
+    candidates.find(candidate => serializeCalculation(candidate) === source) ??
+    null
+  );
 };
 
 /** Such as "Gross total × 0.98". Falls back to `expression`. */
@@ -43,6 +61,9 @@ export const describeCalculation = (expression, fields, format) => {
     return expression;
   }
   const { path, operation, operand } = calculation;
-  const summary = OPERATIONS[operation].summary.replace('#', format.formatQuantity(operand));
+  const summary = OPERATIONS[operation].summary.replace(
+    '#',
+    format.formatQuantity(operand),
+  );
   return `${findField(fields, path).label} ${summary}`;
 };

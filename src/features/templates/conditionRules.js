@@ -20,7 +20,12 @@ const OPERATOR_LABELS = {
     '!=': 'is not',
   },
   text: { ...PRESENCE_LABELS, '==': 'is', '!=': 'is not' },
-  date: { '<': 'is before', '>': 'is after', '==': 'is on', ...PRESENCE_LABELS },
+  date: {
+    '<': 'is before',
+    '>': 'is after',
+    '==': 'is on',
+    ...PRESENCE_LABELS,
+  },
   boolean: { truthy: 'yes', falsy: 'no' },
 };
 
@@ -29,7 +34,10 @@ const NUMBER = /-?\d+(?:\.\d{1,4})?/.source;
 const PATH = `[\\w.]+(?:\\[${STRING}\\])?`;
 const COMPARISON = `\\s*(==|!=|>=|<=|>|<)\\s*(${NUMBER}|${STRING})`;
 /** Groups: negation, path, operator, literal, and the connective to the next rule. */
-const RULE_PATTERN = new RegExp(`(not\\s+)?(${PATH})(?:${COMPARISON})?(?:\\s+(and|or)\\s+|$)`, 'g');
+const RULE_PATTERN = new RegExp(
+  `(not\\s+)?(${PATH})(?:${COMPARISON})?(?:\\s+(and|or)\\s+|$)`,
+  'g',
+);
 
 export const getOperatorLabels = field =>
   OPERATOR_LABELS[isNumericField(field) ? 'number' : field.kind];
@@ -43,7 +51,8 @@ export const buildRule = field => ({
   value: '',
 });
 
-export const buildInitialRule = fields => buildRule(fields.find(isNumericField) ?? fields[0]);
+export const buildInitialRule = fields =>
+  buildRule(fields.find(isNumericField) ?? fields[0]);
 
 const serializeRule = ({ path, operator, value }, fields) => {
   if (!requiresValue(operator)) {
@@ -61,7 +70,9 @@ const parseLiteral = (literal, field) => {
   if (isString === isNumericField(field)) {
     return null;
   }
-  const value = isString ? literal.slice(1, -1).replace(/\\(.)/g, '$1') : literal;
+  const value = isString
+    ? literal.slice(1, -1).replace(/\\(.)/g, '$1')
+    : literal;
   return field.kind === 'date' && !isValidDate(value) ? null : value;
 };
 
@@ -83,7 +94,8 @@ export const parseCondition = (expression, fields) => {
   const matches = [...source.matchAll(RULE_PATTERN)];
   const rules = matches.map(match => parseRule(match, fields));
   const connectives = new Set(matches.slice(0, -1).map(match => match[5]));
-  const isFullyMatched = source !== '' && matches.map(([text]) => text).join('') === source;
+  const isFullyMatched =
+    source !== '' && matches.map(([text]) => text).join('') === source;
   return isFullyMatched && connectives.size <= 1 && rules.every(Boolean)
     ? { connective: connectives.has('or') ? 'or' : 'and', rules }
     : null;
@@ -100,13 +112,17 @@ const describeRule = ({ path, operator, value }, fields, format) => {
   const field = findField(fields, path);
   const separator = field.kind === 'boolean' ? ': ' : ' ';
   const phrase = field.label + separator + getOperatorLabels(field)[operator];
-  return requiresValue(operator) ? `${phrase} ${formatRuleValue(value, field, format)}` : phrase;
+  return requiresValue(operator)
+    ? `${phrase} ${formatRuleValue(value, field, format)}`
+    : phrase;
 };
 
 /** Such as "Gross total is more than 1,000". Falls back to `expression`. */
 export const describeCondition = (expression, fields, format) => {
   const condition = parseCondition(expression, fields);
   return condition
-    ? condition.rules.map(rule => describeRule(rule, fields, format)).join(` ${condition.connective} `)
+    ? condition.rules
+        .map(rule => describeRule(rule, fields, format))
+        .join(` ${condition.connective} `)
     : expression;
 };

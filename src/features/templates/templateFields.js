@@ -4,15 +4,19 @@ const NUMERIC_KINDS = ['money', 'number', 'percent'];
 const PLACEHOLDER_PATTERN = /\{\{(.*?)\}\}/g;
 const PLACEHOLDER_OR_LABEL_PATTERN = /\{\{.*?\}\}|\[([^[\]]+)\]/g;
 
-export const findField = (fields, path) => fields.find(field => field.path === path);
+export const findField = (fields, path) =>
+  fields.find(field => field.path === path);
 
-const findFieldByLabel = (fields, label) => fields.find(field => field.label === label);
+const findFieldByLabel = (fields, label) =>
+  fields.find(field => field.label === label);
 
 export const isNumericField = field => NUMERIC_KINDS.includes(field.kind);
 
 /** Page numbers are known only in the header and footer. */
 export const filterSectionFields = (fields, sectionKey) =>
-  sectionKey === 'blocks' ? fields.filter(field => !field.path.startsWith('page.')) : fields;
+  sectionKey === 'blocks'
+    ? fields.filter(field => !field.path.startsWith('page.'))
+    : fields;
 
 /** @returns {TemplateField[]} */
 export const buildAttributeFields = (attributes = {}) =>

@@ -8,7 +8,9 @@ import { TEMPLATE_TYPES } from './templateTypes';
  */
 
 export const findDefaultTemplate = (templates, docType) =>
-  templates.find(template => template.docType === docType && !template.isVariant);
+  templates.find(
+    template => template.docType === docType && !template.isVariant,
+  );
 
 /** Returns undefined while `target` has no stored template of its own. */
 export const findTargetTemplate = (target, templates, dunningLevels) => {
@@ -17,7 +19,8 @@ export const findTargetTemplate = (target, templates, dunningLevels) => {
   }
   const templateId =
     target.templateId ??
-    dunningLevels.find(({ level }) => level === target.dunningLevel)?.templateId;
+    dunningLevels.find(({ level }) => level === target.dunningLevel)
+      ?.templateId;
   return templates.find(({ id, isVariant }) => id === templateId && isVariant);
 };
 

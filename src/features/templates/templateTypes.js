@@ -2,7 +2,10 @@ import { DOCUMENT_TYPES } from '../documents/documentTypes';
 
 export const REPORT_TYPES = {
   measurementSheet: { label: 'Measurement sheet', icon: 'straighten' },
-  billOfQuantities: { label: 'Bill of quantities', icon: 'format-list-numbered' },
+  billOfQuantities: {
+    label: 'Bill of quantities',
+    icon: 'format-list-numbered',
+  },
   billOfMaterials: { label: 'Bill of materials', icon: 'inventory-2' },
   projectAccounting: { label: 'Project accounting', icon: 'query-stats' },
   profitAndLoss: { label: 'Profit and loss', icon: 'bar-chart' },

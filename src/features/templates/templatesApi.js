@@ -20,4 +20,5 @@ const templatesApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetTemplateTypesQuery, useGetTemplatePreviewQuery } = templatesApi;
+export const { useGetTemplateTypesQuery, useGetTemplatePreviewQuery } =
+  templatesApi;

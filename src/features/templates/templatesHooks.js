@@ -1,6 +1,9 @@
 import { useCompany } from '../company/companyHooks';
 import { useIsOnline, useSyncSummary } from '../sync/syncHooks';
-import { useGetTemplatePreviewQuery, useGetTemplateTypesQuery } from './templatesApi';
+import {
+  useGetTemplatePreviewQuery,
+  useGetTemplateTypesQuery,
+} from './templatesApi';
 
 /** Loads the built-in template and the fields of every type, and stores them for offline use. */
 export const useTypeDescriptions = () => {

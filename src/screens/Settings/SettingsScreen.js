@@ -38,6 +38,13 @@ export const SettingsScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('NumberRanges')}
         />
         <CompanySectionRow section="documents" />
+        <ListRow
+          icon="design-services"
+          title="Templates"
+          subtitle="Layout of documents and reports"
+          chevron
+          onPress={() => navigation.navigate('Templates')}
+        />
       </ListCard>
 
       <SectionHeader title="Bookkeeping" subtle />

@@ -13,7 +13,11 @@ export const TemplateDesignerScreen = ({ route }) => {
   const title = `${getTargetLabel(target)} layout`;
 
   return typeDescriptions && !isLoading ? (
-    <Designer title={title} target={target} typeDescriptions={typeDescriptions} />
+    <Designer
+      title={title}
+      target={target}
+      typeDescriptions={typeDescriptions}
+    />
   ) : (
     <Screen scroll={false} topBar={<TopBar title={title} />}>
       <PreviewFallback error={error} onRetry={refetch} />

@@ -7,11 +7,17 @@ export const usePreviewDocument = docType => {
   const allDocuments = useSelector(selectSortedDocuments);
   // The server lays out the preview, so it must have a version of the document.
   const documents = useMemo(
-    () => allDocuments.filter(({ type, version }) => type === docType && version > 0),
+    () =>
+      allDocuments.filter(
+        ({ type, version }) => type === docType && version > 0,
+      ),
     [allDocuments, docType],
   );
   const [documentId, setDocumentId] = useState(
-    () => documents.find(({ finalizedAt, itemCount }) => finalizedAt || itemCount > 0)?.id,
+    () =>
+      documents.find(
+        ({ finalizedAt, itemCount }) => finalizedAt || itemCount > 0,
+      )?.id,
   );
 
   return {

@@ -6,8 +6,15 @@ import { useToast } from '../../context/ToastContext';
 import { useCompany } from '../../features/company/companyHooks';
 import { useRecords } from '../../features/records/recordsHooks';
 import { extractDesign } from '../../features/templates/blockTree';
-import { findDefaultTemplate, findTargetTemplate } from '../../features/templates/templateTargets';
-import { applyLetterhead, deleteTargetTemplate, saveDesign } from '../../features/templates/templatesThunks';
+import {
+  findDefaultTemplate,
+  findTargetTemplate,
+} from '../../features/templates/templateTargets';
+import {
+  applyLetterhead,
+  deleteTargetTemplate,
+  saveDesign,
+} from '../../features/templates/templatesThunks';
 import { useDesignEditor } from '../../features/templates/useDesignEditor';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -34,10 +41,16 @@ export const useTemplateEditing = (target, typeDescriptions) => {
   const { dunningLevels } = useCompany();
   const templates = useRecords('template');
 
-  const builtIn = typeDescriptions.find(({ docType }) => docType === target.docType);
+  const builtIn = typeDescriptions.find(
+    ({ docType }) => docType === target.docType,
+  );
   const template = findTargetTemplate(target, templates, dunningLevels);
-  const fallback = (target.dunningLevel && findDefaultTemplate(templates, target.docType)) || builtIn;
-  const [savedDesign, setSavedDesign] = useState(() => extractDesign(template ?? fallback));
+  const fallback =
+    (target.dunningLevel && findDefaultTemplate(templates, target.docType)) ||
+    builtIn;
+  const [savedDesign, setSavedDesign] = useState(() =>
+    extractDesign(template ?? fallback),
+  );
   const editor = useDesignEditor(savedDesign);
   const isDirty = !isEqual(editor.design, savedDesign);
   useUnsavedChangesGuard(isDirty);

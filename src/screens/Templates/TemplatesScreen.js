@@ -6,10 +6,21 @@ import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { useFormat } from '../../context/FormatContext';
 import { useCompany } from '../../features/company/companyHooks';
 import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
-import { useIsCollectionLoading, useRecords, useSyncState } from '../../features/records/recordsHooks';
+import {
+  useIsCollectionLoading,
+  useRecords,
+  useSyncState,
+} from '../../features/records/recordsHooks';
 import { useTypeDescriptions } from '../../features/templates/templatesHooks';
-import { findTargetTemplate, getTargetLabel, listTargets } from '../../features/templates/templateTargets';
-import { REPORT_TYPES, TEMPLATE_TYPES } from '../../features/templates/templateTypes';
+import {
+  findTargetTemplate,
+  getTargetLabel,
+  listTargets,
+} from '../../features/templates/templateTargets';
+import {
+  REPORT_TYPES,
+  TEMPLATE_TYPES,
+} from '../../features/templates/templateTypes';
 import { toLocalDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { VariantMenu } from './VariantMenu';
@@ -26,7 +37,10 @@ const TemplateRow = ({ target, template }) => {
       return target.dunningLevel ? 'Same as Reminder' : 'Standard layout';
     }
     return template.version
-      ? joinDetails([`Version ${template.version}`, formatRelativeDate(toLocalDate(template.updatedAt))])
+      ? joinDetails([
+          `Version ${template.version}`,
+          formatRelativeDate(toLocalDate(template.updatedAt)),
+        ])
       : 'Saved on this phone';
   };
 
@@ -34,7 +48,11 @@ const TemplateRow = ({ target, template }) => {
     <ListRow
       dense
       chevron={!target.templateId}
-      icon={target.dunningLevel || target.templateId ? 'subdirectory-arrow-right' : TEMPLATE_TYPES[target.docType].icon}
+      icon={
+        target.dunningLevel || target.templateId
+          ? 'subdirectory-arrow-right'
+          : TEMPLATE_TYPES[target.docType].icon
+      }
       title={getTargetLabel(target)}
       subtitle={getSubtitle()}
       badge={template && !target.templateId ? OWN_LAYOUT_BADGE : undefined}
@@ -54,19 +72,33 @@ export const TemplatesScreen = () => {
 
   const buildSection = (title, types) => ({
     title,
-    items: Object.keys(types).flatMap(docType => listTargets(docType, templates, dunningLevels)),
+    items: Object.keys(types).flatMap(docType =>
+      listTargets(docType, templates, dunningLevels),
+    ),
   });
 
   return (
-    <Screen scroll={false} topBar={<TopBar title="Templates" />} banner={<OfflineBanner />}>
+    <Screen
+      scroll={false}
+      topBar={<TopBar title="Templates" />}
+      banner={<OfflineBanner />}
+    >
       <CardList
         isLoading={isLoading}
-        sections={isLoading ? [] : [buildSection('Documents', DOCUMENT_TYPES), buildSection('Reports', REPORT_TYPES)]}
+        sections={
+          isLoading
+            ? []
+            : [
+                buildSection('Documents', DOCUMENT_TYPES),
+                buildSection('Reports', REPORT_TYPES),
+              ]
+        }
         getKey={target => Object.values(target).join('/')}
         header={
           <>
             <Text color="textSecondary">
-              Choose what your PDFs say and how they look. Final documents keep the layout they were issued with.
+              Choose what your PDFs say and how they look. Final documents keep
+              the layout they were issued with.
             </Text>
             {templates.map(({ id }) => (
               <RejectionNotice key={id} recordId={id} />
@@ -74,7 +106,10 @@ export const TemplatesScreen = () => {
           </>
         }
         renderItem={target => (
-          <TemplateRow target={target} template={findTargetTemplate(target, templates, dunningLevels)} />
+          <TemplateRow
+            target={target}
+            template={findTargetTemplate(target, templates, dunningLevels)}
+          />
         )}
       />
     </Screen>

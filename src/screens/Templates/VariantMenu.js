@@ -2,7 +2,10 @@ import { useDispatch } from 'react-redux';
 import { IconButton } from '../../components/common';
 import { ActionMenu } from '../../components/modals';
 import { useDialog } from '../../context/DialogContext';
-import { deleteTargetTemplate, promoteVariant } from '../../features/templates/templatesThunks';
+import {
+  deleteTargetTemplate,
+  promoteVariant,
+} from '../../features/templates/templatesThunks';
 import { getTargetLabel } from '../../features/templates/templateTargets';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -30,14 +33,27 @@ export const VariantMenu = ({ target }) => {
 
   return (
     <>
-      <IconButton icon="more-vert" label={`Actions for ${title}`} onPress={menu.open} />
+      <IconButton
+        icon="more-vert"
+        label={`Actions for ${title}`}
+        onPress={menu.open}
+      />
       <ActionMenu
         visible={menu.visible}
         title={title}
         subtitle="Nothing prints with this layout at the moment"
         actions={[
-          { icon: 'print', label: 'Print with this layout', onPress: makeDefault },
-          { icon: 'delete', label: 'Delete', destructive: true, onPress: deleteVariant },
+          {
+            icon: 'print',
+            label: 'Print with this layout',
+            onPress: makeDefault,
+          },
+          {
+            icon: 'delete',
+            label: 'Delete',
+            destructive: true,
+            onPress: deleteVariant,
+          },
         ]}
         onClose={menu.close}
       />

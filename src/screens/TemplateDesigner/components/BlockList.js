@@ -6,7 +6,10 @@ import { DropIndicator } from '../../../components/reorder/DropIndicator';
 import { isRowInViewport } from '../../../components/reorder/listGeometry';
 import { useRowDrag } from '../../../components/reorder/useRowDrag';
 import { colors } from '../../../constants/colors';
-import { describeLocation, getBlockTitle } from '../../../features/templates/blockDescriptions';
+import {
+  describeLocation,
+  getBlockTitle,
+} from '../../../features/templates/blockDescriptions';
 import { findDropTarget } from '../../../features/templates/blockOutline';
 import { BlockRow, SlotRow, getIndent } from './BlockRow';
 
@@ -20,7 +23,8 @@ export const BlockList = ({ editor, fields, preview, onOpenSheet }) => {
   const drag = useRowDrag({
     listRef,
     findRowIndex,
-    findTarget: (blockId, pointer) => findDropTarget(design, rows, blockId, pointer),
+    findTarget: (blockId, pointer) =>
+      findDropTarget(design, rows, blockId, pointer),
     onDrop: (blockId, { location }) => editor.relocateBlock(blockId, location),
   });
   const draggedRow = rows[findRowIndex(drag.draggedId)];
@@ -30,8 +34,16 @@ export const BlockList = ({ editor, fields, preview, onOpenSheet }) => {
     // FlashList measures new rows after this render.
     const frameId = requestAnimationFrame(() => {
       const list = listRef.current;
-      if (selectedIndex >= 0 && list.getLayout(selectedIndex) && !isRowInViewport(list, selectedIndex)) {
-        list.scrollToIndex({ index: selectedIndex, viewPosition: 0.3, animated: true });
+      if (
+        selectedIndex >= 0 &&
+        list.getLayout(selectedIndex) &&
+        !isRowInViewport(list, selectedIndex)
+      ) {
+        list.scrollToIndex({
+          index: selectedIndex,
+          viewPosition: 0.3,
+          animated: true,
+        });
       }
     });
     return () => cancelAnimationFrame(frameId);
@@ -50,9 +62,16 @@ export const BlockList = ({ editor, fields, preview, onOpenSheet }) => {
           onOpenSheet={onOpenSheet}
         />
       ) : (
-        <SlotRow row={row} onAdd={() => onOpenSheet({ name: 'blockTypes', location: row.endLocation })} />
+        <SlotRow
+          row={row}
+          onAdd={() =>
+            onOpenSheet({ name: 'blockTypes', location: row.endLocation })
+          }
+        />
       )}
-      {drag.target?.previousKey === row.key && <DropIndicator edge="bottom" indent={getIndent(drag.target.depth)} />}
+      {drag.target?.previousKey === row.key && (
+        <DropIndicator edge="bottom" indent={getIndent(drag.target.depth)} />
+      )}
     </View>
   );
 
@@ -69,7 +88,10 @@ export const BlockList = ({ editor, fields, preview, onOpenSheet }) => {
       {draggedRow && (
         <DragPreview
           title={getBlockTitle(draggedRow.block)}
-          caption={describeLocation(design, (drag.target ?? draggedRow).location)}
+          caption={describeLocation(
+            design,
+            (drag.target ?? draggedRow).location,
+          )}
           translateY={drag.previewY}
         />
       )}

@@ -1,28 +1,63 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge, IconButton, IconTile, Text, Touchable } from '../../../components/common';
+import {
+  Badge,
+  IconButton,
+  IconTile,
+  Text,
+  Touchable,
+} from '../../../components/common';
 import { DragHandle } from '../../../components/reorder/DragHandle';
 import { colors } from '../../../constants/colors';
 import { spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
-import { getBlockBadge, getBlockTitle, summarizeBlock } from '../../../features/templates/blockDescriptions';
+import {
+  getBlockBadge,
+  getBlockTitle,
+  summarizeBlock,
+} from '../../../features/templates/blockDescriptions';
 import { isContainer } from '../../../features/templates/blockOutline';
-import { BLOCK_TYPES, hasSettings } from '../../../features/templates/blockTypes';
+import {
+  BLOCK_TYPES,
+  hasSettings,
+} from '../../../features/templates/blockTypes';
 
 const MAX_INDENTED_DEPTH = 5;
 
-export const getIndent = depth => spacing.md + Math.min(depth, MAX_INDENTED_DEPTH) * spacing.md;
+export const getIndent = depth =>
+  spacing.md + Math.min(depth, MAX_INDENTED_DEPTH) * spacing.md;
 
 export const SlotRow = ({ row, onAdd }) => (
-  <View style={[styles.row, styles.slot, { paddingLeft: getIndent(row.depth) }]}>
-    <Text role="heading" variant="captionStrong" color={row.depth === 0 ? 'text' : 'textSecondary'} style={styles.texts}>
+  <View
+    style={[styles.row, styles.slot, { paddingLeft: getIndent(row.depth) }]}
+  >
+    <Text
+      role="heading"
+      variant="captionStrong"
+      color={row.depth === 0 ? 'text' : 'textSecondary'}
+      style={styles.texts}
+    >
       {row.label}
     </Text>
-    <IconButton icon="add" label={`${row.label}: add a block`} color="brand" size={22} onPress={onAdd} />
+    <IconButton
+      icon="add"
+      label={`${row.label}: add a block`}
+      color="brand"
+      size={22}
+      onPress={onAdd}
+    />
   </View>
 );
 
 /** The first tap selects the block, and the second opens its settings. */
-export const BlockRow = ({ row, editor, fields, preview, isDragged, dragHandlers, onOpenSheet }) => {
+export const BlockRow = ({
+  row,
+  editor,
+  fields,
+  preview,
+  isDragged,
+  dragHandlers,
+  onOpenSheet,
+}) => {
   const { block, depth, isExpanded } = row;
   const format = useFormat();
   const isSelected = editor.selection?.block.id === block.id;
@@ -36,12 +71,22 @@ export const BlockRow = ({ row, editor, fields, preview, isDragged, dragHandlers
   };
 
   return (
-    <View style={[styles.row, isSelected && styles.selected, isDragged && styles.dragged]}>
+    <View
+      style={[
+        styles.row,
+        isSelected && styles.selected,
+        isDragged && styles.dragged,
+      ]}
+    >
       <Touchable
         label={[title, summary, badge?.label].filter(Boolean).join(', ')}
         aria-selected={isSelected}
         style={[styles.content, { paddingLeft: getIndent(depth) }]}
-        onPress={() => (isSelected ? openSheet(hasSettings(block) ? 'settings' : 'menu') : editor.selectBlock(block.id))}
+        onPress={() =>
+          isSelected
+            ? openSheet(hasSettings(block) ? 'settings' : 'menu')
+            : editor.selectBlock(block.id)
+        }
       >
         <IconTile icon={BLOCK_TYPES[block.type].icon} size={34} />
         <View style={styles.texts}>
@@ -64,17 +109,33 @@ export const BlockRow = ({ row, editor, fields, preview, isDragged, dragHandlers
           onPress={() => editor.toggleBlock(block.id)}
         />
       )}
-      <DragHandle rowId={block.id} dragHandlers={dragHandlers} label={`Actions for ${title}`} onPress={() => openSheet('menu')} />
+      <DragHandle
+        rowId={block.id}
+        dragHandlers={dragHandlers}
+        label={`Actions for ${title}`}
+        onPress={() => openSheet('menu')}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.divider },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   slot: { backgroundColor: colors.background },
   selected: { backgroundColor: colors.brandTint },
   dragged: { opacity: 0.4 },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },

@@ -18,13 +18,20 @@ export const Designer = ({ title, target, typeDescriptions }) => {
   const editing = useTemplateEditing(target, typeDescriptions);
   const { editor } = editing;
   const previewSource = usePreviewDocument(target.docType);
-  const previewState = useTemplatePreview(target, editor.design, previewSource.document?.id);
+  const previewState = useTemplatePreview(
+    target,
+    editor.design,
+    previewSource.document?.id,
+  );
   const contact = useRecord('contact', previewSource.document?.contactId);
   const fullPreview = useDisclosure();
   const [sheet, setSheet] = useState(null);
   useHardwareBack(fullPreview.visible, fullPreview.close);
 
-  const fields = [...editing.fields, ...buildAttributeFields(contact?.attributes)];
+  const fields = [
+    ...editing.fields,
+    ...buildAttributeFields(contact?.attributes),
+  ];
   const isPreviewCurrent = !previewState.isOutdated && !previewState.error;
 
   const fixBlock = blockId => {
@@ -35,7 +42,14 @@ export const Designer = ({ title, target, typeDescriptions }) => {
   return (
     <Screen
       scroll={false}
-      topBar={<DesignerTopBar title={title} target={target} editing={editing} document={previewSource.document} />}
+      topBar={
+        <DesignerTopBar
+          title={title}
+          target={target}
+          editing={editing}
+          document={previewSource.document}
+        />
+      }
       bottomBar={<DesignerBottomBar editor={editor} onOpenSheet={setSheet} />}
     >
       <PreviewPane
@@ -43,7 +57,9 @@ export const Designer = ({ title, target, typeDescriptions }) => {
         previewState={previewState}
         previewSource={previewSource}
         isMaximized={fullPreview.visible}
-        onToggleSize={fullPreview.visible ? fullPreview.close : fullPreview.open}
+        onToggleSize={
+          fullPreview.visible ? fullPreview.close : fullPreview.open
+        }
       />
       <PreviewBanner previewState={previewState} onFix={fixBlock} />
       {!fullPreview.visible && (

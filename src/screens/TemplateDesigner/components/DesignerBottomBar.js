@@ -21,10 +21,19 @@ export const DesignerBottomBar = ({ editor, onOpenSheet }) => {
           onPress={() => onOpenSheet({ name: 'blockTypes', location })}
         />
         {selection && hasSettings(selection.block) && (
-          <Button icon="edit" title="Edit" style={styles.button} onPress={() => onOpenSheet({ name: 'settings' })} />
+          <Button
+            icon="edit"
+            title="Edit"
+            style={styles.button}
+            onPress={() => onOpenSheet({ name: 'settings' })}
+          />
         )}
         {selection && (
-          <IconButton icon="more-horiz" label="Move, duplicate or delete" onPress={() => onOpenSheet({ name: 'menu' })} />
+          <IconButton
+            icon="more-horiz"
+            label="Move, duplicate or delete"
+            onPress={() => onOpenSheet({ name: 'menu' })}
+          />
         )}
       </Row>
     </BottomBar>

@@ -1,13 +1,31 @@
 import { ActionMenu, PickerSheet } from '../../../components/modals';
 import { useToast } from '../../../context/ToastContext';
-import { describeLocation, getBlockTitle } from '../../../features/templates/blockDescriptions';
+import {
+  describeLocation,
+  getBlockTitle,
+} from '../../../features/templates/blockDescriptions';
 import { listDestinations } from '../../../features/templates/blockOutline';
-import { getSectionKey, getSlotBlocks, offsetLocation } from '../../../features/templates/blockTree';
-import { BLOCK_TYPES, buildBlock, hasSettings, listAddableTypes } from '../../../features/templates/blockTypes';
+import {
+  getSectionKey,
+  getSlotBlocks,
+  offsetLocation,
+} from '../../../features/templates/blockTree';
+import {
+  BLOCK_TYPES,
+  buildBlock,
+  hasSettings,
+  listAddableTypes,
+} from '../../../features/templates/blockTypes';
 import { filterSectionFields } from '../../../features/templates/templateFields';
 import { BlockSheet } from '../settings/BlockSheet';
 
-const BlockTypeMenu = ({ sheet: { location }, editor, docType, onOpenSheet, onClose }) => {
+const BlockTypeMenu = ({
+  sheet: { location },
+  editor,
+  docType,
+  onOpenSheet,
+  onClose,
+}) => {
   const previous = getSlotBlocks(editor.design, location)[location.index - 1];
 
   const chooseType = type => {
@@ -22,17 +40,34 @@ const BlockTypeMenu = ({ sheet: { location }, editor, docType, onOpenSheet, onCl
   return (
     <ActionMenu
       title="Add block"
-      subtitle={describeLocation(editor.design, location) + (previous ? `, after “${getBlockTitle(previous)}”` : '')}
-      actions={listAddableTypes(docType, getSectionKey(editor.design, location)).map(type => {
+      subtitle={
+        describeLocation(editor.design, location) +
+        (previous ? `, after “${getBlockTitle(previous)}”` : '')
+      }
+      actions={listAddableTypes(
+        docType,
+        getSectionKey(editor.design, location),
+      ).map(type => {
         const { icon, label, description } = BLOCK_TYPES[type];
-        return { icon, label, subtitle: description, onPress: () => chooseType(type) };
+        return {
+          icon,
+          label,
+          subtitle: description,
+          onPress: () => chooseType(type),
+        };
       })}
       onClose={onClose}
     />
   );
 };
 
-const NewBlockSheet = ({ sheet: { block, location }, editor, fields, preview, onClose }) => (
+const NewBlockSheet = ({
+  sheet: { block, location },
+  editor,
+  fields,
+  preview,
+  onClose,
+}) => (
   <BlockSheet
     block={block}
     fields={filterSectionFields(fields, getSectionKey(editor.design, location))}
@@ -43,10 +78,18 @@ const NewBlockSheet = ({ sheet: { block, location }, editor, fields, preview, on
   />
 );
 
-const SettingsSheet = ({ editor: { design, selection, updateBlock }, fields, preview, onClose }) => (
+const SettingsSheet = ({
+  editor: { design, selection, updateBlock },
+  fields,
+  preview,
+  onClose,
+}) => (
   <BlockSheet
     block={selection.block}
-    fields={filterSectionFields(fields, getSectionKey(design, selection.location))}
+    fields={filterSectionFields(
+      fields,
+      getSectionKey(design, selection.location),
+    )}
     preview={preview}
     submitLabel="Done"
     onSubmit={updateBlock}
@@ -58,7 +101,8 @@ const BlockMenu = ({ editor, onOpenSheet, onClose }) => {
   const { showToast } = useToast();
   const { block, location } = editor.selection;
   const lastIndex = getSlotBlocks(editor.design, location).length - 1;
-  const moveBy = offset => editor.relocateBlock(block.id, offsetLocation(location, offset));
+  const moveBy = offset =>
+    editor.relocateBlock(block.id, offsetLocation(location, offset));
 
   const deleteBlock = () => {
     editor.deleteBlock(block.id);
@@ -70,23 +114,45 @@ const BlockMenu = ({ editor, onOpenSheet, onClose }) => {
       title={getBlockTitle(block)}
       subtitle={describeLocation(editor.design, location)}
       actions={[
-        { icon: 'arrow-upward', label: 'Move up', disabled: location.index === 0, onPress: () => moveBy(-1) },
-        { icon: 'arrow-downward', label: 'Move down', disabled: location.index === lastIndex, onPress: () => moveBy(1) },
+        {
+          icon: 'arrow-upward',
+          label: 'Move up',
+          disabled: location.index === 0,
+          onPress: () => moveBy(-1),
+        },
+        {
+          icon: 'arrow-downward',
+          label: 'Move down',
+          disabled: location.index === lastIndex,
+          onPress: () => moveBy(1),
+        },
         {
           icon: 'drive-file-move',
           label: 'Move to…',
           subtitle: 'The header, the footer, a box or a condition',
           onPress: () => onOpenSheet({ name: 'destinations' }),
         },
-        { icon: 'content-copy', label: 'Duplicate', onPress: () => editor.duplicateBlock(editor.selection) },
-        { icon: 'delete', label: 'Delete', destructive: true, onPress: deleteBlock },
+        {
+          icon: 'content-copy',
+          label: 'Duplicate',
+          onPress: () => editor.duplicateBlock(editor.selection),
+        },
+        {
+          icon: 'delete',
+          label: 'Delete',
+          destructive: true,
+          onPress: deleteBlock,
+        },
       ]}
       onClose={onClose}
     />
   );
 };
 
-const DestinationSheet = ({ editor: { design, selection, relocateBlock }, onClose }) => (
+const DestinationSheet = ({
+  editor: { design, selection, relocateBlock },
+  onClose,
+}) => (
   <PickerSheet
     title="Move to"
     options={listDestinations(design, selection.block.id)}
@@ -98,11 +164,17 @@ const DestinationSheet = ({ editor: { design, selection, relocateBlock }, onClos
 );
 
 const INSERTION_SHEETS = { blockTypes: BlockTypeMenu, newBlock: NewBlockSheet };
-const SELECTION_SHEETS = { settings: SettingsSheet, menu: BlockMenu, destinations: DestinationSheet };
+const SELECTION_SHEETS = {
+  settings: SettingsSheet,
+  menu: BlockMenu,
+  destinations: DestinationSheet,
+};
 
 /** Shows the sheet `sheet.name`, either for `sheet.location` or for the editor's selection. */
 export const DesignerSheet = props => {
   const { sheet, editor } = props;
-  const Component = INSERTION_SHEETS[sheet.name] ?? (editor.selection && SELECTION_SHEETS[sheet.name]);
+  const Component =
+    INSERTION_SHEETS[sheet.name] ??
+    (editor.selection && SELECTION_SHEETS[sheet.name]);
   return Component ? <Component {...props} /> : null;
 };

@@ -1,6 +1,9 @@
 import { Button, IconButton, TopBar } from '../../../components/common';
 import { ActionMenu, PickerSheet } from '../../../components/modals';
-import { PAGE_SIZE_OPTIONS, getPageSizeLabel } from '../../../features/templates/templateTypes';
+import {
+  PAGE_SIZE_OPTIONS,
+  getPageSizeLabel,
+} from '../../../features/templates/templateTypes';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 
 export const DesignerTopBar = ({ title, target, editing, document }) => {
@@ -16,9 +19,24 @@ export const DesignerTopBar = ({ title, target, editing, document }) => {
         subtitle={`Previewing ${document ? (document.number ?? 'a draft') : 'sample data'}`}
         actions={
           <>
-            <IconButton icon="undo" label="Undo last change" disabled={!editor.canUndo} onPress={editor.undo} />
-            <Button variant="accentText" size="small" title="Save" disabled={!editing.isDirty} onPress={editing.saveTemplate} />
-            <IconButton icon="more-vert" label="More actions" onPress={menu.open} />
+            <IconButton
+              icon="undo"
+              label="Undo last change"
+              disabled={!editor.canUndo}
+              onPress={editor.undo}
+            />
+            <Button
+              variant="accentText"
+              size="small"
+              title="Save"
+              disabled={!editing.isDirty}
+              onPress={editing.saveTemplate}
+            />
+            <IconButton
+              icon="more-vert"
+              label="More actions"
+              onPress={menu.open}
+            />
           </>
         }
       />
@@ -27,8 +45,17 @@ export const DesignerTopBar = ({ title, target, editing, document }) => {
         title={title}
         onClose={menu.close}
         actions={[
-          editor.canRedo && { icon: 'redo', label: 'Redo', onPress: editor.redo },
-          { icon: 'aspect-ratio', label: 'Paper size', subtitle: getPageSizeLabel(design.pageSize), onPress: pageSizePicker.open },
+          editor.canRedo && {
+            icon: 'redo',
+            label: 'Redo',
+            onPress: editor.redo,
+          },
+          {
+            icon: 'aspect-ratio',
+            label: 'Paper size',
+            subtitle: getPageSizeLabel(design.pageSize),
+            onPress: pageSizePicker.open,
+          },
           {
             icon: 'library-add-check',
             label: 'Use this letterhead everywhere',

@@ -7,7 +7,15 @@ export const PreviewBanner = ({ previewState, onFix }) => {
     return null;
   }
   if (error) {
-    return <Banner tone="danger" title="Preview out of date" message={error.message} actionLabel="Retry" onAction={refetch} />;
+    return (
+      <Banner
+        tone="danger"
+        title="Preview out of date"
+        message={error.message}
+        actionLabel="Retry"
+        onAction={refetch}
+      />
+    );
   }
   if (isOutdated) {
     return (
@@ -23,6 +31,13 @@ export const PreviewBanner = ({ previewState, onFix }) => {
   if (!warning) {
     return null;
   }
-  const suffix = otherWarnings.length > 0 ? ` (${otherWarnings.length} more)` : '';
-  return <Banner message={warning.message + suffix} actionLabel={warning.blockId && 'Fix'} onAction={() => onFix(warning.blockId)} />;
+  const suffix =
+    otherWarnings.length > 0 ? ` (${otherWarnings.length} more)` : '';
+  return (
+    <Banner
+      message={warning.message + suffix}
+      actionLabel={warning.blockId && 'Fix'}
+      onAction={() => onFix(warning.blockId)}
+    />
+  );
 };

@@ -9,27 +9,50 @@ import { listSubtreeIds } from '../../../features/templates/blockTree';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { PreviewDocumentSheet } from './PreviewDocumentSheet';
 
-export const PreviewPane = ({ editor, previewState, previewSource, isMaximized, onToggleSize }) => {
+export const PreviewPane = ({
+  editor,
+  previewState,
+  previewSource,
+  isMaximized,
+  onToggleSize,
+}) => {
   const { preview, error, isFetching, refetch } = previewState;
   const documentPicker = useDisclosure();
   const selectedBlock = editor.selection?.block;
-  const selectedBlockIds = useMemo(() => selectedBlock && listSubtreeIds(selectedBlock), [selectedBlock]);
+  const selectedBlockIds = useMemo(
+    () => selectedBlock && listSubtreeIds(selectedBlock),
+    [selectedBlock],
+  );
 
   return (
     <View style={styles.pane}>
       {preview ? (
-        <PageViewer pages={preview.pages} selectedBlockIds={selectedBlockIds} onSelectBlock={editor.selectBlock} />
+        <PageViewer
+          pages={preview.pages}
+          selectedBlockIds={selectedBlockIds}
+          onSelectBlock={editor.selectBlock}
+        />
       ) : (
         <ScrollView>
           <PreviewFallback compact error={error} onRetry={refetch} />
         </ScrollView>
       )}
       {Boolean(preview) && isFetching && (
-        <ActivityIndicator aria-label="Updating the preview" color={colors.brand} style={styles.spinner} />
+        <ActivityIndicator
+          aria-label="Updating the preview"
+          color={colors.brand}
+          style={styles.spinner}
+        />
       )}
       <View style={styles.controls}>
         {previewSource.documents.length > 0 && (
-          <IconButton icon="find-in-page" label="Preview another document" color="onBrand" size={22} onPress={documentPicker.open} />
+          <IconButton
+            icon="find-in-page"
+            label="Preview another document"
+            color="onBrand"
+            size={22}
+            onPress={documentPicker.open}
+          />
         )}
         <IconButton
           icon={isMaximized ? 'close-fullscreen' : 'open-in-full'}
@@ -39,7 +62,12 @@ export const PreviewPane = ({ editor, previewState, previewSource, isMaximized, 
           onPress={onToggleSize}
         />
       </View>
-      {documentPicker.visible && <PreviewDocumentSheet previewSource={previewSource} onClose={documentPicker.close} />}
+      {documentPicker.visible && (
+        <PreviewDocumentSheet
+          previewSource={previewSource}
+          onClose={documentPicker.close}
+        />
+      )}
     </View>
   );
 };

@@ -2,11 +2,19 @@ import { useForm } from 'react-hook-form';
 import { CollapsibleSection, Notice } from '../../../components/common';
 import { FormSheet, FormTextField } from '../../../components/forms';
 import { getBlockTitle } from '../../../features/templates/blockDescriptions';
-import { applyBlockFormValues, toBlockFormValues } from '../../../features/templates/blockFormValues';
+import {
+  applyBlockFormValues,
+  toBlockFormValues,
+} from '../../../features/templates/blockFormValues';
 import { BLOCK_TYPES } from '../../../features/templates/blockTypes';
 import { ChartSettings } from './ChartSettings';
 import { ConditionSettings } from './ConditionSettings';
-import { FieldSettings, ImageSettings, SignatureSettings, TextSettings } from './ContentSettings';
+import {
+  FieldSettings,
+  ImageSettings,
+  SignatureSettings,
+  TextSettings,
+} from './ContentSettings';
 import { FormulaSettings } from './FormulaSettings';
 import { SpacingFields, StyleFields } from './StyleFields';
 import { TableSettings } from './TableSettings';
@@ -25,11 +33,19 @@ const SETTINGS_BY_TYPE = {
 };
 
 /** Edits the content and style of `block`, and passes the result to `onSubmit`. */
-export const BlockSheet = ({ block, fields, preview, submitLabel, onSubmit, onClose }) => {
+export const BlockSheet = ({
+  block,
+  fields,
+  preview,
+  submitLabel,
+  onSubmit,
+  onClose,
+}) => {
   const form = useForm({ defaultValues: toBlockFormValues(block, fields) });
   const { description, styleKeys } = BLOCK_TYPES[block.type];
   const Settings = SETTINGS_BY_TYPE[block.type];
-  const warnings = preview?.warnings.filter(({ blockId }) => blockId === block.id) ?? [];
+  const warnings =
+    preview?.warnings.filter(({ blockId }) => blockId === block.id) ?? [];
 
   const submitBlock = values => {
     onSubmit(applyBlockFormValues(block, values, fields));
@@ -37,15 +53,30 @@ export const BlockSheet = ({ block, fields, preview, submitLabel, onSubmit, onCl
   };
 
   return (
-    <FormSheet form={form} title={getBlockTitle(block)} subtitle={description} submitLabel={submitLabel} onSubmit={submitBlock} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={getBlockTitle(block)}
+      subtitle={description}
+      submitLabel={submitLabel}
+      onSubmit={submitBlock}
+      onClose={onClose}
+    >
       {warnings.map(({ message }) => (
         <Notice key={message} tone="warning" message={message} />
       ))}
       {Settings && <Settings block={block} fields={fields} preview={preview} />}
       <StyleFields styleKeys={styleKeys} />
-      <CollapsibleSection title="More settings" summary="Spacing, width and name">
+      <CollapsibleSection
+        title="More settings"
+        summary="Spacing, width and name"
+      >
         <SpacingFields />
-        <FormTextField name="name" label="Name" hint="Helps you find the block. It isn’t printed." maxLength={MAX_NAME_LENGTH} />
+        <FormTextField
+          name="name"
+          label="Name"
+          hint="Helps you find the block. It isn’t printed."
+          maxLength={MAX_NAME_LENGTH}
+        />
       </CollapsibleSection>
     </FormSheet>
   );

@@ -8,16 +8,34 @@ import { radius, sizes } from '../../../constants/spacing';
 import { isHexColor } from '../../../features/templates/blockStyle';
 
 const Swatch = ({ color = colors.card, icon, isSelected, ...props }) => (
-  <Touchable role="radio" aria-checked={isSelected} style={[styles.target, isSelected && styles.selected]} {...props}>
+  <Touchable
+    role="radio"
+    aria-checked={isSelected}
+    style={[styles.target, isSelected && styles.selected]}
+    {...props}
+  >
     <View style={[styles.swatch, { backgroundColor: color }]}>
       {Boolean(icon) && <Icon name={icon} size={18} color="textSecondary" />}
     </View>
   </Touchable>
 );
 
-const ColorField = ({ ref, label, options = INK_COLOR_OPTIONS, emptyLabel = 'Standard', value, error, onChange }) => {
-  const [isCustom, setIsCustom] = useState(Boolean(value) && !options.some(option => option.value === value));
-  const swatches = [{ value: '', label: emptyLabel, icon: 'format-color-reset' }, ...options];
+const ColorField = ({
+  ref,
+  label,
+  options = INK_COLOR_OPTIONS,
+  emptyLabel = 'Standard',
+  value,
+  error,
+  onChange,
+}) => {
+  const [isCustom, setIsCustom] = useState(
+    Boolean(value) && !options.some(option => option.value === value),
+  );
+  const swatches = [
+    { value: '', label: emptyLabel, icon: 'format-color-reset' },
+    ...options,
+  ];
 
   const chooseColor = color => {
     setIsCustom(false);
@@ -42,22 +60,43 @@ const ColorField = ({ ref, label, options = INK_COLOR_OPTIONS, emptyLabel = 'Sta
             onPress={() => chooseColor(swatch.value)}
           />
         ))}
-        <Swatch label="Your own color" icon="colorize" isSelected={isCustom} onPress={() => setIsCustom(true)} />
+        <Swatch
+          label="Your own color"
+          icon="colorize"
+          isSelected={isCustom}
+          onPress={() => setIsCustom(true)}
+        />
       </View>
       {isCustom && (
-        <TextField ref={ref} label="Color code" kind="code" placeholder={colors.brand} value={value} error={error} onChange={changeCode} />
+        <TextField
+          ref={ref}
+          label="Color code"
+          kind="code"
+          placeholder={colors.brand}
+          value={value}
+          error={error}
+          onChange={changeCode}
+        />
       )}
     </FieldFrame>
   );
 };
 
 const validateColor = value =>
-  value && !isHexColor(value) ? `Enter a code of six characters, such as ${colors.brand}.` : undefined;
+  value && !isHexColor(value)
+    ? `Enter a code of six characters, such as ${colors.brand}.`
+    : undefined;
 
-export const FormColorField = props => <FormField as={ColorField} validateFormat={validateColor} {...props} />;
+export const FormColorField = props => (
+  <FormField as={ColorField} validateFormat={validateColor} {...props} />
+);
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  swatches: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
   target: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -1,11 +1,23 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button, Row } from '../../../components/common';
-import { FormDateField, FormDecimalField, FormMoneyField, FormSelectField, FormTextField } from '../../../components/forms';
+import {
+  FormDateField,
+  FormDecimalField,
+  FormMoneyField,
+  FormSelectField,
+  FormTextField,
+} from '../../../components/forms';
 import { colors } from '../../../constants/colors';
 import { radius, spacing } from '../../../constants/spacing';
 import { readCondition } from '../../../features/templates/blockFormValues';
-import { buildInitialRule, buildRule, getOperatorLabels, requiresValue, serializeCondition } from '../../../features/templates/conditionRules';
+import {
+  buildInitialRule,
+  buildRule,
+  getOperatorLabels,
+  requiresValue,
+  serializeCondition,
+} from '../../../features/templates/conditionRules';
 import { findField } from '../../../features/templates/templateFields';
 import { ExpressionEditor } from './ExpressionEditor';
 import { FormFieldSelect } from './FieldPicker';
@@ -36,16 +48,39 @@ const RuleFields = ({ name, field, fields, onChangeField, onRemove }) => {
   const operator = useWatch({ name: `${name}.operator` });
   return (
     <View style={styles.rule}>
-      <FormFieldSelect name={`${name}.path`} label="Print if" fields={fields} onChange={(_path, nextField) => onChangeField(nextField)} />
-      <FormSelectField name={`${name}.operator`} label="Comparison" options={toOptions(getOperatorLabels(field))} />
-      {requiresValue(operator) && <ValueField kind={field.kind} name={`${name}.value`} />}
-      {onRemove && <Button variant="dangerText" size="small" title="Remove this rule" onPress={onRemove} />}
+      <FormFieldSelect
+        name={`${name}.path`}
+        label="Print if"
+        fields={fields}
+        onChange={(_path, nextField) => onChangeField(nextField)}
+      />
+      <FormSelectField
+        name={`${name}.operator`}
+        label="Comparison"
+        options={toOptions(getOperatorLabels(field))}
+      />
+      {requiresValue(operator) && (
+        <ValueField kind={field.kind} name={`${name}.value`} />
+      )}
+      {onRemove && (
+        <Button
+          variant="dangerText"
+          size="small"
+          title="Remove this rule"
+          onPress={onRemove}
+        />
+      )}
     </View>
   );
 };
 
 const RuleList = ({ fields }) => {
-  const { fields: rules, append, update, remove } = useFieldArray({ name: 'builder.rules' });
+  const {
+    fields: rules,
+    append,
+    update,
+    remove,
+  } = useFieldArray({ name: 'builder.rules' });
   return (
     <>
       {rules.map((rule, index) => (
@@ -54,14 +89,30 @@ const RuleList = ({ fields }) => {
           name={`builder.rules.${index}`}
           field={findField(fields, rule.path)}
           fields={fields}
-          onChangeField={field => field.path !== rule.path && update(index, buildRule(field))}
+          onChangeField={field =>
+            field.path !== rule.path && update(index, buildRule(field))
+          }
           onRemove={rules.length > 1 ? () => remove(index) : undefined}
         />
       ))}
-      {rules.length > 1 && <FormSegmentedField name="builder.connective" label="Print when" labels={CONNECTIVE_LABELS} />}
+      {rules.length > 1 && (
+        <FormSegmentedField
+          name="builder.connective"
+          label="Print when"
+          labels={CONNECTIVE_LABELS}
+        />
+      )}
       {rules.length < MAX_RULE_COUNT && (
         <Row>
-          <Button variant="text" size="small" icon="add" title="Add another rule" onPress={() => append(buildInitialRule(fields), { shouldFocus: false })} />
+          <Button
+            variant="text"
+            size="small"
+            icon="add"
+            title="Add another rule"
+            onPress={() =>
+              append(buildInitialRule(fields), { shouldFocus: false })
+            }
+          />
         </Row>
       )}
     </>
@@ -70,7 +121,12 @@ const RuleList = ({ fields }) => {
 
 export const ConditionSettings = ({ block, fields }) => (
   <>
-    <ExpressionEditor fields={fields} example="grossTotal > 1000 and not isDraft" parse={readCondition} serialize={serializeCondition}>
+    <ExpressionEditor
+      fields={fields}
+      example="grossTotal > 1000 and not isDraft"
+      parse={readCondition}
+      serialize={serializeCondition}
+    >
       <RuleList fields={fields} />
     </ExpressionEditor>
     {!block.blocks?.length && (
@@ -85,5 +141,10 @@ export const ConditionSettings = ({ block, fields }) => (
 );
 
 const styles = StyleSheet.create({
-  rule: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.card, backgroundColor: colors.background },
+  rule: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.background,
+  },
 });

@@ -8,7 +8,13 @@ const MAX_EXPRESSION_LENGTH = 1000;
  * Shows the builder in `children` or a field for the expression, and carries the
  * input across when the user switches. `parse` returns null if the builder cannot express it.
  */
-export const ExpressionEditor = ({ fields, example, parse, serialize, children }) => {
+export const ExpressionEditor = ({
+  fields,
+  example,
+  parse,
+  serialize,
+  children,
+}) => {
   const { getValues, setValue, clearErrors } = useFormContext();
   const [isTyped, expression] = useWatch({ name: ['isTyped', 'expression'] });
   const isTooComplex = isTyped && !parse(expression, fields);
@@ -44,7 +50,11 @@ export const ExpressionEditor = ({ fields, example, parse, serialize, children }
       )}
       <SwitchField
         label="Write the formula myself"
-        hint={isTooComplex ? 'Clear the formula to go back to the simple choices.' : undefined}
+        hint={
+          isTooComplex
+            ? 'Clear the formula to go back to the simple choices.'
+            : undefined
+        }
         value={isTyped}
         disabled={isTooComplex}
         onChange={changeMode}

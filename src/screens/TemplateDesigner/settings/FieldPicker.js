@@ -9,7 +9,11 @@ import { joinDetails } from '../../../utils/text';
 
 const ALL_GROUPS = 'All';
 
-const filterFields = createSearchFilter(({ label, group, path }) => [label, group, path]);
+const filterFields = createSearchFilter(({ label, group, path }) => [
+  label,
+  group,
+  path,
+]);
 
 const getRowProps = ({ sampleValue }) => ({
   subtitle: joinDetails(sampleValue.split('\n')) || 'Empty in the sample',
@@ -25,8 +29,17 @@ export const FieldPickerSheet = ({ fields, ...props }) => {
       title="Choose a field"
       subtitle="Each one is shown with an example"
       searchPlaceholder="Search fields"
-      header={<ChoiceChips label="Group" options={groups.map(label => ({ value: label, label }))} value={group} onChange={setGroup} />}
-      options={fields.filter(field => group === ALL_GROUPS || field.group === group)}
+      header={
+        <ChoiceChips
+          label="Group"
+          options={groups.map(label => ({ value: label, label }))}
+          value={group}
+          onChange={setGroup}
+        />
+      }
+      options={fields.filter(
+        field => group === ALL_GROUPS || field.group === group,
+      )}
       getValue={field => field.path}
       getRowProps={getRowProps}
       filterOptions={filterFields}
@@ -39,11 +52,26 @@ const FieldSelect = ({ ref, label, fields, value, error, onChange }) => {
   const picker = useDisclosure();
   return (
     <>
-      <PickerField ref={ref} label={label} text={findField(fields, value)?.label ?? value} error={error} onPress={picker.open} />
-      {picker.visible && <FieldPickerSheet fields={fields} value={value} onChange={onChange} onClose={picker.close} />}
+      <PickerField
+        ref={ref}
+        label={label}
+        text={findField(fields, value)?.label ?? value}
+        error={error}
+        onPress={picker.open}
+      />
+      {picker.visible && (
+        <FieldPickerSheet
+          fields={fields}
+          value={value}
+          onChange={onChange}
+          onClose={picker.close}
+        />
+      )}
     </>
   );
 };
 
 /** Binds the path of one of `fields` to the form. */
-export const FormFieldSelect = props => <FormField as={FieldSelect} required="Choose a field." {...props} />;
+export const FormFieldSelect = props => (
+  <FormField as={FieldSelect} required="Choose a field." {...props} />
+);

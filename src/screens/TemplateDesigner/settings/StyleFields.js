@@ -3,34 +3,81 @@ import { Row } from '../../../components/common';
 import { FormDecimalField, FormSwitchField } from '../../../components/forms';
 import { FILL_COLOR_OPTIONS } from '../../../constants/printColors';
 import { ALIGNMENT_LABELS } from '../../../features/templates/blockDescriptions';
-import { FONT_SIZE_LIMITS, MAX_MILLIMETERS } from '../../../features/templates/blockStyle';
+import {
+  FONT_SIZE_LIMITS,
+  MAX_MILLIMETERS,
+} from '../../../features/templates/blockStyle';
 import { FormColorField } from './ColorField';
 import { FormSegmentedField } from './SegmentedField';
 
 const LengthField = ({ styleKey, ...props }) => (
-  <FormDecimalField name={`style.${styleKey}`} suffix="mm" placeholder="0" max={MAX_MILLIMETERS[styleKey]} maxDecimals={1} {...props} />
+  <FormDecimalField
+    name={`style.${styleKey}`}
+    suffix="mm"
+    placeholder="0"
+    max={MAX_MILLIMETERS[styleKey]}
+    maxDecimals={1}
+    {...props}
+  />
 );
 
 const FIELDS_BY_STYLE_KEY = {
   fontSize: (
-    <FormDecimalField name="style.fontSize" label="Text size" suffix="pt" placeholder="Standard" hint="Normal text is 9.5 and a title 20." maxDecimals={1} {...FONT_SIZE_LIMITS} />
+    <FormDecimalField
+      name="style.fontSize"
+      label="Text size"
+      suffix="pt"
+      placeholder="Standard"
+      hint="Normal text is 9.5 and a title 20."
+      maxDecimals={1}
+      {...FONT_SIZE_LIMITS}
+    />
   ),
-  weight: <FormSegmentedField name="style.weight" label="Weight" labels={{ regular: 'Normal', bold: 'Bold' }} />,
-  align: <FormSegmentedField name="style.align" label="Alignment" labels={ALIGNMENT_LABELS} />,
+  weight: (
+    <FormSegmentedField
+      name="style.weight"
+      label="Weight"
+      labels={{ regular: 'Normal', bold: 'Bold' }}
+    />
+  ),
+  align: (
+    <FormSegmentedField
+      name="style.align"
+      label="Alignment"
+      labels={ALIGNMENT_LABELS}
+    />
+  ),
   verticalAlign: (
-    <FormSegmentedField name="style.verticalAlign" label="Line up at the" labels={{ top: 'Top', middle: 'Middle', bottom: 'Bottom' }} />
+    <FormSegmentedField
+      name="style.verticalAlign"
+      label="Line up at the"
+      labels={{ top: 'Top', middle: 'Middle', bottom: 'Bottom' }}
+    />
   ),
   color: <FormColorField name="style.color" label="Color" />,
   accentColor: <FormColorField name="style.accentColor" label="Color" />,
-  backgroundColor: <FormColorField name="style.backgroundColor" label="Background" emptyLabel="None" options={FILL_COLOR_OPTIONS} />,
-  borderColor: <FormColorField name="style.borderColor" label="Frame" emptyLabel="None" />,
+  backgroundColor: (
+    <FormColorField
+      name="style.backgroundColor"
+      label="Background"
+      emptyLabel="None"
+      options={FILL_COLOR_OPTIONS}
+    />
+  ),
+  borderColor: (
+    <FormColorField name="style.borderColor" label="Frame" emptyLabel="None" />
+  ),
   padding: <LengthField styleKey="padding" label="Space inside" />,
   cornerRadius: <LengthField styleKey="cornerRadius" label="Rounded corners" />,
-  height: <LengthField styleKey="height" label="Height" placeholder="Automatic" />,
+  height: (
+    <LengthField styleKey="height" label="Height" placeholder="Automatic" />
+  ),
 };
 
 export const StyleFields = ({ styleKeys }) =>
-  styleKeys.map(key => <Fragment key={key}>{FIELDS_BY_STYLE_KEY[key]}</Fragment>);
+  styleKeys.map(key => (
+    <Fragment key={key}>{FIELDS_BY_STYLE_KEY[key]}</Fragment>
+  ));
 
 export const SpacingFields = () => (
   <>
@@ -39,6 +86,10 @@ export const SpacingFields = () => (
       <LengthField styleKey="spaceAfter" label="Space below" />
     </Row>
     <LengthField styleKey="width" label="Width" placeholder="Automatic" />
-    <FormSwitchField name="style.keepWithNext" label="Keep with the next block" hint="No page break comes between them." />
+    <FormSwitchField
+      name="style.keepWithNext"
+      label="Keep with the next block"
+      hint="No page break comes between them."
+    />
   </>
 );

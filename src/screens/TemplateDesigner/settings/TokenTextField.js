@@ -7,7 +7,12 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { FieldPickerSheet } from './FieldPicker';
 
 /** A multiline form field that inserts `formatToken(field, fields)` at the cursor. */
-export const TokenTextField = ({ name, fields, formatToken = formatFieldToken, ...props }) => {
+export const TokenTextField = ({
+  name,
+  fields,
+  formatToken = formatFieldToken,
+  ...props
+}) => {
   const { getValues, setValue } = useFormContext();
   const picker = useDisclosure();
   const cursorRef = useRef(Infinity);
@@ -15,7 +20,10 @@ export const TokenTextField = ({ name, fields, formatToken = formatFieldToken, .
   const insertField = (_path, field) => {
     const text = getValues(name);
     const head = text.slice(0, cursorRef.current) + formatToken(field, fields);
-    setValue(name, head + text.slice(cursorRef.current), { shouldDirty: true, shouldValidate: true });
+    setValue(name, head + text.slice(cursorRef.current), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
     cursorRef.current = head.length;
   };
 
@@ -25,11 +33,28 @@ export const TokenTextField = ({ name, fields, formatToken = formatFieldToken, .
 
   return (
     <Stack gap="xs">
-      <FormTextField multiline name={name} onSelectionChange={trackCursor} {...props} />
+      <FormTextField
+        multiline
+        name={name}
+        onSelectionChange={trackCursor}
+        {...props}
+      />
       <Row>
-        <Button variant="text" size="small" icon="new-label" title="Insert a field" onPress={picker.open} />
+        <Button
+          variant="text"
+          size="small"
+          icon="new-label"
+          title="Insert a field"
+          onPress={picker.open}
+        />
       </Row>
-      {picker.visible && <FieldPickerSheet fields={fields} onChange={insertField} onClose={picker.close} />}
+      {picker.visible && (
+        <FieldPickerSheet
+          fields={fields}
+          onChange={insertField}
+          onClose={picker.close}
+        />
+      )}
     </Stack>
   );
 };
