@@ -42,22 +42,20 @@ const Title = ({ text, large }) => {
   );
 };
 
-const SearchRow = ({ search, onFocus, onClose }) => {
+const SearchRow = ({ onClose, ...inputProps }) => {
   useHardwareBack(useIsScreenFocused(), onClose);
   return (
     <View style={styles.row}>
       <IconButton icon="arrow-back" label="Close search" onPress={onClose} />
-      <SearchInput
-        autoFocus
-        style={styles.search}
-        onFocus={onFocus}
-        {...search}
-      />
+      <SearchInput autoFocus style={styles.search} {...inputProps} />
     </View>
   );
 };
 
-/** `onBack` defaults to going back on a pushed screen; null hides the arrow. `children` form the hero. */
+/**
+ * `onBack` defaults to going back on a pushed screen; null hides the arrow. `children` form the hero.
+ * With `search.onClose` the search field stays open.
+ */
 export const TopBar = ({
   title,
   subtitle,
@@ -91,11 +89,11 @@ export const TopBar = ({
           },
         ]}
       >
-        {search && (searchRow.visible || search.value) ? (
+        {search && (searchRow.visible || search.value || search.onClose) ? (
           <SearchRow
-            search={search}
             onFocus={searchRow.open}
             onClose={closeSearch}
+            {...search}
           />
         ) : (
           <View style={styles.row}>

@@ -1,6 +1,7 @@
 import { catalogRoutes } from './catalogRoutes';
 import { contactRoutes } from './contactRoutes';
 import { documentRoutes } from './documentRoutes';
+import { homeRoutes } from './homeRoutes';
 import { sampleRoutes } from './sampleRoutes';
 import { settingsRoutes } from './settingsRoutes';
 import { siteRoutes } from './siteRoutes';
@@ -10,6 +11,7 @@ export const stackRoutes = {
   ...catalogRoutes,
   ...contactRoutes,
   ...documentRoutes,
+  ...homeRoutes,
   ...sampleRoutes,
   ...settingsRoutes,
   ...siteRoutes,

@@ -1,18 +1,20 @@
 import { useDispatch } from 'react-redux';
-import { Logo, Screen, TopBar } from '../../components/common';
+import { IconButton, Logo, Screen, TopBar } from '../../components/common';
 import { NewDocumentSheet } from '../../components/documents/NewDocumentSheet';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton';
 import { useCompany } from '../../features/company/companyHooks';
 import { synchronize } from '../../features/sync/syncThunks';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { ActiveTimerCard } from './components/ActiveTimerCard';
+import { BusinessGrid } from './components/BusinessGrid';
 import { HomeActions } from './components/HomeActions';
 import { HomeCounts } from './components/HomeCounts';
 import { InitialSyncProgress } from './components/InitialSyncProgress';
+import { NeedsAttention } from './components/NeedsAttention';
 import { ReceivablesHero } from './components/ReceivablesHero';
-import { RecentDocuments } from './components/RecentDocuments';
 
-export const HomeScreen = () => {
+export const HomeScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const company = useCompany();
   const newDocumentSheet = useDisclosure();
@@ -23,7 +25,16 @@ export const HomeScreen = () => {
         <TopBar
           title={company.name}
           leading={<Logo size={28} />}
-          actions={<SyncStatusButton />}
+          actions={
+            <>
+              <IconButton
+                icon="search"
+                label="Search everything"
+                onPress={() => navigation.navigate('Search')}
+              />
+              <SyncStatusButton />
+            </>
+          }
         >
           <ReceivablesHero />
         </TopBar>
@@ -32,9 +43,11 @@ export const HomeScreen = () => {
       onRefresh={() => dispatch(synchronize())}
     >
       <InitialSyncProgress />
+      <ActiveTimerCard />
       <HomeCounts />
       <HomeActions onNewDocument={newDocumentSheet.open} />
-      <RecentDocuments onNewDocument={newDocumentSheet.open} />
+      <NeedsAttention onNewDocument={newDocumentSheet.open} />
+      <BusinessGrid />
       <NewDocumentSheet
         visible={newDocumentSheet.visible}
         onClose={newDocumentSheet.close}

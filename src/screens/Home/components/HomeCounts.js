@@ -1,19 +1,32 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { useNavigation } from '@react-navigation/native';
 import { CountCard } from '../../../components/cards';
 import { Row } from '../../../components/common';
 import {
   selectOpenOffers,
   selectOverdueInvoices,
 } from '../../../features/documents/documentsSelectors';
-import { selectRecords } from '../../../features/records/recordsSelectors';
+import { sumMinutes } from '../../../features/time/timeEntryRules';
+import { useTimerEntries } from '../../../features/time/timeHooks';
+import { selectEntriesByDate } from '../../../features/time/timeSelectors';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useOpenDocumentList } from '../../../hooks/useOpenDocumentList';
 import { useToday } from '../../../hooks/useToday';
+import { formatDuration } from '../../../utils/dates';
 
-const selectDraftCount = createSelector(
-  [state => selectRecords(state, 'document')],
-  documents => documents.filter(document => document.status === 'draft').length,
-);
+const HoursTodayCard = ({ today }) => {
+  const navigation = useNavigation();
+  const savedEntries = useFocusedSelector(selectEntriesByDate)[today] ?? [];
+  const timerEntries = useTimerEntries().filter(({ date }) => date === today);
+  return (
+    <CountCard
+      icon="timer"
+      tone="success"
+      value={formatDuration(sumMinutes([...savedEntries, ...timerEntries]))}
+      label="Hours today"
+      onPress={() => navigation.navigate('Time')}
+    />
+  );
+};
 
 export const HomeCounts = () => {
   const today = useToday();
@@ -24,7 +37,6 @@ export const HomeCounts = () => {
   const overdueCount = useFocusedSelector(
     state => selectOverdueInvoices(state, today).length,
   );
-  const draftCount = useFocusedSelector(selectDraftCount);
 
   return (
     <Row gap="sm" align="stretch" fill>
@@ -42,13 +54,7 @@ export const HomeCounts = () => {
         label="Overdue"
         onPress={() => openDocumentList({ status: 'overdue' })}
       />
-      <CountCard
-        icon="edit-note"
-        tone="warning"
-        value={draftCount}
-        label="Drafts"
-        onPress={() => openDocumentList({ status: 'draft' })}
-      />
+      <HoursTodayCard today={today} />
     </Row>
   );
 };

@@ -1,0 +1,76 @@
+import { createSelector } from '@reduxjs/toolkit';
+import moment from 'moment';
+import { addDays } from '../../utils/dates';
+import {
+  selectOpenOffers,
+  selectOverdueInvoices,
+} from '../documents/documentsSelectors';
+import { selectUnbilledGroups } from '../time/timeSelectors';
+
+const FOLLOW_UP_DAYS = 7;
+export const EXPIRY_NOTICE_DAYS = 3;
+
+const sortByDate = (documents, field) =>
+  [...documents].sort((left, right) =>
+    left[field] < right[field] ? -1 : Number(left[field] > right[field]),
+  );
+
+/** `(state, today)`: open offers that have had no answer for a week or are about to expire; oldest first. */
+const selectOffersToFollowUp = createSelector(
+  [selectOpenOffers, (_state, today) => today],
+  (offers, today) => {
+    const firstRecentDate = addDays(today, 1 - FOLLOW_UP_DAYS);
+    const firstRecentTimestamp = moment(firstRecentDate).valueOf();
+    const lastExpiringDate = addDays(today, EXPIRY_NOTICE_DAYS);
+    const isUnanswered = ({ acceptedAt, signedAt }) => !acceptedAt && !signedAt;
+    const isOld = ({ sentAt, date }) =>
+      sentAt
+        ? Date.parse(sentAt) < firstRecentTimestamp
+        : date < firstRecentDate;
+    const isExpiring = ({ dueDate }) => dueDate && dueDate <= lastExpiringDate;
+    return sortByDate(
+      offers.filter(
+        offer => isUnanswered(offer) && (isOld(offer) || isExpiring(offer)),
+      ),
+      'date',
+    );
+  },
+);
+
+const selectSortedOverdueInvoices = createSelector(
+  [selectOverdueInvoices],
+  invoices => sortByDate(invoices, 'dueDate'),
+);
+
+/** `(state, today)`: for each kind that has any, its items as `{id, kind, subject}`, most urgent first. */
+export const selectAttentionSections = createSelector(
+  [
+    selectSortedOverdueInvoices,
+    state => selectUnbilledGroups(state),
+    selectOffersToFollowUp,
+  ],
+  (overdueInvoice, unbilledHours, openOffer) =>
+    Object.entries({ overdueInvoice, unbilledHours, openOffer })
+      .filter(([, subjects]) => subjects.length > 0)
+      .map(([kind, subjects]) => ({
+        kind,
+        items: subjects.map(subject => ({
+          id: `${kind}/${subject.id}`,
+          kind,
+          subject,
+        })),
+      })),
+);
+
+/** Returns up to `itemCount` items, taken from `sections` in turn, so that no kind hides the others. */
+export const pickLeadingItems = (sections, itemCount) => {
+  const pickedItems = Array.from({ length: itemCount }, (_value, index) =>
+    sections.map(({ items }) => items[index]),
+  )
+    .flat()
+    .filter(Boolean)
+    .slice(0, itemCount);
+  return sections.flatMap(({ kind }) =>
+    pickedItems.filter(item => item.kind === kind),
+  );
+};
