@@ -1,9 +1,10 @@
-import { createProduct } from '../../api/builders.js';
 import { createByKey } from '../demoBuilders.js';
+import { createDemoProduct } from '../demoProducts.js';
 
 const PAINT_MATERIALS = {
   wallPaint: {
     number: 'M-100',
+    imageFiles: ['wall-paint.jpg'],
     name: 'Interior matt, white',
     description: 'Washable, low-odour emulsion.',
     techData: { Coverage: '7 m² per litre', Recoat: 'After 4 hours' },
@@ -18,6 +19,7 @@ const PAINT_MATERIALS = {
   },
   facadePaint: {
     number: 'M-110',
+    imageFiles: ['facade-paint.jpg'],
     name: 'Silicate facade paint',
     description: 'Breathable and weatherproof.',
     techData: { Coverage: '5 m² per litre', 'Apply above': '8 °C' },
@@ -40,6 +42,7 @@ const PAINT_MATERIALS = {
   },
   maskingTape: {
     number: 'M-200',
+    imageFiles: ['masking-tape.jpg'],
     name: 'Masking tape',
     buyPrice: '9.5',
     buyUnit: 'roll',
@@ -67,6 +70,7 @@ const PAINT_MATERIALS = {
 const PLASTER_MATERIALS = {
   plaster: {
     number: 'M-300',
+    imageFiles: ['plaster.jpg'],
     name: 'Finishing plaster',
     techData: { Consumption: '1 kg per m² and mm' },
     buyPrice: '17.5',
@@ -91,6 +95,7 @@ const PLASTER_MATERIALS = {
 const SERVICES = {
   walls: {
     number: 'S-100',
+    imageFiles: ['walls.jpg'],
     name: 'Walls, two coats',
     description: 'Fill, sand and prime. Washable matt finish.',
     buyPrice: '9.2',
@@ -99,6 +104,7 @@ const SERVICES = {
   },
   ceilings: {
     number: 'S-110',
+    imageFiles: ['ceiling.jpg'],
     name: 'Ceilings, two coats',
     buyPrice: '11.4',
     sellPrice: '18',
@@ -106,6 +112,7 @@ const SERVICES = {
   },
   doors: {
     number: 'S-120',
+    imageFiles: ['door.jpg'],
     name: 'Door and frame, satin',
     description: 'Sand, undercoat and lacquer both sides.',
     buyPrice: '78',
@@ -114,6 +121,7 @@ const SERVICES = {
   },
   facade: {
     number: 'S-130',
+    imageFiles: ['facade.jpg'],
     name: 'Facade, two coats',
     description: 'Wash down, repair hairline cracks and paint.',
     buyPrice: '17.5',
@@ -129,6 +137,7 @@ const SERVICES = {
   },
   skimCoat: {
     number: 'S-200',
+    imageFiles: ['skim-coat.jpg'],
     name: 'Skim coat',
     description: 'Smooth and ready to paint.',
     buyPrice: '16.8',
@@ -161,11 +170,7 @@ const LABOR = {
 export default async function seedCatalog(api, { contacts }) {
   const createProducts = (fieldsByKey, sharedFields) =>
     createByKey(fieldsByKey, fields =>
-      createProduct(api, {
-        buyUnit: fields.sellUnit,
-        ...sharedFields,
-        ...fields,
-      }),
+      createDemoProduct(api, { ...sharedFields, ...fields }),
     );
 
   return {

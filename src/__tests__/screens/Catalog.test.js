@@ -28,6 +28,7 @@ describe('product form', () => {
   const openNewProduct = async () => {
     await renderNavigation({ tab: 'Catalog', records });
     await pressButton('Add product');
+    await pressButton('Description and number');
   };
 
   it('suggests a number that follows the kind', async () => {
@@ -56,6 +57,49 @@ describe('product form', () => {
 
     expect(
       screen.getByText('“Masking tape” already has this number.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('product actions', () => {
+  const [tape] = records.product;
+  const bundle = buildProduct({
+    id: createId(),
+    kind: 'bundle',
+    name: 'Masked wall',
+    bundleItems: [{ productId: tape.id, qtyPerUnit: '2' }],
+  });
+
+  const chooseAction = async label => {
+    await renderNavigation({
+      tab: 'Catalog',
+      records: { product: [tape, bundle] },
+    });
+    await pressButton(/^Masking tape/);
+    await pressButton('More actions');
+    await pressButton(label);
+  };
+
+  it('gives a duplicate the next number', async () => {
+    await chooseAction('Duplicate');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(
+      'Masking tape (copy)',
+    );
+    expect(screen.getByText('P-0002')).toBeOnTheScreen();
+  });
+
+  it('offers to restore an archived product', async () => {
+    await chooseAction('Archive');
+
+    expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
+  });
+
+  it('names the bundle that blocks a deletion', async () => {
+    await chooseAction('Delete');
+
+    expect(
+      screen.getByText(/part of the bundle “Masked wall”/),
     ).toBeOnTheScreen();
   });
 });

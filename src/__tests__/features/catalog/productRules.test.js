@@ -2,7 +2,7 @@ import {
   buildProduct,
   findProductByNumber,
   suggestProductNumber,
-} from '../../features/catalog/productRules';
+} from '../../../features/catalog/productRules';
 
 const buildProducts = (...numbers) =>
   numbers.map(number => buildProduct({ number }));
