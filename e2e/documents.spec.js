@@ -20,9 +20,9 @@ const addGroup = async (page, name) => {
   await pressButton(page, 'Add to offer');
 };
 
-const convertDocument = async (page, typeNoun) => {
+const convertDocument = async (page, typeLabel) => {
   await pressButton(page, 'Convert');
-  await pressButton(page, `Create ${typeNoun}`);
+  await pressButton(page, typeLabel);
 };
 
 test('writes an offer with groups, a catalog line and a free line', async ({
@@ -72,9 +72,9 @@ test('numbers and links an offer, its order and its invoice', async ({
   await openDocument(page, 'Offer');
 
   await finalizeDraft(page, 'offer');
-  await convertDocument(page, 'order');
+  await convertDocument(page, 'Order');
   await finalizeDraft(page, 'order');
-  await convertDocument(page, 'invoice');
+  await convertDocument(page, 'Invoice');
   await finalizeDraft(page, 'invoice');
 
   await expect(
@@ -83,7 +83,7 @@ test('numbers and links an offer, its order and its invoice', async ({
   await pressButton(page, /^From order ORD-0001/);
   await pressButton(page, /^From offer OFF-0001/);
   await expect(
-    page.getByRole('button', { name: /^Became order ORD-0001/ }),
+    page.getByRole('button', { name: /^Order, ORD-0001/ }),
   ).toBeVisible();
 });
 
@@ -127,6 +127,7 @@ test('moves an archived document to the Archive tab', async ({
   await device.signIn();
   await openDocument(page, invoice.number);
 
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Archive');
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Archive' }).click();

@@ -1319,6 +1319,27 @@ components:
         - items
         - nextCursor
       type: object
+    MaterialRow:
+      properties:
+        name:
+          $ref: '#/components/schemas/LongText'
+        neededQty:
+          $ref: '#/components/schemas/Decimal'
+        neededUnit:
+          $ref: '#/components/schemas/Unit'
+        productNumber:
+          $ref: '#/components/schemas/ShortText'
+        purchaseQty:
+          $ref: '#/components/schemas/Decimal'
+        purchaseUnit:
+          $ref: '#/components/schemas/Unit'
+        supplierName:
+          $ref: '#/components/schemas/ShortText'
+      required:
+        - name
+        - neededQty
+        - purchaseQty
+      type: object
     Measurement:
       allOf:
         - $ref: '#/components/schemas/MeasurementInput'
@@ -3758,6 +3779,63 @@ paths:
       summary: Archive a document
       tags:
         - documents
+  /documents/{id}/bill-of-materials:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: printBillOfMaterials
+      requestBody:
+        content:
+          application/json:
+            schema:
+              properties:
+                rows:
+                  items:
+                    $ref: '#/components/schemas/MaterialRow'
+                  maxItems: 20000
+                  minItems: 1
+                  type: array
+              required:
+                - rows
+              type: object
+        required: true
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The PDF
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Print the material that a client has summed up for a document; nothing is stored
+      tags:
+        - documents
+  /documents/{id}/bill-of-quantities:
+    get:
+      operationId: getBillOfQuantities
+      parameters:
+        - description: Without it, the price columns stay empty.
+          in: query
+          name: hasPrices
+          schema:
+            type: boolean
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The PDF
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Print the positions of a document as a bill of quantities
+      tags:
+        - documents
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
   /documents/{id}/decline:
     parameters:
       - $ref: '#/components/parameters/RecordId'

@@ -18,6 +18,8 @@ import { siteCommands } from '../features/sites/siteCommands';
  * @property {(input: {record: object, payload: object}) => boolean} [needsReview]
  *   Marks a command that confirms content. Called if another device changed the
  *   record after the user confirmed; true rejects the command.
+ * @property {(input: {record: object, payload: object}) => ?{code: string, message: string}} [findRejection]
+ *   Called before each first send. Unlike a review, retrying cannot overrule it.
  *
  * @typedef {object} CommandEffect
  * @property {string} entityType

@@ -22,7 +22,7 @@ const createDownloadError = async response => {
   const { status, headers, url } = response;
   const isJson = headers.get('Content-Type')?.includes('json');
   const data = await (isJson ? response.json() : response.text());
-  return Object.assign(new Error(`GET ${url}: status ${status}`), {
+  return Object.assign(new Error(`download ${url}: status ${status}`), {
     response: { status, data },
   });
 };
@@ -36,8 +36,16 @@ export const files = {
   storeFile: async ({ sourceUri, path }) =>
     writeFile(path, await readBlob(sourceUri)),
 
-  downloadFile: async ({ url, headers, path }) => {
-    const response = await fetch(url, { headers, cache: 'no-store' });
+  downloadFile: async ({ url, headers, data, path }) => {
+    const response = await fetch(url, {
+      headers,
+      cache: 'no-store',
+      ...(data && {
+        method: 'POST',
+        headers: { ...headers, 'Content-Type': 'application/json' },
+        body: JSON.stringify(data),
+      }),
+    });
     if (!response.ok) {
       throw await createDownloadError(response);
     }

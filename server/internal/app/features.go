@@ -10,6 +10,7 @@ import (
 	"corbel/server/internal/contact"
 	"corbel/server/internal/datev"
 	"corbel/server/internal/document"
+	"corbel/server/internal/documentreport"
 	"corbel/server/internal/dunning"
 	"corbel/server/internal/httpapi"
 	"corbel/server/internal/ledger"
@@ -27,26 +28,27 @@ import (
 
 // The aliases give the embedded handlers distinct field names.
 type (
-	authHandler        = auth.Handler
-	billHandler        = bill.Handler
-	catalogHandler     = catalog.Handler
-	companyHandler     = company.Handler
-	contactHandler     = contact.Handler
-	datevHandler       = datev.Handler
-	documentHandler    = document.Handler
-	dunningHandler     = dunning.Handler
-	feedHandler        = changefeed.Handler
-	ledgerHandler      = ledger.Handler
-	statementHandler   = ledgerreport.Handler
-	measurementHandler = measurement.Handler
-	mediaHandler       = media.Handler
-	noteHandler        = note.Handler
-	numberingHandler   = numbering.Handler
-	paymentHandler     = payment.Handler
-	sampleHandler      = sampleproject.Handler
-	siteHandler        = site.Handler
-	templateHandler    = template.Handler
-	timeEntryHandler   = timeentry.Handler
+	authHandler           = auth.Handler
+	billHandler           = bill.Handler
+	catalogHandler        = catalog.Handler
+	companyHandler        = company.Handler
+	contactHandler        = contact.Handler
+	datevHandler          = datev.Handler
+	documentHandler       = document.Handler
+	documentReportHandler = documentreport.Handler
+	dunningHandler        = dunning.Handler
+	feedHandler           = changefeed.Handler
+	ledgerHandler         = ledger.Handler
+	statementHandler      = ledgerreport.Handler
+	measurementHandler    = measurement.Handler
+	mediaHandler          = media.Handler
+	noteHandler           = note.Handler
+	numberingHandler      = numbering.Handler
+	paymentHandler        = payment.Handler
+	sampleHandler         = sampleproject.Handler
+	siteHandler           = site.Handler
+	templateHandler       = template.Handler
+	timeEntryHandler      = timeentry.Handler
 )
 
 // handlers combines the features' handlers into the interface that the contract generates.
@@ -59,6 +61,7 @@ type handlers struct {
 	*contactHandler
 	*datevHandler
 	*documentHandler
+	*documentReportHandler
 	*dunningHandler
 	*feedHandler
 	*ledgerHandler
@@ -87,15 +90,17 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 	numbers := numbering.NewService(a.Feed, a.Companies)
 	timeEntries := timeentry.NewService(a.Feed, a.Companies, sites)
 	documents := document.NewService(document.Dependencies{
-		Feed:      a.Feed,
-		Companies: a.Companies,
-		Contacts:  contacts,
-		Products:  products,
-		Numbers:   numbers,
-		Journal:   journal,
-		Renderer:  renderer,
-		Files:     a.Files,
-		Mailer:    a.Mailer,
+		Feed:        a.Feed,
+		Companies:   a.Companies,
+		Contacts:    contacts,
+		Sites:       sites,
+		TimeEntries: timeEntries,
+		Products:    products,
+		Numbers:     numbers,
+		Journal:     journal,
+		Renderer:    renderer,
+		Files:       a.Files,
+		Mailer:      a.Mailer,
 	})
 	payments := payment.NewService(a.Feed, a.Companies, documents, journal)
 	bills := bill.NewService(bill.Dependencies{
@@ -109,25 +114,26 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 	})
 
 	return &handlers{
-		authHandler:        auth.NewHandler(a.Auth),
-		billHandler:        bill.NewHandler(bills),
-		catalogHandler:     catalog.NewHandler(products),
-		companyHandler:     company.NewHandler(a.Companies),
-		contactHandler:     contact.NewHandler(contacts),
-		datevHandler:       datev.NewHandler(datev.NewService(a.Feed, a.Companies)),
-		documentHandler:    document.NewHandler(documents),
-		dunningHandler:     dunning.NewHandler(dunning.NewService(a.Feed, a.Companies, documents, payments, journal)),
-		feedHandler:        changefeed.NewHandler(a.Feed),
-		ledgerHandler:      ledger.NewHandler(accounts, journal),
-		measurementHandler: measurement.NewHandler(measurement.NewService(a.Feed, a.Companies, sites, templates)),
-		mediaHandler:       media.NewHandler(images),
-		noteHandler:        note.NewHandler(note.NewService(a.Feed, contacts, products, sites)),
-		numberingHandler:   numbering.NewHandler(numbers),
-		paymentHandler:     payment.NewHandler(payments),
-		sampleHandler:      sampleproject.NewHandler(sampleproject.NewService(a.Feed)),
-		siteHandler:        site.NewHandler(sites),
-		statementHandler:   ledgerreport.NewHandler(ledgerreport.NewService(a.Feed, a.Companies, templates)),
-		templateHandler:    template.NewHandler(templates),
-		timeEntryHandler:   timeentry.NewHandler(timeEntries),
+		authHandler:           auth.NewHandler(a.Auth),
+		billHandler:           bill.NewHandler(bills),
+		catalogHandler:        catalog.NewHandler(products),
+		companyHandler:        company.NewHandler(a.Companies),
+		contactHandler:        contact.NewHandler(contacts),
+		datevHandler:          datev.NewHandler(datev.NewService(a.Feed, a.Companies)),
+		documentHandler:       document.NewHandler(documents),
+		documentReportHandler: documentreport.NewHandler(a.Feed, documents, templates),
+		dunningHandler:        dunning.NewHandler(dunning.NewService(a.Feed, a.Companies, documents, payments, journal)),
+		feedHandler:           changefeed.NewHandler(a.Feed),
+		ledgerHandler:         ledger.NewHandler(accounts, journal),
+		measurementHandler:    measurement.NewHandler(measurement.NewService(a.Feed, a.Companies, sites, templates)),
+		mediaHandler:          media.NewHandler(images),
+		noteHandler:           note.NewHandler(note.NewService(a.Feed, contacts, products, sites)),
+		numberingHandler:      numbering.NewHandler(numbers),
+		paymentHandler:        payment.NewHandler(payments),
+		sampleHandler:         sampleproject.NewHandler(sampleproject.NewService(a.Feed)),
+		siteHandler:           site.NewHandler(sites),
+		statementHandler:      ledgerreport.NewHandler(ledgerreport.NewService(a.Feed, a.Companies, templates)),
+		templateHandler:       template.NewHandler(templates),
+		timeEntryHandler:      timeentry.NewHandler(timeEntries),
 	}, nil
 }

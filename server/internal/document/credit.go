@@ -106,6 +106,9 @@ func (s *Service) cancelInvoice(f *finalization, invoice *Document, waivedFees d
 	if err := s.UpdateState(f.tx, invoice, "cancelled_at", "fee_total"); err != nil {
 		return err
 	}
+	if err := s.deps.TimeEntries.Release(f.tx, invoice.ID); err != nil {
+		return err
+	}
 	return s.postLines(f, []ledger.PostingLine{
 		{Role: ledger.RoleFeeIncome, Amount: waivedFees},
 		{Role: ledger.RoleReceivables, Amount: waivedFees.Neg(), OpenItemID: &invoice.ID},

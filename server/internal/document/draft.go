@@ -42,6 +42,9 @@ func (s *Service) prepareDraft(tx *changefeed.Tx, draft, stored *Document) error
 	if err := draft.computeDraft(related, tx.Now); err != nil {
 		return err
 	}
+	if err := s.deps.TimeEntries.CheckReferences(tx, "positions", draft.TimeEntryIDs); err != nil {
+		return err
+	}
 
 	if draft.encodedPositions, err = json.Marshal(draft.Positions); err != nil {
 		return fmt.Errorf("encode positions of document %s: %w", draft.ID, err)
@@ -114,4 +117,12 @@ func (s *Service) checkDeletable(tx *changefeed.Tx, draft *Document) error {
 
 func (s *Service) hasFinalDocuments(tx *changefeed.Tx, contactID uuid.UUID) (bool, error) {
 	return database.HasRows(s.Select(tx).Where("contact_id = ? AND finalized_at IS NOT NULL", contactID))
+}
+
+func (s *Service) checkSiteDeletable(tx *changefeed.Tx, siteID uuid.UUID) error {
+	isUsed, err := database.HasRows(s.Select(tx).Where("site_id = ? AND finalized_at IS NOT NULL", siteID))
+	if isUsed {
+		return apperror.NewConflict(apperror.CodeRecordInUse, "This site has finalized documents, so it can't be deleted. Archive it instead.")
+	}
+	return err
 }

@@ -52,7 +52,8 @@ func (s *Service) finalizeDraft(tx *changefeed.Tx, draft *Document, confirmation
 		checkComplete,
 		checkConfirmedTotal,
 		s.assignNumber,
-		storeSnapshot,
+		s.claimTimeEntries,
+		s.storeSnapshot,
 		s.postRevenue,
 		s.lockDocument,
 		s.applyCredit,
@@ -83,8 +84,21 @@ func (s *Service) assignNumber(f *finalization) error {
 	return err
 }
 
-func storeSnapshot(f *finalization) error {
-	snapshot, err := buildSnapshot(f.tx.DB, f.document, f.related, nil)
+// claimTimeEntries leaves the entries of a deducted invoice with that invoice.
+func (s *Service) claimTimeEntries(f *finalization) error {
+	invoice := f.document
+	if !invoice.Type.IsInvoice() || len(invoice.TimeEntryIDs) == 0 {
+		return nil
+	}
+	deductedIDs := make([]uuid.UUID, len(invoice.Deductions))
+	for index, deduction := range invoice.Deductions {
+		deductedIDs[index] = deduction.DocumentID
+	}
+	return s.deps.TimeEntries.Claim(f.tx, invoice.ID, invoice.TimeEntryIDs, deductedIDs...)
+}
+
+func (s *Service) storeSnapshot(f *finalization) error {
+	snapshot, err := s.buildSnapshot(f.tx.DB, f.document, f.related, nil)
 	if err != nil {
 		return err
 	}

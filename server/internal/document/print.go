@@ -93,7 +93,7 @@ func (s *Service) GetSnapshot(db *gorm.DB, document *Document) (*Snapshot, error
 		return nil, err
 	}
 	document.applyFinalDefaults(related)
-	return buildSnapshot(db, document, related, nil)
+	return s.buildSnapshot(db, document, related, nil)
 }
 
 func (s *Service) getPDF(ctx context.Context, document *Document) (PDF, error) {

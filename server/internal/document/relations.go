@@ -11,18 +11,20 @@ import (
 	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
 	"corbel/server/internal/doctype"
+	"corbel/server/internal/site"
 )
 
 // relations holds the records that a document refers to. All but company may be nil.
 type relations struct {
 	company *company.Company
 	contact *contact.Contact
+	site    *site.Site
 	source  *Document
 	// billingDocuments are the final invoices and credit notes that an invoice or a credit note follows.
 	billingDocuments []*Document
 }
 
-// requireRelations loads the relations of draft, and restores its contact and products if they
+// requireRelations loads the relations of draft, and restores its contact, site and products if they
 // were deleted.
 func (s *Service) requireRelations(tx *changefeed.Tx, draft *Document) (relations, error) {
 	related, err := loadRelations(tx.DB, draft)
@@ -31,6 +33,11 @@ func (s *Service) requireRelations(tx *changefeed.Tx, draft *Document) (relation
 	}
 	if related.contact != nil && related.contact.DeletedAt != nil {
 		if err := s.deps.Contacts.RequireReferences(tx, "contactId", related.contact.ID); err != nil {
+			return related, err
+		}
+	}
+	if related.site != nil && related.site.DeletedAt != nil {
+		if err := s.deps.Sites.RequireReferences(tx, "siteId", related.site.ID); err != nil {
 			return related, err
 		}
 	}
@@ -48,6 +55,12 @@ func loadRelations(db *gorm.DB, document *Document) (relations, error) {
 		err := db.Where("company_id = ? AND id = ?", document.CompanyID, *document.ContactID).Take(&related.contact).Error
 		if err != nil {
 			return related, wrapReferenceError(err, "contactId", "This contact doesn't exist.")
+		}
+	}
+	if document.SiteID != nil {
+		err := db.Where("company_id = ? AND id = ?", document.CompanyID, *document.SiteID).Take(&related.site).Error
+		if err != nil {
+			return related, wrapReferenceError(err, "siteId", "This site doesn't exist.")
 		}
 	}
 	if document.SourceDocID != nil {

@@ -41,7 +41,7 @@ func (s *Service) IssueReminder(tx *changefeed.Tx, options ReminderOptions) (*Do
 	reminder.applyFinalDefaults(related)
 	reminder.deriveState()
 
-	snapshot, err := buildSnapshot(tx.DB, reminder, related, options.TemplateID)
+	snapshot, err := s.buildSnapshot(tx.DB, reminder, related, options.TemplateID)
 	if err != nil {
 		return nil, err
 	}

@@ -16,7 +16,9 @@ import (
 	"corbel/server/internal/mail"
 	"corbel/server/internal/media"
 	"corbel/server/internal/numbering"
+	"corbel/server/internal/site"
 	"corbel/server/internal/template"
+	"corbel/server/internal/timeentry"
 )
 
 const (
@@ -27,15 +29,17 @@ const (
 
 // Dependencies are the services that documents use.
 type Dependencies struct {
-	Feed      *changefeed.Feed
-	Companies *company.Service
-	Contacts  *contact.Service
-	Products  *catalog.Service
-	Numbers   *numbering.Service
-	Journal   *ledger.Journal
-	Renderer  *template.Renderer
-	Files     *media.FileStore
-	Mailer    *mail.Mailer
+	Feed        *changefeed.Feed
+	Companies   *company.Service
+	Contacts    *contact.Service
+	Sites       *site.Service
+	TimeEntries *timeentry.Service
+	Products    *catalog.Service
+	Numbers     *numbering.Service
+	Journal     *ledger.Journal
+	Renderer    *template.Renderer
+	Files       *media.FileStore
+	Mailer      *mail.Mailer
 }
 
 // Service stores documents and runs their commands.
@@ -66,6 +70,7 @@ func NewService(deps Dependencies) *Service {
 		LoadChildren:    loadPositions,
 	})
 	deps.Contacts.SetFinalDocumentCheck(service.hasFinalDocuments)
+	deps.Sites.AddDeleteHook(service.checkSiteDeletable)
 	deps.Mailer.OnCompletion(mailTopic, service.recordDeliveryResult)
 	return service
 }

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"corbel/server/internal/contact"
+	"corbel/server/internal/doctype"
 	"corbel/server/internal/position"
 	"corbel/server/internal/printable"
 	"corbel/server/internal/template"
@@ -14,7 +15,7 @@ import (
 
 // buildSnapshot collects the template and the values that document prints at this moment.
 // templateID optionally selects a template variant.
-func buildSnapshot(db *gorm.DB, document *Document, related relations, templateID *uuid.UUID) (*Snapshot, error) {
+func (s *Service) buildSnapshot(db *gorm.DB, document *Document, related relations, templateID *uuid.UUID) (*Snapshot, error) {
 	selector := template.Selector{DocType: string(document.Type), Locale: related.company.Locale, TemplateID: templateID}
 	resolved, err := template.Resolve(db, document.CompanyID, selector)
 	if err != nil {
@@ -26,15 +27,11 @@ func buildSnapshot(db *gorm.DB, document *Document, related relations, templateI
 	}
 
 	data := buildPrintableDocument(document, tree)
-	data.Company = template.ToPrintableCompany(*related.company)
-	if related.contact != nil {
-		data.Contact = buildPrintableContact(related.contact)
-	}
-	if related.source != nil {
-		data.SourceNumber, data.SourceDate = related.source.GetNumber(), related.source.Date
-	}
-	for _, deduction := range document.Deductions {
-		data.Deductions = append(data.Deductions, deduction.buildPrintable(related.billingDocuments))
+	related.addToPrintable(&data, document.Deductions)
+	if len(document.TimeEntryIDs) > 0 {
+		if data.TimeEntries, err = s.deps.TimeEntries.ListPrintable(db, document.CompanyID, document.TimeEntryIDs); err != nil {
+			return nil, err
+		}
 	}
 	if document.OrderID != nil {
 		err := db.Model(&Document{}).Select("coalesce(number, '')").
@@ -45,6 +42,26 @@ func buildSnapshot(db *gorm.DB, document *Document, related relations, templateI
 		}
 	}
 	return &Snapshot{CompanyID: document.CompanyID, DocumentID: document.ID, Template: resolved, Data: data}, nil
+}
+
+func (r relations) addToPrintable(data *printable.Document, deductions []Deduction) {
+	data.Company = template.ToPrintableCompany(*r.company)
+	if r.contact != nil {
+		data.Contact = buildPrintableContact(r.contact)
+	}
+	if r.site != nil {
+		address := r.site.Address
+		data.Site = printable.Site{
+			Name:    r.site.Name,
+			Address: printable.Address{Street: address.Street, Zip: address.Zip, City: address.City, Country: address.Country},
+		}
+	}
+	if r.source != nil {
+		data.SourceNumber, data.SourceDate = r.source.GetNumber(), r.source.Date
+	}
+	for _, deduction := range deductions {
+		data.Deductions = append(data.Deductions, deduction.buildPrintable(r.billingDocuments))
+	}
 }
 
 func buildPrintableDocument(document *Document, tree position.Tree) printable.Document {
@@ -61,6 +78,7 @@ func buildPrintableDocument(document *Document, tree position.Tree) printable.Do
 		BuyerReference:   document.BuyerReference,
 		Fault:            document.Fault,
 		WorkDone:         document.WorkDone,
+		ArePricesHidden:  document.Type == doctype.Inquiry,
 		TaxTreatment:     string(document.TaxTreatment),
 		AdjustmentNet:    document.AdjustmentNet,
 		NetTotal:         document.NetTotal,
@@ -76,6 +94,7 @@ func buildPrintableDocument(document *Document, tree position.Tree) printable.Do
 		data.Positions[index] = printable.Position{
 			Kind:          string(node.Kind),
 			Depth:         node.Depth,
+			ItemNumber:    node.ItemNumber,
 			ProductNumber: node.ProductNumber,
 			Text:          node.Text,
 			Description:   node.Description,

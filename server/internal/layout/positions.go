@@ -49,17 +49,23 @@ func (r *renderer) buildPositionTable(block *design.Block) table {
 			IsFlexible: column.Key == columnText,
 		})
 	}
-	var counters outlineCounters
-	for index := range positions {
-		position := &positions[index]
-		number := ""
-		if position.IsItem() || position.IsGroup() {
-			counters = counters.increment(position.Depth)
-			number = counters.String()
-		}
-		content.rows[index] = source.buildRow(position, cmp.Or(position.ItemNumber, number))
+	for index, number := range ListOutlineNumbers(positions) {
+		content.rows[index] = source.buildRow(&positions[index], number)
 	}
 	return content
+}
+
+// ListOutlineNumbers returns the printed number of each position, such as 1.2.3. A text line has none.
+func ListOutlineNumbers(positions []printable.Position) []string {
+	numbers := make([]string, len(positions))
+	var counters outlineCounters
+	for index := range positions {
+		if position := &positions[index]; position.IsItem() || position.IsGroup() {
+			counters = counters.increment(position.Depth)
+			numbers[index] = cmp.Or(position.ItemNumber, counters.String())
+		}
+	}
+	return numbers
 }
 
 // selectColumns removes the product number if no position has one and the price columns if prices

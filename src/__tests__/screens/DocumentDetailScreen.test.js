@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildFinalInvoice,
   buildFinalOffer,
@@ -65,7 +65,7 @@ describe('DocumentDetailScreen', () => {
     await renderDocument(offer, { document: [offer, order, invoice] });
 
     await pressButton('Convert');
-    fireEvent.press(screen.getByRole('radio', { name: 'Invoice' }));
+    await pressButton('Invoice');
 
     expect(screen.getByText(/already has invoice INV-0001/)).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 export { Badge } from './Badge';
 export { BottomBar } from './BottomBar';
 export { Button } from './Button';
+export { Checkbox } from './Checkbox';
 export { Chip, ChipRow, ChoiceChips, FilterChip } from './Chip';
 export { CollapsibleSection } from './CollapsibleSection';
 export { EmptyState } from './EmptyState';

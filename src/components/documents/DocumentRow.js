@@ -11,13 +11,15 @@ import { useRecord, useSyncState } from '../../features/records/recordsHooks';
 import { getToday } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../cards';
+import { useDocumentAmount } from './useDocumentAmount';
 
 const FAILED_DELIVERY_BADGE = { label: 'Not delivered', tone: 'danger' };
 
 /** Opens the document unless `onPress` is given. */
 export const DocumentRow = memo(({ document, onPress }) => {
   const navigation = useNavigation();
-  const { formatMoney, formatRelativeDate } = useFormat();
+  const { formatRelativeDate } = useFormat();
+  const amount = useDocumentAmount(document);
   const contact = useRecord('contact', document.contactId);
   const syncState = useSyncState(document.id);
   const { icon, label } = DOCUMENT_TYPES[document.type];
@@ -35,7 +37,7 @@ export const DocumentRow = memo(({ document, onPress }) => {
         formatDaysLate(document, getToday()) ??
           formatRelativeDate(document.date),
       ])}
-      amount={formatMoney(document.grossTotal)}
+      amount={amount}
       badge={isUndelivered ? FAILED_DELIVERY_BADGE : getStatusBadge(document)}
       syncState={syncState}
       onPress={onPress ?? openDocument}

@@ -1,31 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../context/FormatContext';
 import { getStatusBadge } from '../../features/documents/documentStatus';
-import { getTypeNoun } from '../../features/documents/documentTypes';
+import {
+  DOCUMENT_TYPES,
+  getTypeNoun,
+} from '../../features/documents/documentTypes';
 import { joinDetails } from '../../utils/text';
 import { ListRow } from '../cards';
-
-const RELATION_PREFIXES = { source: 'From', followUp: 'Became' };
+import { useDocumentAmount } from './useDocumentAmount';
 
 export const LinkedDocumentRow = ({ document, relation }) => {
   const navigation = useNavigation();
   const { formatShortDate } = useFormat();
-  return (
+  const amount = useDocumentAmount(document);
+  const { id, type, number, date } = document;
+  const { icon, label } = DOCUMENT_TYPES[type];
+  const badge = getStatusBadge(document);
+  const openDocument = () => navigation.push('Document', { documentId: id });
+
+  return relation === 'source' ? (
     <ListRow
       icon="link"
-      title={[
-        RELATION_PREFIXES[relation],
-        getTypeNoun(document.type),
-        document.number,
-      ]
-        .filter(Boolean)
-        .join(' ')}
-      subtitle={joinDetails([
-        formatShortDate(document.date),
-        getStatusBadge(document).label.toLowerCase(),
-      ])}
+      title={['From', getTypeNoun(type), number].filter(Boolean).join(' ')}
+      subtitle={joinDetails([formatShortDate(date), badge.label.toLowerCase()])}
       chevron
-      onPress={() => navigation.push('Document', { documentId: document.id })}
+      onPress={openDocument}
+    />
+  ) : (
+    <ListRow
+      icon={icon}
+      title={label}
+      subtitle={joinDetails([number, formatShortDate(date)])}
+      amount={amount}
+      badge={badge}
+      onPress={openDocument}
     />
   );
 };

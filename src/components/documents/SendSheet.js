@@ -4,7 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { useToast } from '../../context/ToastContext';
 import { listEmailAddresses } from '../../features/contacts/contactRules';
-import { useSendDocumentMutation } from '../../features/documents/documentsApi';
+import {
+  useGetMailTextQuery,
+  useSendDocumentMutation,
+} from '../../features/documents/documentsApi';
+import { useSignatures } from '../../features/documents/documentsHooks';
 import { getDocumentTitle } from '../../features/documents/documentTypes';
 import {
   parseRecipients,
@@ -15,7 +19,7 @@ import { useIsOnline } from '../../features/sync/syncHooks';
 import { synchronize } from '../../features/sync/syncThunks';
 import { createId } from '../../utils/ids';
 import { Chip, ChipRow, Notice } from '../common';
-import { FormSheet, FormTextField } from '../forms';
+import { FormSheet, FormSwitchField, FormTextField } from '../forms';
 
 export const SendSheet = ({ document, onClose }) => {
   const dispatch = useDispatch();
@@ -26,12 +30,19 @@ export const SendSheet = ({ document, onClose }) => {
   const [getIdempotencyKey] = useState(() => lruMemoize(() => createId()));
   const contact = useRecord('contact', document.contactId);
   const knownAddresses = contact ? listEmailAddresses(contact) : [];
+  const [signature] = useSignatures(document.id);
+  const { data: standardText } = useGetMailTextQuery(document.id, {
+    skip: !isOnline,
+  });
   const form = useForm({
-    defaultValues: {
+    values: {
       recipients: knownAddresses[0] ?? '',
       subject: '',
       message: '',
+      isSignedCopy: true,
+      ...standardText,
     },
+    resetOptions: { keepDirtyValues: true },
   });
   const recipients = parseRecipients(form.watch('recipients'));
   const suggestions = knownAddresses.filter(
@@ -43,10 +54,17 @@ export const SendSheet = ({ document, onClose }) => {
       shouldValidate: true,
     });
 
-  const submitMail = async ({ subject, message }) => {
+  const submitMail = async ({ subject, message, isSignedCopy }) => {
+    const signatureId = isSignedCopy ? signature?.id : undefined;
     await sendDocument({
       documentId: document.id,
-      idempotencyKey: getIdempotencyKey(recipients.join(), subject, message),
+      idempotencyKey: getIdempotencyKey(
+        recipients.join(),
+        subject,
+        message,
+        signatureId,
+      ),
+      signatureId,
       recipients,
       subject,
       message,
@@ -92,6 +110,13 @@ export const SendSheet = ({ document, onClose }) => {
             />
           ))}
         </ChipRow>
+      )}
+      {signature && (
+        <FormSwitchField
+          name="isSignedCopy"
+          label="Attach the signed copy"
+          hint={`Signed by ${signature.signerName}`}
+        />
       )}
       <FormTextField
         name="subject"

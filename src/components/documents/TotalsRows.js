@@ -1,12 +1,36 @@
 import { useFormat } from '../../context/FormatContext';
 import { getTaxTreatmentLabel } from '../../features/company/taxTreatments';
+import { sumBreakdown } from '../../features/documents/vatBreakdown';
 import { toDecimal } from '../../utils/decimal';
 import { formatCount, joinDetails } from '../../utils/text';
 import { AmountRow } from '../cards';
 
+const DeductionRows = ({ document }) => {
+  const { formatMoney } = useFormat();
+  return (
+    <>
+      {document.deductions.map(({ documentId, number, vatBreakdown }) => (
+        <AmountRow
+          key={documentId}
+          label={number ? `Less ${number}` : 'Less one with a pending number'}
+          amount={formatMoney(
+            toDecimal(sumBreakdown(vatBreakdown).grossTotal).neg(),
+          )}
+        />
+      ))}
+      <AmountRow
+        strong
+        label={document.type === 'creditNote' ? 'Total credit' : 'Amount due'}
+        amount={formatMoney(document.grossTotal)}
+      />
+    </>
+  );
+};
+
 export const TotalsRows = ({ document }) => {
   const { formatMoney, formatPercent } = useFormat();
-  const { netTotal, adjustmentNet, taxTreatment } = document;
+  const { adjustmentNet, taxTreatment, vatBreakdown } = document;
+  const { netTotal, grossTotal } = sumBreakdown(vatBreakdown);
 
   return (
     <>
@@ -26,7 +50,7 @@ export const TotalsRows = ({ document }) => {
         label={joinDetails(['Net', formatCount(document.itemCount, 'line')])}
         amount={formatMoney(netTotal)}
       />
-      {document.vatBreakdown.map(({ vatRate, vat }) => (
+      {vatBreakdown.map(({ vatRate, vat }) => (
         <AmountRow
           key={vatRate}
           label={
@@ -37,11 +61,8 @@ export const TotalsRows = ({ document }) => {
           amount={formatMoney(vat)}
         />
       ))}
-      <AmountRow
-        strong
-        label="Total"
-        amount={formatMoney(document.grossTotal)}
-      />
+      <AmountRow strong label="Total" amount={formatMoney(grossTotal)} />
+      {document.deductions.length > 0 && <DeductionRows document={document} />}
     </>
   );
 };

@@ -9,8 +9,8 @@ import {
 } from '../../features/documents/documentsThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
-/** Returns `{icon, label, onPress}` entries for menus, quick actions and icon buttons. */
-export const useDocumentActions = document => {
+/** Returns `{icon, label, onPress}` entries for menus, quick actions and icon buttons. `signatureId` makes `share` use the signed copy. */
+export const useDocumentActions = (document, signatureId) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { showToast } = useToast();
@@ -31,7 +31,9 @@ export const useDocumentActions = document => {
     }
   });
 
-  const sharePdf = useAsyncAction(() => dispatch(shareDocumentPdf(document)));
+  const sharePdf = useAsyncAction(() =>
+    dispatch(shareDocumentPdf(document, signatureId)),
+  );
 
   return {
     preview: {

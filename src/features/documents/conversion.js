@@ -1,7 +1,8 @@
-import { toDecimal, toDecimalString } from '../../utils/decimal';
+import { roundAmount, toDecimal, toDecimalString } from '../../utils/decimal';
 import { isOptionalItem } from '../positions/positionKinds';
 import { clonePositions } from '../positions/positionTree';
 import { buildDocument } from './documentBuilders';
+import { DOCUMENT_TYPES } from './documentTypes';
 import { calculateTotals } from './totals';
 
 /** @typedef {import('../../services/api/schema').Document} Document */
@@ -17,19 +18,24 @@ const pickInheritedFields = source => ({
 });
 
 /**
- * Builds an unlinked draft of the same type. Prices are kept; time entry references are dropped.
+ * Builds an unlinked draft. Prices are kept; time entry references are dropped.
+ * Without its order, a partial or final invoice becomes a plain one.
  *
  * @param {Document} source With positions.
  */
 export const buildCopy = (source, { date }) =>
   buildDocument({
     ...pickInheritedFields(source),
-    type: source.type,
+    type: DOCUMENT_TYPES[source.type].isCreatable ? source.type : 'invoice',
     date,
     introText: source.introText,
     closingText: source.closingText,
+    fault: source.fault,
+    workDone: source.workDone,
     positions: clonePositions(
-      source.positions.map(({ timeEntryIds, ...position }) => position),
+      source.positions.map(
+        ({ timeEntryIds, sourcePositionId, ...position }) => position,
+      ),
     ),
   });
 
@@ -48,35 +54,58 @@ const raiseFixedPrice = (source, addedItems) => {
   );
 };
 
+/** The share of the fixed price of `source` that falls to `positions`, or null without one. */
+export const scaleFixedPrice = (source, positions) => {
+  if (source.fixedPrice === null) {
+    return null;
+  }
+  const calculateBasis = lines =>
+    calculateTotals({ positions: lines, taxTreatment: source.taxTreatment })[
+      source.priceMode === 'gross' ? 'grossTotal' : 'netTotal'
+    ];
+  return roundAmount(
+    toDecimal(source.fixedPrice)
+      .times(calculateBasis(positions))
+      .div(calculateBasis(source.positions)),
+  ).toFixed(2);
+};
+
+/** Builds a draft that follows `source`. Intro and closing text belong to the source's type and are dropped. */
+export const buildLinkedDraft = (source, fields) =>
+  buildDocument({
+    ...pickInheritedFields(source),
+    sourceDocId: source.id,
+    orderId: source.type === 'order' ? source.id : source.orderId,
+    serviceStartDate: source.serviceStartDate,
+    serviceEndDate: source.serviceEndDate,
+    ...fields,
+  });
+
 /**
- * Builds a draft of `type` linked to `source`. Optional items in
+ * Builds a draft of `type` with the lines of `source`. Optional items in
  * `acceptedItemIds` become regular items and raise a fixed price; the others
- * are dropped. Intro and closing text belong to the source's type and are dropped too.
+ * are dropped, unless `type` has optional items too.
  *
- * @param {Document} source A final document with positions.
+ * @param {Document} source A locked document with positions.
  */
 export const buildConversion = (
   source,
   { type, date, acceptedItemIds = [] },
 ) => {
-  const acceptedItems = source.positions
+  const isAccepted = position => acceptedItemIds.includes(position.id);
+  const positions = source.positions
+    .map(position =>
+      isAccepted(position) ? { ...position, isOptional: false } : position,
+    )
     .filter(
       position =>
-        isOptionalItem(position) && acceptedItemIds.includes(position.id),
-    )
-    .map(item => ({ ...item, isOptional: false }));
-  return buildDocument({
-    ...pickInheritedFields(source),
+        DOCUMENT_TYPES[type].hasOptionalItems || !isOptionalItem(position),
+    );
+  return buildLinkedDraft(source, {
     type,
     date,
-    sourceDocId: source.id,
-    orderId: source.type === 'order' ? source.id : source.orderId,
-    serviceStartDate: source.serviceStartDate,
-    serviceEndDate: source.serviceEndDate,
-    fixedPrice: raiseFixedPrice(source, acceptedItems),
-    positions: clonePositions([
-      ...source.positions.filter(position => !isOptionalItem(position)),
-      ...acceptedItems,
-    ]),
+    introText: source.workDone,
+    fixedPrice: raiseFixedPrice(source, positions.filter(isAccepted)),
+    positions: clonePositions(positions),
   });
 };

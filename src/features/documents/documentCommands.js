@@ -1,4 +1,11 @@
 import { deriveChanges } from './balance';
+import { matchesSignedContent } from './signedContent';
+
+const DECISION_LABELS = {
+  accept: 'Mark as accepted',
+  decline: 'Mark as declined',
+  reopen: 'Reopen',
+};
 
 const buildActionRequest = (record, action, data) => ({
   method: 'post',
@@ -12,13 +19,55 @@ export const documentCommands = {
   finalizeDocument: {
     entityType: 'document',
     describe: () => 'Finalize',
-    buildRequest: ({ record }) =>
-      buildActionRequest(record, 'finalize', { version: record.version }),
+    buildRequest: ({ record, payload }) =>
+      buildActionRequest(record, 'finalize', {
+        ...payload,
+        version: record.version,
+      }),
     getEffects: ({ recordId }) =>
       buildEffects(recordId, document => ({
         isNumberPending: !document.finalizedAt,
       })),
     needsReview: ({ record }) => !record.finalizedAt,
+  },
+  decideOffer: {
+    entityType: 'document',
+    describe: ({ payload }) => DECISION_LABELS[payload.action],
+    buildRequest: ({ record, payload }) =>
+      buildActionRequest(record, payload.action),
+    getEffects: ({ recordId, payload: { action, decidedAt } }) =>
+      buildEffects(recordId, () => ({
+        acceptedAt: action === 'accept' ? decidedAt : null,
+        declinedAt: action === 'decline' ? decidedAt : null,
+      })),
+  },
+  signDocument: {
+    entityType: 'document',
+    describe: ({ payload }) => `Signature of ${payload.signature.signerName}`,
+    buildRequest: ({ record, payload }) =>
+      buildActionRequest(record, 'signatures', payload.signature),
+    getEffects: ({ recordId, payload: { signature } }) => [
+      {
+        entityType: 'signature',
+        id: signature.id,
+        create: { ...signature, documentId: recordId },
+      },
+      ...buildEffects(recordId, ({ type, acceptedAt }) => ({
+        signedAt: signature.signedAt,
+        ...(type === 'offer' && {
+          acceptedAt: acceptedAt ?? signature.signedAt,
+          declinedAt: null,
+        }),
+      })),
+    ],
+    findRejection: ({ record, payload }) =>
+      matchesSignedContent(record, payload.signedContent)
+        ? null
+        : {
+            code: 'signed_content_changed',
+            message:
+              'The document has changed since it was signed. Discard this signature and ask for a new one.',
+          },
   },
   archiveDocument: {
     entityType: 'document',

@@ -1,4 +1,5 @@
 import { toLocalDate } from '../../utils/dates';
+import { listAncestors, listDescendants } from './documentChain';
 
 const buildEvent = (kind, record, date, timestamp) => ({
   kind,
@@ -12,18 +13,26 @@ const compareNewestFirst = (left, right) =>
   Date.parse(right.timestamp) - Date.parse(left.timestamp);
 
 /**
- * Lists what happened to a document, newest first. Finalization and the source
+ * Lists what happened to a document, newest first. Finalization and the sources
  * always come last, even if a payment is dated before them.
  *
- * @returns {{kind: 'payment' | 'delivery' | 'followUp' | 'finalization' | 'source', record: object, date: string}[]}
+ * @returns {{kind: 'payment' | 'delivery' | 'signature' | 'followUp' | 'finalization' | 'source', record: object, date: string}[]}
  */
-export const buildHistory = ({ document, source, followUps, payments }) =>
+export const buildHistory = ({ document, documents, signatures, payments }) =>
   [
     ...[
       ...payments.map(payment =>
         buildEvent('payment', payment, payment.date, payment.createdAt),
       ),
-      ...followUps.map(followUp =>
+      ...signatures.map(signature =>
+        buildEvent(
+          'signature',
+          signature,
+          toLocalDate(signature.signedAt),
+          signature.signedAt,
+        ),
+      ),
+      ...listDescendants(document, documents).map(followUp =>
         buildEvent('followUp', followUp, followUp.date, followUp.createdAt),
       ),
       ...document.deliveries.map(delivery =>
@@ -37,5 +46,7 @@ export const buildHistory = ({ document, source, followUps, payments }) =>
     ].sort(compareNewestFirst),
     document.finalizedAt &&
       buildEvent('finalization', document, toLocalDate(document.finalizedAt)),
-    source && buildEvent('source', source, source.date),
+    ...listAncestors(document, documents).map(source =>
+      buildEvent('source', source, source.date),
+    ),
   ].filter(Boolean);

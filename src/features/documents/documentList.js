@@ -45,14 +45,18 @@ export const selectFilteredDocuments = createSelector(
       COMPUTED_STATUSES[status]?.selectMatches(state, today),
     (_state, filter) => filter,
   ],
-  (documents, computedMatches, { type, status, contactId, isArchive }) => {
+  (
+    documents,
+    computedMatches,
+    { type, status, contactId, isArchive, today },
+  ) => {
     const computedSet = new Set(computedMatches);
     const matchesStatus = document =>
       computedMatches
         ? computedSet.has(document) &&
           (!isArchive || Boolean(document.archivedAt))
         : Boolean(document.archivedAt) === isArchive &&
-          (!status || getDisplayStatus(document) === status);
+          (!status || getDisplayStatus(document, today) === status);
     return documents.filter(
       document =>
         (!type || document.type === type) &&
@@ -62,15 +66,21 @@ export const selectFilteredDocuments = createSelector(
   },
 );
 
-/** Returns `(documents, query) => documents`, matching type, number, subject and contact name. */
+/** Returns `(documents, query) => documents`, matching type, number, subject, contact and site. */
 export const selectDocumentSearch = createSelector(
-  [state => selectRecords(state, 'contact')],
-  contacts => {
-    const namesById = new Map(contacts.map(({ id, name }) => [id, name]));
+  [
+    state => selectRecords(state, 'contact'),
+    state => selectRecords(state, 'site'),
+  ],
+  (contacts, sites) => {
+    const namesById = new Map(
+      [...contacts, ...sites].map(({ id, name }) => [id, name]),
+    );
     return createSearchFilter(document => [
       getDocumentTitle(document),
       document.subject,
       namesById.get(document.contactId),
+      namesById.get(document.siteId),
     ]);
   },
 );

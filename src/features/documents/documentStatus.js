@@ -1,24 +1,47 @@
-import { countDaysBetween } from '../../utils/dates';
+import { countDaysBetween, getToday } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import { DOCUMENT_TYPES } from './documentTypes';
 
 export const STATUS_BADGES = {
   draft: { label: 'Draft', tone: 'neutral' },
   pendingNumber: { label: 'Pending number', tone: 'warning' },
   final: { label: 'Final', tone: 'info' },
   sent: { label: 'Sent', tone: 'info' },
+  accepted: { label: 'Accepted', tone: 'success' },
+  declined: { label: 'Declined', tone: 'danger' },
+  expired: { label: 'Expired', tone: 'warning' },
+  signed: { label: 'Signed', tone: 'success' },
   partlyPaid: { label: 'Partly paid', tone: 'warning' },
   paid: { label: 'Paid', tone: 'success' },
   cancelled: { label: 'Cancelled', tone: 'danger' },
   archived: { label: 'Archived', tone: 'neutral' },
 };
 
-/** `isNumberPending` is the optimistic effect of the finalize command; the server never sends it. */
-export const getDisplayStatus = document =>
-  document.isNumberPending ? 'pendingNumber' : document.status;
+/**
+ * Refines `status` by the customer's response. `isNumberPending` is the
+ * optimistic effect of the finalize command; the server never sends it.
+ */
+export const getDisplayStatus = (document, today) => {
+  const { type, status, dueDate } = document;
+  if (document.isNumberPending) {
+    return 'pendingNumber';
+  }
+  if (status !== 'final' && status !== 'sent') {
+    return status;
+  }
+  if (document.declinedAt) {
+    return 'declined';
+  }
+  if (document.acceptedAt) {
+    return 'accepted';
+  }
+  if (document.signedAt) {
+    return 'signed';
+  }
+  return type === 'offer' && dueDate && dueDate < today ? 'expired' : status;
+};
 
 export const getStatusBadge = document =>
-  STATUS_BADGES[getDisplayStatus(document)];
+  STATUS_BADGES[getDisplayStatus(document, getToday())];
 
 export const isEditable = document =>
   !document.finalizedAt && !document.isNumberPending;
@@ -35,20 +58,4 @@ export const findFailedDelivery = ({ deliveries }) => {
     (left, right) => Date.parse(right.queuedAt) - Date.parse(left.queuedAt),
   );
   return latest?.status === 'failed' ? latest : undefined;
-};
-
-/** @returns {'recordPayment' | 'send' | 'convert' | null} The action that the document is waiting for. */
-export const findNextStep = (document, { hasFollowUp }) => {
-  if (Number(document.balance) > 0) {
-    return 'recordPayment';
-  }
-  if (hasFollowUp || !['final', 'sent'].includes(document.status)) {
-    return null;
-  }
-  if (document.deliveries.length === 0) {
-    return 'send';
-  }
-  return DOCUMENT_TYPES[document.type].conversionTargets.length > 0
-    ? 'convert'
-    : null;
 };

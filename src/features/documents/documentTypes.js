@@ -130,6 +130,7 @@ export const DOCUMENT_TYPES = {
   reminder: defineType({
     label: 'Reminder',
     icon: 'notifications-active',
+    priceSide: null,
     dueDateKind: 'payment',
     isCreatable: false,
   }),

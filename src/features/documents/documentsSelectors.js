@@ -2,9 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import { addDays } from '../../utils/dates';
 import { sumDecimals } from '../../utils/decimal';
 import { selectCompany } from '../company/companySelectors';
-import { selectRecords } from '../records/recordsSelectors';
+import { selectRecord, selectRecords } from '../records/recordsSelectors';
+import { calculateDeductionFields, hasVariableDeductions } from './deductions';
+import { listJobDocuments } from './documentChain';
 
 const selectDocuments = state => selectRecords(state, 'document');
+const selectStoredDocument = (state, id) => selectRecord(state, 'document', id);
 const selectArgument = (_state, argument) => argument;
 
 const compareCreatedAtDescending = (left, right) =>
@@ -37,26 +40,28 @@ export const selectContactDocuments = createSelector(
     ),
 );
 
-/** `(state, documentId)`: the documents converted from it. */
-export const selectFollowUpDocuments = createSelector(
-  [selectDocuments, selectArgument],
-  (documents, documentId) =>
-    documents.filter(({ sourceDocId }) => sourceDocId === documentId),
+/** `(state, documentId)`: the documents linked to it by conversions, itself included. */
+export const selectJobDocuments = createSelector(
+  [selectDocuments, selectStoredDocument],
+  (documents, document) =>
+    document ? listJobDocuments(document, documents) : [],
 );
 
-/** `(state, documentId, type)`: an active document of `type` converted from it, directly or not. */
-export const selectExistingConversion = createSelector(
-  [selectDocuments, selectArgument, (_state, _documentId, type) => type],
-  (documents, documentId, type) => {
-    const listDescendants = sourceId =>
-      documents
-        .filter(({ sourceDocId }) => sourceDocId === sourceId)
-        .flatMap(document => [document, ...listDescendants(document.id)]);
-    return listDescendants(documentId).find(
-      document => document.type === type && !document.cancelledAt,
-    );
-  },
+const selectDraftWithDeductions = createSelector(
+  [selectDocuments, selectStoredDocument],
+  (documents, draft) => ({
+    ...draft,
+    ...calculateDeductionFields(draft, documents),
+  }),
 );
+
+/** Like `selectRecord`, but the totals of a draft follow the documents that it deducts. */
+export const selectDocument = (state, documentId) => {
+  const document = selectStoredDocument(state, documentId);
+  return document && hasVariableDeductions(document)
+    ? selectDraftWithDeductions(state, documentId)
+    : document;
+};
 
 /** Documents on which the contact still owes money, archived ones included. */
 export const selectOpenItems = createSelector([selectDocuments], documents =>
@@ -94,7 +99,7 @@ export const selectReceivablesSummary = createSelector(
   },
 );
 
-/** `(state, today)`: final or sent offers that are neither converted nor expired. */
+/** `(state, today)`: final or sent offers that are not converted, declined or expired. */
 export const selectOpenOffers = createSelector(
   [selectDocuments, selectArgument],
   (documents, today) => {
@@ -102,10 +107,11 @@ export const selectOpenOffers = createSelector(
       documents.map(({ sourceDocId }) => sourceDocId),
     );
     return documents.filter(
-      ({ id, type, status, dueDate }) =>
+      ({ id, type, status, dueDate, declinedAt }) =>
         type === 'offer' &&
         (status === 'final' || status === 'sent') &&
         !convertedIds.has(id) &&
+        !declinedAt &&
         !(dueDate && dueDate < today),
     );
   },

@@ -3,31 +3,46 @@ import { createId } from '../../utils/ids';
 import { selectCompany } from '../company/companySelectors';
 import { shareServerFile } from '../media/mediaThunks';
 import { revertPositions } from '../positions/positionTree';
-import { selectRecord } from '../records/recordsSelectors';
+import { selectRecord, selectRecords } from '../records/recordsSelectors';
 import {
   enqueueCommand,
   loadDocumentPositions,
   saveRecord,
 } from '../records/recordsThunks';
-import { buildConversion, buildCopy } from './conversion';
+import { synchronize } from '../sync/syncThunks';
+import { buildCopy } from './conversion';
+import { calculateDeductionFields, hasVariableDeductions } from './deductions';
 import {
   buildDocument,
   calculateSummaryFields,
   getContactDefaults,
 } from './documentBuilders';
 import { getDocumentTitle } from './documentTypes';
+import { extractSignedContent } from './signedContent';
 
 const FILE_NAME_RESERVED_PATTERN = /[\\/:*?"<>|#%\s]+/g;
 
-const loadDocument = documentId => async (dispatch, getState) => {
+/** Resolves to the document with its positions. */
+export const loadDocument = documentId => async (dispatch, getState) => {
   const positions = await dispatch(loadDocumentPositions(documentId));
   return { ...selectRecord(getState(), 'document', documentId), positions };
+};
+
+const calculateComputedFields = (state, draft) => {
+  const summary = calculateSummaryFields(draft, selectCompany(state));
+  return {
+    ...summary,
+    ...calculateDeductionFields(
+      { ...draft, ...summary },
+      selectRecords(state, 'document'),
+    ),
+  };
 };
 
 /** Stores a new draft and resolves to its ID. */
 export const insertDraft = draft => async (dispatch, getState) => {
   const id = createId();
-  const summary = calculateSummaryFields(draft, selectCompany(getState()));
+  const summary = calculateComputedFields(getState(), draft);
   await dispatch(
     saveRecord({
       entityType: 'document',
@@ -39,12 +54,13 @@ export const insertDraft = draft => async (dispatch, getState) => {
 };
 
 export const createDraft =
-  ({ type, contact }) =>
+  ({ type, contact, siteId = null }) =>
   (dispatch, getState) =>
     dispatch(
       insertDraft(
         buildDocument({
           type,
+          siteId,
           date: getToday(),
           ...getContactDefaults(contact, selectCompany(getState())),
         }),
@@ -56,10 +72,10 @@ export const updateDraft =
   ({ documentId, changes }) =>
   async (dispatch, getState) => {
     const draft = await dispatch(loadDocument(documentId));
-    const summary = calculateSummaryFields(
-      { ...draft, ...changes },
-      selectCompany(getState()),
-    );
+    const summary = calculateComputedFields(getState(), {
+      ...draft,
+      ...changes,
+    });
     await dispatch(
       saveRecord({
         entityType: 'document',
@@ -93,20 +109,42 @@ export const copyDocument = documentId => async dispatch => {
   return dispatch(insertDraft(buildCopy(source, { date: getToday() })));
 };
 
-/** Resolves to the ID of the new draft. */
-export const convertDocument =
-  ({ documentId, type, acceptedItemIds }) =>
-  async dispatch => {
-    const source = await dispatch(loadDocument(documentId));
-    return dispatch(
-      insertDraft(
-        buildConversion(source, { type, acceptedItemIds, date: getToday() }),
-      ),
-    );
-  };
+/** Where other documents affect the total, the server checks it against the one that the user saw. */
+export const finalizeDocument = documentId => async (dispatch, getState) => {
+  const getDraft = () => selectRecord(getState(), 'document', documentId);
+  const payload = {};
+  if (hasVariableDeductions(getDraft())) {
+    await dispatch(updateDraft({ documentId, changes: {} }));
+    payload.expectedGrossTotal = getDraft().grossTotal;
+  }
+  await dispatch(
+    enqueueCommand({ name: 'finalizeDocument', recordId: documentId, payload }),
+  );
+};
 
-export const finalizeDocument = documentId =>
-  enqueueCommand({ name: 'finalizeDocument', recordId: documentId });
+/** @param {'accept' | 'decline' | 'reopen'} action */
+export const decideOffer = (documentId, action) =>
+  enqueueCommand({
+    name: 'decideOffer',
+    recordId: documentId,
+    payload: { action, decidedAt: new Date().toISOString() },
+  });
+
+/** `document` is the one that the signer saw, with its positions. */
+export const signDocument = ({ document, signerName, strokes }) =>
+  enqueueCommand({
+    name: 'signDocument',
+    recordId: document.id,
+    payload: {
+      signature: {
+        id: createId(),
+        signedAt: new Date().toISOString(),
+        signerName,
+        strokes,
+      },
+      signedContent: extractSignedContent(document),
+    },
+  });
 
 export const archiveDocument = documentId =>
   enqueueCommand({
@@ -118,10 +156,40 @@ export const archiveDocument = documentId =>
 export const restoreDocument = documentId =>
   enqueueCommand({ name: 'restoreDocument', recordId: documentId });
 
-export const shareDocumentPdf = document =>
+const sharePdf = ({ title, ...options }) =>
   shareServerFile({
-    path: `/documents/${document.id}/pdf`,
-    name: `${getDocumentTitle(document).replace(FILE_NAME_RESERVED_PATTERN, '-')}.pdf`,
+    name: `${title.replace(FILE_NAME_RESERVED_PATTERN, '-')}.pdf`,
     mimeType: 'application/pdf',
+    ...options,
+  });
+
+/** Shares the original, or the signed copy if `signatureId` is given. */
+export const shareDocumentPdf = (document, signatureId) =>
+  sharePdf({
+    path: signatureId
+      ? `/documents/${document.id}/signatures/${signatureId}/pdf`
+      : `/documents/${document.id}/pdf`,
+    title: `${getDocumentTitle(document)}${signatureId ? ' signed' : ''}`,
     isImmutable: Boolean(document.finalizedAt),
+  });
+
+/** Synchronizes first, since the server prints its stored version of a draft. */
+export const shareBillOfQuantities =
+  (document, { hasPrices }) =>
+  async dispatch => {
+    await dispatch(synchronize());
+    await dispatch(
+      sharePdf({
+        path: `/documents/${document.id}/bill-of-quantities?hasPrices=${hasPrices}`,
+        title: `Bill of quantities ${getDocumentTitle(document)}`,
+      }),
+    );
+  };
+
+/** @param {import('../../services/api/schema').MaterialRow[]} rows */
+export const shareBillOfMaterials = (document, rows) =>
+  sharePdf({
+    path: `/documents/${document.id}/bill-of-materials`,
+    title: `Bill of materials ${getDocumentTitle(document)}`,
+    data: { rows },
   });

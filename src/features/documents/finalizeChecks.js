@@ -1,6 +1,19 @@
 import Big from 'big.js';
 import { getBillingAddress } from '../contacts/contactRules';
+import { DOCUMENT_TYPES } from './documentTypes';
 import { calculateTotals } from './totals';
+
+const findEmptyMessage = ({ type, positions, fault, workDone }) => {
+  if (positions.some(position => position.kind === 'item')) {
+    return null;
+  }
+  if (DOCUMENT_TYPES[type].hasRepairDetails) {
+    return fault || workDone ? null : 'Describe the fault, or add a line.';
+  }
+  return DOCUMENT_TYPES[type].priceSide
+    ? 'Add at least one line with a quantity and a price.'
+    : 'Add at least one line with a quantity.';
+};
 
 /**
  * Finds what the server would reject, so that the user learns it while offline too.
@@ -9,10 +22,15 @@ import { calculateTotals } from './totals';
  * @returns {string | null} A message for the user.
  */
 export const findContentError = draft => {
-  if (!draft.positions.some(position => position.kind === 'item')) {
-    return 'Add at least one line with a quantity and a price.';
+  const emptyMessage = findEmptyMessage(draft);
+  if (emptyMessage) {
+    return emptyMessage;
   }
-  const totals = calculateTotals({ ...draft, fixedPrice: null });
+  const totals = calculateTotals({
+    ...draft,
+    fixedPrice: null,
+    deductions: [],
+  });
   const fixedPriceBasis =
     draft.priceMode === 'gross' ? totals.grossTotal : totals.netTotal;
   if (draft.fixedPrice !== null && new Big(fixedPriceBasis).lte(0)) {

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { roundAmount, sumDecimals } from '../../utils/decimal';
 import { calculateLineCents, convertCentsToAmount } from '../positions/lineNet';
 import { isBillable } from '../positions/positionKinds';
+import { getBilledBreakdown, sumBreakdown } from './vatBreakdown';
 
 const sumBy = (items, getValue) => sumDecimals(items.map(getValue));
 
@@ -67,7 +68,8 @@ const applyFixedPrice = (rates, fixedPrice, priceMode) => {
 
 /**
  * Calculates the total fields of a document. `fixedPrice` takes effect only
- * when the computed total is above zero.
+ * when the computed total is above zero. `deductions` lower the three totals,
+ * but not `vatBreakdown`.
  *
  * @param {import('../../services/api/schema').DocumentInput} document
  * @param {string} defaultVatRate Applies to lines whose vatRate is null.
@@ -78,6 +80,7 @@ export const calculateTotals = (
     taxTreatment = 'standard',
     priceMode = 'net',
     fixedPrice = null,
+    deductions = [],
   },
   defaultVatRate = '0',
 ) => {
@@ -89,19 +92,16 @@ export const calculateTotals = (
     fixedPrice === null
       ? computedRates
       : applyFixedPrice(computedRates, fixedPrice, priceMode);
-  const netTotal = sumBy(rates, rate => rate.net);
-  const vatTotal = sumBy(rates, rate => rate.vat);
+  const vatBreakdown = rates.map(({ vatRate, net, vat }) => ({
+    vatRate: vatRate.toFixed(),
+    net: net.toFixed(2),
+    vat: vat.toFixed(2),
+  }));
   return {
-    vatBreakdown: rates.map(({ vatRate, net, vat }) => ({
-      vatRate: vatRate.toFixed(),
-      net: net.toFixed(2),
-      vat: vat.toFixed(2),
-    })),
-    adjustmentNet: netTotal
+    vatBreakdown,
+    adjustmentNet: sumBy(rates, rate => rate.net)
       .minus(sumBy(computedRates, rate => rate.net))
       .toFixed(2),
-    netTotal: netTotal.toFixed(2),
-    vatTotal: vatTotal.toFixed(2),
-    grossTotal: netTotal.plus(vatTotal).toFixed(2),
+    ...sumBreakdown(getBilledBreakdown({ vatBreakdown, deductions })),
   };
 };

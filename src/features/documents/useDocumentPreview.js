@@ -4,12 +4,11 @@ import { useSyncState } from '../records/recordsHooks';
 import { synchronize } from '../sync/syncThunks';
 import { useGetDocumentPreviewQuery } from './documentsApi';
 
-/** Loads the pages of a document. A draft is synchronized first, since the server renders its stored version. */
-export const useDocumentPreview = ({
-  id: documentId,
-  version,
-  finalizedAt,
-}) => {
+/** Loads the pages of a document or its signed copy. A draft is synchronized first, since the server renders its stored version. */
+export const useDocumentPreview = (
+  { id: documentId, version, finalizedAt },
+  signatureId,
+) => {
   const dispatch = useDispatch();
   const syncState = useSyncState(documentId);
   const isFinal = Boolean(finalizedAt);
@@ -20,7 +19,7 @@ export const useDocumentPreview = ({
   }, [dispatch]);
 
   const { data, error, isFetching, refetch } = useGetDocumentPreviewQuery(
-    { documentId, version, isFinal },
+    { documentId, signatureId, version, isFinal },
     { skip: !isFinal && !hasSynchronized, refetchOnMountOrArgChange: !isFinal },
   );
 

@@ -13,7 +13,7 @@ import { buildMediaPath, buildMediaUrl } from './mediaFiles';
 const toPathSegment = text => text.replace(/[\\/:*?"<>|#%&=]/g, '-');
 
 const downloadFile =
-  (url, path) =>
+  (url, path, data) =>
   (dispatch, getState, { config, device }) =>
     dispatch(
       runSharedTask(`download/${path}`, async () => {
@@ -24,6 +24,7 @@ const downloadFile =
               Authorization: buildAuthorization(selectToken(getState())),
             },
             path,
+            data,
           });
         } catch (error) {
           throw toRequestError(error);
@@ -69,9 +70,12 @@ export const loadMediaUri =
     );
   };
 
-/** Shares the file at the API's `path`. An immutable one is downloaded once, and then works offline. */
+/**
+ * Shares the file at the API's `path`, posting `data` if given. An immutable
+ * one is downloaded once, and then works offline.
+ */
 export const shareServerFile =
-  ({ path, name, mimeType, isImmutable = false }) =>
+  ({ path, name, mimeType, data, isImmutable = false }) =>
   async (dispatch, getState, { device }) => {
     const localPath = [
       selectCompanyId(getState()),
@@ -82,6 +86,7 @@ export const shareServerFile =
     const cachedUri = isImmutable
       ? await device.files.findFile(localPath)
       : null;
-    const uri = cachedUri ?? (await dispatch(downloadFile(path, localPath)));
+    const uri =
+      cachedUri ?? (await dispatch(downloadFile(path, localPath, data)));
     await device.share.shareFile({ uri, name, mimeType });
   };

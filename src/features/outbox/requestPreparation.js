@@ -81,12 +81,15 @@ const prepareCommand = (outbox, command, record) => {
   if (!record) {
     return setRejection(outbox, command, RECORD_DELETED);
   }
-  const { buildRequest, needsReview } = commands[command.name];
+  const { buildRequest, findRejection, needsReview } = commands[command.name];
   const input = { record, payload: command.payload };
   if (record.version > command.baseVersion && needsReview?.(input)) {
     return setRejection(outbox, command, REVIEW_REQUIRED);
   }
-  return setRequest(outbox, command, buildRequest(input));
+  const rejection = findRejection?.(input);
+  return rejection
+    ? setRejection(outbox, command, rejection)
+    : setRequest(outbox, command, buildRequest(input));
 };
 
 /**

@@ -10,13 +10,19 @@ import {
   Stack,
   TopBar,
 } from '../../components/common';
+import { BillOfQuantitiesMenu } from '../../components/documents/BillOfQuantitiesMenu';
 import { SendSheet } from '../../components/documents/SendSheet';
 import { TotalsRows } from '../../components/documents/TotalsRows';
 import { ActionMenu } from '../../components/modals';
 import { PositionList } from '../../components/positions/PositionList';
 import { useCollapsedGroups } from '../../components/positions/useCollapsedGroups';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
-import { getDocumentTitle } from '../../features/documents/documentTypes';
+import { useJobDocuments } from '../../features/documents/documentsHooks';
+import {
+  DOCUMENT_TYPES,
+  getDocumentTitle,
+} from '../../features/documents/documentTypes';
+import { isAwaitingDecision } from '../../features/documents/nextStep';
 import { buildOutline } from '../../features/positions/outline';
 import {
   useDocumentPositions,
@@ -24,16 +30,21 @@ import {
 } from '../../features/records/recordsHooks';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { RecordPaymentSheet } from '../Payments/components/RecordPaymentSheet';
+import { ConvertMenu } from './components/ConvertMenu';
 import { ConvertSheet } from './components/ConvertSheet';
 import { DetailsCard } from './components/DetailsCard';
 import { DocumentBanner } from './components/DocumentBanner';
 import { DocumentHero } from './components/DocumentHero';
 import { HistorySection } from './components/HistorySection';
+import { OfferDecisionCard } from './components/OfferDecisionCard';
+import { RepairCard } from './components/RepairCard';
 import { useDetailActions } from './useDetailActions';
 
-/** Each sheet receives `document` and `onClose`. */
+/** Each sheet receives `document`, `openSheet`, `onClose` and the props it was opened with. */
 const DETAIL_SHEETS = {
-  convert: ConvertSheet,
+  billOfQuantities: BillOfQuantitiesMenu,
+  conversionQuestions: ConvertSheet,
+  convert: ConvertMenu,
   payment: RecordPaymentSheet,
   send: SendSheet,
 };
@@ -44,10 +55,14 @@ export const DocumentDetailScreen = ({ document }) => {
   const rows = useMemo(() => buildOutline(positions ?? []), [positions]);
   const collapsedGroups = useCollapsedGroups();
   const menu = useDisclosure();
-  const [sheetName, setSheetName] = useState(null);
+  const documents = useJobDocuments(document.id);
+  const [sheet, setSheet] = useState(null);
+  const openSheet = (name, props) => setSheet({ name, props });
   const { primaryAction, shareAction, quickActions, menuActions } =
-    useDetailActions(document, setSheetName);
-  const ActiveSheet = DETAIL_SHEETS[sheetName];
+    useDetailActions(document, { documents, openSheet });
+  const ActiveSheet = DETAIL_SHEETS[sheet?.name];
+  const { priceSide, hasRepairDetails } = DOCUMENT_TYPES[document.type];
+  const hasLines = !positions || positions.length > 0;
   const title = getDocumentTitle(document);
 
   return (
@@ -59,7 +74,7 @@ export const DocumentDetailScreen = ({ document }) => {
           subtitle={contact?.name}
           actions={
             <>
-              <IconButton {...shareAction} />
+              {shareAction && <IconButton {...shareAction} />}
               <IconButton
                 icon="more-vert"
                 label="More actions"
@@ -68,13 +83,13 @@ export const DocumentDetailScreen = ({ document }) => {
             </>
           }
         >
-          <DocumentHero document={document} />
+          <DocumentHero document={document} documents={documents} />
         </TopBar>
       }
       banner={
         <DocumentBanner
           document={document}
-          onResend={() => setSheetName('send')}
+          onResend={() => openSheet('send')}
         />
       }
       bottomBar={
@@ -91,16 +106,23 @@ export const DocumentDetailScreen = ({ document }) => {
     >
       <PositionList
         rows={rows}
+        showsPrices={Boolean(priceSide)}
         collapsedGroups={collapsedGroups}
         header={
           <Stack gap="md">
             <RejectionNotice recordId={document.id} />
-            <QuickActions actions={quickActions} />
-            <HistorySection document={document} />
-            <Card>
-              <TotalsRows document={document} />
-            </Card>
-            <SectionHeader title="Lines" />
+            {quickActions.length > 0 && <QuickActions actions={quickActions} />}
+            {isAwaitingDecision(document, documents) && (
+              <OfferDecisionCard offer={document} />
+            )}
+            {hasRepairDetails && <RepairCard document={document} />}
+            <HistorySection document={document} documents={documents} />
+            {hasLines && Boolean(priceSide) && (
+              <Card>
+                <TotalsRows document={document} />
+              </Card>
+            )}
+            {hasLines && <SectionHeader title="Lines" />}
           </Stack>
         }
         empty={positions ? null : <ListSkeleton />}
@@ -113,7 +135,12 @@ export const DocumentDetailScreen = ({ document }) => {
         onClose={menu.close}
       />
       {ActiveSheet && (
-        <ActiveSheet document={document} onClose={() => setSheetName(null)} />
+        <ActiveSheet
+          {...sheet.props}
+          document={document}
+          openSheet={openSheet}
+          onClose={() => setSheet(null)}
+        />
       )}
     </Screen>
   );

@@ -1,22 +1,43 @@
-import { useSelector } from 'react-redux';
 import { useDocumentActions } from '../../components/documents/useDocumentActions';
 import { acceptsPayments } from '../../features/documents/balance';
-import { selectFollowUpDocuments } from '../../features/documents/documentsSelectors';
-import { findNextStep } from '../../features/documents/documentStatus';
 import {
   DOCUMENT_TYPES,
   getTypeNoun,
 } from '../../features/documents/documentTypes';
+import { findNextStep } from '../../features/documents/nextStep';
+import { useFlowActions } from './useFlowActions';
+
+const MAX_QUICK_ACTION_COUNT = 4;
+
+const getConvertLabel = type =>
+  type === 'order'
+    ? 'Invoice or deliver'
+    : `Convert to ${DOCUMENT_TYPES[type].conversionTargets.map(getTypeNoun).join(' or ')}`;
 
 /** Distributes the actions of a locked document over the bottom bar, the quick actions and the menu. */
-export const useDetailActions = (document, openSheet) => {
+export const useDetailActions = (document, { documents, openSheet }) => {
   const { preview, share, copy, archive, openContact } =
     useDocumentActions(document);
-  const hasFollowUp = useSelector(
-    state => selectFollowUpDocuments(state, document.id).length > 0,
-  );
-  const { conversionTargets, isCreatable } = DOCUMENT_TYPES[document.type];
+  const flow = useFlowActions(document, { documents, openSheet });
+  const { type } = document;
   const disabled = !document.finalizedAt;
+  const recordPayment = acceptsPayments(document) && {
+    icon: 'payments',
+    label: 'Record payment',
+    onPress: () => openSheet('payment'),
+  };
+  const receivable = {
+    primaryAction: Number(document.balance) > 0 ? recordPayment : undefined,
+    menuActions: [recordPayment],
+  };
+
+  if (document.isOpening) {
+    return {
+      primaryAction: receivable.primaryAction,
+      quickActions: [],
+      menuActions: [...receivable.menuActions, openContact, archive],
+    };
+  }
 
   const send = {
     icon: 'send',
@@ -24,39 +45,36 @@ export const useDetailActions = (document, openSheet) => {
     disabled,
     onPress: () => openSheet('send'),
   };
-  const convert = {
-    icon: 'swap-horiz',
-    label: 'Convert',
-    disabled,
-    onPress: () => openSheet('convert'),
+  const nextSteps = {
+    send: { ...send, label: `Send ${getTypeNoun(type)}` },
+    sign: flow.sign,
+    convert: { ...flow.convert, label: getConvertLabel(type) },
   };
-  const recordPayment = {
-    icon: 'payments',
-    label: 'Record payment',
-    onPress: () => openSheet('payment'),
-  };
-  const primaryActions = {
-    recordPayment,
-    send: { ...send, label: `Send ${getTypeNoun(document.type)}` },
-    convert: {
-      ...convert,
-      label: `Convert to ${conversionTargets.map(getTypeNoun).join(' or ')}`,
-    },
-  };
+  const copyAction = type !== 'reminder' && copy;
 
   return {
-    primaryAction: primaryActions[findNextStep(document, { hasFollowUp })],
+    primaryAction:
+      receivable.primaryAction ?? nextSteps[findNextStep(document, documents)],
     shareAction: { ...share, disabled },
     quickActions: [
       preview,
       send,
-      isCreatable && copy,
-      conversionTargets.length > 0 ? convert : archive,
-    ].filter(Boolean),
+      flow.sign && { ...flow.sign, label: 'Sign' },
+      flow.materials && { ...flow.materials, label: 'Materials' },
+      flow.convert,
+      flow.credit,
+      copyAction,
+      archive,
+    ]
+      .filter(Boolean)
+      .slice(0, MAX_QUICK_ACTION_COUNT),
     menuActions: [
+      ...receivable.menuActions,
+      ...flow.decisions,
+      flow.materials,
+      flow.quantities,
       openContact,
-      acceptsPayments(document) && recordPayment,
-      isCreatable && copy,
+      copyAction,
       archive,
     ],
   };

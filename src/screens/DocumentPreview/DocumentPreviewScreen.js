@@ -51,11 +51,15 @@ const PreviewContent = ({ preview, error, onRetry }) => {
   );
 };
 
-const DocumentPreview = ({ document }) => {
-  const { preview, error, isOutdated, refetch } = useDocumentPreview(document);
-  const { share } = useDocumentActions(document);
+const DocumentPreview = ({ document, signatureId }) => {
+  const { preview, error, isOutdated, refetch } = useDocumentPreview(
+    document,
+    signatureId,
+  );
+  const { share } = useDocumentActions(document, signatureId);
   const sendSheet = useDisclosure();
   const isFinal = Boolean(document.finalizedAt);
+  const finalSubtitle = signatureId ? 'Signed copy' : 'Preview';
 
   return (
     <Screen
@@ -63,7 +67,7 @@ const DocumentPreview = ({ document }) => {
       topBar={
         <TopBar
           title={getDocumentTitle(document)}
-          subtitle={isFinal ? 'Preview' : 'Preview of the draft'}
+          subtitle={isFinal ? finalSubtitle : 'Preview of the draft'}
         />
       }
       banner={<PreviewBanner preview={preview} isOutdated={isOutdated} />}
@@ -91,6 +95,11 @@ const DocumentPreview = ({ document }) => {
 
 export const DocumentPreviewScreen = ({ route }) => (
   <DocumentLoader documentId={route.params.documentId}>
-    {document => <DocumentPreview document={document} />}
+    {document => (
+      <DocumentPreview
+        document={document}
+        signatureId={route.params.signatureId}
+      />
+    )}
   </DocumentLoader>
 );

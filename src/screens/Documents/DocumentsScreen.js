@@ -61,6 +61,7 @@ export const DocumentsScreen = ({ navigation, route }) => {
   const sections = useDocumentSections(filter, useDeferredValue(query));
   const isLoadingDocuments = useIsCollectionLoading('document');
   const isLoadingContacts = useIsCollectionLoading('contact');
+  const isLoadingSites = useIsCollectionLoading('site');
   const newDocumentSheet = useDisclosure();
   const isFiltered = Boolean(
     filter.type || filter.status || filter.contactId || query,
@@ -86,7 +87,7 @@ export const DocumentsScreen = ({ navigation, route }) => {
           search={{
             value: query,
             onChange: setQuery,
-            placeholder: 'Number, contact or subject',
+            placeholder: 'Number, contact, site or subject',
           }}
           tabs={{
             options: TAB_OPTIONS,
@@ -104,7 +105,11 @@ export const DocumentsScreen = ({ navigation, route }) => {
       <CardList
         sections={sections}
         renderItem={renderDocument}
-        isLoading={isLoadingDocuments || isLoadingContacts}
+        isLoading={
+          isLoadingDocuments ||
+          isLoadingContacts ||
+          (Boolean(query) && isLoadingSites)
+        }
         onRefresh={() => dispatch(synchronize())}
         header={
           isEmpty ? null : (

@@ -56,13 +56,21 @@ const buildResponseError = async (url, response) => {
 };
 
 /** Downloads to a temporary file first, so that `path` never holds a partial or error body. */
-const downloadFile = async ({ url, headers, path }) => {
+const downloadFile = async ({ url, headers, data, path }) => {
   const temporaryPath = `${fs.dirs.CacheDir}/download-${createId()}`;
   try {
-    const response = await ReactNativeBlobUtil.config({
+    const client = ReactNativeBlobUtil.config({
       path: temporaryPath,
       timeout: DOWNLOAD_TIMEOUT_MS,
-    }).fetch('GET', url, headers);
+    });
+    const response = await (data
+      ? client.fetch(
+          'POST',
+          url,
+          { ...headers, 'Content-Type': 'application/json' },
+          JSON.stringify(data),
+        )
+      : client.fetch('GET', url, headers));
     if (response.info().status >= 300) {
       throw await buildResponseError(url, response);
     }

@@ -1,34 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import {
-  Button,
-  Notice,
-  SegmentedControl,
-  Text,
-} from '../../../components/common';
-import { SwitchField } from '../../../components/forms';
+import { Button, Notice, Text } from '../../../components/common';
+import { ContactPickerSheet } from '../../../components/contacts/ContactPickerSheet';
+import { PickerField, SwitchField } from '../../../components/forms';
 import { Sheet } from '../../../components/modals';
 import { useFormat } from '../../../context/FormatContext';
-import { selectExistingConversion } from '../../../features/documents/documentsSelectors';
-import { convertDocument } from '../../../features/documents/documentsThunks';
+import { useCompany } from '../../../features/company/companyHooks';
+import { findDuplicateWarning } from '../../../features/documents/billingChecks';
+import { getContactDefaults } from '../../../features/documents/documentBuilders';
+import { useJobDocuments } from '../../../features/documents/documentsHooks';
 import {
-  DOCUMENT_TYPES,
   getDocumentTitle,
   getTypeNoun,
 } from '../../../features/documents/documentTypes';
 import { calculateLineNet } from '../../../features/positions/lineNet';
-import { isOptionalItem } from '../../../features/positions/positionKinds';
-import { useDocumentPositions } from '../../../features/records/recordsHooks';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useRecord } from '../../../features/records/recordsHooks';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useConversion } from '../useConversion';
 
-const OptionalItemSwitches = ({ documentId, acceptedIds, onChange }) => {
+const OptionalItemSwitches = ({ items, acceptedIds, onChange }) => {
   const { formatMoney } = useFormat();
-  const items = useDocumentPositions(documentId)?.filter(isOptionalItem) ?? [];
-
-  if (items.length === 0) {
-    return null;
-  }
   return (
     <>
       <Text variant="section">Which optional lines did the customer take?</Text>
@@ -51,56 +41,72 @@ const OptionalItemSwitches = ({ documentId, acceptedIds, onChange }) => {
   );
 };
 
-export const ConvertSheet = ({ document, onClose }) => {
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const { conversionTargets } = DOCUMENT_TYPES[document.type];
-  const [type, setType] = useState(conversionTargets[0]);
-  const [acceptedItemIds, setAcceptedItemIds] = useState([]);
-  const existing = useSelector(state =>
-    selectExistingConversion(state, document.id, type),
+const CustomerField = ({ customer, onChange }) => {
+  const picker = useDisclosure();
+  return (
+    <>
+      <PickerField
+        label="Customer"
+        text={customer?.name}
+        placeholder="Choose who pays"
+        hint="These lines carry your purchase prices. Add your markup in the draft."
+        onPress={picker.open}
+      />
+      <ContactPickerSheet
+        visible={picker.visible}
+        selectedId={customer?.id}
+        onSelect={({ id }) => onChange(id)}
+        onClose={picker.close}
+      />
+    </>
   );
+};
+
+export const ConvertSheet = ({ document, type, onClose }) => {
+  const company = useCompany();
+  const documents = useJobDocuments(document.id);
+  const order = useRecord('document', document.orderId);
+  const { optionalItems, needsCustomer, openConversion } =
+    useConversion(document);
+  const [acceptedItemIds, setAcceptedItemIds] = useState([]);
+  const [customerId, setCustomerId] = useState(order?.contactId);
+  const customer = useRecord('contact', customerId);
+  const warning = findDuplicateWarning(document, type, documents);
   const typeNoun = getTypeNoun(type);
 
-  const openConversion = useAsyncAction(async () => {
+  const submitAnswers = () => {
     onClose();
-    const documentId = await dispatch(
-      convertDocument({ documentId: document.id, type, acceptedItemIds }),
-    );
-    navigation.push('Document', { documentId });
-  });
+    openConversion({
+      type,
+      acceptedItemIds,
+      changes: needsCustomer ? getContactDefaults(customer, company) : {},
+    });
+  };
 
   return (
     <Sheet
       title={`Convert to ${typeNoun}`}
       subtitle={getDocumentTitle(document)}
-      footer={<Button title={`Create ${typeNoun}`} onPress={openConversion} />}
+      footer={
+        <Button
+          title={`Create ${typeNoun}`}
+          disabled={needsCustomer && !customer}
+          onPress={submitAnswers}
+        />
+      }
       onClose={onClose}
     >
-      {conversionTargets.length > 1 && (
-        <SegmentedControl
-          options={conversionTargets.map(value => ({
-            value,
-            label: DOCUMENT_TYPES[value].label,
-          }))}
-          value={type}
-          onChange={setType}
+      {warning && <Notice tone="warning" message={warning} />}
+      {needsCustomer && (
+        <CustomerField customer={customer} onChange={setCustomerId} />
+      )}
+      {optionalItems.length > 0 && (
+        <OptionalItemSwitches
+          items={optionalItems}
+          acceptedIds={acceptedItemIds}
+          onChange={setAcceptedItemIds}
         />
       )}
-      <Text color="textSecondary">
-        Lines and prices carry over into a draft that you can still change.
-      </Text>
-      {existing && (
-        <Notice
-          tone="warning"
-          message={`This job already has ${existing.number ? `${typeNoun} ${existing.number}` : `a draft ${typeNoun}`}. Continue only if you want a second one.`}
-        />
-      )}
-      <OptionalItemSwitches
-        documentId={document.id}
-        acceptedIds={acceptedItemIds}
-        onChange={setAcceptedItemIds}
-      />
     </Sheet>
   );
 };

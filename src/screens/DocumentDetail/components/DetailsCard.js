@@ -3,10 +3,12 @@ import { Card, DetailRow } from '../../../components/cards';
 import { SectionHeader, Stack } from '../../../components/common';
 import { useFormat } from '../../../context/FormatContext';
 import { getDueDateWording } from '../../../features/documents/documentTypes';
+import { useRecord } from '../../../features/records/recordsHooks';
 
 export const DetailsCard = ({ document, contact }) => {
   const navigation = useNavigation();
   const { formatDate } = useFormat();
+  const site = useRecord('site', document.siteId);
   const { dueDate, serviceStartDate, serviceEndDate } = document;
   const serviceDates = [...new Set([serviceStartDate, serviceEndDate])].filter(
     Boolean,
@@ -17,6 +19,11 @@ export const DetailsCard = ({ document, contact }) => {
       label: 'Contact',
       value: contact?.name,
       onPress: () => navigation.push('Contact', { contactId: contact.id }),
+    },
+    {
+      label: 'Site',
+      value: site?.name,
+      onPress: () => navigation.push('Site', { siteId: site.id }),
     },
     { label: 'Subject', value: document.subject },
     { label: 'Date', value: formatDate(document.date) },

@@ -1,18 +1,23 @@
 import { HeroFigure } from '../../../components/cards';
-import { ProgressBar, Text } from '../../../components/common';
+import { ProgressBar } from '../../../components/common';
 import { useFormat } from '../../../context/FormatContext';
 import { acceptsPayments } from '../../../features/documents/balance';
+import { calculateInvoicedTotal } from '../../../features/documents/deductions';
 import {
   formatDaysLate,
   getStatusBadge,
 } from '../../../features/documents/documentStatus';
-import { getDueDateWording } from '../../../features/documents/documentTypes';
+import {
+  DOCUMENT_TYPES,
+  getDueDateWording,
+} from '../../../features/documents/documentTypes';
 import { useToday } from '../../../hooks/useToday';
 import { toDecimal } from '../../../utils/decimal';
-import { joinDetails } from '../../../utils/text';
+import { formatCount, joinDetails } from '../../../utils/text';
 
-const describeKeyFigure = (document, { today, formatShortDate }) => {
+const describeKeyFigure = (document, today, format) => {
   const { type, dueDate, grossTotal } = document;
+  const { formatMoney, formatShortDate } = format;
   const balance = toDecimal(document.balance);
   const wording = getDueDateWording(type);
   const dueText =
@@ -20,43 +25,64 @@ const describeKeyFigure = (document, { today, formatShortDate }) => {
 
   if (balance.gt(0)) {
     const timing = formatDaysLate(document, today) ?? dueText;
-    return { label: joinDetails(['Still to pay', timing]), amount: balance };
+    return {
+      label: joinDetails(['Still to pay', timing]),
+      value: formatMoney(balance),
+    };
   }
   if (balance.lt(0)) {
-    return { label: 'Customer’s credit', amount: balance.abs() };
+    return { label: 'Customer’s credit', value: formatMoney(balance.abs()) };
+  }
+  if (type === 'reminder') {
+    const feeText =
+      Number(grossTotal) > 0 ? `${formatMoney(grossTotal)} fee` : 'No fee';
+    return {
+      label: joinDetails([feeText, dueText]),
+      value: `Reminder ${document.dunningLevel}`,
+    };
+  }
+  if (!DOCUMENT_TYPES[type].priceSide) {
+    return {
+      label: format.formatDate(document.date),
+      value: formatCount(document.itemCount, 'line'),
+    };
   }
   return {
-    label: joinDetails(['Total', !acceptsPayments(document) && dueText]),
-    amount: grossTotal,
+    label: joinDetails([
+      type === 'creditNote' ? 'Total credit' : 'Total',
+      !acceptsPayments(document) && dueText,
+    ]),
+    value: formatMoney(grossTotal),
   };
 };
 
-export const DocumentHero = ({ document }) => {
+export const DocumentHero = ({ document, documents }) => {
   const today = useToday();
-  const { formatMoney, formatShortDate } = useFormat();
-  const { label, amount } = describeKeyFigure(document, {
-    today,
-    formatShortDate,
-  });
-  const { paidTotal, grossTotal } = document;
+  const format = useFormat();
+  const { formatMoney } = format;
+  const { id, type, grossTotal, creditedTotal } = document;
+  const [progressTotal, progressVerb] =
+    type === 'order'
+      ? [calculateInvoicedTotal(id, documents), 'invoiced']
+      : [document.paidTotal, 'paid'];
+  const hasProgress = Number(progressTotal) > 0;
 
   return (
     <HeroFigure
-      label={label}
-      value={formatMoney(amount)}
+      {...describeKeyFigure(document, today, format)}
       badge={getStatusBadge(document)}
+      caption={joinDetails([
+        hasProgress &&
+          `${formatMoney(progressTotal)} of ${formatMoney(grossTotal)} ${progressVerb}`,
+        Number(creditedTotal) > 0 && `${formatMoney(creditedTotal)} credited`,
+      ])}
     >
-      {Number(paidTotal) > 0 && (
-        <>
-          <ProgressBar
-            onBrand
-            label="Share paid"
-            progress={Math.min(1, Number(paidTotal) / Number(grossTotal))}
-          />
-          <Text variant="caption" color="onBrandMuted">
-            {`${formatMoney(paidTotal)} of ${formatMoney(grossTotal)} paid`}
-          </Text>
-        </>
+      {hasProgress && (
+        <ProgressBar
+          onBrand
+          label={`Share ${progressVerb}`}
+          progress={Math.min(1, Number(progressTotal) / Number(grossTotal))}
+        />
       )}
     </HeroFigure>
   );

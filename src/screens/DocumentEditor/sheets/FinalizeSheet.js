@@ -6,8 +6,16 @@ import { TotalsRows } from '../../../components/documents/TotalsRows';
 import { Sheet } from '../../../components/modals';
 import { useFormat } from '../../../context/FormatContext';
 import { useCompany } from '../../../features/company/companyHooks';
+import {
+  findBillingError,
+  findBillingWarning,
+} from '../../../features/documents/billingChecks';
+import { useJobDocuments } from '../../../features/documents/documentsHooks';
 import { finalizeDocument } from '../../../features/documents/documentsThunks';
-import { getTypeNoun } from '../../../features/documents/documentTypes';
+import {
+  DOCUMENT_TYPES,
+  getTypeNoun,
+} from '../../../features/documents/documentTypes';
 import {
   findContentError,
   listMissingLegalDetails,
@@ -39,7 +47,8 @@ const MissingDetailNotice = ({ detail, contactId }) => {
 
 export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
   const dispatch = useDispatch();
-  const { formatDate } = useFormat();
+  const format = useFormat();
+  const documents = useJobDocuments(document.id);
   const isOnline = useIsOnline();
   const company = useCompany();
   const contact = useRecord('contact', document.contactId);
@@ -48,7 +57,8 @@ export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
   );
   const typeNoun = getTypeNoun(document.type);
   const errorMessage = contact
-    ? findContentError({ ...document, positions })
+    ? (findContentError({ ...document, positions }) ??
+      findBillingError(document, documents, format))
     : `Choose who the ${typeNoun} is for.`;
 
   if (errorMessage) {
@@ -63,6 +73,7 @@ export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
     );
   }
 
+  const warning = findBillingWarning(document, documents, format);
   const missingDetails = listMissingLegalDetails({
     document,
     company,
@@ -71,7 +82,7 @@ export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
   return (
     <Sheet
       title={`Finalize this ${typeNoun}?`}
-      subtitle={joinDetails([contact.name, formatDate(document.date)])}
+      subtitle={joinDetails([contact.name, format.formatDate(document.date)])}
       onClose={onClose}
       footer={
         <Button
@@ -86,6 +97,7 @@ export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
           ? 'It gets its number and can’t be changed afterwards.'
           : 'It can’t be changed afterwards, and gets its number when you’re back online.'}
       </Text>
+      {warning && <Notice tone="warning" message={warning} />}
       {missingDetails.map(detail => (
         <MissingDetailNotice
           key={detail.field}
@@ -93,9 +105,11 @@ export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
           contactId={contact.id}
         />
       ))}
-      <View>
-        <TotalsRows document={document} />
-      </View>
+      {DOCUMENT_TYPES[document.type].priceSide && (
+        <View>
+          <TotalsRows document={document} />
+        </View>
+      )}
     </Sheet>
   );
 };
