@@ -1,6 +1,7 @@
 import { productCommands } from '../features/catalog/productCommands';
 import { contactCommands } from '../features/contacts/contactCommands';
 import { documentCommands } from '../features/documents/documentCommands';
+import { dunningCommands } from '../features/dunning/dunningCommands';
 import { paymentCommands } from '../features/payments/paymentCommands';
 import { siteCommands } from '../features/sites/siteCommands';
 
@@ -36,6 +37,7 @@ import { siteCommands } from '../features/sites/siteCommands';
 export const commands = {
   ...contactCommands,
   ...documentCommands,
+  ...dunningCommands,
   ...paymentCommands,
   ...productCommands,
   ...siteCommands,

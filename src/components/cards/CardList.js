@@ -23,7 +23,7 @@ const flattenSections = sections => {
   };
 };
 
-/** A virtualized list that draws `items`, or each of `sections`, as one card. */
+/** A virtualized list that draws `items`, or each of `sections`, as one card. With `separate`, each item is a card. */
 export const CardList = ({
   items,
   sections,
@@ -32,6 +32,7 @@ export const CardList = ({
   header,
   footer,
   empty,
+  separate = false,
   isLoading = false,
   onRefresh,
   ...props
@@ -59,13 +60,15 @@ export const CardList = ({
         />
       );
     }
-    const isFirst = !isItemAt(index - 1);
+    const isFirst = separate || !isItemAt(index - 1);
+    const isLast = separate || !isItemAt(index + 1);
     return (
       <View
         style={[
           styles.item,
           isFirst && styles.firstItem,
-          !isItemAt(index + 1) && styles.lastItem,
+          isLast && styles.lastItem,
+          separate && isItemAt(index - 1) && styles.separateItem,
         ]}
       >
         {!isFirst && <Divider inset />}
@@ -109,6 +112,7 @@ const styles = StyleSheet.create({
   sectionHeader: { paddingBottom: spacing.md },
   laterSectionHeader: { paddingTop: spacing.md },
   item: { overflow: 'hidden', backgroundColor: colors.card },
+  separateItem: { marginTop: spacing.md },
   firstItem: {
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,

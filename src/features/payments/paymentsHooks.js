@@ -1,10 +1,16 @@
-import { useMemo } from 'react';
-import { useRecords } from '../records/recordsHooks';
+import { useSelector } from 'react-redux';
+import { useIsCollectionLoading } from '../records/recordsHooks';
+import {
+  selectDocumentPayments,
+  selectDocumentWriteOffs,
+} from './paymentsSelectors';
 
 export const useDocumentPayments = documentId => {
-  const payments = useRecords('payment');
-  return useMemo(
-    () => payments.filter(payment => payment.documentId === documentId),
-    [payments, documentId],
-  );
+  useIsCollectionLoading('payment');
+  return useSelector(state => selectDocumentPayments(state, documentId));
+};
+
+export const useDocumentWriteOffs = documentId => {
+  useIsCollectionLoading('writeOff');
+  return useSelector(state => selectDocumentWriteOffs(state, documentId));
 };

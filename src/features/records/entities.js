@@ -62,6 +62,7 @@ export const ENTITIES = {
     label: 'Time entry',
     computedFields: ['minutes'],
   },
+  writeOff: { path: '/write-offs', label: 'Write-off' },
 };
 
 export const ENTITY_TYPES = Object.keys(ENTITIES);

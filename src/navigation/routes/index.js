@@ -1,6 +1,7 @@
 import { catalogRoutes } from './catalogRoutes';
 import { contactRoutes } from './contactRoutes';
 import { documentRoutes } from './documentRoutes';
+import { paymentRoutes } from './paymentRoutes';
 import { homeRoutes } from './homeRoutes';
 import { sampleRoutes } from './sampleRoutes';
 import { settingsRoutes } from './settingsRoutes';
@@ -11,6 +12,7 @@ export const stackRoutes = {
   ...catalogRoutes,
   ...contactRoutes,
   ...documentRoutes,
+  ...paymentRoutes,
   ...homeRoutes,
   ...sampleRoutes,
   ...settingsRoutes,

@@ -50,6 +50,7 @@ export const SettingsScreen = ({ navigation }) => {
       <SectionHeader title="Bookkeeping" subtle />
       <ListCard>
         <CompanySectionRow section="tax" />
+        <CompanySectionRow section="dunning" />
         <CompanySectionRow section="accounts" />
       </ListCard>
 

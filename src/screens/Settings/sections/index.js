@@ -4,6 +4,7 @@ import { addressSection } from './addressSection';
 import { bankSection } from './bankSection';
 import { businessSection } from './businessSection';
 import { documentsSection } from './documentsSection';
+import { dunningSection } from './dunningSection';
 import { taxSection } from './taxSection';
 
 /**
@@ -26,6 +27,7 @@ export const COMPANY_SECTIONS = {
   bank: bankSection,
   business: businessSection,
   documents: documentsSection,
+  dunning: dunningSection,
   tax: taxSection,
 };
 
