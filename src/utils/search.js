@@ -1,3 +1,5 @@
+import { memoizeByObject } from './memoize';
+
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
@@ -30,37 +32,45 @@ export const normalizeSearchText = text => {
     .replace(REPLACEMENT_PATTERN, character => REPLACEMENTS[character]);
 };
 
-export const splitSearchTerms = query =>
+const splitSearchTerms = query =>
   normalizeSearchText(query).split(/\s+/).filter(Boolean);
 
-export const matchesSearchTerms = (normalizedText, terms) =>
-  terms.every(term => normalizedText.includes(term));
+// Plain loops: without a JIT compiler, a callback per item and term costs more than the comparison.
+const filterByTerms = (items, texts, terms) => {
+  const matches = [];
+  for (let index = 0; index < texts.length; index++) {
+    let termIndex = 0;
+    while (
+      termIndex < terms.length &&
+      texts[index].includes(terms[termIndex])
+    ) {
+      termIndex++;
+    }
+    if (termIndex === terms.length) {
+      matches.push(items[index]);
+    }
+  }
+  return matches;
+};
 
 /**
  * Returns `(items, query) => items` that keeps the items containing every word
- * of `query`. The normalized text is cached per item, so items must be immutable.
+ * of `query`. Normalized texts are cached, so items and their array must be immutable.
  * The function's `indexItems` fills that cache ahead of the first query.
  *
  * @param {(item: object) => Array<string | null | undefined>} getFields
  */
 export const createSearchFilter = getFields => {
-  const textByItem = new WeakMap();
-
-  const getSearchText = item => {
-    let text = textByItem.get(item);
-    if (text === undefined) {
-      text = normalizeSearchText(getFields(item).join(' '));
-      textByItem.set(item, text);
-    }
-    return text;
-  };
+  const getSearchText = memoizeByObject(item =>
+    normalizeSearchText(getFields(item).join(' ')),
+  );
+  const indexItems = memoizeByObject(items => items.map(getSearchText));
 
   const filterItems = (items, query) => {
     const terms = splitSearchTerms(query);
     return terms.length === 0
       ? items
-      : items.filter(item => matchesSearchTerms(getSearchText(item), terms));
+      : filterByTerms(items, indexItems(items), terms);
   };
-  filterItems.indexItems = items => items.forEach(getSearchText);
-  return filterItems;
+  return Object.assign(filterItems, { indexItems });
 };

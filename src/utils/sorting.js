@@ -1,37 +1,31 @@
+import { memoizeByObject } from './memoize';
 import { normalizeSearchText } from './search';
 
-const entryByRecord = new WeakMap();
+const KEY_SEPARATOR = '\0';
 
-const getSortEntry = record => {
-  let entry = entryByRecord.get(record);
-  if (!entry) {
-    entry = { key: normalizeSearchText(record.name), record };
-    entryByRecord.set(record, entry);
-  }
-  return entry;
-};
-
-const compareEntries = (first, second) =>
-  first.key < second.key ? -1 : Number(first.key > second.key);
+const getSortKey = memoizeByObject(record => normalizeSearchText(record.name));
 
 /**
- * Sorts immutable records by `name`, ignoring letter case and accents. It
- * compares cached keys, since Intl.Collator makes a native call per comparison on Hermes.
+ * Sorts immutable records by `name`, ignoring letter case and accents. It sorts strings that
+ * end in the record's index, since on Hermes a comparator or Intl.Collator costs a call per pair.
  */
 export const sortByName = records =>
   records
-    .map(getSortEntry)
-    .sort(compareEntries)
-    .map(entry => entry.record);
+    .map((record, index) => [getSortKey(record), index].join(KEY_SEPARATOR))
+    .sort()
+    .map(key => records[key.slice(key.lastIndexOf(KEY_SEPARATOR) + 1)]);
+
+/** Caches the sort keys of `records` ahead of the first sort. */
+export const indexSortKeys = records => records.forEach(getSortKey);
 
 const MAX_INSERTION_COUNT = 2000;
 
 const findInsertionIndex = (sortedRecords, record) => {
-  const { key } = getSortEntry(record);
+  const key = getSortKey(record);
   let [lowIndex, highIndex] = [0, sortedRecords.length];
   while (lowIndex < highIndex) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (getSortEntry(sortedRecords[middleIndex]).key > key) {
+    if (getSortKey(sortedRecords[middleIndex]) > key) {
       highIndex = middleIndex;
     } else {
       lowIndex = middleIndex + 1;

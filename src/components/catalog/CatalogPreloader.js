@@ -28,8 +28,9 @@ const ActiveCatalogPreloader = () => {
   );
 
   useEffect(
-    () => startAbortableTask(signal => indexProducts(products, signal)),
-    [products],
+    () =>
+      startAbortableTask(signal => dispatch(indexProducts(products, signal))),
+    [dispatch, products],
   );
 
   useEffect(

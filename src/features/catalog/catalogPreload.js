@@ -1,24 +1,25 @@
+import { splitIntoBatches } from '../../services/storage/jsonDatabase';
+import { indexSortKeys } from '../../utils/sorting';
 import { loadMediaUri } from '../media/mediaThunks';
-import { searchProducts } from './catalogSelectors';
+import { searchProducts, selectActiveProducts } from './catalogSelectors';
 
-// Takes a few milliseconds on Hermes.
 const INDEX_BATCH_SIZE = 2000;
 
 const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
 
-/** Builds the search text of `products` in batches, so that the first keystroke does not have to. */
-export const indexProducts = async (products, signal) => {
-  for (
-    let startIndex = 0;
-    startIndex < products.length && !signal.aborted;
-    startIndex += INDEX_BATCH_SIZE
-  ) {
-    searchProducts.indexItems(
-      products.slice(startIndex, startIndex + INDEX_BATCH_SIZE),
-    );
-    await yieldToEventLoop();
-  }
-};
+/** Builds sort keys and search texts in batches, then sorts, so that no tap or keystroke has to. */
+export const indexProducts =
+  (products, signal) => async (_dispatch, getState) => {
+    for (const batch of splitIntoBatches(products, INDEX_BATCH_SIZE)) {
+      indexSortKeys(batch);
+      searchProducts.indexItems(batch);
+      await yieldToEventLoop();
+      if (signal.aborted) {
+        return;
+      }
+    }
+    selectActiveProducts(getState());
+  };
 
 /**
  * Downloads the missing images of `products`: the thumbnails, then the full sizes.

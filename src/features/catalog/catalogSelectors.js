@@ -1,10 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { createSearchFilter } from '../../utils/search';
-import { createIncrementalNameSort } from '../../utils/sorting';
+import { createIncrementalNameSort, sortByName } from '../../utils/sorting';
 import { selectRecords } from '../records/recordsSelectors';
 
+const selectProducts = state => selectRecords(state, 'product');
+
 const selectSortedProducts = createSelector(
-  [state => selectRecords(state, 'product')],
+  [selectProducts],
   createIncrementalNameSort(),
 );
 
@@ -19,8 +21,13 @@ export const selectArchivedProducts = createSelector(
 );
 
 export const selectProductsWithImages = createSelector(
-  [selectActiveProducts],
-  products => products.filter(product => product.imageUrls.length > 0),
+  [selectProducts],
+  products =>
+    sortByName(
+      products.filter(
+        product => product.imageUrls.length > 0 && !product.archivedAt,
+      ),
+    ),
 );
 
 const SHOWROOM_KIND_ORDER = ['bundle', 'service', 'material', 'labor'];

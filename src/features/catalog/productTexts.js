@@ -1,4 +1,4 @@
-import { isDecimal } from '../../utils/decimal';
+import { isDecimal, toDecimal } from '../../utils/decimal';
 import { joinDetails } from '../../utils/text';
 import {
   calculateMargin,
@@ -7,6 +7,12 @@ import {
 } from './pricing';
 
 export const appendUnit = (text, unit) => (unit ? `${text} per ${unit}` : text);
+
+/** Formats a computed cost or margin. Fractions of a cent are shown only below one currency unit. */
+export const formatDerivedAmount = (amount, format) =>
+  toDecimal(amount).abs().lt(1)
+    ? format.formatUnitPrice(amount)
+    : format.formatMoney(amount);
 
 export const describeSalesQuantity = (
   { sellMin, sellMultiple, sellUnit },
@@ -29,15 +35,15 @@ export const describeDiscountTiers = ({ discountTiers, sellUnit }, format) =>
 export const describeConversion = (product, { unitCost }, format) => {
   const buyUnit = product.buyUnit || 'unit';
   const sellUnit = product.sellUnit || 'unit';
-  const conversion = `You buy 1 ${buyUnit} and sell it as ${format.formatQuantity(product.unitFactor, sellUnit)}`;
+  const conversion = `You buy one ${buyUnit} and sell it as ${format.formatQuantity(product.unitFactor, sellUnit)}`;
   return unitCost === '0'
     ? `${conversion}.`
-    : `${conversion}, so 1 ${sellUnit} costs you ${format.formatUnitPrice(unitCost)}.`;
+    : `${conversion}. That costs you ${formatDerivedAmount(unitCost, format)} per ${sellUnit}.`;
 };
 
 const formatShare = (amount, percent, format) =>
   joinDetails([
-    format.formatUnitPrice(amount),
+    formatDerivedAmount(amount, format),
     percent && format.formatPercent(percent),
   ]);
 

@@ -11,6 +11,7 @@ import {
   appendUnit,
   describeLaborShare,
   describeMargin,
+  formatDerivedAmount,
 } from '../../../features/catalog/productTexts';
 import { BundleItemFields } from './BundleItemFields';
 
@@ -29,7 +30,7 @@ const BundleTotals = ({ pricing, unit }) => {
       />
       <AmountRow
         label="Your cost"
-        amount={format.formatUnitPrice(pricing.unitCost)}
+        amount={formatDerivedAmount(pricing.unitCost, format)}
       />
       <AmountRow label="Margin" amount={describeMargin(pricing, format)} />
     </Card>

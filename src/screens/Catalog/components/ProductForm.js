@@ -14,7 +14,10 @@ import {
 } from '../../../features/catalog/pricing';
 import { toProductFields } from '../../../features/catalog/productFormValues';
 import { PRODUCT_KINDS } from '../../../features/catalog/productRules';
-import { appendUnit } from '../../../features/catalog/productTexts';
+import {
+  appendUnit,
+  formatDerivedAmount,
+} from '../../../features/catalog/productTexts';
 import { useProductForm } from '../../../features/catalog/useProductForm';
 import { joinDetails } from '../../../utils/text';
 import { useProductActions } from '../useProductActions';
@@ -46,7 +49,7 @@ const getBarFigure = (fields, pricing, format) => {
         appendUnit('Margin', fields.sellUnit),
         percent && format.formatPercent(percent),
       ]),
-      figure: format.formatUnitPrice(amount),
+      figure: formatDerivedAmount(amount, format),
     }
   );
 };

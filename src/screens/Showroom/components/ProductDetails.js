@@ -1,16 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack, Text } from '../../../components/common';
 import { colors } from '../../../constants/colors';
-import { radius, spacing } from '../../../constants/spacing';
+import { spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
-import { calculateUnitPricing } from '../../../features/catalog/pricing';
 import {
-  appendUnit,
   describeDiscountTiers,
-  describeMargin,
   describeSalesQuantity,
 } from '../../../features/catalog/productTexts';
-import { usePricingContext } from '../../../features/catalog/usePricingContext';
 import { useCompany } from '../../../features/company/companyHooks';
 import { joinDetails } from '../../../utils/text';
 
@@ -26,40 +22,9 @@ const PropertyRow = ({ label, value }) =>
     </Row>
   );
 
-const CostRows = ({ product, pricing }) => {
-  const format = useFormat();
-  if (pricing.unitCost === '0') {
-    return <PropertyRow label="Purchase price" value="Not entered" />;
-  }
-  return (
-    <>
-      {product.bundleItems.length === 0 && (
-        <PropertyRow
-          label="Purchase price"
-          value={appendUnit(
-            format.formatUnitPrice(product.buyPrice),
-            product.buyUnit,
-          )}
-        />
-      )}
-      {(product.bundleItems.length > 0 || product.unitFactor !== '1') && (
-        <PropertyRow
-          label="Your cost"
-          value={appendUnit(
-            format.formatUnitPrice(pricing.unitCost),
-            product.sellUnit,
-          )}
-        />
-      )}
-      <PropertyRow label="Margin" value={describeMargin(pricing, format)} />
-    </>
-  );
-};
-
-export const ProductDetails = ({ product, caption, isCustomerView }) => {
+export const ProductDetails = ({ product, pricing }) => {
   const format = useFormat();
   const { taxTreatment, defaultVat } = useCompany();
-  const pricing = calculateUnitPricing(product, usePricingContext());
   const hasVat =
     taxTreatment !== 'exempt' && Number(product.vatRate ?? defaultVat[0]) > 0;
   const priceTerms = [
@@ -69,9 +34,6 @@ export const ProductDetails = ({ product, caption, isCustomerView }) => {
 
   return (
     <Stack gap="sm">
-      <Text variant="label" color="onBrandMuted">
-        {caption}
-      </Text>
       <Text role="heading" variant="title" color="onBrand">
         {product.name}
       </Text>
@@ -86,11 +48,6 @@ export const ProductDetails = ({ product, caption, isCustomerView }) => {
           {priceTerms.filter(Boolean).join(', ')}
         </Text>
       </Row>
-      {!isCustomerView && (
-        <View style={styles.costs}>
-          <CostRows product={product} pricing={pricing} />
-        </View>
-      )}
       <View>
         {Object.entries(product.techData).map(([key, value]) => (
           <PropertyRow key={key} label={key} value={value} />
@@ -114,14 +71,11 @@ export const ProductDetails = ({ product, caption, isCustomerView }) => {
 
 const styles = StyleSheet.create({
   price: { marginRight: spacing.sm },
-  costs: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderWidth: 1,
-    borderColor: colors.accent,
-    borderRadius: radius.field,
+  property: {
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.onBrandSurface,
   },
-  property: { paddingVertical: spacing.xs },
   label: { maxWidth: '50%' },
   value: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -11,12 +12,17 @@ import {
 import { ImageViewer } from '../../../components/media/ImageViewer';
 import { colors } from '../../../constants/colors';
 import { radius, sizes, spacing } from '../../../constants/spacing';
+import { calculateUnitPricing } from '../../../features/catalog/pricing';
 import { PRODUCT_KINDS } from '../../../features/catalog/productRules';
+import { usePricingContext } from '../../../features/catalog/usePricingContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { formatCount } from '../../../utils/text';
+import { CostBar } from './CostBar';
 import { ProductDetails } from './ProductDetails';
 import { ProductPager } from './ProductPager';
 import { ThumbnailList } from './ThumbnailList';
+
+const CONTENT_PADDING = 20;
 
 /** Keeps the status bar's white text legible on a light image. */
 const StatusBarScrim = ({ height }) => (
@@ -48,6 +54,24 @@ const ZoomButton = ({ imageCount, onPress }) => (
   </Touchable>
 );
 
+const DetailsToggle = ({ value, onChange }) => (
+  <Touchable
+    label="Details"
+    aria-expanded={value}
+    style={styles.detailsToggle}
+    onPress={() => onChange(!value)}
+  >
+    <Text variant="label" color="onBrand">
+      Details
+    </Text>
+    <Icon
+      name={value ? 'expand-more' : 'expand-less'}
+      size={20}
+      color="onBrand"
+    />
+  </Touchable>
+);
+
 export const ShowroomDetail = ({
   products,
   index,
@@ -58,7 +82,9 @@ export const ShowroomDetail = ({
 }) => {
   const insets = useSafeAreaInsets();
   const viewer = useDisclosure();
+  const [isExpanded, setIsExpanded] = useState(false);
   const product = products[index];
+  const pricing = calculateUnitPricing(product, usePricingContext());
   const imageCount = product.imageUrls.length;
 
   return (
@@ -69,7 +95,9 @@ export const ShowroomDetail = ({
       style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
       onAccessibilityEscape={onClose}
     >
-      <View style={styles.imageArea}>
+      <View
+        style={[styles.imageArea, { minHeight: insets.top + 2 * sizes.topBar }]}
+      >
         <ProductPager
           products={products}
           index={index}
@@ -94,16 +122,20 @@ export const ShowroomDetail = ({
           <ZoomButton imageCount={imageCount} onPress={viewer.open} />
         )}
       </View>
+      {!isCustomerView && <CostBar product={product} pricing={pricing} />}
+      <Row justify="space-between" style={styles.captionRow}>
+        <Text
+          variant="label"
+          color="onBrandMuted"
+        >{`${PRODUCT_KINDS[product.kind].label} · ${index + 1} of ${products.length}`}</Text>
+        <DetailsToggle value={isExpanded} onChange={setIsExpanded} />
+      </Row>
       <ScrollView
         key={product.id}
-        style={styles.details}
+        style={[styles.details, isExpanded && styles.expandedDetails]}
         contentContainerStyle={styles.detailsContent}
       >
-        <ProductDetails
-          product={product}
-          caption={`${PRODUCT_KINDS[product.kind].label} · ${index + 1} of ${products.length}`}
-          isCustomerView={isCustomerView}
-        />
+        <ProductDetails product={product} pricing={pricing} />
       </ScrollView>
       <ThumbnailList products={products} index={index} onSelect={onSelect} />
       {viewer.visible && imageCount > 0 && (
@@ -119,9 +151,17 @@ export const ShowroomDetail = ({
 
 const styles = StyleSheet.create({
   panel: { flex: 1, backgroundColor: colors.brandDark },
-  imageArea: { flex: 3 },
-  details: { flex: 2, marginBottom: spacing.sm },
-  detailsContent: { padding: 20, paddingBottom: spacing.sm },
+  imageArea: { flex: 1 },
+  captionRow: { paddingHorizontal: CONTENT_PADDING },
+  detailsToggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
+  details: { flexGrow: 0.1, flexBasis: 140, marginBottom: spacing.sm },
+  expandedDetails: { flexGrow: 1 },
+  detailsContent: { paddingHorizontal: CONTENT_PADDING },
   scrim: {
     position: 'absolute',
     top: 0,
