@@ -39,6 +39,17 @@ components:
         maximum: 500
         minimum: 1
         type: integer
+    ProjectOrderId:
+      description: Exactly one of orderId and siteId is required.
+      in: query
+      name: orderId
+      schema:
+        $ref: '#/components/schemas/Uuid'
+    ProjectSiteId:
+      in: query
+      name: siteId
+      schema:
+        $ref: '#/components/schemas/Uuid'
     RecordId:
       in: path
       name: id
@@ -1153,6 +1164,13 @@ components:
       required:
         - version
       type: object
+    HourlyCostSource:
+      description: Whether hourlyCost averages the project's labor lines or the catalog's labor items.
+      enum:
+        - positions
+        - catalog
+        - none
+      type: string
     JournalEntry:
       properties:
         billId:
@@ -2392,6 +2410,74 @@ components:
         - quarter
         - year
       type: string
+    ProjectAccounting:
+      description: Amounts exclude VAT, except paidTotal and balance. Only finalized documents count.
+      properties:
+        balance:
+          $ref: '#/components/schemas/Amount'
+        billIds:
+          items:
+            $ref: '#/components/schemas/Uuid'
+          type: array
+        costTotal:
+          $ref: '#/components/schemas/Amount'
+        documentIds:
+          description: The documents behind quotedTotal and invoicedTotal, oldest first.
+          items:
+            $ref: '#/components/schemas/Uuid'
+          type: array
+        hourlyCost:
+          $ref: '#/components/schemas/Amount'
+        hourlyCostSource:
+          $ref: '#/components/schemas/HourlyCostSource'
+        invoicedTotal:
+          $ref: '#/components/schemas/Amount'
+        isSiteShared:
+          description: The order's site has other orders, so hours and bills that name only the site are left out.
+          type: boolean
+        laborCost:
+          $ref: '#/components/schemas/Amount'
+        margin:
+          $ref: '#/components/schemas/Amount'
+        marginPct:
+          $ref: '#/components/schemas/NullableAmount'
+        materialBillTotal:
+          $ref: '#/components/schemas/Amount'
+        materialCost:
+          $ref: '#/components/schemas/Amount'
+        minutes:
+          type: integer
+        otherBillTotal:
+          $ref: '#/components/schemas/Amount'
+        paidTotal:
+          $ref: '#/components/schemas/Amount'
+        quotedTotal:
+          $ref: '#/components/schemas/Amount'
+        stockMaterialCost:
+          $ref: '#/components/schemas/Amount'
+        writtenOffTotal:
+          $ref: '#/components/schemas/Amount'
+      required:
+        - quotedTotal
+        - invoicedTotal
+        - writtenOffTotal
+        - paidTotal
+        - balance
+        - minutes
+        - hourlyCost
+        - hourlyCostSource
+        - laborCost
+        - materialCost
+        - materialBillTotal
+        - otherBillTotal
+        - stockMaterialCost
+        - costTotal
+        - margin
+        - marginPct
+        - isSiteShared
+        - documentIds
+        - billIds
+      type: object
     ReminderRequest:
       properties:
         id:
@@ -4948,6 +5034,43 @@ paths:
       summary: Report revenue and expenses of a period
       tags:
         - ledger
+  /reports/project-accounting:
+    get:
+      operationId: getProjectAccounting
+      parameters:
+        - $ref: '#/components/parameters/ProjectOrderId'
+        - $ref: '#/components/parameters/ProjectSiteId'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProjectAccounting'
+          description: The report
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Compare the revenue and costs of one order or one site
+      tags:
+        - reports
+  /reports/project-accounting/pdf:
+    get:
+      operationId: getProjectAccountingPdf
+      parameters:
+        - $ref: '#/components/parameters/ProjectOrderId'
+        - $ref: '#/components/parameters/ProjectSiteId'
+      responses:
+        "200":
+          content:
+            application/pdf:
+              schema:
+                format: binary
+                type: string
+          description: The PDF
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Print the project accounting of one order or one site
+      tags:
+        - reports
   /reports/tax-summary:
     get:
       operationId: getTaxSummary

@@ -20,6 +20,7 @@ import (
 	"corbel/server/internal/note"
 	"corbel/server/internal/numbering"
 	"corbel/server/internal/payment"
+	"corbel/server/internal/project"
 	"corbel/server/internal/sampleproject"
 	"corbel/server/internal/site"
 	"corbel/server/internal/template"
@@ -45,6 +46,7 @@ type (
 	noteHandler           = note.Handler
 	numberingHandler      = numbering.Handler
 	paymentHandler        = payment.Handler
+	projectHandler        = project.Handler
 	sampleHandler         = sampleproject.Handler
 	siteHandler           = site.Handler
 	templateHandler       = template.Handler
@@ -71,6 +73,7 @@ type handlers struct {
 	*noteHandler
 	*numberingHandler
 	*paymentHandler
+	*projectHandler
 	*sampleHandler
 	*siteHandler
 	*templateHandler
@@ -112,6 +115,17 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		Accounts:  accounts,
 		Journal:   journal,
 	})
+	projects := project.NewService(project.Dependencies{
+		Feed:        a.Feed,
+		Companies:   a.Companies,
+		Sites:       sites,
+		Documents:   documents,
+		TimeEntries: timeEntries,
+		Bills:       bills,
+		Products:    products,
+		Accounts:    accounts,
+		Templates:   templates,
+	})
 
 	return &handlers{
 		authHandler:           auth.NewHandler(a.Auth),
@@ -130,6 +144,7 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		noteHandler:           note.NewHandler(note.NewService(a.Feed, contacts, products, sites)),
 		numberingHandler:      numbering.NewHandler(numbers),
 		paymentHandler:        payment.NewHandler(payments),
+		projectHandler:        project.NewHandler(projects),
 		sampleHandler:         sampleproject.NewHandler(sampleproject.NewService(a.Feed)),
 		siteHandler:           site.NewHandler(sites),
 		statementHandler:      ledgerreport.NewHandler(ledgerreport.NewService(a.Feed, a.Companies, templates)),

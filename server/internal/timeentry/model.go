@@ -49,9 +49,14 @@ func CalculateMinutes(start, end string, breakMin int) (int, error) {
 	return spanMinutes - breakMin, nil
 }
 
-// ConvertToHours returns minutes as unrounded decimal hours.
+// CalculateAmount returns the value of minutes at hourlyRate, rounded to two decimals.
+func CalculateAmount(minutes int, hourlyRate decimal.Decimal) decimal.Decimal {
+	return hourlyRate.Mul(decimal.NewFromInt(int64(minutes))).DivRound(decimal.NewFromInt(minutesPerHour), 2)
+}
+
+// ConvertToHours returns minutes as hours, rounded to two decimals.
 func ConvertToHours(minutes int) decimal.Decimal {
-	return decimal.NewFromInt(int64(minutes)).Div(decimal.NewFromInt(minutesPerHour))
+	return CalculateAmount(minutes, decimal.NewFromInt(1))
 }
 
 // parseMinuteOfDay accepts 24:00, which time.Parse rejects.

@@ -1,0 +1,105 @@
+// Package project compares the revenue of an order or a site with its costs.
+package project
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"corbel/server/internal/apperror"
+	"corbel/server/internal/bill"
+	"corbel/server/internal/catalog"
+	"corbel/server/internal/changefeed"
+	"corbel/server/internal/company"
+	"corbel/server/internal/database"
+	"corbel/server/internal/document"
+	"corbel/server/internal/ledger"
+	"corbel/server/internal/locale"
+	"corbel/server/internal/site"
+	"corbel/server/internal/template"
+	"corbel/server/internal/timeentry"
+)
+
+// Dependencies are the services whose records a project's accounting reads.
+type Dependencies struct {
+	Feed        *changefeed.Feed
+	Companies   *company.Service
+	Sites       *site.Service
+	Documents   *document.Service
+	TimeEntries *timeentry.Service
+	Bills       *bill.Service
+	Products    *catalog.Service
+	Accounts    *ledger.Accounts
+	Templates   *template.Service
+}
+
+// Service calculates and prints project accounting.
+type Service struct {
+	deps Dependencies
+}
+
+// NewService returns the service.
+func NewService(deps Dependencies) *Service { return &Service{deps: deps} }
+
+// Selector names a project by exactly one of its fields.
+type Selector struct {
+	OrderID uuid.UUID
+	SiteID  uuid.UUID
+}
+
+// Calculate returns the accounting of the selected project.
+func (s *Service) Calculate(ctx context.Context, companyID uuid.UUID, selector Selector) (*Accounting, error) {
+	source, err := s.findProject(ctx, companyID, selector)
+	if err != nil {
+		return nil, err
+	}
+	err = database.ReadSnapshot(s.deps.Feed.DB(ctx), func(db *gorm.DB) error {
+		return recordLoader{Dependencies: s.deps, db: db, companyID: companyID}.loadRecords(source)
+	})
+	if err != nil {
+		return nil, err
+	}
+	// The positions of a finalized document never change, so they need not be read in the snapshot.
+	for _, header := range selectCostDocuments(source.documents) {
+		costDocument, err := s.deps.Documents.Get(ctx, companyID, header.ID)
+		if err != nil {
+			return nil, err
+		}
+		source.costItems = append(source.costItems, listCostItems(costDocument.Positions)...)
+	}
+	return calculateAccounting(source), nil
+}
+
+// RenderPDF prints the accounting of the selected project as of today.
+func (s *Service) RenderPDF(ctx context.Context, companyID uuid.UUID, selector Selector) ([]byte, error) {
+	accounting, err := s.Calculate(ctx, companyID, selector)
+	if err != nil {
+		return nil, err
+	}
+	issuer, err := s.deps.Companies.Get(ctx, companyID, companyID)
+	if err != nil {
+		return nil, err
+	}
+	report := reportBuilder{Accounting: accounting, Locale: locale.New(issuer.Locale, issuer.Currency)}.buildReport()
+	report.EndDate = issuer.GetToday(s.deps.Feed.Now())
+	return s.deps.Templates.RenderReportPDF(ctx, companyID, report)
+}
+
+func (s *Service) findProject(ctx context.Context, companyID uuid.UUID, selector Selector) (*project, error) {
+	if (selector.OrderID == uuid.Nil) == (selector.SiteID == uuid.Nil) {
+		return nil, apperror.NewInvalidField("orderId", "Choose either an order or a site.")
+	}
+	if selector.SiteID != uuid.Nil {
+		projectSite, err := s.deps.Sites.Get(ctx, companyID, selector.SiteID)
+		if err != nil {
+			return nil, err
+		}
+		return &project{title: projectSite.Name, siteID: &projectSite.ID}, nil
+	}
+	order, err := s.deps.Documents.Get(ctx, companyID, selector.OrderID)
+	if err != nil {
+		return nil, err
+	}
+	return newOrderProject(order)
+}
