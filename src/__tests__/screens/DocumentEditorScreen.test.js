@@ -27,6 +27,28 @@ const draft = buildStoredDraft({
   ],
 });
 
+/** The first rows hold siblings of the line "Walls" and of its group, which must not re-render. */
+const buildLargeDraft = () => {
+  const kitchen = buildGroup({ text: 'Kitchen', parentId: painting.id });
+  const hall = buildGroup({ text: 'Hall', parentId: painting.id, sort: 1 });
+  const otherLines = Array.from({ length: 1999 }, (_, sort) =>
+    buildLine({
+      text: `Line ${sort}`,
+      sort,
+      parentId: sort === 0 ? kitchen.id : hall.id,
+    }),
+  );
+  return buildStoredDraft({
+    positions: [
+      painting,
+      kitchen,
+      hall,
+      buildLine({ parentId: hall.id }),
+      ...otherLines,
+    ],
+  });
+};
+
 const changeWallsQuantity = async quantity => {
   await pressButton(/^Walls/);
   await fillField('Quantity', quantity);
@@ -50,10 +72,10 @@ describe('DocumentEditorScreen', () => {
     expect(screen.getByText('Net €1,200.00 + VAT €228.00')).toBeOnTheScreen();
   });
 
-  it('re-renders only the changed row and its ancestors', async () => {
+  it('re-renders only the changed row and its ancestors among 2,000 lines', async () => {
     const renderItem = jest.spyOn(positionContent, 'ItemContent');
     const renderGroup = jest.spyOn(positionContent, 'GroupContent');
-    await renderDocument(draft);
+    await renderDocument(buildLargeDraft());
     renderItem.mockClear();
     renderGroup.mockClear();
 
@@ -64,7 +86,9 @@ describe('DocumentEditorScreen', () => {
     ]);
     expect(renderGroup.mock.calls.map(([{ group }]) => group.text)).toEqual([
       'Painting',
+      'Hall',
     ]);
+    expect(screen.getByText(/^Net €2,002,000\.00/)).toBeOnTheScreen();
   });
 
   it('restores a deleted group with its lines on undo', async () => {

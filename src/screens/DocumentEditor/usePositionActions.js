@@ -4,7 +4,11 @@ import { useCopyRows } from '../../components/positions/useCopyRows';
 import { useToast } from '../../context/ToastContext';
 import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
 import { selectClipboard } from '../../features/positions/clipboardSlice';
-import { insertCopies, moveSubtree } from '../../features/positions/placement';
+import {
+  insertCopies,
+  isChildPlacement,
+  moveSubtree,
+} from '../../features/positions/placement';
 import { isGroup } from '../../features/positions/positionKinds';
 import { readClipboard } from '../../features/positions/positionsThunks';
 import {
@@ -20,12 +24,12 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 export const usePositionActions = (
   document,
   { positions, applyChanges, revertEdit },
-  { expandGroups },
+  { collapsedIds, expandGroups },
 ) => {
   const dispatch = useDispatch();
   const { showToast } = useToast();
   const { priceSide } = DOCUMENT_TYPES[document.type];
-  const canPaste = useSelector(selectClipboard) !== null;
+  const clipboard = useSelector(selectClipboard);
   const copyPosition = useCopyRows(positions, priceSide);
   const undoEdit = useAsyncAction(revertEdit);
   const [scrollRequest, setScrollRequest] = useState(null);
@@ -50,7 +54,15 @@ export const usePositionActions = (
 
   const movePosition = useAsyncAction(async (positionId, destination) => {
     const nextPositions = moveSubtree(positions, positionId, destination);
-    if (nextPositions !== positions) {
+    if (nextPositions === positions) {
+      return;
+    }
+    const { anchorId, placement } = destination;
+    if (isChildPlacement(placement) && collapsedIds.has(anchorId)) {
+      const edit = await applyChanges({ positions: nextPositions });
+      const group = positions.find(({ id }) => id === anchorId);
+      showToast(`Moved to ${group.text}`, { onUndo: () => undoEdit(edit) });
+    } else {
       await saveAndReveal(nextPositions, positionId);
     }
   });
@@ -83,7 +95,7 @@ export const usePositionActions = (
 
   return {
     scrollRequest,
-    canPaste,
+    clipboard,
     savePositions,
     insertTree,
     movePosition,

@@ -13,7 +13,11 @@ export const EditorFooter = ({ editor }) => {
   return (
     <Stack gap="sm">
       {!isLongList && <AddButtons editor={editor} />}
-      <SourceChips editor={editor} parentId={findTrailingGroupId(rows)} />
+      <SourceChips
+        editor={editor}
+        parentId={findTrailingGroupId(rows)}
+        treeParentId={null}
+      />
       {showsPrices && hasBreakdown(document) && (
         <Card>
           <TotalsRows document={document} />

@@ -1,10 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { ContactPickerSheet } from '../../../components/contacts/ContactPickerSheet';
-import {
-  FormField,
-  FormSelectField,
-  PickerField,
-} from '../../../components/forms';
+import { ContactField } from '../../../components/contacts/ContactField';
+import { FormField, FormSelectField } from '../../../components/forms';
 import { SiteField } from '../../../components/sites/SiteField';
 import { useCompany } from '../../../features/company/companyHooks';
 import { getContactDefaults } from '../../../features/documents/documentBuilders';
@@ -13,7 +9,6 @@ import {
   DOCUMENT_TYPES,
 } from '../../../features/documents/documentTypes';
 import { useRecord } from '../../../features/records/recordsHooks';
-import { useDisclosure } from '../../../hooks/useDisclosure';
 
 const isPurchaseType = type => DOCUMENT_TYPES[type].priceSide === 'buy';
 
@@ -59,12 +54,11 @@ export const PartyFields = ({ type, isContactLocked }) => {
   const [contactId, siteId] = useWatch({ name: ['contactId', 'siteId'] });
   const contact = useRecord('contact', contactId);
   const site = useRecord('site', siteId);
-  const picker = useDisclosure();
   // A supplier delivers to the sites of any customer.
   const isSupplier =
     isPurchaseType(type) || contact?.roles.includes('supplier');
 
-  const selectContact = selected => {
+  const applyContactDefaults = (_id, selected) => {
     if (selected.id === contactId) {
       return;
     }
@@ -79,19 +73,13 @@ export const PartyFields = ({ type, isContactLocked }) => {
 
   return (
     <>
-      <PickerField
+      <FormField
+        as={ContactField}
+        name="contactId"
         label={isPurchaseType(type) ? 'Supplier' : 'Contact'}
-        text={contact?.name}
-        placeholder="Choose a contact"
-        disabled={isContactLocked}
-        onPress={picker.open}
-      />
-      <ContactPickerSheet
-        visible={picker.visible}
-        selectedId={contactId}
         role={DOCUMENT_TYPES[type].contactRole ?? 'prospect'}
-        onSelect={selectContact}
-        onClose={picker.close}
+        disabled={isContactLocked}
+        onChange={applyContactDefaults}
       />
       <FormField
         as={SiteField}

@@ -1,15 +1,21 @@
 import { Chip, ChipRow } from '../../../components/common';
 import { buildEndDestination } from '../../../features/positions/placement';
 import { buildTextLine } from '../../../features/positions/positionBuilders';
+import { isGroup } from '../../../features/positions/positionKinds';
 
-const listSources = (editor, parentId) => {
-  const { behavior, canPaste, openSheet, editPosition, pastePositions } =
+const listSources = (editor, { parentId, treeParentId }) => {
+  const { behavior, clipboard, openSheet, editPosition, pastePositions } =
     editor;
   return [
-    canPaste && {
+    clipboard && {
       icon: 'content-paste',
       label: 'Paste',
-      onPress: () => pastePositions(buildEndDestination(parentId)),
+      onPress: () =>
+        pastePositions(
+          buildEndDestination(
+            clipboard.positions.some(isGroup) ? treeParentId : parentId,
+          ),
+        ),
     },
     {
       icon: 'notes',
@@ -29,23 +35,30 @@ const listSources = (editor, parentId) => {
     behavior.priceSide !== 'buy' && {
       icon: 'bookmark-border',
       label: 'Sample',
-      onPress: () => openSheet('sample', { parentId }),
+      onPress: () => openSheet('sample', { parentId: treeParentId }),
     },
   ].filter(Boolean);
 };
 
-/** The sources of rows besides the catalog. They add to the end of the group `parentId`. */
-export const SourceChips = ({ editor, parentId, onSelect }) => (
+/** The sources of rows besides the catalog. Lines go to the group `parentId`, whole groups to `treeParentId`. */
+export const SourceChips = ({
+  editor,
+  parentId,
+  treeParentId = parentId,
+  onSelect,
+}) => (
   <ChipRow wrap>
-    {listSources(editor, parentId).map(({ onPress, ...source }) => (
-      <Chip
-        key={source.label}
-        {...source}
-        onPress={() => {
-          onSelect?.();
-          onPress();
-        }}
-      />
-    ))}
+    {listSources(editor, { parentId, treeParentId }).map(
+      ({ onPress, ...source }) => (
+        <Chip
+          key={source.label}
+          {...source}
+          onPress={() => {
+            onSelect?.();
+            onPress();
+          }}
+        />
+      ),
+    )}
   </ChipRow>
 );

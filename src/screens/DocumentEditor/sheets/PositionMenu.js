@@ -83,7 +83,7 @@ export const PositionMenu = ({ editor, position, onClose }) => {
     {
       icon: 'content-paste',
       label: 'Paste below',
-      disabled: !editor.canPaste,
+      disabled: !editor.clipboard,
       onPress: () =>
         editor.pastePositions({ anchorId: position.id, placement: 'after' }),
     },

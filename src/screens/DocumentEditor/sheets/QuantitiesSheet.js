@@ -20,6 +20,9 @@ import { formatCount, joinDetails } from '../../../utils/text';
 import { RoundingNotice } from '../components/RoundingNotice';
 import { useLinePricing } from '../useLinePricing';
 
+// An empty field stands for this quantity, so that typing never has to replace it.
+const DEFAULT_QTY = '1';
+
 const describePrice = (item, format) =>
   joinDetails([
     format.formatUnitPrice(item.unitPrice),
@@ -36,14 +39,15 @@ export const QuantitiesSheet = ({ editor, items, onClose }) => {
   const context = useLinePricing(editor);
   // The quantities as typed, by item ID. The form's own values are rounded on blur.
   const [enteredQuantities, setEnteredQuantities] = useState(() =>
-    Object.fromEntries(items.map(({ id, qty }) => [id, qty])),
+    Object.fromEntries(
+      items.map(({ id, qty }) => [id, qty === DEFAULT_QTY ? '' : qty]),
+    ),
   );
   const form = useForm({ defaultValues: enteredQuantities });
-  const pricedItems = items.map(item =>
-    isDecimal(enteredQuantities[item.id])
-      ? applyQuantity(item, enteredQuantities[item.id], context)
-      : item,
-  );
+  const pricedItems = items.map(item => {
+    const qty = enteredQuantities[item.id];
+    return applyQuantity(item, isDecimal(qty) ? qty : DEFAULT_QTY, context);
+  });
 
   const showRoundedQuantity = ({ id, qty }) => {
     if (isDecimal(enteredQuantities[id])) {
@@ -55,7 +59,7 @@ export const QuantitiesSheet = ({ editor, items, onClose }) => {
     await savePositions(pricedItems);
     onClose();
     const raisedItem = pricedItems.find(
-      ({ id, qty }) => !toDecimal(shownQuantities[id]).eq(qty),
+      ({ id, qty }) => !toDecimal(shownQuantities[id] || DEFAULT_QTY).eq(qty),
     );
     if (raisedItem) {
       showToast(
@@ -96,7 +100,7 @@ export const QuantitiesSheet = ({ editor, items, onClose }) => {
               hideLabel
               name={item.id}
               label={`Quantity of ${item.text}`}
-              required="Enter a quantity."
+              placeholder={DEFAULT_QTY}
               suffix={item.unit}
               autoFocus={index === 0}
               style={styles.quantity}

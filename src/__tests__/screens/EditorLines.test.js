@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+import { buildProduct } from '../../features/catalog/productRules';
+import { buildLine, buildStoredDraft } from '../utils/documentFixtures';
+import {
+  fillField,
+  pressButton,
+  renderDocument,
+} from '../utils/renderDocumentScreens';
+
+const primer = buildProduct({
+  id: 'primer',
+  version: 1,
+  name: 'Primer',
+  sellPrice: '8',
+  sellUnit: 'l',
+  sellMultiple: '5',
+  discountTiers: [{ minQty: '50', percent: '10' }],
+});
+
+const renderPrimerDraft = (lineFields, documentFields) => {
+  const line = buildLine({
+    text: 'Primer',
+    productId: primer.id,
+    qty: '5',
+    unit: 'l',
+    unitPrice: '8',
+    unitCost: '6',
+    ...lineFields,
+  });
+  return renderDocument(
+    buildStoredDraft({ positions: [line], ...documentFields }),
+    { product: [primer] },
+  );
+};
+
+describe('lines in the editor', () => {
+  it('reports a quantity that is raised on saving', async () => {
+    await renderPrimerDraft();
+    await pressButton(/^Primer/);
+
+    await fillField('Quantity', '7');
+    await pressButton('Save');
+
+    expect(screen.getByRole('status')).toHaveTextContent(/10 l/);
+  });
+
+  it('keeps a typed discount when the quantity reaches a tier', async () => {
+    await renderPrimerDraft();
+    await pressButton(/^Primer/);
+
+    await fillField('Discount', '3');
+    await fillField('Quantity', '50');
+
+    expect(screen.getByLabelText('Discount')).toHaveDisplayValue('3');
+  });
+
+  it('offers to keep the old price when a quantity edit changes it', async () => {
+    await renderPrimerDraft({ unitPrice: '7' });
+    await pressButton(/^Primer/);
+    await fillField('Quantity', '10');
+
+    await pressButton('Keep it');
+    await pressButton('Save');
+
+    expect(screen.getByText(/10 l × €7\.00/)).toBeOnTheScreen();
+  });
+
+  it('credits an invoiced line without catalog rules', async () => {
+    await renderPrimerDraft(
+      { unitPrice: '7' },
+      { type: 'creditNote', sourceDocId: 'invoice' },
+    );
+    await pressButton(/^Primer/);
+
+    await fillField('Quantity', '2');
+    await pressButton('Save');
+
+    expect(screen.getByText(/2 l × €7\.00/)).toBeOnTheScreen();
+  });
+
+  it('shows cost and margin only on request', async () => {
+    await renderPrimerDraft();
+    expect(screen.queryByText(/Margin/)).toBeNull();
+
+    await pressButton('More actions');
+    await pressButton('Show cost and margin');
+
+    expect(
+      screen.getAllByText('Cost €30.00 · Margin €10.00 (25%)'),
+    ).toHaveLength(2);
+  });
+
+  it('shows no prices on a delivery note', async () => {
+    await renderPrimerDraft({}, { type: 'deliveryNote' });
+
+    await pressButton(/^Primer/);
+
+    expect(screen.queryByText(/€/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('stores the fault of a repair order', async () => {
+    await renderPrimerDraft({}, { type: 'repairOrder' });
+    await pressButton(/^Fault/);
+
+    await fillField('Fault', 'Gutter leaks');
+    await pressButton('Save');
+
+    expect(screen.getByText('Gutter leaks')).toBeOnTheScreen();
+  });
+});
