@@ -55,6 +55,10 @@ export const TextField = ({
   const handleFocus = event => {
     setIsFocused(true);
     scrollToField();
+    // iOS applies selectTextOnFocus only to the focus() command, not to autoFocus.
+    if (inputProps.selectTextOnFocus && value) {
+      inputRef.current?.setSelection?.(0, value.length);
+    }
     onFocus?.(event);
   };
 
