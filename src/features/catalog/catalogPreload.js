@@ -18,7 +18,7 @@ export const indexProducts =
         return;
       }
     }
-    selectActiveProducts(getState());
+    searchProducts.indexItems(selectActiveProducts(getState()));
   };
 
 /**
