@@ -5,17 +5,15 @@ import {
   selectOpenOffers,
   selectOverdueInvoices,
 } from '../documents/documentsSelectors';
+import { isReadyForReminder } from '../dunning/dunningRules';
+import { selectDunningItems } from '../dunning/dunningSelectors';
+import { sortByDueDate } from '../payments/aging';
 import { selectUnbilledGroups } from '../time/timeSelectors';
 
 const FOLLOW_UP_DAYS = 7;
 export const EXPIRY_NOTICE_DAYS = 3;
 
-const sortByDate = (documents, field) =>
-  [...documents].sort((left, right) =>
-    left[field] < right[field] ? -1 : Number(left[field] > right[field]),
-  );
-
-/** `(state, today)`: open offers that have had no answer for a week or are about to expire; oldest first. */
+/** `(state, today)`: open offers that have had no answer for a week or are about to expire; first to expire first. */
 const selectOffersToFollowUp = createSelector(
   [selectOpenOffers, (_state, today) => today],
   (offers, today) => {
@@ -28,24 +26,31 @@ const selectOffersToFollowUp = createSelector(
         ? Date.parse(sentAt) < firstRecentTimestamp
         : date < firstRecentDate;
     const isExpiring = ({ dueDate }) => dueDate && dueDate <= lastExpiringDate;
-    return sortByDate(
+    return sortByDueDate(
       offers.filter(
         offer => isUnanswered(offer) && (isOld(offer) || isExpiring(offer)),
       ),
-      'date',
     );
   },
 );
 
-const selectSortedOverdueInvoices = createSelector(
-  [selectOverdueInvoices],
-  invoices => sortByDate(invoices, 'dueDate'),
+/** `(state, today)`: overdue invoices, except those whose last reminder is still running. */
+const selectInvoicesToRemind = createSelector(
+  [selectOverdueInvoices, selectDunningItems],
+  (invoices, dunningItems) => {
+    const remindedIds = new Set(
+      dunningItems
+        .filter(item => !isReadyForReminder(item))
+        .map(({ id }) => id),
+    );
+    return sortByDueDate(invoices.filter(({ id }) => !remindedIds.has(id)));
+  },
 );
 
 /** `(state, today)`: for each kind that has any, its items as `{id, kind, subject}`, most urgent first. */
 export const selectAttentionSections = createSelector(
   [
-    selectSortedOverdueInvoices,
+    selectInvoicesToRemind,
     state => selectUnbilledGroups(state),
     selectOffersToFollowUp,
   ],

@@ -7,7 +7,20 @@ import { spacing } from '../../../constants/spacing';
 const TILES = [
   { label: 'Time', icon: 'schedule', route: 'Time' },
   { label: 'Sites', icon: 'home-work', route: 'Sites' },
+  {
+    label: 'Payments',
+    icon: 'payments',
+    route: 'Payments',
+    params: { tab: 'open' },
+  },
+  {
+    label: 'Dunning',
+    icon: 'notifications-active',
+    route: 'Payments',
+    params: { tab: 'dunning' },
+  },
   { label: 'Showroom', icon: 'collections', route: 'Showroom' },
+  { label: 'Sample projects', icon: 'bookmarks', route: 'SampleProjects' },
 ];
 
 export const BusinessGrid = () => {

@@ -29,6 +29,7 @@ const HoursTodayCard = ({ today }) => {
 };
 
 export const HomeCounts = () => {
+  const navigation = useNavigation();
   const today = useToday();
   const openDocumentList = useOpenDocumentList();
   const openOfferCount = useFocusedSelector(
@@ -52,7 +53,7 @@ export const HomeCounts = () => {
         tone="danger"
         value={overdueCount}
         label="Overdue"
-        onPress={() => openDocumentList({ status: 'overdue' })}
+        onPress={() => navigation.navigate('Payments', { tab: 'dunning' })}
       />
       <HoursTodayCard today={today} />
     </Row>

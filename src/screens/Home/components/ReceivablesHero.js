@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { HeroFigure } from '../../../components/cards';
 import { ProgressBar, Text } from '../../../components/common';
@@ -5,14 +6,13 @@ import { spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
 import { selectReceivablesSummary } from '../../../features/documents/documentsSelectors';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
-import { useOpenDocumentList } from '../../../hooks/useOpenDocumentList';
 import { useToday } from '../../../hooks/useToday';
 import { toDecimal } from '../../../utils/decimal';
 
 export const ReceivablesHero = () => {
   const today = useToday();
   const { formatMoney } = useFormat();
-  const openDocumentList = useOpenDocumentList();
+  const navigation = useNavigation();
   const { waitingTotal, overdueTotal, onTimeTotal } = useFocusedSelector(
     state => selectReceivablesSummary(state, today),
   );
@@ -23,7 +23,7 @@ export const ReceivablesHero = () => {
       label="Waiting to be paid"
       value={formatMoney(waitingTotal)}
       caption={hasReceivables ? undefined : 'No unpaid invoices'}
-      onPress={() => openDocumentList({ status: 'unpaid' })}
+      onPress={() => navigation.navigate('Payments', { tab: 'open' })}
     >
       {hasReceivables && (
         <>
