@@ -3,7 +3,18 @@ import { useDialog } from '../../context/DialogContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { signOut } from './authThunks';
 import { useSyncSummary } from '../sync/syncHooks';
+import { getTimerStatus } from '../time/timer';
+import { loadTimer } from '../time/timerThunks';
 import { formatCount } from '../../utils/text';
+
+const ACTIVE_TIMER_CONFIRMATION = {
+  title: 'Your timer isn’t stopped',
+  message:
+    'Signing out now discards its time. Stop it on Home to keep the hours.',
+  confirmLabel: 'Continue anyway',
+  cancelLabel: 'Stay signed in',
+  destructive: true,
+};
 
 const buildConfirmation = mutationCount =>
   mutationCount === 0
@@ -22,13 +33,18 @@ const buildConfirmation = mutationCount =>
         destructive: true,
       };
 
-/** Returns a function that signs out after a confirmation, which warns of pending and rejected mutations. */
+/** Returns a function that signs out after a confirmation, which warns of an active timer and of pending and rejected mutations. */
 export const useSignOut = () => {
   const dispatch = useDispatch();
   const { confirm } = useDialog();
   const { pendingCount, rejectedCount } = useSyncSummary();
 
   return useAsyncAction(async () => {
+    const isTimerActive =
+      getTimerStatus(await dispatch(loadTimer())) !== 'idle';
+    if (isTimerActive && !(await confirm(ACTIVE_TIMER_CONFIRMATION))) {
+      return;
+    }
     if (await confirm(buildConfirmation(pendingCount + rejectedCount))) {
       await dispatch(signOut());
     }
