@@ -1439,7 +1439,7 @@ components:
         grossResult:
           allOf:
             - $ref: '#/components/schemas/Decimal'
-          description: The result before deductions. Defaults to result plus deductions.
+          description: The value of calculation. If both are sent, result is this less deductions. Otherwise this is result plus deductions.
         label:
           $ref: '#/components/schemas/ShortText'
         result:

@@ -125,7 +125,7 @@ components:
         count: { $ref: '#/components/schemas/MeasurementCount' }
         calculation: { $ref: '#/components/schemas/MeasurementCalculation' }
         grossResult:
-          description: The result before deductions. Defaults to result plus deductions.
+          description: The value of calculation. If both are sent, result is this less deductions. Otherwise this is result plus deductions.
           allOf: [{ $ref: '#/components/schemas/Decimal' }]
         deductionRows:
           type: array

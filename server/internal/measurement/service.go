@@ -39,10 +39,10 @@ func (s *Service) prepareMeasurement(tx *changefeed.Tx, measurement, stored *Mea
 	if err := measurement.validate(); err != nil {
 		return err
 	}
-	measurement.normalize()
 	if stored != nil && measurement.hasStaleCalculation(stored) {
 		measurement.Calculation = ""
 	}
+	measurement.normalize()
 	if measurement.SiteID == nil {
 		return nil
 	}

@@ -38,6 +38,13 @@ var resultTypeNames = map[string]translation{
 	"surface":         {"all sides", "Oberfläche"},
 }
 
+// deductionNames translates the labels of the app's presets, and names a row without a label.
+var deductionNames = map[string]translation{
+	"":       {"Deduction", "Abzug"},
+	"Door":   {"Door", "Tür"},
+	"Window": {"Window", "Fenster"},
+}
+
 // section is the table of one unit, since only results of one unit add up.
 type section struct {
 	unit   Unit
@@ -132,7 +139,7 @@ func (b sheetBuilder) buildRows(number int, measurement *Measurement, symbol str
 		if row.IsIgnored {
 			result = b.Translate("not deducted", "übermessen")
 		}
-		label := cmp.Or(row.Label, b.Translate("Deduction", "Abzug"))
+		label := cmp.Or(b.translateName(deductionNames[row.Label]), row.Label)
 		rows = append(rows, newRow(printable.RowItem, "", label, b.formatCalculation(row.Calculation, row.Dims, row.Count), result))
 	}
 	return rows

@@ -50,7 +50,6 @@ func (m *Measurement) normalize() {
 	m.Label = strings.TrimSpace(m.Label)
 	m.Count = cmp.Or(m.Count, 1)
 	m.Unit = cmp.Or(m.Unit, UnitArea)
-	m.Result = decimal.Max(m.Result, decimal.Zero)
 	if len(m.DeductionRows) > 0 {
 		m.Deductions = decimal.Zero
 	}
@@ -62,9 +61,11 @@ func (m *Measurement) normalize() {
 		}
 		m.Deductions = m.Deductions.Add(row.Amount)
 	}
-	if !decimal.Max(m.GrossResult.Sub(m.Deductions), decimal.Zero).Equal(m.Result) {
-		m.GrossResult = m.Result.Add(m.Deductions)
+	if m.Calculation == "" || !m.GrossResult.IsPositive() {
+		m.GrossResult = decimal.Max(m.Result.Add(m.Deductions), decimal.Zero)
 	}
+	// A merge can combine the dimensions of one device with the deductions of another.
+	m.Result = decimal.Max(m.GrossResult.Sub(m.Deductions), decimal.Zero)
 }
 
 // hasStaleCalculation reports whether a client changed the dimensions and sent the formula back as read.

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../context/FormatContext';
-import { useCompany } from '../../features/company/companyHooks';
 import {
   DOOR,
   WINDOW,
@@ -9,11 +7,13 @@ import {
 } from '../../features/measurements/deductions';
 import { UNITS } from '../../features/measurements/units';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { toDecimalOrZero } from '../../utils/decimal';
 import { ListCard, ListRow } from '../cards';
 import { Button, IconButton, Row, SectionHeader, Text } from '../common';
 import { DeductionSheet } from './DeductionSheet';
-import { IgnoredOpeningSheet } from './IgnoredOpeningSheet';
+import {
+  IgnoredOpeningSheet,
+  useIgnoredOpeningDescription,
+} from './IgnoredOpeningSheet';
 import { useMeasurementFormat } from './useMeasurementFormat';
 
 const PRESET_ICONS = new Map([
@@ -45,7 +45,7 @@ const DeductionRow = ({ label, calculated, unit, onPress, onRemove }) => {
       title={title}
       subtitle={
         calculated
-          ? formatFormula(calculated.calculation)
+          ? `${formatFormula(calculated.calculation)} ${calculated.dims.width ? 'm' : UNITS[unit].symbol}`
           : `Has no size in ${UNITS[unit].symbol}`
       }
       amount={
@@ -66,15 +66,12 @@ const DeductionRow = ({ label, calculated, unit, onPress, onRemove }) => {
 };
 
 const IgnoredOpeningRule = () => {
-  const { formatQuantity } = useFormat();
-  const area = toDecimalOrZero(useCompany().ignoredOpeningArea);
+  const description = useIgnoredOpeningDescription();
   const sheet = useDisclosure();
   return (
     <Row gap="sm">
       <Text variant="caption" color="textSecondary" style={styles.rule}>
-        {area.gt(0)
-          ? `Openings up to ${formatQuantity(area, 'm²')} aren’t deducted.`
-          : 'Every opening is deducted.'}
+        {description}
       </Text>
       <Button
         title="Change"

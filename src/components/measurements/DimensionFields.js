@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   MAX_COUNT,
   getDimensionLimit,
@@ -16,27 +17,32 @@ export const DimensionField = ({ dimension, label, ...props }) => (
     positive
     max={getDimensionLimit(dimension)}
     required={`Enter the ${label.toLowerCase()}.`}
-    style={styles.field}
     {...props}
   />
 );
 
-/** Lays out DimensionField `children` in rows, followed by the field for `count`. */
-export const DimensionFields = ({ children }) => (
-  <Row wrap align="flex-start">
-    {children}
-    <FormIntegerField
-      name="count"
-      label="Times"
-      suffix="×"
-      min={1}
-      max={MAX_COUNT}
-      required="Enter 1 or more."
-      style={styles.field}
-    />
-  </Row>
-);
+/** Lays out DimensionField `children` and the field for `count` in even rows. */
+export const DimensionFields = ({ children }) => {
+  const cellStyle = Children.count(children) === 3 ? styles.half : styles.third;
+  return (
+    <Row wrap align="flex-start">
+      {Children.map(children, child => (
+        <View style={cellStyle}>{child}</View>
+      ))}
+      <FormIntegerField
+        name="count"
+        label="Times"
+        suffix="×"
+        min={1}
+        max={MAX_COUNT}
+        required="Enter 1 or more."
+        style={cellStyle}
+      />
+    </Row>
+  );
+};
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: '28%' },
+  half: { flexGrow: 1, flexBasis: '40%' },
+  third: { flexGrow: 1, flexBasis: '28%' },
 });

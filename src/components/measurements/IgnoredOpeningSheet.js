@@ -1,8 +1,18 @@
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
+import { useFormat } from '../../context/FormatContext';
 import { useCompany } from '../../features/company/companyHooks';
 import { saveRecord } from '../../features/records/recordsThunks';
+import { toDecimal } from '../../utils/decimal';
 import { FormDecimalField, FormSheet } from '../forms';
+
+export const useIgnoredOpeningDescription = () => {
+  const { formatQuantity } = useFormat();
+  const { ignoredOpeningArea } = useCompany();
+  return toDecimal(ignoredOpeningArea).gt(0)
+    ? `Openings up to ${formatQuantity(ignoredOpeningArea, 'm²')} aren’t deducted`
+    : 'Every opening is deducted';
+};
 
 export const IgnoredOpeningSheet = ({ onClose }) => {
   const dispatch = useDispatch();
@@ -20,6 +30,7 @@ export const IgnoredOpeningSheet = ({ onClose }) => {
       form={form}
       title="Small openings"
       subtitle="For your whole company"
+      submitLabel="Save size"
       onSubmit={saveSetting}
       onClose={onClose}
     >

@@ -120,7 +120,7 @@ const buildTrapezoid = (
     },
     wall: buildCenteredWall(
       Math.min(base, 0.4 * base + 0.6 * top) * box.scale,
-      box.height * 0.6,
+      box.height * 0.55,
       box.bottom,
     ),
     scale: box.scale,

@@ -25,7 +25,7 @@ const defineRoof = (planArea, fields) => ({
     planArea
       .calculate(dims)
       .div(Math.cos((dims.pitch.toNumber() * Math.PI) / 180)),
-  describe: dims => `${planArea.describe(dims)} ÷ cos ${Number(dims.pitch)}°`,
+  describe: dims => `${planArea.describe(dims)} / cos ${Number(dims.pitch)}°`,
 });
 
 const definePolygonPerimeter = fields => ({
@@ -51,7 +51,7 @@ const triangleArea = {
   unit: 'm2',
   fields: { base: 'Base', height: 'Height' },
   calculate: ({ base, height }) => base.times(height).div(2),
-  describe: ({ base, height }) => `${base} × ${height} ÷ 2`,
+  describe: ({ base, height }) => `${base} × ${height} / 2`,
 };
 
 const circleArea = {
@@ -59,7 +59,7 @@ const circleArea = {
   unit: 'm2',
   fields: { diameter: 'Diameter' },
   calculate: ({ diameter }) => PI.times(diameter.pow(2)).div(4),
-  describe: ({ diameter }) => `π × ${diameter}² ÷ 4`,
+  describe: ({ diameter }) => `π × ${diameter}² / 4`,
 };
 
 const trapezoidArea = {
@@ -67,7 +67,7 @@ const trapezoidArea = {
   unit: 'm2',
   fields: { base: 'Base', top: 'Top', height: 'Height' },
   calculate: ({ base, top, height }) => base.plus(top).div(2).times(height),
-  describe: ({ base, top, height }) => `(${base} + ${top}) ÷ 2 × ${height}`,
+  describe: ({ base, top, height }) => `(${base} + ${top}) / 2 × ${height}`,
 };
 
 const cuboidCeiling = {

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { selectContactDocuments } from '../../features/documents/documentsSelectors';
+import { useRecords } from '../../features/records/recordsHooks';
 import {
   deleteRecord,
   enqueueCommand,
@@ -13,7 +14,7 @@ import { formatCount } from '../../utils/text';
 
 const DELETION_BLOCKED_TITLE = 'This contact can’t be deleted';
 const DELETION_BLOCKED_REASON =
-  'It has finalized documents, which you have to keep.';
+  'It has finalized documents or bills, which you have to keep.';
 
 export const useContactActions = contact => {
   const dispatch = useDispatch();
@@ -25,6 +26,9 @@ export const useContactActions = contact => {
   );
   const hasSites = useSelector(
     state => selectContactSites(state, contact.id).length > 0,
+  );
+  const hasBill = useRecords('bill').some(
+    bill => bill.contactId === contact.id,
   );
 
   const runCommand = (name, payload) =>
@@ -85,7 +89,7 @@ export const useContactActions = contact => {
     document => document.finalizedAt || document.isNumberPending,
   );
   const deleteContact = useAsyncAction(
-    hasFinalDocument ? explainBlockedDeletion : confirmDeletion,
+    hasFinalDocument || hasBill ? explainBlockedDeletion : confirmDeletion,
   );
 
   return { archiveContact, restoreContact, deleteContact };

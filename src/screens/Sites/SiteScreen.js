@@ -15,6 +15,7 @@ import { ActionMenu } from '../../components/modals';
 import { NotesSection } from '../../components/notes/NotesSection';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
+import { SiteTimeSection } from '../../components/time/SiteTimeSection';
 import { useToast } from '../../context/ToastContext';
 import {
   useIsCollectionLoading,
@@ -104,6 +105,7 @@ const SiteOverview = ({ site }) => {
       <SiteMeasurements site={site} onAdd={openCalculator} />
       <SitePhotos site={site} imageSelection={imageSelection} />
       <NotesSection targetType="site" targetId={siteId} />
+      <SiteTimeSection siteId={siteId} />
       <SiteDocuments siteId={siteId} onAdd={newDocumentSheet.open} />
       <NewDocumentSheet
         visible={newDocumentSheet.visible}
