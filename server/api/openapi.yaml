@@ -4324,11 +4324,19 @@ paths:
             items:
               $ref: '#/components/schemas/AccountType'
             type: array
-        - description: Entries with a line in this category, at vatRate if that is given.
+        - description: True selects the postings of manual entries.
           in: query
-          name: taxCategory
+          name: isManual
           schema:
-            $ref: '#/components/schemas/TaxCategory'
+            type: boolean
+        - description: Entries with a line in one of these categories, at vatRate if that is given.
+          explode: false
+          in: query
+          name: taxCategories
+          schema:
+            items:
+              $ref: '#/components/schemas/TaxCategory'
+            type: array
         - in: query
           name: vatRate
           schema:

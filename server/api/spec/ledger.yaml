@@ -94,10 +94,16 @@ paths:
           explode: false
           schema:
             { type: array, items: { $ref: '#/components/schemas/AccountType' } }
-        - name: taxCategory
+        - name: isManual
           in: query
-          description: Entries with a line in this category, at vatRate if that is given.
-          schema: { $ref: '#/components/schemas/TaxCategory' }
+          description: True selects the postings of manual entries.
+          schema: { type: boolean }
+        - name: taxCategories
+          in: query
+          description: Entries with a line in one of these categories, at vatRate if that is given.
+          explode: false
+          schema:
+            { type: array, items: { $ref: '#/components/schemas/TaxCategory' } }
         - name: vatRate
           in: query
           x-go-type-skip-optional-pointer: false

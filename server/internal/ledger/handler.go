@@ -67,15 +67,16 @@ func (h *Handler) DeleteAccount(ctx context.Context, request api.DeleteAccountRe
 func (h *Handler) ListJournalEntries(ctx context.Context, request api.ListJournalEntriesRequestObject) (api.ListJournalEntriesResponseObject, error) {
 	params := request.Params
 	query := EntryQuery{Limit: params.Limit, Cursor: params.Cursor, Filter: EntryFilter{
-		DocumentID:   params.DocumentID,
-		BillID:       params.BillID,
-		StartDate:    params.StartDate,
-		EndDate:      params.EndDate,
-		Search:       params.Search,
-		AccountID:    params.AccountID,
-		AccountTypes: httpapi.ConvertSlice(params.AccountTypes, func(value api.AccountType) AccountType { return AccountType(value) }),
-		TaxCategory:  TaxCategory(params.TaxCategory),
-		VatRate:      params.VatRate,
+		DocumentID:    params.DocumentID,
+		BillID:        params.BillID,
+		StartDate:     params.StartDate,
+		EndDate:       params.EndDate,
+		Search:        params.Search,
+		AccountID:     params.AccountID,
+		AccountTypes:  httpapi.ConvertSlice(params.AccountTypes, func(value api.AccountType) AccountType { return AccountType(value) }),
+		TaxCategories: httpapi.ConvertSlice(params.TaxCategories, func(value api.TaxCategory) TaxCategory { return TaxCategory(value) }),
+		IsManual:      params.IsManual,
+		VatRate:       params.VatRate,
 	}}
 	page, err := h.journal.List(ctx, httpapi.GetCompanyID(ctx), query)
 	if err != nil {

@@ -1,3 +1,4 @@
+import { accountingRoutes } from './accountingRoutes';
 import { catalogRoutes } from './catalogRoutes';
 import { contactRoutes } from './contactRoutes';
 import { documentRoutes } from './documentRoutes';
@@ -9,6 +10,7 @@ import { siteRoutes } from './siteRoutes';
 
 /** The screens that stack above the tabs, by route name. */
 export const stackRoutes = {
+  ...accountingRoutes,
   ...catalogRoutes,
   ...contactRoutes,
   ...documentRoutes,

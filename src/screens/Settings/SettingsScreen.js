@@ -38,6 +38,7 @@ export const SettingsScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('NumberRanges')}
         />
         <CompanySectionRow section="documents" />
+        <CompanySectionRow section="units" />
         <ListRow
           icon="design-services"
           title="Templates"
@@ -52,6 +53,28 @@ export const SettingsScreen = ({ navigation }) => {
         <CompanySectionRow section="tax" />
         <CompanySectionRow section="dunning" />
         <CompanySectionRow section="accounts" />
+        <ListRow
+          icon="list-alt"
+          title="Accounts"
+          subtitle="Add, rename and renumber"
+          chevron
+          onPress={() => navigation.navigate('Accounting', { tab: 'accounts' })}
+        />
+        <ListRow
+          icon="alt-route"
+          title="Account assignment"
+          subtitle="Where each kind of amount is booked"
+          chevron
+          onPress={() => navigation.navigate('AccountAssignments')}
+        />
+        <ListRow
+          icon="start"
+          title="Opening balances"
+          subtitle="What you owned and owed at the start"
+          chevron
+          onPress={() => navigation.navigate('OpeningBalances')}
+        />
+        <CompanySectionRow section="lockDate" />
       </ListCard>
 
       <SectionHeader title="Account" subtle />

@@ -5,7 +5,9 @@ import { bankSection } from './bankSection';
 import { businessSection } from './businessSection';
 import { documentsSection } from './documentsSection';
 import { dunningSection } from './dunningSection';
+import { lockDateSection } from './lockDateSection';
 import { taxSection } from './taxSection';
+import { unitsSection } from './unitsSection';
 
 /**
  * A form for part of the company record, shared by Settings and Company Setup.
@@ -28,7 +30,9 @@ export const COMPANY_SECTIONS = {
   business: businessSection,
   documents: documentsSection,
   dunning: dunningSection,
+  lockDate: lockDateSection,
   tax: taxSection,
+  units: unitsSection,
 };
 
 export const buildCompanyFields = (section, values, company) =>

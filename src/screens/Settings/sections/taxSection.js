@@ -11,7 +11,8 @@ import { joinDetails } from '../../../utils/text';
 import { VatRatesField } from '../components/VatRatesField';
 
 const TaxFields = () => {
-  const { taxIdLabel } = getCountryProfile(useCompany().address.country);
+  const { address, hasPostings } = useCompany();
+  const { taxIdLabel } = getCountryProfile(address.country);
   const isExempt = useWatch({ name: 'isExempt' });
   return (
     <>
@@ -20,6 +21,12 @@ const TaxFields = () => {
         label="Currency"
         options={CURRENCY_OPTIONS}
         searchable
+        disabled={hasPostings}
+        hint={
+          hasPostings
+            ? 'Fixed, because your books already have entries in it.'
+            : undefined
+        }
       />
       <FormTextField name="taxId" label={taxIdLabel} kind="code" />
       <FormSwitchField

@@ -1,0 +1,30 @@
+import { toDecimalString } from '../../utils/decimal';
+import { createId } from '../../utils/ids';
+import { selectRecord } from '../records/recordsSelectors';
+import { saveRecord } from '../records/recordsThunks';
+import { calculateBillTotals } from './billRules';
+
+/** Saves `changes` with the totals that follow from them. */
+export const saveBill = (id, changes) => (dispatch, getState) => {
+  const bill = { ...selectRecord(getState(), 'bill', id), ...changes };
+  return dispatch(
+    saveRecord({
+      entityType: 'bill',
+      id,
+      changes: { ...changes, ...calculateBillTotals(bill) },
+    }),
+  );
+};
+
+export const addBillPayment = (bill, { date, amount, method }) =>
+  saveBill(bill.id, {
+    payments: [
+      ...bill.payments,
+      { id: createId(), date, amount: toDecimalString(amount), method },
+    ],
+  });
+
+export const reverseBillPayment = (bill, paymentId) =>
+  saveBill(bill.id, {
+    payments: bill.payments.filter(payment => payment.id !== paymentId),
+  });
