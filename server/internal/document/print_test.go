@@ -111,3 +111,11 @@ func TestPreviewScalesLaborShareWithFixedPrice(t *testing.T) {
 
 	assert.Contains(t, getPreviewText(workspace, fields{"documentId": draft.ID}), "€642.60")
 }
+
+func TestRepairOrderWithoutLinesPrintsItsFault(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+
+	repairOrder := workspace.CreateFinalDocument(fields{"type": "repairOrder", "fault": "Ceiling is damp", "positions": []fields{}})
+
+	assert.Contains(t, getPreviewText(workspace, fields{"documentId": repairOrder.ID}), "Ceiling is damp")
+}

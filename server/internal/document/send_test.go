@@ -89,3 +89,11 @@ func TestSendRejectsInvalidRecipients(t *testing.T) {
 		workspace.Post(path, fields{"recipients": recipients}).RequireFieldError("recipients")
 	}
 }
+
+func TestGetMailTextReturnsTheStandardSubject(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+
+	text := testserver.Decode[api.MailText](workspace.Get(getPath(workspace.CreateFinalDocument(nil)) + "/mail-text"))
+
+	assert.Equal(t, "Invoice INV-0001 from Northfield Painting", text.Subject)
+}
