@@ -15,8 +15,8 @@ func TestPartialCreditLowersTheBalanceOfItsInvoice(t *testing.T) {
 
 	creditNote := workspace.CreateFinalDocument(buildFollowUp("creditNote", invoice, "100"))
 
-	assert.Equal(t, "final 1071.00", workspace.FormatState(invoice))
-	assert.Equal(t, "final 0.00", workspace.FormatState(creditNote))
+	assert.Equal(t, "final, balance 1071", workspace.FormatState(invoice))
+	assert.Equal(t, "final, balance 0", workspace.FormatState(creditNote))
 }
 
 func TestFullCreditCancelsItsInvoiceAndLeavesPaymentsAsCredit(t *testing.T) {
@@ -26,7 +26,7 @@ func TestFullCreditCancelsItsInvoiceAndLeavesPaymentsAsCredit(t *testing.T) {
 
 	workspace.CreateFinalDocument(buildFollowUp("creditNote", invoice, "1000"))
 
-	assert.Equal(t, "cancelled -500.00", workspace.FormatState(invoice))
+	assert.Equal(t, "cancelled, balance -500", workspace.FormatState(invoice))
 }
 
 func TestFullCreditWaivesUnpaidFees(t *testing.T) {
@@ -37,7 +37,7 @@ func TestFullCreditWaivesUnpaidFees(t *testing.T) {
 
 	creditNote := workspace.CreateFinalDocument(buildFollowUp("creditNote", invoice, "1000"))
 
-	assert.Equal(t, "cancelled 0.00", workspace.FormatState(invoice))
+	assert.Equal(t, "cancelled, balance 0", workspace.FormatState(invoice))
 	assert.Empty(t, sumPostings(workspace, invoice, reminder, creditNote))
 }
 
@@ -60,7 +60,7 @@ func TestCancellationReversesWhatEarlierCreditsLeft(t *testing.T) {
 
 	cancellation := workspace.CreateFinalDocument(fields{"type": "creditNote", "sourceDocId": invoice.ID, "isCancellation": true})
 
-	assert.Equal(t, "cancelled 0.00", workspace.FormatState(invoice))
+	assert.Equal(t, "cancelled, balance 0", workspace.FormatState(invoice))
 	assert.Empty(t, sumPostings(workspace, invoice, partialCredit, cancellation))
 }
 
@@ -69,7 +69,7 @@ func TestCreditNoteWithoutSourceIsAnOpenItem(t *testing.T) {
 
 	creditNote := workspace.CreateFinalDocument(fields{"type": "creditNote"})
 
-	assert.Equal(t, "final -1190.00", workspace.FormatState(creditNote))
+	assert.Equal(t, "final, balance -1190", workspace.FormatState(creditNote))
 	assert.Empty(t, sumPostings(workspace, creditNote, workspace.CreateFinalDocument(nil)))
 }
 

@@ -41,7 +41,7 @@ func TestPutDocumentStoresEveryPositionField(t *testing.T) {
 		"productId": productID, "productNumber": "B-1", "productKind": "bundle", "qty": "2", "unit": "m²", "unitPrice": "15",
 		"discountPct": "0", "vatRate": "0", "isOptional": true, "isPriceManual": true, "isDiscountManual": true,
 		"unitCost": "9", "unitLaborPrice": "10", "timeEntryIds": []any{workspace.CreateTimeEntry(nil).ID.String()}, "lineNet": "30",
-"itemNumber": "01.0010", "sourcePositionId": uuid.NewString(),
+		"itemNumber": "01.0010", "sourcePositionId": uuid.NewString(),
 		"components": []any{fields{
 			"productId": productID, "productNumber": "M-1", "productKind": "material", "name": "Paint", "unit": "l",
 			"qtyPerUnit": "0.25", "unitPrice": "20", "unitCost": "12",

@@ -4,14 +4,21 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
+	"corbel/server/api"
 	"corbel/server/internal/testrecords"
+	"corbel/server/internal/testserver"
 )
+
+func createSite(workspace *testrecords.Workspace) api.Site {
+	return testserver.Decode[api.Site](workspace.Put("/sites/"+uuid.NewString(), fields{"version": 0, "name": "Boathouse"}))
+}
 
 func TestPutDocumentRejectsSiteOfAnotherCompany(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
-	foreignSite := testrecords.NewWorkspace(workspace.Server).CreateSite(nil)
+	foreignSite := createSite(testrecords.NewWorkspace(workspace.Server))
 
 	workspace.PutDraft(fields{"siteId": foreignSite.ID}).RequireFieldError("siteId")
 }
@@ -19,14 +26,14 @@ func TestPutDocumentRejectsSiteOfAnotherCompany(t *testing.T) {
 func TestDocumentPrintsItsSite(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 
-	invoice := workspace.CreateFinalDocument(fields{"siteId": workspace.CreateSite(fields{"name": "Boathouse"}).ID})
+	invoice := workspace.CreateFinalDocument(fields{"siteId": createSite(workspace).ID})
 
 	assert.Contains(t, getPreviewText(workspace, fields{"documentId": invoice.ID}), "Site: Boathouse")
 }
 
 func TestDeleteRejectsSiteOfFinalDocument(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
-	site := workspace.CreateSite(nil)
+	site := createSite(workspace)
 	workspace.CreateFinalDocument(fields{"siteId": site.ID})
 
 	workspace.DeleteRecord("/sites/" + site.ID.String()).RequireStatus(http.StatusConflict)

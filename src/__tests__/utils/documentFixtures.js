@@ -1,5 +1,6 @@
 import { buildContact } from '../../features/contacts/contactRules';
 import { deriveChanges } from '../../features/documents/balance';
+import { calculateDeductionFields } from '../../features/documents/deductions';
 import {
   buildDocument,
   calculateSummaryFields,
@@ -49,3 +50,17 @@ export const buildFinalOffer = fields =>
 
 export const buildFinalInvoice = fields =>
   buildFinalOffer({ type: 'invoice', number: 'INV-0001', ...fields });
+
+/** A final document made from `source`, with the deductions that `documents` give it. */
+export const buildFollowUp = (source, fields, documents = []) => {
+  const document = buildStoredDraft({
+    sourceDocId: source.id,
+    orderId: source.type === 'order' ? source.id : source.orderId,
+    ...fields,
+    finalizedAt: TIMESTAMP,
+  });
+  return {
+    ...document,
+    ...deriveChanges(document, calculateDeductionFields(document, documents)),
+  };
+};

@@ -29,7 +29,7 @@ export const LinkedDocumentRow = ({ document, relation }) => {
   ) : (
     <ListRow
       icon={icon}
-      title={label}
+      title={type === 'reminder' ? `${label} ${document.dunningLevel}` : label}
       subtitle={joinDetails([number, formatShortDate(date)])}
       amount={amount}
       badge={badge}

@@ -10,6 +10,9 @@ export const useDocumentAmount = document => {
   const grossTotal = useSelector(
     state => (selectDocument(state, document.id) ?? document).grossTotal,
   );
+  if (document.type === 'reminder' && Number(grossTotal) > 0) {
+    return `${formatMoney(grossTotal)} fee`;
+  }
   if (!DOCUMENT_TYPES[document.type].priceSide) {
     return undefined;
   }

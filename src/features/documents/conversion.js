@@ -1,6 +1,6 @@
 import { roundAmount, toDecimal, toDecimalString } from '../../utils/decimal';
 import { isOptionalItem } from '../positions/positionKinds';
-import { clonePositions } from '../positions/positionTree';
+import { clonePositions, omitDocumentLinks } from '../positions/positionTree';
 import { buildDocument } from './documentBuilders';
 import { DOCUMENT_TYPES } from './documentTypes';
 import { calculateTotals } from './totals';
@@ -32,11 +32,7 @@ export const buildCopy = (source, { date }) =>
     closingText: source.closingText,
     fault: source.fault,
     workDone: source.workDone,
-    positions: clonePositions(
-      source.positions.map(
-        ({ timeEntryIds, sourcePositionId, ...position }) => position,
-      ),
-    ),
+    positions: clonePositions(source.positions.map(omitDocumentLinks)),
   });
 
 const raiseFixedPrice = (source, addedItems) => {

@@ -1,16 +1,23 @@
 import { getToday } from '../../utils/dates';
 import { toDecimal, toDecimalString } from '../../utils/decimal';
-import { loadDocumentPositions } from '../records/recordsThunks';
+import { buildPricingContext } from '../catalog/pricingSelectors';
+import { selectCompany } from '../company/companySelectors';
+import { convertToSalesItem } from '../positions/itemPricing';
+import {
+  loadCollection,
+  loadDocumentPositions,
+} from '../records/recordsThunks';
 import { buildPurchaseOrders } from './billOfMaterials';
 import { buildConversion, scaleFixedPrice } from './conversion';
 import { isCancelled } from './deductions';
+import { getContactDefaults } from './documentBuilders';
 import { selectJobDocuments } from './documentsSelectors';
 import { isEditable } from './documentStatus';
 import { insertDraft, loadDocument } from './documentsThunks';
 
-/** Resolves to the ID of the new draft. `changes` replace inherited fields. */
+/** Resolves to the ID of the new draft. */
 export const convertDocument =
-  ({ documentId, type, acceptedItemIds, changes }) =>
+  ({ documentId, type, acceptedItemIds }) =>
   async dispatch => {
     const source = await dispatch(loadDocument(documentId));
     const draft = buildConversion(source, {
@@ -23,7 +30,33 @@ export const convertDocument =
       const order = await dispatch(loadDocument(source.orderId));
       draft.fixedPrice = scaleFixedPrice(order, draft.positions);
     }
-    return dispatch(insertDraft({ ...draft, ...changes }));
+    return dispatch(insertDraft(draft));
+  };
+
+/** Bills a supplier's delivery note to `customer`, who must not see its purchase prices. */
+export const invoiceSupplierDelivery =
+  ({ documentId, customer }) =>
+  async (dispatch, getState) => {
+    await dispatch(loadCollection('product'));
+    await dispatch(loadCollection('priceList'));
+    const source = await dispatch(loadDocument(documentId));
+    const context = buildPricingContext(getState(), customer.id);
+    const draft = buildConversion(source, {
+      type: 'invoice',
+      date: getToday(),
+    });
+    return dispatch(
+      insertDraft({
+        ...draft,
+        ...getContactDefaults(customer, selectCompany(getState())),
+        fixedPrice: null,
+        positions: draft.positions.map(position =>
+          position.kind === 'item'
+            ? convertToSalesItem(position, context)
+            : position,
+        ),
+      }),
+    );
   };
 
 /** Stores one draft for each supplier of `rows`, and resolves to their IDs. */

@@ -16,14 +16,17 @@ const compareNewestFirst = (left, right) =>
  * Lists what happened to a document, newest first. Finalization and the sources
  * always come last, even if a payment is dated before them.
  *
- * @returns {{kind: 'payment' | 'delivery' | 'signature' | 'followUp' | 'finalization' | 'source', record: object, date: string}[]}
+ * @returns {{kind: 'settlement' | 'delivery' | 'signature' | 'followUp' | 'finalization' | 'source', record: object, date: string}[]}
  */
-export const buildHistory = ({ document, documents, signatures, payments }) =>
+export const buildHistory = ({
+  document,
+  documents,
+  signatures,
+  settlementEvents,
+}) =>
   [
     ...[
-      ...payments.map(payment =>
-        buildEvent('payment', payment, payment.date, payment.createdAt),
-      ),
+      ...settlementEvents,
       ...signatures.map(signature =>
         buildEvent(
           'signature',

@@ -14,7 +14,7 @@ const compareCreatedAtDescending = (left, right) =>
   Date.parse(right.createdAt) - Date.parse(left.createdAt);
 
 // Dates are sorted without a comparator, since calling one dominates a sort on Hermes.
-const sortNewestFirst = documents => {
+export const sortNewestFirst = documents => {
   const documentsByDate = {};
   for (const document of documents) {
     documentsByDate[document.date] ??= [];
@@ -80,7 +80,7 @@ export const selectOverdueInvoices = createSelector(
   },
 );
 
-const sumBalances = documents =>
+export const sumBalances = documents =>
   sumDecimals(documents.map(({ balance }) => balance));
 
 /** `(state, today)` */

@@ -14,8 +14,10 @@ import { BillOfQuantitiesMenu } from '../../components/documents/BillOfQuantitie
 import { SendSheet } from '../../components/documents/SendSheet';
 import { TotalsRows } from '../../components/documents/TotalsRows';
 import { ActionMenu } from '../../components/modals';
+import { useReceivableActions } from '../../components/payments/useReceivableActions';
 import { PositionList } from '../../components/positions/PositionList';
 import { useCollapsedGroups } from '../../components/positions/useCollapsedGroups';
+import { useCopyRows } from '../../components/positions/useCopyRows';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { useJobDocuments } from '../../features/documents/documentsHooks';
 import {
@@ -29,7 +31,6 @@ import {
   useRecord,
 } from '../../features/records/recordsHooks';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { RecordPaymentSheet } from '../Payments/components/RecordPaymentSheet';
 import { ConvertMenu } from './components/ConvertMenu';
 import { ConvertSheet } from './components/ConvertSheet';
 import { DetailsCard } from './components/DetailsCard';
@@ -45,7 +46,6 @@ const DETAIL_SHEETS = {
   billOfQuantities: BillOfQuantitiesMenu,
   conversionQuestions: ConvertSheet,
   convert: ConvertMenu,
-  payment: RecordPaymentSheet,
   send: SendSheet,
 };
 
@@ -58,11 +58,13 @@ export const DocumentDetailScreen = ({ document }) => {
   const documents = useJobDocuments(document.id);
   const [sheet, setSheet] = useState(null);
   const openSheet = (name, props) => setSheet({ name, props });
+  const receivable = useReceivableActions(document);
   const { primaryAction, shareAction, quickActions, menuActions } =
-    useDetailActions(document, { documents, openSheet });
+    useDetailActions(document, { documents, receivable, openSheet });
   const ActiveSheet = DETAIL_SHEETS[sheet?.name];
   const { priceSide, hasRepairDetails } = DOCUMENT_TYPES[document.type];
-  const hasLines = !positions || positions.length > 0;
+  const copyRows = useCopyRows(positions, priceSide);
+  const hasLines = document.itemCount > 0 || rows.length > 0;
   const title = getDocumentTitle(document);
 
   return (
@@ -106,6 +108,7 @@ export const DocumentDetailScreen = ({ document }) => {
     >
       <PositionList
         rows={rows}
+        onCopy={copyRows}
         showsPrices={Boolean(priceSide)}
         collapsedGroups={collapsedGroups}
         header={
@@ -125,7 +128,7 @@ export const DocumentDetailScreen = ({ document }) => {
             {hasLines && <SectionHeader title="Lines" />}
           </Stack>
         }
-        empty={positions ? null : <ListSkeleton />}
+        empty={hasLines ? <ListSkeleton /> : null}
         footer={<DetailsCard document={document} contact={contact} />}
       />
       <ActionMenu
@@ -134,6 +137,7 @@ export const DocumentDetailScreen = ({ document }) => {
         actions={menuActions}
         onClose={menu.close}
       />
+      {receivable.sheets}
       {ActiveSheet && (
         <ActiveSheet
           {...sheet.props}

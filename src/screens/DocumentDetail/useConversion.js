@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { convertDocument } from '../../features/documents/conversionThunks';
+import {
+  convertDocument,
+  invoiceSupplierDelivery,
+} from '../../features/documents/conversionThunks';
 import { isOptionalItem } from '../../features/positions/positionKinds';
 import {
   useDocumentPositions,
@@ -19,8 +22,9 @@ export const useConversion = document => {
   const needsCustomer = source?.type === 'purchaseOrder';
 
   const openConversion = useAsyncAction(async options => {
+    const convert = needsCustomer ? invoiceSupplierDelivery : convertDocument;
     const documentId = await dispatch(
-      convertDocument({ documentId: document.id, ...options }),
+      convert({ documentId: document.id, ...options }),
     );
     navigation.push('Document', { documentId });
   });

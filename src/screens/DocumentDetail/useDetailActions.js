@@ -1,5 +1,5 @@
 import { useDocumentActions } from '../../components/documents/useDocumentActions';
-import { acceptsPayments } from '../../features/documents/balance';
+import { useSaveAsSample } from '../../components/samples/useSaveAsSample';
 import {
   DOCUMENT_TYPES,
   getTypeNoun,
@@ -15,21 +15,16 @@ const getConvertLabel = type =>
     : `Convert to ${DOCUMENT_TYPES[type].conversionTargets.map(getTypeNoun).join(' or ')}`;
 
 /** Distributes the actions of a locked document over the bottom bar, the quick actions and the menu. */
-export const useDetailActions = (document, { documents, openSheet }) => {
+export const useDetailActions = (
+  document,
+  { documents, receivable, openSheet },
+) => {
   const { preview, share, copy, archive, openContact } =
     useDocumentActions(document);
   const flow = useFlowActions(document, { documents, openSheet });
+  const saveAsSample = useSaveAsSample(document);
   const { type } = document;
   const disabled = !document.finalizedAt;
-  const recordPayment = acceptsPayments(document) && {
-    icon: 'payments',
-    label: 'Record payment',
-    onPress: () => openSheet('payment'),
-  };
-  const receivable = {
-    primaryAction: Number(document.balance) > 0 ? recordPayment : undefined,
-    menuActions: [recordPayment],
-  };
 
   if (document.isOpening) {
     return {
@@ -75,6 +70,7 @@ export const useDetailActions = (document, { documents, openSheet }) => {
       flow.quantities,
       openContact,
       copyAction,
+      saveAsSample,
       archive,
     ],
   };

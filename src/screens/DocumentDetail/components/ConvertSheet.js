@@ -4,9 +4,7 @@ import { ContactPickerSheet } from '../../../components/contacts/ContactPickerSh
 import { PickerField, SwitchField } from '../../../components/forms';
 import { Sheet } from '../../../components/modals';
 import { useFormat } from '../../../context/FormatContext';
-import { useCompany } from '../../../features/company/companyHooks';
 import { findDuplicateWarning } from '../../../features/documents/billingChecks';
-import { getContactDefaults } from '../../../features/documents/documentBuilders';
 import { useJobDocuments } from '../../../features/documents/documentsHooks';
 import {
   getDocumentTitle,
@@ -49,7 +47,7 @@ const CustomerField = ({ customer, onChange }) => {
         label="Customer"
         text={customer?.name}
         placeholder="Choose who pays"
-        hint="These lines carry your purchase prices. Add your markup in the draft."
+        hint="This delivery came from a supplier. The invoice uses your sales prices and units."
         onPress={picker.open}
       />
       <ContactPickerSheet
@@ -63,7 +61,6 @@ const CustomerField = ({ customer, onChange }) => {
 };
 
 export const ConvertSheet = ({ document, type, onClose }) => {
-  const company = useCompany();
   const documents = useJobDocuments(document.id);
   const order = useRecord('document', document.orderId);
   const { optionalItems, needsCustomer, openConversion } =
@@ -76,11 +73,7 @@ export const ConvertSheet = ({ document, type, onClose }) => {
 
   const submitAnswers = () => {
     onClose();
-    openConversion({
-      type,
-      acceptedItemIds,
-      changes: needsCustomer ? getContactDefaults(customer, company) : {},
-    });
+    openConversion({ type, acceptedItemIds, customer });
   };
 
   return (

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { ListCard, ListRow } from '../../../components/cards';
 import { SectionHeader } from '../../../components/common';
 import { LinkedDocumentRow } from '../../../components/documents/LinkedDocumentRow';
+import { SettlementRow } from '../../../components/payments/SettlementRow';
+import { useSettlementEvents } from '../../../components/payments/useSettlementEvents';
 import { useFormat } from '../../../context/FormatContext';
 import { buildHistory } from '../../../features/documents/documentHistory';
 import { useSignatures } from '../../../features/documents/documentsHooks';
-import { useDocumentPayments } from '../../../features/payments/paymentsHooks';
 import { useSyncState } from '../../../features/records/recordsHooks';
 import { joinDetails } from '../../../utils/text';
-import { PaymentRow } from '../../Payments/components/PaymentRow';
 
 const DELIVERY_ROW_PROPS = {
   queued: { icon: 'schedule-send', tone: 'info', title: 'Sending by e-mail' },
@@ -43,8 +43,8 @@ const SignatureRow = ({ signature }) => {
 const HistoryRow = ({ event: { kind, record, date } }) => {
   const { formatShortDate } = useFormat();
   switch (kind) {
-    case 'payment':
-      return <PaymentRow payment={record} />;
+    case 'settlement':
+      return <SettlementRow settlement={record} />;
     case 'delivery':
       return (
         <ListRow
@@ -72,8 +72,13 @@ const HistoryRow = ({ event: { kind, record, date } }) => {
 
 export const HistorySection = ({ document, documents }) => {
   const signatures = useSignatures(document.id);
-  const payments = useDocumentPayments(document.id);
-  const events = buildHistory({ document, documents, signatures, payments });
+  const settlementEvents = useSettlementEvents(document.id);
+  const events = buildHistory({
+    document,
+    documents,
+    signatures,
+    settlementEvents,
+  });
 
   if (events.length === 0) {
     return null;

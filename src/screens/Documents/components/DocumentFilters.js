@@ -1,6 +1,6 @@
 import { ChipRow, FilterChip } from '../../../components/common';
 import { ContactPickerSheet } from '../../../components/contacts/ContactPickerSheet';
-import { PickerSheet } from '../../../components/modals';
+import { OptionFilter } from '../../../components/modals/OptionFilter';
 import {
   STATUS_FILTER_OPTIONS,
   selectTypeFilterOptions,
@@ -8,36 +8,6 @@ import {
 import { useRecord } from '../../../features/records/recordsHooks';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
-
-const OptionFilter = ({
-  label,
-  clearLabel,
-  options,
-  value = null,
-  onChange,
-}) => {
-  const picker = useDisclosure();
-  return (
-    <>
-      <FilterChip
-        label={label}
-        value={options.find(option => option.value === value)?.label}
-        onPress={picker.open}
-        onClear={() => onChange(null)}
-      />
-      <PickerSheet
-        visible={picker.visible}
-        title={label}
-        searchable={false}
-        options={options}
-        value={value}
-        clearLabel={clearLabel}
-        onChange={onChange}
-        onClose={picker.close}
-      />
-    </>
-  );
-};
 
 const ContactFilter = ({ contactId, onChange }) => {
   const picker = useDisclosure();
@@ -67,6 +37,7 @@ export const DocumentFilters = ({ filter, onChange }) => {
       <OptionFilter
         label="Type"
         clearLabel="All types"
+        searchable={false}
         options={typeOptions}
         value={filter.type}
         onChange={type => onChange({ type })}
@@ -75,6 +46,7 @@ export const DocumentFilters = ({ filter, onChange }) => {
         <OptionFilter
           label="Status"
           clearLabel="Any status"
+          searchable={false}
           options={STATUS_FILTER_OPTIONS}
           value={filter.status}
           onChange={status => onChange({ status })}
