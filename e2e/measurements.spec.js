@@ -1,0 +1,88 @@
+import { createMeasurement, createSite } from '../dev/api/siteBuilders';
+import { createContact, createDocument, expect, test } from './support';
+import { openDocumentsTab, pressButton } from './support/documentSteps';
+import { fillField, openSite } from './support/siteSteps';
+
+const openCalculatorOfLine = async ({ page, device, api }, site) => {
+  const contact = await createContact(api, { name: 'Harbour Dental' });
+  const draft = await createDocument(api, {
+    type: 'offer',
+    contactId: contact.id,
+    siteId: site?.id,
+  });
+  await device.signIn();
+  await openDocumentsTab(page);
+  await pressButton(page, /Harbour Dental/);
+  await page.getByText('Paint walls').click();
+  await pressButton(page, 'Measure');
+  return draft;
+};
+
+const getQuantity = async (api, draft) =>
+  (await api.get(`/documents/${draft.id}`)).positions[0].qty;
+
+test('5 × 3 m less 2 m² becomes a quantity of 13 m²', async ({
+  page,
+  device,
+  api,
+}) => {
+  const draft = await openCalculatorOfLine({ page, device, api });
+
+  await fillField(page, 'Width', '5');
+  await fillField(page, 'Height', '3');
+  await pressButton(page, 'Deduct other');
+  await page
+    .getByRole('dialog', { name: 'Deduction' })
+    .getByRole('radio', { name: 'Area' })
+    .click();
+  await fillField(page, 'Area', '2');
+  await pressButton(page, 'Add deduction');
+  await expect(page.getByText('13.00 m²')).toBeVisible();
+  await pressButton(page, 'Use as quantity');
+  await pressButton(page, /^Save/);
+
+  await expect.poll(() => getQuantity(api, draft)).toBe('13');
+});
+
+test('saved measurements add up to a quantity', async ({
+  page,
+  device,
+  api,
+}) => {
+  const site = await createSite(api);
+  for (const label of ['North wall', 'East wall', 'South wall']) {
+    await createMeasurement(api, site, { label });
+  }
+  const draft = await openCalculatorOfLine({ page, device, api }, site);
+
+  await page.getByRole('radio', { name: 'Saved' }).click();
+  await page.getByRole('checkbox', { name: 'North wall' }).click();
+  await page.getByRole('checkbox', { name: 'South wall' }).click();
+  await pressButton(page, 'Use as quantity');
+  await pressButton(page, /^Save/);
+
+  await expect.poll(() => getQuantity(api, draft)).toBe('30');
+});
+
+test('a measurement saved to a site is shared as a sheet', async ({
+  page,
+  device,
+  api,
+}) => {
+  const site = await createSite(api);
+  await device.signIn();
+  await openSite(page, site);
+  await pressButton(page, 'Measure');
+  await fillField(page, 'Width', '5');
+  await fillField(page, 'Height', '3');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('15.00 m² saved')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  const sheet = await device.receiveSharedFile(
+    page.getByRole('button', { name: 'Print sheet' }),
+  );
+
+  expect(sheet.name).toBe('Measurements Mill Lane 14.pdf');
+  expect(sheet.content.subarray(0, 5).toString()).toBe('%PDF-');
+});
