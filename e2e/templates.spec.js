@@ -42,7 +42,7 @@ const addTextBlock = async (page, text) => {
 };
 
 const previewDocument = async (page, { number }) => {
-  await pressButton(page, 'Preview another document');
+  await pressButton(page, /^Preview with:/);
   await pressButton(page, new RegExp(`^${number},`));
   await expect(getFirstPage(page)).toContainText(number);
 };

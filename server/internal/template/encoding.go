@@ -49,7 +49,7 @@ func describeType(docType string, issuer printable.Company) api.TemplateTypeDesc
 		Header:   template.Header,
 		Blocks:   template.Blocks,
 		Footer:   template.Footer,
-		Fields:   encodeFields(sample.BuildScope(docType, issuer)),
+		Fields:   encodeFields(sample.BuildCatalogScope(docType, issuer)),
 	}
 }
 

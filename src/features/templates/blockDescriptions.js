@@ -65,15 +65,21 @@ export const summarizeBlock = (block, fields, format) =>
     BLOCK_TYPES[block.type].description
   ).slice(0, MAX_SUMMARY_LENGTH);
 
-/** Names a slot by its path, such as "Page › Warranty (otherwise)". */
-export const describeLocation = (design, { parentId, slotKey }) => {
+/** Returns the names of the slots from the section down to the given one. */
+export const listSlotNames = (design, { parentId, slotKey }) => {
   if (!parentId) {
-    return SECTION_LABELS[slotKey];
+    return [SECTION_LABELS[slotKey]];
   }
   const { block, location } = findEntry(design, parentId);
   const suffix = slotKey === 'elseBlocks' ? ' (otherwise)' : '';
-  return `${describeLocation(design, location)} › ${getBlockTitle(block)}${suffix}`;
+  return [...listSlotNames(design, location), getBlockTitle(block) + suffix];
 };
+
+export const joinSlotNames = names => names.join(' › ');
+
+/** Such as "Page › Warranty (otherwise)". */
+export const describeLocation = (design, location) =>
+  joinSlotNames(listSlotNames(design, location));
 
 /** Returns the badge for a warning in or at `block`, or else for the outcome of a condition. */
 export const getBlockBadge = (block, { warnings, conditions }) => {

@@ -52,11 +52,11 @@ const listRows = (parent, slotLabels, depth, isExpanded) =>
 export const buildOutline = (design, isExpanded) =>
   listRows(design, SECTION_LABELS, 0, isExpanded);
 
-/** Lists the heading rows of all slots that can take the block, which excludes its own. */
+/** Lists the heading rows of all slots that can take the block, outermost first. */
 export const listDestinations = (design, blockId) =>
-  buildOutline(removeBlock(design, blockId), () => true).filter(
-    row => !row.block,
-  );
+  buildOutline(removeBlock(design, blockId), () => true)
+    .filter(row => !row.block)
+    .sort((a, b) => a.depth - b.depth);
 
 /**
  * Finds where the block `blockId` drops when the pointer is at `fraction` of `rows[rowIndex]`.

@@ -65,14 +65,14 @@ export const BLOCK_TYPES = {
     label: 'Signature',
     icon: 'draw',
     description: 'The customer’s signature, or a line for it',
-    styleKeys: ['align'],
+    styleKeys: ['width', 'align'],
     isDocumentOnly: true,
   },
   paymentQr: {
     label: 'Payment code',
     icon: 'qr-code-2',
     description: 'A QR code for banking apps',
-    styleKeys: ['align'],
+    styleKeys: ['width', 'align'],
     isDocumentOnly: true,
   },
   box: {

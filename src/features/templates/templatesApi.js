@@ -1,4 +1,4 @@
-import { REVISION_TAG, api } from '../../store/api';
+import { api } from '../../store/api';
 
 const templatesApi = api.injectEndpoints({
   endpoints: builder => ({
@@ -15,7 +15,6 @@ const templatesApi = api.injectEndpoints({
         storageKey: `templatePreview/${target.docType}/${target.dunningLevel ?? target.templateId ?? 'default'}`,
       }),
       keepUnusedDataFor: 0,
-      providesTags: [REVISION_TAG],
     }),
   }),
 });

@@ -1,5 +1,7 @@
+import { useSelector } from 'react-redux';
 import { useCompany } from '../company/companyHooks';
-import { useIsOnline, useSyncSummary } from '../sync/syncHooks';
+import { useIsOnline } from '../sync/syncHooks';
+import { selectSyncSummary } from '../sync/syncSelectors';
 import {
   useGetTemplatePreviewQuery,
   useGetTemplateTypesQuery,
@@ -20,7 +22,9 @@ export const useTypeDescriptions = () => {
 export const useTemplatePreview = (target, design, documentId) => {
   const isOnline = useIsOnline();
   // A new image prints only after its upload has left the outbox.
-  const isOutboxEmpty = useSyncSummary().pendingCount === 0;
+  const isOutboxEmpty = useSelector(
+    state => selectSyncSummary(state).pendingCount === 0,
+  );
   const { data, error, isFetching, refetch } = useGetTemplatePreviewQuery(
     { target, design, documentId, isOnline, isOutboxEmpty },
     { refetchOnMountOrArgChange: true },

@@ -20,9 +20,8 @@ export const usePreviewDocument = docType => {
       )?.id,
   );
 
-  return {
-    documents,
-    document: documents.find(({ id }) => id === documentId),
-    setDocumentId,
-  };
+  const document = documents.find(({ id }) => id === documentId);
+  const label = document ? (document.number ?? 'Draft') : 'Sample data';
+
+  return { documents, document, label, setDocumentId };
 };

@@ -26,6 +26,22 @@ func BuildScope(docType string, company printable.Company) *fields.Scope {
 	return fields.NewDocumentScope(BuildDocument(docType, company))
 }
 
+// BuildCatalogScope is BuildScope with the optional fields of a document filled in as well.
+func BuildCatalogScope(docType string, company printable.Company) *fields.Scope {
+	if printable.IsReportType(docType) {
+		return BuildScope(docType, company)
+	}
+	translate := locale.New(company.Locale, company.Currency).Translate
+	document := BuildDocument(docType, company)
+	document.Subject = translate("Stairwell renovation", "Renovierung Treppenhaus")
+	document.IntroText = translate("As agreed on site:", "Wie vor Ort besprochen:")
+	document.ClosingText = translate("Kind regards", "Mit freundlichen Grüßen")
+	document.BuyerReference = "4500-118"
+	document.SourceNumber, document.SourceDate = "2027-0031", documentDate.AddDays(-35)
+	document.Contact.PersonName, document.Contact.TaxID = translate("Alex Miller", "Erika Muster"), "DE123456789"
+	return fields.NewDocumentScope(document)
+}
+
 // BuildDocument returns an example of docType that company issues.
 func BuildDocument(docType string, company printable.Company) *printable.Document {
 	translate := locale.New(company.Locale, company.Currency).Translate

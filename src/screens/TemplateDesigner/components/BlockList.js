@@ -11,7 +11,7 @@ import {
   getBlockTitle,
 } from '../../../features/templates/blockDescriptions';
 import { findDropTarget } from '../../../features/templates/blockOutline';
-import { BlockRow, SlotRow, getIndent } from './BlockRow';
+import { BlockRow, DepthGuides, SlotRow, getIndent } from './BlockRow';
 
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -69,6 +69,7 @@ export const BlockList = ({ editor, fields, preview, onOpenSheet }) => {
           }
         />
       )}
+      <DepthGuides depth={row.depth} />
       {drag.target?.previousKey === row.key && (
         <DropIndicator edge="bottom" indent={getIndent(drag.target.depth)} />
       )}

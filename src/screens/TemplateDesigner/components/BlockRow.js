@@ -26,6 +26,12 @@ const MAX_INDENTED_DEPTH = 5;
 export const getIndent = depth =>
   spacing.md + Math.min(depth, MAX_INDENTED_DEPTH) * spacing.md;
 
+/** One vertical rule for each level of nesting. */
+export const DepthGuides = ({ depth }) =>
+  Array.from({ length: Math.min(depth, MAX_INDENTED_DEPTH) }, (_, level) => (
+    <View key={level} style={[styles.guide, { left: getIndent(level) }]} />
+  ));
+
 export const SlotRow = ({ row, onAdd }) => (
   <View
     style={[styles.row, styles.slot, { paddingLeft: getIndent(row.depth) }]}
@@ -36,7 +42,7 @@ export const SlotRow = ({ row, onAdd }) => (
       color={row.depth === 0 ? 'text' : 'textSecondary'}
       style={styles.texts}
     >
-      {row.label}
+      {row.endLocation.index === 0 ? `${row.label}: nothing yet` : row.label}
     </Text>
     <IconButton
       icon="add"
@@ -125,6 +131,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
+  },
+  guide: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 2,
+    backgroundColor: colors.onBrandMuted,
+    pointerEvents: 'none',
   },
   slot: { backgroundColor: colors.background },
   selected: { backgroundColor: colors.brandTint },

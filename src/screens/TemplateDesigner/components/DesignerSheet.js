@@ -3,6 +3,8 @@ import { useToast } from '../../../context/ToastContext';
 import {
   describeLocation,
   getBlockTitle,
+  joinSlotNames,
+  listSlotNames,
 } from '../../../features/templates/blockDescriptions';
 import { listDestinations } from '../../../features/templates/blockOutline';
 import {
@@ -149,19 +151,28 @@ const BlockMenu = ({ editor, onOpenSheet, onClose }) => {
   );
 };
 
-const DestinationSheet = ({
-  editor: { design, selection, relocateBlock },
-  onClose,
-}) => (
-  <PickerSheet
-    title="Move to"
-    options={listDestinations(design, selection.block.id)}
-    getValue={row => row.key}
-    getLabel={row => describeLocation(design, row.location)}
-    onChange={(_key, row) => relocateBlock(selection.block.id, row.endLocation)}
-    onClose={onClose}
-  />
-);
+const DestinationSheet = ({ editor, onClose }) => {
+  const blockId = editor.selection.block.id;
+  const options = listDestinations(editor.design, blockId).map(row => {
+    const names = listSlotNames(editor.design, row.location);
+    return {
+      value: row.key,
+      label: names[row.depth],
+      subtitle: joinSlotNames(names.slice(0, row.depth)),
+      icon: row.depth === 0 ? 'article' : 'subdirectory-arrow-right',
+      location: row.endLocation,
+    };
+  });
+
+  return (
+    <PickerSheet
+      title="Move to"
+      options={options}
+      onChange={(_key, { location }) => editor.relocateBlock(blockId, location)}
+      onClose={onClose}
+    />
+  );
+};
 
 const INSERTION_SHEETS = { blockTypes: BlockTypeMenu, newBlock: NewBlockSheet };
 const SELECTION_SHEETS = {

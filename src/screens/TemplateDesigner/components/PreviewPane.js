@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/common';
+import { Chip, IconButton } from '../../../components/common';
 import { PageViewer } from '../../../components/pages/PageViewer';
 import { PreviewFallback } from '../../../components/pages/PreviewFallback';
 import { colors, shadows } from '../../../constants/colors';
-import { radius, spacing } from '../../../constants/spacing';
+import { sizes, spacing } from '../../../constants/spacing';
 import { listSubtreeIds } from '../../../features/templates/blockTree';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { PreviewDocumentSheet } from './PreviewDocumentSheet';
@@ -29,6 +29,7 @@ export const PreviewPane = ({
       {preview ? (
         <PageViewer
           pages={preview.pages}
+          bottomInset={preview.pages.length === 1 ? sizes.touchTarget : 0}
           selectedBlockIds={selectedBlockIds}
           onSelectBlock={editor.selectBlock}
         />
@@ -46,19 +47,20 @@ export const PreviewPane = ({
       )}
       <View style={styles.controls}>
         {previewSource.documents.length > 0 && (
-          <IconButton
-            icon="find-in-page"
-            label="Preview another document"
-            color="onBrand"
-            size={22}
+          <Chip
+            label={previewSource.label}
+            accessibilityLabel={`Preview with: ${previewSource.label}`}
+            trailingIcon="expand-more"
+            pillStyle={styles.chip}
             onPress={documentPicker.open}
           />
         )}
         <IconButton
           icon={isMaximized ? 'close-fullscreen' : 'open-in-full'}
           label={isMaximized ? 'Show the blocks' : 'Enlarge the preview'}
-          color="onBrand"
+          color="brand"
           size={20}
+          style={styles.sizeButton}
           onPress={onToggleSize}
         />
       </View>
@@ -77,10 +79,16 @@ const styles = StyleSheet.create({
   spinner: { position: 'absolute', top: spacing.lg, left: spacing.lg },
   controls: {
     position: 'absolute',
+    left: spacing.xs,
     right: spacing.xs,
-    bottom: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.brand,
+    bottom: spacing.xs,
+    flexDirection: 'row',
+    pointerEvents: 'box-none',
+  },
+  chip: { boxShadow: shadows.floating },
+  sizeButton: {
+    marginLeft: 'auto',
+    backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
 });

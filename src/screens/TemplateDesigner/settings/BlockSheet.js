@@ -66,11 +66,8 @@ export const BlockSheet = ({
       ))}
       {Settings && <Settings block={block} fields={fields} preview={preview} />}
       <StyleFields styleKeys={styleKeys} />
-      <CollapsibleSection
-        title="More settings"
-        summary="Spacing, width and name"
-      >
-        <SpacingFields />
+      <CollapsibleSection title="More settings" summary="Spacing and name">
+        <SpacingFields hasWidth={!styleKeys.includes('width')} />
         <FormTextField
           name="name"
           label="Name"

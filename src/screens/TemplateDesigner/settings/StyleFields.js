@@ -69,6 +69,7 @@ const FIELDS_BY_STYLE_KEY = {
   ),
   padding: <LengthField styleKey="padding" label="Space inside" />,
   cornerRadius: <LengthField styleKey="cornerRadius" label="Rounded corners" />,
+  width: <LengthField styleKey="width" label="Width" placeholder="Automatic" />,
   height: (
     <LengthField styleKey="height" label="Height" placeholder="Automatic" />
   ),
@@ -79,13 +80,13 @@ export const StyleFields = ({ styleKeys }) =>
     <Fragment key={key}>{FIELDS_BY_STYLE_KEY[key]}</Fragment>
   ));
 
-export const SpacingFields = () => (
+export const SpacingFields = ({ hasWidth }) => (
   <>
     <Row fill align="flex-start">
       <LengthField styleKey="spaceBefore" label="Space above" />
       <LengthField styleKey="spaceAfter" label="Space below" />
     </Row>
-    <LengthField styleKey="width" label="Width" placeholder="Automatic" />
+    {hasWidth && FIELDS_BY_STYLE_KEY.width}
     <FormSwitchField
       name="style.keepWithNext"
       label="Keep with the next block"
