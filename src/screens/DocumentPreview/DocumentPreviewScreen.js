@@ -2,16 +2,14 @@ import {
   Banner,
   BottomBar,
   Button,
-  ErrorState,
-  OfflineState,
   Screen,
   TopBar,
 } from '../../components/common';
 import { DocumentLoader } from '../../components/documents/DocumentLoader';
 import { SendSheet } from '../../components/documents/SendSheet';
 import { useDocumentActions } from '../../components/documents/useDocumentActions';
-import { PageSkeleton } from '../../components/pages/PageSkeleton';
 import { PageViewer } from '../../components/pages/PageViewer';
+import { PreviewFallback } from '../../components/pages/PreviewFallback';
 import { getDocumentTitle } from '../../features/documents/documentTypes';
 import { useDocumentPreview } from '../../features/documents/useDocumentPreview';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -28,27 +26,6 @@ const PreviewBanner = ({ preview, isOutdated }) => {
   }
   const [warning] = preview?.warnings ?? [];
   return warning ? <Banner tone="warning" message={warning.message} /> : null;
-};
-
-const PreviewContent = ({ preview, error, onRetry }) => {
-  if (preview) {
-    return <PageViewer pages={preview.pages} />;
-  }
-  if (!error) {
-    return <PageSkeleton />;
-  }
-  return error.isNetworkError ? (
-    <OfflineState
-      message="The first preview needs a connection. After that it stays on this phone."
-      onRetry={onRetry}
-    />
-  ) : (
-    <ErrorState
-      title="The preview couldn’t be made"
-      message={error.message}
-      onRetry={onRetry}
-    />
-  );
 };
 
 const DocumentPreview = ({ document, signatureId }) => {
@@ -85,7 +62,11 @@ const DocumentPreview = ({ document, signatureId }) => {
         )
       }
     >
-      <PreviewContent preview={preview} error={error} onRetry={refetch} />
+      {preview ? (
+        <PageViewer pages={preview.pages} />
+      ) : (
+        <PreviewFallback error={error} onRetry={refetch} />
+      )}
       {sendSheet.visible && (
         <SendSheet document={document} onClose={sendSheet.close} />
       )}
