@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { buildOutline } from '../../features/positions/outline';
 import { copySubtree } from '../../features/positions/positionsThunks';
 import { selectDocumentPositions } from '../../features/records/recordsSelectors';

@@ -66,7 +66,7 @@ export const NewDocumentSheet = ({
   visible,
   onClose,
   contactId,
-  siteId = null,
+  siteId,
   sample: presetSample,
 }) => {
   const dispatch = useDispatch();
@@ -79,11 +79,9 @@ export const NewDocumentSheet = ({
     const positions = sample
       ? await loadSamplePositions(sample, contact.id)
       : [];
-    const documentId = await dispatch(createDraft({ type, contact }));
-    if (sample || siteId) {
-      await dispatch(
-        updateDraft({ documentId, changes: { siteId, positions } }),
-      );
+    const documentId = await dispatch(createDraft({ type, contact, siteId }));
+    if (sample) {
+      await dispatch(updateDraft({ documentId, changes: { positions } }));
     }
     navigation.navigate('Document', { documentId });
   });

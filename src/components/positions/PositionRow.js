@@ -86,6 +86,7 @@ export const PositionRow = memo(
           { backgroundColor: getBackgroundColor(position, depth) },
           isFirst && styles.first,
           isLast ? styles.last : styles.divided,
+          isGroup(position) && styles.group,
           isDragged && styles.dragged,
           !onOpenMenu && !onCopy && styles.withoutButton,
         ]}
@@ -132,6 +133,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.card,
   },
   divided: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  group: { borderBottomColor: colors.card },
   dragged: { opacity: 0.4 },
   withoutButton: { paddingRight: spacing.lg },
   body: {

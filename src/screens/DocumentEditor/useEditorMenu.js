@@ -87,6 +87,12 @@ export const useEditorMenu = editor => {
     },
     buildCollapseAction(editor),
     saveAsSample,
+    hasSalesLines &&
+      ['offer', 'order'].includes(document.type) && {
+        icon: 'format-list-numbered',
+        label: 'Bill of quantities',
+        onPress: () => editor.openSheet('billOfQuantities', { document }),
+      },
     actions.openContact,
     actions.copy,
     actions.archive,

@@ -1,3 +1,4 @@
+import { BillOfQuantitiesMenu } from '../../../components/documents/BillOfQuantitiesMenu';
 import { FinalizeSheet } from './FinalizeSheet';
 import { HeaderSheet } from './HeaderSheet';
 import { LineSourceSheet } from './LineSourceSheet';
@@ -12,6 +13,7 @@ import { TimeSourceSheet } from './TimeSourceSheet';
 
 /** Opened by `editor.openSheet(name, props)`. Each receives `editor` and `onClose` as well. */
 export const EDITOR_SHEETS = {
+  billOfQuantities: BillOfQuantitiesMenu,
   finalize: FinalizeSheet,
   header: HeaderSheet,
   lineSource: LineSourceSheet,
