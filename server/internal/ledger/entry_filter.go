@@ -40,7 +40,10 @@ func (f EntryFilter) selectEntries(db *gorm.DB, companyID uuid.UUID) *gorm.DB {
 	}
 
 	lines := f.limitToPeriod(db.Model(&JournalLine{}).Where("company_id = ?", companyID)).
-		Where(&JournalLine{AccountID: f.AccountID, VatRate: f.VatRate})
+		Where(&JournalLine{AccountID: f.AccountID})
+	if f.VatRate != nil {
+		lines = lines.Where("vat_rate = ?", f.VatRate)
+	}
 	if len(f.TaxCategories) > 0 {
 		lines = lines.Where("tax_category IN ?", f.TaxCategories)
 	}

@@ -1,11 +1,7 @@
 import { useCallback, useState } from 'react';
 import { AmountRow, Card, ListRow } from '../../components/cards';
-import {
-  EmptyState,
-  MissingRecordScreen,
-  Screen,
-  TopBar,
-} from '../../components/common';
+import { EmptyState, Screen, TopBar } from '../../components/common';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { useFormat } from '../../context/FormatContext';

@@ -2,11 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { ListCard, ListRow } from '../../components/cards';
-import {
-  MissingRecordScreen,
-  SectionHeader,
-  Text,
-} from '../../components/common';
+import { SectionHeader, Text } from '../../components/common';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import {
   FormDateField,
   FormMoneyField,

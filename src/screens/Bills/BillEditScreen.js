@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { MissingRecordScreen } from '../../components/common';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { FormScreen } from '../../components/forms';
 import { useFormat } from '../../context/FormatContext';
 import { useToast } from '../../context/ToastContext';

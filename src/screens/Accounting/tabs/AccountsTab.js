@@ -15,7 +15,7 @@ import {
   useSyncState,
 } from '../../../features/records/recordsHooks';
 import { createSearchFilter } from '../../../utils/search';
-import { StaleNotice } from '../components/QueryStates';
+import { StaleNotice } from '../../../components/sync/QueryStates';
 
 const searchAccounts = createSearchFilter(({ number, name }) => [number, name]);
 

@@ -3,8 +3,8 @@ import {
   ListSkeleton,
   Notice,
   OfflineState,
-} from '../../../components/common';
-import { useFormat } from '../../../context/FormatContext';
+} from '../common';
+import { useFormat } from '../../context/FormatContext';
 
 /** Says when a stored result was fetched, if the server could not be reached. */
 export const StaleNotice = ({ data }) => {
