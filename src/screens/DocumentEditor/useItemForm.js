@@ -34,17 +34,17 @@ const buildFormValues = item => ({
 export const useItemForm = (position, { context, isNew }) => {
   const form = useForm({ defaultValues: buildFormValues(position) });
   const { control, getValues, setValue } = form;
-  const unit = useWatch({ control, name: 'unit' });
+  const [shownQty, unit] = useWatch({ control, name: ['qty', 'unit'] });
   const [baseItem, setBaseItem] = useState(position);
   // The last valid quantity as typed, before rounding; null while it is unedited.
   const [enteredQty, setEnteredQty] = useState(isNew ? position.qty : null);
 
   const pricedItem = useMemo(
     () =>
-      enteredQty === null
+      enteredQty === null || !isDecimal(shownQty)
         ? { ...baseItem, unit }
-        : applyQuantity({ ...baseItem, unit }, enteredQty, context),
-    [baseItem, unit, enteredQty, context],
+        : applyQuantity({ ...baseItem, unit }, shownQty, context),
+    [baseItem, unit, enteredQty, shownQty, context],
   );
 
   useEffect(() => {
