@@ -2,7 +2,7 @@ import { buildGroup } from '../api/builders.js';
 import { buildProductItem } from './demoBuilders.js';
 
 /** Returns the contact, subject and positions of each job. All documents of a job share them. */
-export const buildDemoJobs = ({ contacts, products }) => ({
+export const buildDemoJobs = ({ contacts, products, sites }) => ({
   livingRoom: {
     contact: contacts.brandt,
     subject: 'Living room and hall',
@@ -22,6 +22,7 @@ export const buildDemoJobs = ({ contacts, products }) => ({
   },
   entranceHall: {
     contact: contacts.birchCourt,
+    siteId: sites.birchCourt.id,
     subject: 'Entrance hall',
     positions: [
       buildProductItem(products.walls, '35'),
@@ -32,6 +33,7 @@ export const buildDemoJobs = ({ contacts, products }) => ({
   },
   classrooms: {
     contact: contacts.oakwoodSchool,
+    siteId: sites.oakwoodSchool.id,
     subject: 'Classrooms 1 to 3',
     positions: [
       buildProductItem(products.walls, '250'),
@@ -50,6 +52,7 @@ export const buildDemoJobs = ({ contacts, products }) => ({
   },
   vacantFlat: {
     contact: contacts.birchCourt,
+    siteId: sites.birchCourt.id,
     subject: 'Flat 6, between tenants',
     positions: [
       buildProductItem(products.walls, '142'),
@@ -61,6 +64,7 @@ export const buildDemoJobs = ({ contacts, products }) => ({
   },
   diningRoom: {
     contact: contacts.riversideCafe,
+    siteId: sites.riversideCafe.id,
     subject: 'Dining room',
     positions: [
       buildProductItem(products.walls, '90'),
@@ -110,6 +114,7 @@ export const buildDemoJobs = ({ contacts, products }) => ({
   },
   stairwell: {
     contact: contacts.millLane,
+    siteId: sites.millLane.id,
     subject: 'Stairwell, Mill Lane 14',
     positions: [
       buildGroup({ kind: 'trade', text: 'Painting' }, [

@@ -1,4 +1,5 @@
 import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCompany } from '../../features/company/companyHooks';
 import { isSideTooLong } from '../../features/measurements/calculation';
 import { calculateDeduction } from '../../features/measurements/deductions';
@@ -16,6 +17,8 @@ import { DimensionField, DimensionFields } from './DimensionFields';
 import { ShapeDrawing } from './ShapeDrawing';
 import { ShapePicker } from './ShapePicker';
 
+// In a shorter window the drawing would push the fields off the screen.
+const MIN_TALL_WINDOW_HEIGHT = 720;
 const PITCH_PROPS = { suffix: '°', minDecimals: 0 };
 
 const buildSideRules = name => ({
@@ -33,6 +36,7 @@ const listResultOptions = shape =>
 export const CalculatorFields = ({ calculated }) => {
   const { setValue, clearErrors } = useFormContext();
   const { ignoredOpeningArea } = useCompany();
+  const { height: windowHeight } = useWindowDimensions();
   const input = useWatch();
   const { shape, resultType } = input;
   const { fields, unit } = getResultType(input);
@@ -62,21 +66,25 @@ export const CalculatorFields = ({ calculated }) => {
             value={resultType}
             onChange={selectResultType}
           />
-          <ShapeDrawing
-            input={input}
-            deductionRows={calculatedRows.filter(Boolean)}
-          />
-          <DimensionFields key={`${shape}/${resultType}`}>
-            {Object.entries(fields).map(([name, label]) => (
-              <DimensionField
-                key={name}
-                dimension={name}
-                label={label}
-                rules={buildSideRules(name)}
-                {...(name === 'pitch' && PITCH_PROPS)}
-              />
-            ))}
-          </DimensionFields>
+          <Stack
+            style={windowHeight < MIN_TALL_WINDOW_HEIGHT && styles.fieldsFirst}
+          >
+            <ShapeDrawing
+              input={input}
+              deductionRows={calculatedRows.filter(Boolean)}
+            />
+            <DimensionFields key={`${shape}/${resultType}`}>
+              {Object.entries(fields).map(([name, label]) => (
+                <DimensionField
+                  key={name}
+                  dimension={name}
+                  label={label}
+                  rules={buildSideRules(name)}
+                  {...(name === 'pitch' && PITCH_PROPS)}
+                />
+              ))}
+            </DimensionFields>
+          </Stack>
           {resultType === 'roof' && (
             <Text variant="caption" color="textSecondary">
               Measure on the plan, as seen from above. The pitch adds the slope.
@@ -107,3 +115,7 @@ export const CalculatorFields = ({ calculated }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  fieldsFirst: { flexDirection: 'column-reverse' },
+});

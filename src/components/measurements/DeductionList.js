@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../constants/spacing';
 import {
   DOOR,
   WINDOW,
@@ -141,6 +142,6 @@ export const DeductionList = ({ rows, calculatedRows, unit, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  addButton: { flexGrow: 1 },
+  addButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
   rule: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { SHAPES } from '../../features/measurements/shapes';
 import { ChipRow, Text, Touchable } from '../common';
 import { ShapeIcon } from './ShapeIcon';
 
-const TILE_WIDTH = 76;
+const TILE_WIDTH = 72;
 
 export const ShapePicker = ({ value, onChange }) => {
   const scrollRef = useRef(null);
@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
     gap: 2,
     minWidth: TILE_WIDTH,
     marginVertical: spacing.xs,
-    padding: 7,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 7,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.button,

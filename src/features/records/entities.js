@@ -47,7 +47,11 @@ export const ENTITIES = {
     draftFields: { status: 'draft', number: null, finalizedAt: null },
   },
   manualEntry: { path: '/manual-entries', label: 'Journal entry' },
-  measurement: { path: '/measurements', label: 'Measurement' },
+  measurement: {
+    path: '/measurements',
+    label: 'Measurement',
+    computedFields: ['deductions', 'result'],
+  },
   note: { path: '/notes', label: 'Note' },
   numberRange: { path: '/number-ranges', label: 'Number range' },
   payment: { path: '/payments', label: 'Payment' },

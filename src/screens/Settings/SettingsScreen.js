@@ -8,6 +8,7 @@ import { selectSessionEmail } from '../../features/auth/authSelectors';
 import { useSignOut } from '../../features/auth/useSignOut';
 import { useCompany } from '../../features/company/companyHooks';
 import { CompanySectionRow } from './components/CompanySectionRow';
+import { IgnoredOpeningRow } from './components/IgnoredOpeningRow';
 
 export const SettingsScreen = ({ navigation }) => {
   const company = useCompany();
@@ -39,6 +40,7 @@ export const SettingsScreen = ({ navigation }) => {
         />
         <CompanySectionRow section="documents" />
         <CompanySectionRow section="units" />
+        <IgnoredOpeningRow />
         <ListRow
           icon="design-services"
           title="Templates"

@@ -26,6 +26,7 @@ import { synchronize } from '../../features/sync/syncThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatCount } from '../../utils/text';
+import { SiteCosts } from './components/SiteCosts';
 import { SiteDocuments } from './components/SiteDocuments';
 import { SiteLocation } from './components/SiteLocation';
 import { SiteMeasurements } from './components/SiteMeasurements';
@@ -107,6 +108,7 @@ const SiteOverview = ({ site }) => {
       <NotesSection targetType="site" targetId={siteId} />
       <SiteTimeSection siteId={siteId} />
       <SiteDocuments siteId={siteId} onAdd={newDocumentSheet.open} />
+      <SiteCosts siteId={siteId} />
       <NewDocumentSheet
         visible={newDocumentSheet.visible}
         onClose={newDocumentSheet.close}
