@@ -10,6 +10,7 @@ const TEXT_FIELD_LABELS = {
   email: 'E-mail',
   iban: 'IBAN',
   introText: 'Opening text',
+  label: 'Name',
   name: 'Name',
   number: 'Number',
   ownerName: 'Owner',
@@ -18,6 +19,7 @@ const TEXT_FIELD_LABELS = {
   subject: 'Subject',
   tagline: 'Your trade',
   taxId: 'Tax ID',
+  text: 'Note',
   vatId: 'VAT ID',
   website: 'Website',
 };
