@@ -1,8 +1,10 @@
+import { createSite } from '../dev/api/siteBuilders';
 import {
   createContact,
   createDocument,
   createFinalDocument,
   createPayment,
+  createProduct,
   expect,
   getRelativeDate,
   test,
@@ -50,7 +52,6 @@ test.describe('each count opens its filtered list', () => {
   for (const [countLabel, expectedRow] of [
     ['Open offers', /Offer Client/],
     ['Overdue', /Overdue Client/],
-    ['Drafts', /Draft Client/],
   ]) {
     test(countLabel, async ({ page, device }) => {
       await device.signIn();
@@ -74,4 +75,43 @@ test('a company without documents sees which first steps are done', async ({
   await device.signIn();
 
   await expect(page.getByText('3 of 5 done')).toBeVisible();
+});
+
+test('an overdue invoice needs attention', async ({ page, device, api }) => {
+  const invoice = await createFinalDocument(api, {
+    date: getRelativeDate(-34),
+    dueDate: getRelativeDate(-20),
+  });
+  await device.signIn();
+
+  await page
+    .getByRole('button', { name: /20 days late.*Send reminder/ })
+    .click();
+
+  await expect(
+    page.getByRole('heading', { name: invoice.number }),
+  ).toBeVisible();
+});
+
+test('one search finds contacts, sites, documents and products', async ({
+  page,
+  device,
+  api,
+}) => {
+  const contact = await createContact(api, { name: 'Müller Estates' });
+  await createSite(api, { name: 'Müllerstrasse 4' });
+  await createFinalDocument(api, { contactId: contact.id });
+  await createProduct(api, { name: 'Müller primer' });
+  await createProduct(api, { name: 'Wall paint' });
+  await device.signIn();
+
+  await page.getByRole('button', { name: 'Search everything' }).click();
+  await page.getByRole('searchbox').fill('muller');
+
+  await expect(page.getByRole('button', { name: /Müller|paint/ })).toHaveText([
+    /Müller Estates/,
+    /Müllerstrasse 4/,
+    /€1,190.00/,
+    /Müller primer/,
+  ]);
 });

@@ -26,9 +26,9 @@ type fixture struct {
 
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
-	f := &fixture{Workspace: testrecords.StartWorkspace(t), siteID: uuid.New()}
+	f := &fixture{Workspace: testrecords.StartWorkspace(t)}
 	f.UpdateCompany(fields{"chartTemplate": "general"})
-	f.Put("/sites/"+f.siteID.String(), fields{"version": 0, "name": "Mill Lane 14"}).RequireStatus(http.StatusOK)
+	f.siteID = f.CreateSite(nil).ID
 	f.order = f.createDocument("order", nil, buildMaterial("300"))
 	return f
 }

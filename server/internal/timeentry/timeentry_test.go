@@ -6,7 +6,6 @@ import (
 	"os"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -61,14 +60,14 @@ func TestPutTimeEntryIgnoresComputedFields(t *testing.T) {
 
 func TestPutTimeEntryRejectsSiteOfAnotherCompany(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
-	foreignSiteID := createSite(testrecords.NewWorkspace(workspace.Server))
+	foreignSiteID := testrecords.NewWorkspace(workspace.Server).CreateSite(nil).ID
 
 	workspace.PutTimeEntry(fields{"siteId": foreignSiteID}).RequireFieldError("siteId")
 }
 
 func TestListTimeEntriesAppliesEveryFilter(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
-	siteID := createSite(workspace)
+	siteID := workspace.CreateSite(nil).ID
 	expected := workspace.CreateTimeEntry(fields{"siteId": siteID, "worker": "Ana"})
 	workspace.CreateTimeEntry(fields{"worker": "Ana"})
 	workspace.CreateTimeEntry(fields{"siteId": siteID, "worker": "Ben"})
@@ -85,7 +84,7 @@ func TestListTimeEntriesAppliesEveryFilter(t *testing.T) {
 func TestExportTimeEntriesListsWorkersInCompanyLocale(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 	workspace.UpdateCompany(fields{"locale": "de-DE"})
-	siteID := createSite(workspace)
+	siteID := workspace.CreateSite(fields{"name": "Mühlweg 14"}).ID
 	workspace.CreateTimeEntry(fields{"worker": "Ben", "activity": "=1+1"})
 	workspace.CreateTimeEntry(fields{"worker": "Ana", "siteId": siteID, "date": "2027-01-05", "end": "08:50"})
 
@@ -113,12 +112,8 @@ func TestExportTimeEntriesRejectsReversedPeriod(t *testing.T) {
 
 func TestDeleteSiteRejectsSiteWithTimeEntries(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
-	siteID := createSite(workspace)
+	siteID := workspace.CreateSite(nil).ID
 	workspace.CreateTimeEntry(fields{"siteId": siteID})
 
 	workspace.DeleteRecord("/sites/"+siteID.String()).RequireProblem(http.StatusConflict, "record_in_use")
-}
-
-func createSite(workspace *testrecords.Workspace) uuid.UUID {
-	return testserver.Decode[api.Site](workspace.Put("/sites/"+uuid.NewString(), fields{"version": 0, "name": "Mühlweg 14"})).ID
 }

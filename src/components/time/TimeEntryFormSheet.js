@@ -12,7 +12,10 @@ import {
   formatHours,
   formatTimeSpan,
 } from '../../features/time/timeEntryRules';
-import { selectEntriesByDate } from '../../features/time/timeSelectors';
+import {
+  selectDocumentsByEntryId,
+  selectEntriesByDate,
+} from '../../features/time/timeSelectors';
 import {
   createTimeEntry,
   updateTimeEntry,
@@ -72,6 +75,16 @@ const OverlapNotice = () => {
     <Notice
       tone="warning"
       message={`This overlaps the entry of ${formatTimeSpan(other)} on the same day.`}
+    />
+  ) : null;
+};
+
+const DocumentNotice = ({ entryId }) => {
+  const document = useSelector(selectDocumentsByEntryId).get(entryId);
+  return document ? (
+    <Notice
+      tone="info"
+      message={`This time is on ${document.number ?? 'a draft'}. Changing it here doesn’t change the hours there.`}
     />
   ) : null;
 };
@@ -163,6 +176,7 @@ export const TimeEntryFormSheet = ({ entry, defaults, onSaved, onClose }) => {
         <FormDateField name="date" label="Date" required="Enter a date." />
       </Row>
       <OverlapNotice />
+      <DocumentNotice entryId={initialEntry?.id} />
       <WorkDetailFields />
     </FormSheet>
   );

@@ -19,6 +19,8 @@ const TILES = [
     route: 'Payments',
     params: { tab: 'dunning' },
   },
+  { label: 'Accounting', icon: 'account-balance', route: 'Accounting' },
+  { label: 'Bills', icon: 'receipt-long', route: 'Bills' },
   { label: 'Showroom', icon: 'collections', route: 'Showroom' },
   { label: 'Sample projects', icon: 'bookmarks', route: 'SampleProjects' },
 ];

@@ -1,6 +1,11 @@
 import { View } from 'react-native';
 import { AmountRow, Card } from '../../../components/cards';
-import { Divider, SectionHeader, Stack, Text } from '../../../components/common';
+import {
+  Divider,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../../../components/common';
 import { useFormat } from '../../../context/FormatContext';
 import { formatHours } from '../../../features/time/timeEntryRules';
 import { toDecimal } from '../../../utils/decimal';
@@ -10,7 +15,10 @@ const HOURLY_COST_SOURCES = {
   catalog: 'the average labor cost in your catalog',
 };
 
-const describeLabor = ({ minutes, hourlyCost, hourlyCostSource }, formatMoney) => {
+const describeLabor = (
+  { minutes, hourlyCost, hourlyCostSource },
+  formatMoney,
+) => {
   if (minutes === 0) {
     return 'No hours recorded';
   }
@@ -27,7 +35,9 @@ const describeMaterial = ({ materialCost, materialBillTotal }, formatMoney) =>
 const ExplainedAmount = ({ explanation, ...rowProps }) => (
   <View>
     <AmountRow {...rowProps} />
-<Text variant="caption" color="textSecondary">{explanation}</Text>
+    <Text variant="caption" color="textSecondary">
+      {explanation}
+    </Text>
   </View>
 );
 
@@ -57,15 +67,26 @@ export const MarginBreakdown = ({ report }) => {
             amount={formatCost(report.laborCost)}
             explanation={describeLabor(report, formatMoney)}
           />
-          <AmountRow label="Supplier bills for material" amount={formatCost(report.materialBillTotal)} />
+          <AmountRow
+            label="Supplier bills for material"
+            amount={formatCost(report.materialBillTotal)}
+          />
           <ExplainedAmount
             label="Material without a bill"
             amount={formatCost(report.stockMaterialCost)}
             explanation={describeMaterial(report, formatMoney)}
           />
-          <AmountRow label="Other supplier bills" amount={formatCost(report.otherBillTotal)} />
+          <AmountRow
+            label="Other supplier bills"
+            amount={formatCost(report.otherBillTotal)}
+          />
           <Divider />
-          <AmountRow strong label="Margin" amount={formatMoney(report.margin)} color={Number(report.margin) < 0 ? 'danger' : 'success'} />
+          <AmountRow
+            strong
+            label="Margin"
+            amount={formatMoney(report.margin)}
+            color={Number(report.margin) < 0 ? 'danger' : 'success'}
+          />
         </Stack>
       </Card>
     </>

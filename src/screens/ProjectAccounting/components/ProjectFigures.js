@@ -13,15 +13,26 @@ export const ProjectFigures = ({ report }) => {
         <BarChart
           label="Quoted, invoiced, costs and margin"
           categories={['Quoted', 'Invoiced', 'Costs', 'Margin']}
-          series={[{ label: 'Excl. VAT', values: [quotedTotal, invoicedTotal, costTotal, margin] }]}
+          series={[
+            {
+              label: 'Excl. VAT',
+              values: [quotedTotal, invoicedTotal, costTotal, margin],
+            },
+          ]}
         />
         <AmountRow label="Quoted" amount={formatMoney(quotedTotal)} />
         <AmountRow label="Invoiced" amount={formatMoney(invoicedTotal)} />
         <AmountRow label="Costs" amount={formatMoney(costTotal)} />
         <AmountRow label="Hours" amount={formatHours(report.minutes)} />
         <Divider />
-        <AmountRow label="Paid, incl. VAT" amount={formatMoney(report.paidTotal)} />
-        <AmountRow label="Still to pay, incl. VAT" amount={formatMoney(report.balance)} />
+        <AmountRow
+          label="Paid, incl. VAT"
+          amount={formatMoney(report.paidTotal)}
+        />
+        <AmountRow
+          label="Still to pay, incl. VAT"
+          amount={formatMoney(report.balance)}
+        />
       </Stack>
     </Card>
   );

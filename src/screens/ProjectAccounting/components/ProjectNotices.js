@@ -7,7 +7,9 @@ import { toDecimal } from '../../../utils/decimal';
 export const ProjectNotices = ({ report, siteId }) => {
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
-  const uninvoicedTotal = toDecimal(report.quotedTotal).minus(report.invoicedTotal);
+  const uninvoicedTotal = toDecimal(report.quotedTotal).minus(
+    report.invoicedTotal,
+  );
   return (
     <>
       {uninvoicedTotal.gt(0) && (

@@ -1,33 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { BillRow } from '../../../components/bills/BillRow';
 import { ListCard, ListRow } from '../../../components/cards';
 import { SectionHeader } from '../../../components/common';
 import { DocumentRow } from '../../../components/documents/DocumentRow';
-import { useFormat } from '../../../context/FormatContext';
 import { useRecord } from '../../../features/records/recordsHooks';
-import { joinDetails } from '../../../utils/text';
 
 const ProjectDocumentRow = ({ documentId }) => {
   const navigation = useNavigation();
   const document = useRecord('document', documentId);
   return document ? (
-    <DocumentRow document={document} onPress={() => navigation.push('Document', { documentId })} />
+    <DocumentRow
+      document={document}
+      onPress={() => navigation.push('Document', { documentId })}
+    />
   ) : null;
 };
 
 const ProjectBillRow = ({ billId }) => {
-  const navigation = useNavigation();
-  const { formatMoney, formatRelativeDate } = useFormat();
   const bill = useRecord('bill', billId);
-  const supplier = useRecord('contact', bill?.contactId);
-  return bill ? (
-    <ListRow
-      icon="shopping-cart"
-      title={supplier?.name ?? bill.description}
-      subtitle={joinDetails(['Bill, excl. VAT', formatRelativeDate(bill.date)])}
-      amount={formatMoney(bill.netTotal)}
-      onPress={() => navigation.push('Bill', { billId })}
-    />
-  ) : null;
+  return bill ? <BillRow bill={bill} /> : null;
 };
 
 /** Links to the records behind the figures. */
@@ -35,7 +26,7 @@ export const ProjectRecords = ({ report, site }) => {
   const navigation = useNavigation();
   return (
     <>
-      <SectionHeader title="Behind the figures" />
+      <SectionHeader title="Behind the figures, incl. VAT" />
       <ListCard>
         {report.documentIds.map(id => (
           <ProjectDocumentRow key={id} documentId={id} />

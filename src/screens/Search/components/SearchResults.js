@@ -1,11 +1,14 @@
-import { useMemo, useState } from 'react';
-import { CardList, ListRow } from '../../../components/cards';
+import { Fragment, useContext, useMemo, useState } from 'react';
+import { CardList, ListCard, ListRow } from '../../../components/cards';
 import { ProductRow } from '../../../components/catalog/ProductRow';
 import {
   ChoiceChips,
   ListSkeleton,
   NoMatchesState,
+  ScrollBody,
+  SectionHeader,
 } from '../../../components/common';
+import { BottomPaddingContext } from '../../../components/common/Screen';
 import { ContactRow } from '../../../components/contacts/ContactRow';
 import { DocumentRow } from '../../../components/documents/DocumentRow';
 import { SiteRow } from '../../../components/sites/SiteRow';
@@ -31,19 +34,32 @@ const RESULT_TYPES = {
   },
 };
 
-/** A section has the first matches of its type, then a row without a record if there are more. */
-const buildPreviewSection = ([entityType, records]) => {
-  const items = records
-    .slice(0, PREVIEW_ROW_COUNT)
-    .map(record => ({ id: record.id, entityType, record }));
-  if (records.length > PREVIEW_ROW_COUNT) {
-    items.push({ id: entityType, entityType });
-  }
-  return { title: RESULT_TYPES[entityType].title, items };
+const PreviewSection = ({ entityType, records, onShowAll }) => {
+  const { title, renderRow } = RESULT_TYPES[entityType];
+  return (
+    <>
+      <SectionHeader subtle title={title} />
+      <ListCard>
+        {records.slice(0, PREVIEW_ROW_COUNT).map(record => (
+          <Fragment key={record.id}>{renderRow(record)}</Fragment>
+        ))}
+        {records.length > PREVIEW_ROW_COUNT && (
+          <ListRow
+            dense
+            chevron
+            title={`Show all ${records.length}`}
+            titleColor="brand"
+            onPress={onShowAll}
+          />
+        )}
+      </ListCard>
+    </>
+  );
 };
 
 /** Shows each type's matches as soon as its collection is loaded. */
 export const SearchResults = ({ query }) => {
+  const paddingBottom = useContext(BottomPaddingContext);
   const isLoading = [
     useIsCollectionLoading('contact'),
     useIsCollectionLoading('site'),
@@ -58,19 +74,6 @@ export const SearchResults = ({ query }) => {
     ([, records]) => records.length > 0,
   );
   const visibleType = matchesByType[selectedType]?.length ? selectedType : null;
-
-  const renderPreviewRow = ({ entityType, record }) =>
-    record ? (
-      RESULT_TYPES[entityType].renderRow(record)
-    ) : (
-      <ListRow
-        dense
-        chevron
-        title={`Show all ${matchesByType[entityType].length}`}
-        titleColor="brand"
-        onPress={() => setSelectedType(entityType)}
-      />
-    );
 
   const typeChips = (groups.length > 1 || visibleType) && (
     <ChoiceChips
@@ -87,24 +90,31 @@ export const SearchResults = ({ query }) => {
     />
   );
 
-  const contentProps = visibleType
-    ? {
-        items: matchesByType[visibleType],
-        renderItem: RESULT_TYPES[visibleType].renderRow,
-      }
-    : {
-        sections: groups.map(buildPreviewSection),
-        renderItem: renderPreviewRow,
-      };
-
+  if (visibleType) {
+    return (
+      <CardList
+        key={visibleType}
+        header={typeChips}
+        items={matchesByType[visibleType]}
+        renderItem={RESULT_TYPES[visibleType].renderRow}
+      />
+    );
+  }
   return (
-    <CardList
-      key={visibleType}
-      header={typeChips}
-      footer={isLoading && groups.length > 0 && <ListSkeleton rowCount={1} />}
-      empty={<NoMatchesState compact query={query} />}
-      isLoading={isLoading}
-      {...contentProps}
-    />
+    <ScrollBody contentStyle={{ paddingBottom }}>
+      {typeChips}
+      {groups.map(([entityType, records]) => (
+        <PreviewSection
+          key={entityType}
+          entityType={entityType}
+          records={records}
+          onShowAll={() => setSelectedType(entityType)}
+        />
+      ))}
+      {isLoading && <ListSkeleton rowCount={2} />}
+      {!isLoading && groups.length === 0 && (
+        <NoMatchesState compact query={query} />
+      )}
+    </ScrollBody>
   );
 };
