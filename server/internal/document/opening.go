@@ -37,13 +37,13 @@ type OpeningReceivable struct {
 // Repeating an ID returns the stored invoice.
 func (s *Service) CreateOpeningReceivable(ctx context.Context, companyID uuid.UUID, receivable OpeningReceivable) (*Document, error) {
 	return s.Write(ctx, companyID, func(tx *changefeed.Tx) (*Document, error) {
-		stored, err := s.Find(tx, receivable.ID)
+		invoice := buildOpeningInvoice(tx, receivable)
+		stored, err := s.Find(tx, invoice.ID)
 		if apperror.HasCode(err, apperror.CodeNotFound) {
-			invoice := buildOpeningInvoice(tx, receivable)
 			return invoice, s.insertOpeningInvoice(tx, invoice)
 		}
-		if err == nil && (!stored.IsOpening || !stored.GrossTotal.Equal(receivable.Amount)) {
-			return nil, apperror.NewConflict("document_exists", "Another document already has this ID.")
+		if err == nil && (!stored.IsOpening || stored.GetNumber() != invoice.GetNumber() || !stored.GrossTotal.Equal(invoice.GrossTotal)) {
+			return nil, apperror.NewConflict("document_exists", "This invoice was already added with other details.")
 		}
 		return stored, err
 	})

@@ -3,7 +3,10 @@ import { useDispatch } from 'react-redux';
 import { useFormat } from '../../context/FormatContext';
 import { useToast } from '../../context/ToastContext';
 import { getDocumentTitle } from '../../features/documents/documentTypes';
-import { calculatePaymentOutcome } from '../../features/payments/paymentRules';
+import {
+  calculatePaymentOutcome,
+  WRITE_OFF_LABELS,
+} from '../../features/payments/paymentRules';
 import { useDocumentWriteOffs } from '../../features/payments/paymentsHooks';
 import { recordPayment } from '../../features/payments/paymentsThunks';
 import { toDecimalOrZero, toDecimalString } from '../../utils/decimal';
@@ -13,8 +16,8 @@ import { buildTransferValues, TransferFields } from './TransferFields';
 
 const REMAINDER_OPTIONS = [
   { value: null, label: 'Keep open' },
-  { value: 'cashDiscount', label: 'Discount' },
-  { value: 'badDebt', label: 'Bad debt' },
+  { value: 'cashDiscount', label: WRITE_OFF_LABELS.cashDiscount },
+  { value: 'badDebt', label: WRITE_OFF_LABELS.badDebt },
 ];
 
 const REMAINDER_WORDING = {

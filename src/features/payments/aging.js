@@ -1,14 +1,11 @@
 import { addDays } from '../../utils/dates';
-import { sumDecimals } from '../../utils/decimal';
+import { sumBalances } from '../documents/documentsSelectors';
 
 const AGE_GROUPS = [
   { key: 'over60', title: 'Over 60 days late', minDaysLate: 61 },
   { key: 'upTo60', title: '31–60 days late', minDaysLate: 31 },
   { key: 'upTo30', title: '1–30 days late', minDaysLate: 1 },
 ];
-
-export const sumBalances = documents =>
-  sumDecimals(documents.map(({ balance }) => balance));
 
 /** Returns a copy of `invoices`, earliest dueDate first. */
 export const sortByDueDate = invoices =>

@@ -90,6 +90,3 @@ export const canCancelOpeningReceivable = document =>
   [document.paidTotal, document.writtenOffTotal, document.feeTotal].every(
     total => Number(total) === 0,
   );
-
-export const calculateRemainingBalance = (invoice, amount) =>
-  calculatePaymentOutcome(invoice, amount, []).balance;

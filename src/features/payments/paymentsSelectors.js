@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDocumentSearch } from '../documents/documentList';
+import { sortNewestFirst } from '../documents/documentsSelectors';
 import { selectRecords } from '../records/recordsSelectors';
 
 const selectDocuments = state => selectRecords(state, 'document');
@@ -23,10 +24,7 @@ export const selectDocumentWriteOffs =
 
 const selectSortedPayments = createSelector(
   [state => selectRecords(state, 'payment')],
-  payments =>
-    [...payments].sort((left, right) =>
-      left.date + left.createdAt < right.date + right.createdAt ? 1 : -1,
-    ),
+  sortNewestFirst,
 );
 
 /** `(state, query)`: the payments and refunds of the documents that match `query`, newest first. */

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { Card, HeroFigure } from '../../../components/cards';
 import { Button, Stack } from '../../../components/common';
 import { useFormat } from '../../../context/FormatContext';
+import { sumBalances } from '../../../features/documents/documentsSelectors';
 import { formatDaysLate } from '../../../features/documents/documentStatus';
 import { isReadyForReminder } from '../../../features/dunning/dunningRules';
-import { sumBalances } from '../../../features/payments/aging';
 import { useToday } from '../../../hooks/useToday';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { RemindAllSheet } from './RemindAllSheet';
@@ -33,7 +33,7 @@ export const OverdueSummary = ({ items }) => {
         {readyItems.length > 1 && (
           <Button
             icon="notifications-active"
-            title={`Create all ${readyItems.length} reminders`}
+            title={`Create all due reminders (${readyItems.length})`}
             onPress={() => setSelectedItems(readyItems)}
           />
         )}
