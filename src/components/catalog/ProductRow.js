@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { radius, sizes } from '../../constants/spacing';
 import { useFormat } from '../../context/FormatContext';
 import { calculateUnitPricing } from '../../features/catalog/pricing';
-import { PRODUCT_KINDS } from '../../features/catalog/productRules';
+import { getBuyUnit, PRODUCT_KINDS } from '../../features/catalog/productRules';
 import { usePricingContext } from '../../features/catalog/usePricingContext';
 import { useSyncState } from '../../features/records/recordsHooks';
 import { joinDetails } from '../../utils/text';
@@ -55,7 +55,7 @@ export const getPurchaseRowProps = (product, format, pricingContext) =>
     : buildRowProps(
         product,
         format.formatUnitPrice(product.buyPrice),
-        product.buyUnit || product.sellUnit,
+        getBuyUnit(product),
       );
 
 export const ProductRow = memo(({ product }) => {

@@ -57,6 +57,8 @@ export const buildProduct = fields => ({
   ...fields,
 });
 
+export const getBuyUnit = product => product.buyUnit || product.sellUnit;
+
 export const getDefaultUnit = (kind, company) =>
   kind === 'labor' ? 'h' : (company.units[0] ?? '');
 

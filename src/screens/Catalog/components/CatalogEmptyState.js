@@ -34,6 +34,7 @@ export const CatalogEmptyState = ({
   if (!query.trim()) {
     return (
       <EmptyState
+        compact
         illustration="catalog"
         {...EMPTY_TEXTS[kind]}
         actionLabel={addLabel}

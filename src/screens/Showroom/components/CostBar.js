@@ -3,6 +3,7 @@ import { Row, Text } from '../../../components/common';
 import { colors } from '../../../constants/colors';
 import { spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
+import { getBuyUnit } from '../../../features/catalog/productRules';
 import {
   appendUnit,
   describeMargin,
@@ -31,7 +32,7 @@ const listFigures = (product, pricing, format) => {
           value: formatDerivedAmount(pricing.unitCost, format),
         }
       : {
-          label: appendUnit('Purchase', product.buyUnit),
+          label: appendUnit('Purchase', getBuyUnit(product)),
           value: format.formatUnitPrice(product.buyPrice),
         },
     {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import {
   Icon,
   IconButton,
@@ -18,26 +17,12 @@ import { usePricingContext } from '../../../features/catalog/usePricingContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { formatCount } from '../../../utils/text';
 import { CostBar } from './CostBar';
+import { EdgeGradient } from './EdgeGradient';
 import { ProductDetails } from './ProductDetails';
 import { ProductPager } from './ProductPager';
 import { ThumbnailList } from './ThumbnailList';
 
 const CONTENT_PADDING = 20;
-
-/** Keeps the status bar's white text legible on a light image. */
-const StatusBarScrim = ({ height }) => (
-  <View style={[styles.scrim, { height }]}>
-    <Svg width="100%" height="100%">
-      <Defs>
-        <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.brandDark} stopOpacity={0.6} />
-          <Stop offset="1" stopColor={colors.brandDark} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
-    </Svg>
-  </View>
-);
 
 const ZoomButton = ({ imageCount, onPress }) => (
   <Touchable
@@ -104,7 +89,12 @@ export const ShowroomDetail = ({
           onSelect={onSelect}
           onZoom={imageCount > 0 ? viewer.open : undefined}
         />
-        <StatusBarScrim height={insets.top + sizes.topBar} />
+        {/* Keeps the status bar's white text legible on a light image. */}
+        <EdgeGradient
+          edge="top"
+          opacity={0.6}
+          height={insets.top + sizes.topBar}
+        />
         <Row
           justify="space-between"
           style={[styles.controls, { top: insets.top }]}
@@ -130,13 +120,15 @@ export const ShowroomDetail = ({
         >{`${PRODUCT_KINDS[product.kind].label} · ${index + 1} of ${products.length}`}</Text>
         <DetailsToggle value={isExpanded} onChange={setIsExpanded} />
       </Row>
-      <ScrollView
-        key={product.id}
-        style={[styles.details, isExpanded && styles.expandedDetails]}
-        contentContainerStyle={styles.detailsContent}
-      >
-        <ProductDetails product={product} pricing={pricing} />
-      </ScrollView>
+      <View style={[styles.details, isExpanded && styles.expandedDetails]}>
+        <ScrollView
+          key={product.id}
+          contentContainerStyle={styles.detailsContent}
+        >
+          <ProductDetails product={product} pricing={pricing} />
+        </ScrollView>
+        <EdgeGradient edge="bottom" height={spacing.xl} />
+      </View>
       <ThumbnailList products={products} index={index} onSelect={onSelect} />
       {viewer.visible && imageCount > 0 && (
         <ImageViewer
@@ -161,13 +153,9 @@ const styles = StyleSheet.create({
   },
   details: { flexGrow: 0.1, flexBasis: 140, marginBottom: spacing.sm },
   expandedDetails: { flexGrow: 1 },
-  detailsContent: { paddingHorizontal: CONTENT_PADDING },
-  scrim: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    pointerEvents: 'none',
+  detailsContent: {
+    paddingHorizontal: CONTENT_PADDING,
+    paddingBottom: spacing.lg,
   },
   controls: {
     position: 'absolute',
