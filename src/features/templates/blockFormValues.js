@@ -31,15 +31,16 @@ export const readCondition = (expression, fields) =>
     ? parseCondition(expression, fields)
     : { connective: 'and', rules: [buildInitialRule(fields)] };
 
-/** Like readCondition, for a formula. */
-export const readCalculation = (expression, fields) =>
-  expression.trim()
-    ? parseCalculation(expression, fields)
-    : {
-        path: fields.find(isNumericField)?.path ?? '',
-        operation: 'percentOf',
-        operand: '',
-      };
+/** Like readCondition, for a formula. The builder needs a numeric field. */
+export const readCalculation = (expression, fields) => {
+  if (expression.trim()) {
+    return parseCalculation(expression, fields);
+  }
+  const field = fields.find(isNumericField);
+  return field
+    ? { path: field.path, operation: 'percentOf', operand: '' }
+    : null;
+};
 
 /** For each type with content, `read` maps a block to form values and `write` maps them back. */
 const CONVERTERS = {

@@ -5,12 +5,17 @@ import { useTypeDescriptions } from '../../features/templates/templatesHooks';
 import { getTargetLabel } from '../../features/templates/templateTargets';
 import { Designer } from './components/Designer';
 
+// With a suffix, a longer label wraps beside the actions of the top bar.
+const MAX_SHORT_LABEL_LENGTH = 8;
+
 /** The route's params are a TemplateTarget. */
 export const TemplateDesignerScreen = ({ route }) => {
   const target = route.params;
   const { typeDescriptions, error, refetch } = useTypeDescriptions();
   const isLoading = useIsCollectionLoading('template');
-  const title = `${getTargetLabel(target)} layout`;
+  const label = getTargetLabel(target);
+  const title =
+    label.length > MAX_SHORT_LABEL_LENGTH ? label : `${label} layout`;
 
   return typeDescriptions && !isLoading ? (
     <Designer

@@ -47,7 +47,9 @@ export const Designer = ({ title, target, typeDescriptions }) => {
           title={title}
           target={target}
           editing={editing}
-          document={previewSource.document}
+          subtitle={
+            isPreviewCurrent ? `Preview: ${previewSource.label}` : undefined
+          }
         />
       }
       bottomBar={<DesignerBottomBar editor={editor} onOpenSheet={setSheet} />}

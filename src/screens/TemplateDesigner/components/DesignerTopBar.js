@@ -6,7 +6,7 @@ import {
 } from '../../../features/templates/templateTypes';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 
-export const DesignerTopBar = ({ title, target, editing, document }) => {
+export const DesignerTopBar = ({ title, subtitle, target, editing }) => {
   const { editor } = editing;
   const { design } = editor;
   const menu = useDisclosure();
@@ -16,7 +16,7 @@ export const DesignerTopBar = ({ title, target, editing, document }) => {
     <>
       <TopBar
         title={title}
-        subtitle={`Previewing ${document ? (document.number ?? 'a draft') : 'sample data'}`}
+        subtitle={subtitle}
         actions={
           <>
             <IconButton

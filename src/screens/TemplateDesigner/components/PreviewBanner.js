@@ -1,16 +1,23 @@
 import { Banner } from '../../../components/common';
 
-/** Says why the preview is out of date, or else shows its first warning. */
+/** Says why the preview is missing or out of date, or else shows its first warning. */
 export const PreviewBanner = ({ previewState, onFix }) => {
   const { preview, error, isOutdated, refetch } = previewState;
-  if (!preview) {
-    return null;
+  if (error?.isNetworkError) {
+    return (
+      <Banner
+        icon="cloud-off"
+        message="The preview needs a connection. You can edit and save without one."
+        actionLabel="Retry"
+        onAction={refetch}
+      />
+    );
   }
   if (error) {
     return (
       <Banner
         tone="danger"
-        title="Preview out of date"
+        title={preview ? 'Preview out of date' : 'The preview couldn’t be made'}
         message={error.message}
         actionLabel="Retry"
         onAction={refetch}
@@ -27,7 +34,7 @@ export const PreviewBanner = ({ previewState, onFix }) => {
       />
     );
   }
-  const [warning, ...otherWarnings] = preview.warnings;
+  const [warning, ...otherWarnings] = preview?.warnings ?? [];
   if (!warning) {
     return null;
   }

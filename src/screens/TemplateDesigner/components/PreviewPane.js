@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Chip, IconButton } from '../../../components/common';
+import { PageSkeleton } from '../../../components/pages/PageSkeleton';
 import { PageViewer } from '../../../components/pages/PageViewer';
-import { PreviewFallback } from '../../../components/pages/PreviewFallback';
 import { colors, shadows } from '../../../constants/colors';
 import { sizes, spacing } from '../../../constants/spacing';
 import { listSubtreeIds } from '../../../features/templates/blockTree';
@@ -16,7 +16,7 @@ export const PreviewPane = ({
   isMaximized,
   onToggleSize,
 }) => {
-  const { preview, error, isFetching, refetch } = previewState;
+  const { preview, error, isFetching, isOutdated } = previewState;
   const documentPicker = useDisclosure();
   const selectedBlock = editor.selection?.block;
   const selectedBlockIds = useMemo(
@@ -24,21 +24,20 @@ export const PreviewPane = ({
     [selectedBlock],
   );
 
+  if (!preview) {
+    return error ? null : <PageSkeleton />;
+  }
+
   return (
     <View style={styles.pane}>
-      {preview ? (
-        <PageViewer
-          pages={preview.pages}
-          bottomInset={preview.pages.length === 1 ? sizes.touchTarget : 0}
-          selectedBlockIds={selectedBlockIds}
-          onSelectBlock={editor.selectBlock}
-        />
-      ) : (
-        <ScrollView>
-          <PreviewFallback compact error={error} onRetry={refetch} />
-        </ScrollView>
-      )}
-      {Boolean(preview) && isFetching && (
+      <PageViewer
+        pages={preview.pages}
+        bottomInset={preview.pages.length === 1 ? sizes.touchTarget : 0}
+        selectedBlockIds={selectedBlockIds}
+        onSelectBlock={editor.selectBlock}
+      />
+
+      {isFetching && (
         <ActivityIndicator
           aria-label="Updating the preview"
           color={colors.brand}
@@ -46,7 +45,7 @@ export const PreviewPane = ({
         />
       )}
       <View style={styles.controls}>
-        {previewSource.documents.length > 0 && (
+        {!isOutdated && previewSource.documents.length > 0 && (
           <Chip
             label={previewSource.label}
             accessibilityLabel={`Preview with: ${previewSource.label}`}

@@ -51,7 +51,7 @@ export const ExpressionEditor = ({
       <SwitchField
         label="Write the formula myself"
         hint={
-          isTooComplex
+          isTooComplex && parse('', fields)
             ? 'Clear the formula to go back to the simple choices.'
             : undefined
         }
