@@ -8,6 +8,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -118,4 +119,21 @@ func TestRepairOrderWithoutLinesPrintsItsFault(t *testing.T) {
 	repairOrder := workspace.CreateFinalDocument(fields{"type": "repairOrder", "fault": "Ceiling is damp", "positions": []fields{}})
 
 	assert.Contains(t, getPreviewText(workspace, fields{"documentId": repairOrder.ID}), "Ceiling is damp")
+}
+
+func TestTreeOf200LevelsTotalsAndPrints(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	var positions []fields
+	var parentID *uuid.UUID
+	for range 200 {
+		id := uuid.New()
+		positions = append(positions, fields{"id": id, "parentId": parentID, "kind": "title", "text": "Level"})
+		parentID = &id
+	}
+	positions = append(positions, testrecords.BuildItem(fields{"parentId": parentID, "text": "Deepest"}))
+
+	offer := workspace.CreateFinalDocument(fields{"type": "offer", "positions": positions})
+
+	assert.Equal(t, "1000", offer.Positions[0].LineNet.String())
+	assert.Contains(t, getPreviewText(workspace, fields{"documentId": offer.ID}), "Deepest")
 }

@@ -16,17 +16,18 @@ const compareNewestFirst = (left, right) =>
  * Lists what happened to a document, newest first. Finalization and the sources
  * always come last, even if a payment is dated before them.
  *
- * @returns {{kind: 'settlement' | 'delivery' | 'signature' | 'followUp' | 'finalization' | 'source', record: object, date: string}[]}
+ * @returns {{kind: 'settlement' | 'bill' | 'delivery' | 'signature' | 'followUp' | 'finalization' | 'source', record: object, date: string}[]}
  */
 export const buildHistory = ({
   document,
   documents,
   signatures,
   settlementEvents,
-}) =>
+ bills }) =>
   [
     ...[
       ...settlementEvents,
+ ...bills.map(bill => buildEvent('bill', bill, bill.date, bill.createdAt)),
       ...signatures.map(signature =>
         buildEvent(
           'signature',

@@ -68,6 +68,8 @@ export const useDetailActions = (
       ...flow.decisions,
       flow.materials,
       flow.quantities,
+ flow.bill,
+ flow.journal,
       openContact,
       copyAction,
       saveAsSample,

@@ -4,6 +4,9 @@ import { findConversionError } from '../../features/documents/billingChecks';
 import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
 import { useOfferDecision } from './useOfferDecision';
 
+const isPosted = ({ type, finalizedAt, grossTotal }) =>
+ Boolean(finalizedAt) && Number(grossTotal) > 0 && (DOCUMENT_TYPES[type].isInvoice || ['creditNote', 'reminder'].includes(type));
+
 /** The actions that depend on the type of a locked document. One that does not apply is falsy. */
 export const useFlowActions = (document, { documents, openSheet }) => {
   const navigation = useNavigation();
@@ -48,6 +51,16 @@ export const useFlowActions = (document, { documents, openSheet }) => {
       icon: 'format-list-numbered',
       label: 'Bill of quantities',
       onPress: () => openSheet('billOfQuantities'),
+    },
+    bill: type === 'purchaseOrder' && {
+      icon: 'receipt-long',
+      label: 'Enter supplier’s bill',
+      onPress: () => navigation.push('BillEdit', { purchaseOrderId: documentId }),
+    },
+    journal: isPosted(document) && {
+      icon: 'menu-book',
+      label: 'Journal entries',
+      onPress: () => navigation.push('JournalEntries', { documentId }),
     },
     decisions:
       type === 'offer'

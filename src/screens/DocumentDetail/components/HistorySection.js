@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { BillRow } from '../../../components/bills/BillRow';
 import { ListCard, ListRow } from '../../../components/cards';
 import { SectionHeader } from '../../../components/common';
 import { LinkedDocumentRow } from '../../../components/documents/LinkedDocumentRow';
@@ -7,7 +8,7 @@ import { useSettlementEvents } from '../../../components/payments/useSettlementE
 import { useFormat } from '../../../context/FormatContext';
 import { buildHistory } from '../../../features/documents/documentHistory';
 import { useSignatures } from '../../../features/documents/documentsHooks';
-import { useSyncState } from '../../../features/records/recordsHooks';
+import { useRecords, useSyncState } from '../../../features/records/recordsHooks';
 import { joinDetails } from '../../../utils/text';
 
 const DELIVERY_ROW_PROPS = {
@@ -45,6 +46,8 @@ const HistoryRow = ({ event: { kind, record, date } }) => {
   switch (kind) {
     case 'settlement':
       return <SettlementRow settlement={record} />;
+    case 'bill':
+ return <BillRow bill={record} />;
     case 'delivery':
       return (
         <ListRow
@@ -73,11 +76,13 @@ const HistoryRow = ({ event: { kind, record, date } }) => {
 export const HistorySection = ({ document, documents }) => {
   const signatures = useSignatures(document.id);
   const settlementEvents = useSettlementEvents(document.id);
+  const bills = useRecords('bill').filter(({ purchaseOrderId }) => purchaseOrderId === document.id);
   const events = buildHistory({
     document,
     documents,
     signatures,
     settlementEvents,
+ bills,
   });
 
   if (events.length === 0) {
