@@ -1,7 +1,9 @@
 import { useCallback, useState } from 'react';
 
 const omitIds = (ids, omittedIds) =>
-  new Set([...ids].filter(id => !omittedIds.includes(id)));
+  omittedIds.some(id => ids.has(id))
+    ? new Set([...ids].filter(id => !omittedIds.includes(id)))
+    : ids;
 
 export const useCollapsedGroups = () => {
   const [collapsedIds, setCollapsedIds] = useState(() => new Set());

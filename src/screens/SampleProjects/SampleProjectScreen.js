@@ -4,12 +4,11 @@ import { useDispatch } from 'react-redux';
 import {
   BottomBar,
   Button,
-  EmptyState,
   IconButton,
-  ListSkeleton,
   Screen,
   TopBar,
 } from '../../components/common';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { NewDocumentSheet } from '../../components/documents/NewDocumentSheet';
 import { PositionList } from '../../components/positions/PositionList';
 import { useCollapsedGroups } from '../../components/positions/useCollapsedGroups';
@@ -116,7 +115,7 @@ const LoadedSampleScreen = ({ sample }) => {
   );
 };
 
-export const SampleProjectScreen = ({ navigation, route }) => {
+export const SampleProjectScreen = ({ route }) => {
   const sample = useRecord('sampleProject', route.params.sampleId);
   const isLoading = useIsCollectionLoading('sampleProject');
 
@@ -124,17 +123,10 @@ export const SampleProjectScreen = ({ navigation, route }) => {
     return <LoadedSampleScreen sample={sample} />;
   }
   return (
-    <Screen topBar={<TopBar title="Sample project" />}>
-      {isLoading ? (
-        <ListSkeleton />
-      ) : (
-        <EmptyState
-          illustration="documents"
-          title="This sample was deleted"
-          actionLabel="Go back"
-          onAction={navigation.goBack}
-        />
-      )}
-    </Screen>
+    <MissingRecordScreen
+      title="Sample project"
+      illustration="documents"
+      isLoading={isLoading}
+    />
   );
 };
