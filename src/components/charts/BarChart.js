@@ -18,7 +18,11 @@ export const BarChart = ({ height, onSelect, ...props }) => {
           {...chartProps}
           {...size}
           barRadius={3}
+          barWidthRatio={0.86}
+          yDomain={{ includeZero: true, nice: false }}
           showYAxisLabels={false}
+          // Hidden labels still reserve the width of their text.
+          formatYLabel={() => ''}
           showHorizontalGridLines={false}
           interaction={onSelect ? { mode: 'tap', onSelect: selectBar } : 'none'}
         />
