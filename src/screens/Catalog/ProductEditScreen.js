@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { ListSkeleton, Screen, TopBar } from '../../components/common';
+import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { usePricingContext } from '../../features/catalog/usePricingContext';
 import { selectIsCollectionLoaded } from '../../features/records/recordsSelectors';
 import { ProductForm } from './components/ProductForm';
@@ -14,19 +14,22 @@ export const ProductEditScreen = ({ route }) => {
       selectIsCollectionLoaded(state, 'product') &&
       selectIsCollectionLoaded(state, 'priceList'),
   );
+  const product = pricingContext.getProduct(productId);
   const source = pricingContext.getProduct(sourceProductId);
 
-  return isLoaded ? (
+  return isLoaded && (product || !productId) ? (
     <ProductForm
-      product={pricingContext.getProduct(productId)}
+      product={product}
       initialFields={
         source ? { ...source, name: `${source.name} (copy)` } : { kind }
       }
       pricingContext={pricingContext}
     />
   ) : (
-    <Screen topBar={<TopBar title="Catalog" />}>
-      <ListSkeleton />
-    </Screen>
+    <MissingRecordScreen
+      title="Catalog item"
+      illustration="catalog"
+      isLoading={!isLoaded}
+    />
   );
 };
