@@ -60,7 +60,7 @@ export const CalculatorFields = ({ calculated }) => {
       <Card>
         <Stack>
           <ChoiceChips
-            key={shape}
+            wrap
             label="Result"
             options={listResultOptions(shape)}
             value={resultType}

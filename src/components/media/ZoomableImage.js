@@ -27,24 +27,21 @@ export const ZoomableImage = ({ url, label, viewport, onZoomedChange }) => {
     return () => onZoomedChange(false);
   }, [isZoomed, onZoomedChange]);
 
-  // Until the image is zoomed, swipes belong to the pager around it.
-  const scrollEnabled = isZoomed && horizontalScrollProps.scrollEnabled;
-
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction="pan-x">
       <View collapsable={false} style={styles.frame}>
-        <Animated.View style={[styles.frame, imageZoom.pinchStyle]}>
-          <ScrollView
-            horizontal
-            bounces={false}
-            {...horizontalScrollProps}
-            scrollEnabled={scrollEnabled}
-          >
+        <Animated.View
+          style={[
+            styles.frame,
+            !isZoomed && styles.unzoomed,
+            imageZoom.pinchStyle,
+          ]}
+        >
+          <ScrollView horizontal bounces={false} {...horizontalScrollProps}>
             <ScrollView
               nestedScrollEnabled
               style={{ width, height: viewport.height }}
               {...verticalScrollProps}
-              scrollEnabled={scrollEnabled}
             >
               <MediaImage
                 url={url}
@@ -62,4 +59,6 @@ export const ZoomableImage = ({ url, label, viewport, onZoomedChange }) => {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
+  // Leaves swipes to the pager around the image.
+  unzoomed: { pointerEvents: 'none' },
 });

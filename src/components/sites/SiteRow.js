@@ -23,7 +23,10 @@ export const SiteRow = memo(({ site, showsContact = true }) => {
   return (
     <ListRow
       {...rowProps}
-      subtitle={joinDetails([showsContact && contact?.name, rowProps.subtitle])}
+      subtitle={joinDetails([
+        showsContact && contact?.name !== site.name && contact?.name,
+        rowProps.subtitle,
+      ])}
       badge={site.isArchived && ARCHIVED_BADGE}
       syncState={syncState}
       chevron

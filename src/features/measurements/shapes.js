@@ -71,7 +71,7 @@ const trapezoidArea = {
 };
 
 const cuboidCeiling = {
-  label: 'Ceiling or floor',
+  label: 'Ceiling/floor',
   unit: 'm2',
   fields: { length: 'Length', width: 'Width' },
   calculate: ({ length, width }) => length.times(width),
@@ -87,7 +87,7 @@ const cuboidPerimeter = {
 };
 
 const circlePerimeter = {
-  label: 'Circumference',
+  label: 'Perimeter',
   unit: 'm',
   fields: circleArea.fields,
   calculate: ({ diameter }) => PI.times(diameter),
