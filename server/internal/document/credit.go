@@ -53,10 +53,16 @@ func checkCredit(f *finalization) error {
 	return checkNotDeducted(f.tx, invoice)
 }
 
-// checkCreditedRates keeps a credit note from returning VAT at a rate that invoice did not charge.
+// checkCreditedRates keeps a credit note from returning VAT at a rate that invoice did not charge,
+// and from cancelling invoice while some of its revenue or VAT stays posted.
 func checkCreditedRates(f *finalization, invoice *Document) error {
 	credited := f.document.GetBilledBreakdown()
+	isLastCredit := invoice.CreditedTotal.Add(f.document.GrossTotal).Equal(invoice.GrossTotal)
 	for _, remainder := range totals.SubtractBreakdown(subtractCredits(invoice, f.related.billingDocuments), credited) {
+		if isLastCredit && (!remainder.Net.IsZero() || !remainder.Vat.IsZero()) {
+			message := fmt.Sprintf("This credits all that is left of %s, but with different VAT. Credit the whole invoice instead.", invoice.GetNumber())
+			return apperror.NewInvalid("credit_vat_differs", message)
+		}
 		isCredited := slices.ContainsFunc(credited, func(amount totals.VatAmount) bool {
 			return amount.VatRate.Equal(remainder.VatRate) && amount.Net.IsPositive()
 		})

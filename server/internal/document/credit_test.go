@@ -109,3 +109,15 @@ func TestFinalizeRejectsCreditOnADeductedInvoice(t *testing.T) {
 
 	response.RequireProblem(http.StatusConflict, "invoice_deducted")
 }
+
+func TestFinalizeRejectsLastCreditThatLeavesVatPosted(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	invoice := workspace.CreateFinalDocument(nil)
+	for range 2 {
+		workspace.CreateFinalDocument(buildFollowUp("creditNote", invoice, "0.03"))
+	}
+
+	draft := workspace.CreateDraft(fields{"type": "creditNote", "sourceDocId": invoice.ID, "priceMode": "gross", "fixedPrice": "1189.92"})
+
+	workspace.Finalize(draft).RequireProblem(http.StatusUnprocessableEntity, "credit_vat_differs")
+}

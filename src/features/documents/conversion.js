@@ -101,7 +101,7 @@ export const buildConversion = (
     type,
     date,
     introText: source.workDone,
-    fixedPrice: raiseFixedPrice(source, positions.filter(isAccepted)),
+    fixedPrice: DOCUMENT_TYPES[type].priceSide ? raiseFixedPrice(source, positions.filter(isAccepted)) : null,
     positions: clonePositions(positions),
   });
 };

@@ -25,8 +25,8 @@ export const convertDocument =
       acceptedItemIds,
       date: getToday(),
     });
-    // A delivery note hides its order's fixed price, and may cover only a part of that order.
-    if (source.type === 'deliveryNote' && source.fixedPrice && source.orderId) {
+    // A delivery note has no fixed price of its own, and may cover only a part of its order.
+    if (source.type === 'deliveryNote' && source.orderId) {
       const order = await dispatch(loadDocument(source.orderId));
       draft.fixedPrice = scaleFixedPrice(order, draft.positions);
     }
@@ -78,6 +78,7 @@ export const loadUsedQuantities = documentId => async (dispatch, getState) => {
   const followUps = documents.filter(
     document =>
       document.sourceDocId === documentId &&
+ ['partialInvoice', 'creditNote'].includes(document.type) &&
       !isEditable(document) &&
       !isCancelled(document, documents),
   );

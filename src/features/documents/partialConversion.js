@@ -4,7 +4,7 @@ import { buildItem } from '../positions/positionBuilders';
 import { isBillable } from '../positions/positionKinds';
 import { clonePositions } from '../positions/positionTree';
 import { buildLinkedDraft, scaleFixedPrice } from './conversion';
-import { getUncreditedBreakdown } from './deductions';
+import { calculateUncreditedTotal, getUncreditedBreakdown } from './deductions';
 import { calculateTotals } from './totals';
 
 /**
@@ -102,15 +102,16 @@ const buildPortionFields = (source, portion, documents) => {
  * @param {import('../../services/api/schema').Document} source With positions.
  * @param {{type: string, date: string, portion: Portion, documents: object[]}} options
  */
-export const buildPartialConversion = (
-  source,
-  { type, date, portion, documents },
-) =>
-  buildLinkedDraft(source, {
-    type,
-    date,
-    ...buildPortionFields(source, portion, documents),
-  });
+export const buildPartialConversion = (source, { type, date, portion, documents }) => {
+  const buildDraft = part =>
+    buildLinkedDraft(source, { type, date, ...buildPortionFields(source, part, documents) });
+  const draft = buildDraft(portion);
+  // Only a cancellation is sure to return the remaining VAT to the cent.
+  const isWholeRest =
+    type === 'creditNote' &&
+    calculateTotals(draft).grossTotal === calculateUncreditedTotal(source, documents);
+  return isWholeRest ? buildDraft({ mode: 'all' }) : draft;
+};
 
 /** The quantity of `item` that `usedQty` leaves. A negative line stays negative. */
 export const calculateRemainingQuantity = (item, usedQty = '0') => {

@@ -39,6 +39,7 @@ import { DocumentHero } from './components/DocumentHero';
 import { HistorySection } from './components/HistorySection';
 import { OfferDecisionCard } from './components/OfferDecisionCard';
 import { RepairCard } from './components/RepairCard';
+import { TimeEntriesSection } from './components/TimeEntriesSection';
 import { useDetailActions } from './useDetailActions';
 
 /** Each sheet receives `document`, `openSheet`, `onClose` and the props it was opened with. */
@@ -119,6 +120,7 @@ export const DocumentDetailScreen = ({ document }) => {
               <OfferDecisionCard offer={document} />
             )}
             {hasRepairDetails && <RepairCard document={document} />}
+{document.type === 'hourlyReport' && <TimeEntriesSection document={document} />}
             <HistorySection document={document} documents={documents} />
             {hasLines && Boolean(priceSide) && (
               <Card>

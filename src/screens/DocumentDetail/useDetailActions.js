@@ -68,6 +68,7 @@ export const useDetailActions = (
       ...flow.decisions,
       flow.materials,
       flow.quantities,
+ flow.projectAccounting,
  flow.bill,
  flow.journal,
       openContact,

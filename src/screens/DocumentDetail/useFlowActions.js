@@ -52,6 +52,11 @@ export const useFlowActions = (document, { documents, openSheet }) => {
       label: 'Bill of quantities',
       onPress: () => openSheet('billOfQuantities'),
     },
+    projectAccounting: type === 'order' && {
+      icon: 'insights',
+      label: 'Project accounting',
+      onPress: () => navigation.push('ProjectAccounting', { orderId: documentId }),
+    },
     bill: type === 'purchaseOrder' && {
       icon: 'receipt-long',
       label: 'Enter supplier’s bill',

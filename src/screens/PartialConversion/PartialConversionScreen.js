@@ -8,6 +8,7 @@ import {
   TopBar,
 } from '../../components/common';
 import { DocumentLoader } from '../../components/documents/DocumentLoader';
+import { TotalsRows } from '../../components/documents/TotalsRows';
 import { Form } from '../../components/forms';
 import { useFormat } from '../../context/FormatContext';
 import {
@@ -104,6 +105,7 @@ const PartialConversion = ({ source }) => {
           <>
             {header}
             <PortionFields values={values} wording={wording} />
+ {values.mode === 'all' && <Card><TotalsRows document={draft} /></Card>}
           </>
         )}
       </Screen>

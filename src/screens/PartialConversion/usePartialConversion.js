@@ -3,19 +3,20 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { useFormSubmit } from '../../components/forms';
 import { useFormat } from '../../context/FormatContext';
+import { useCompany } from '../../features/company/companyHooks';
 import { findBillingError } from '../../features/documents/billingChecks';
 import {
   calculateDeductionFields,
   calculateInvoicedTotal,
   calculateUncreditedTotal,
 } from '../../features/documents/deductions';
+import { calculateSummaryFields } from '../../features/documents/documentBuilders';
 import { useJobDocuments } from '../../features/documents/documentsHooks';
 import { insertDraft } from '../../features/documents/documentsThunks';
 import {
   buildPartialConversion,
   getDefaultLineText,
 } from '../../features/documents/partialConversion';
-import { calculateTotals } from '../../features/documents/totals';
 import { useToday } from '../../hooks/useToday';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { toDecimal, toDecimalOrZero } from '../../utils/decimal';
@@ -39,6 +40,7 @@ export const usePartialConversion = source => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const format = useFormat();
+  const company = useCompany();
   const date = useToday();
   const documents = useJobDocuments(source.id);
   const type = source.type === 'order' ? 'partialInvoice' : 'creditNote';
@@ -62,7 +64,7 @@ export const usePartialConversion = source => {
     portion,
     documents,
   });
-  const totaled = { ...content, ...calculateTotals(content) };
+  const totaled = { ...content, ...calculateSummaryFields(content, company) };
   const draft = { ...totaled, ...calculateDeductionFields(totaled, documents) };
 
   const submission = useFormSubmit(form, async () => {

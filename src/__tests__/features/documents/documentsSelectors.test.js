@@ -43,7 +43,7 @@ describe('selectReceivablesSummary', () => {
 });
 
 describe('selectOpenOffers', () => {
-  it('excludes draft, expired, archived and converted offers', async () => {
+  it('excludes draft, expired, declined, archived and converted offers', async () => {
     const openOffer = buildFinalOffer({ dueDate: TODAY });
     const convertedOffer = buildFinalOffer();
     const state = await loadState([
@@ -51,6 +51,7 @@ describe('selectOpenOffers', () => {
       convertedOffer,
       buildStoredDraft(),
       buildFinalOffer({ dueDate: '2027-01-19' }),
+      buildFinalOffer({ declinedAt: TIMESTAMP }),
       buildFinalOffer({ archivedAt: TIMESTAMP }),
       buildStoredDraft({ type: 'order', sourceDocId: convertedOffer.id }),
     ]);

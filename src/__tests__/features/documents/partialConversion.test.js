@@ -1,7 +1,9 @@
-import { loadUsedQuantities } from '../../../features/documents/conversionThunks';
+import { convertDocument, loadUsedQuantities } from '../../../features/documents/conversionThunks';
 import { buildPartialConversion } from '../../../features/documents/partialConversion';
 import { buildGroup } from '../../../features/positions/positionBuilders';
+import { selectRecord } from '../../../features/records/recordsSelectors';
 import {
+  buildFinalInvoice,
   buildFinalOffer,
   buildFollowUp,
   buildLine,
@@ -68,6 +70,14 @@ describe('buildPartialConversion', () => {
     expect(invoice.netTotal).toBe('225.00');
   });
 
+  it('turns a credit of the whole amount into a cancellation', () => {
+    const portion = { mode: 'amount', amount: '1190', priceMode: 'gross' };
+
+    const creditNote = convertPortion(buildFinalInvoice(), portion, 'creditNote');
+
+    expect(creditNote.isCancellation).toBe(true);
+  });
+
   it('keeps only the groups above the chosen items', () => {
     const kitchen = buildGroup({ text: 'Kitchen' });
     const hall = buildGroup({ text: 'Hall' });
@@ -107,5 +117,17 @@ describe('loadUsedQuantities', () => {
     const quantities = await store.dispatch(loadUsedQuantities(order.id));
 
     expect(quantities).toEqual({ [item.id]: '45' });
+  });
+});
+
+describe('convertDocument', () => {
+  it('bills a delivery note at its proportion of the order’s fixed price', async () => {
+    const order = buildOrder({ fixedPrice: '900' });
+    const deliveryNote = buildFollowUp(order, { type: 'deliveryNote', positions: [buildLine({ qty: '0.5' })] });
+    const { store } = await createTestStore({ records: { document: [order, deliveryNote] } });
+
+    const id = await store.dispatch(convertDocument({ documentId: deliveryNote.id, type: 'invoice' }));
+
+    expect(selectRecord(store.getState(), 'document', id).netTotal).toBe('450.00');
   });
 });
