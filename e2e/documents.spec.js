@@ -8,6 +8,7 @@ import {
   test,
 } from './support';
 import {
+  convertDocument,
   finalizeDraft,
   openDocument,
   openDocumentsTab,
@@ -18,11 +19,6 @@ const addGroup = async (page, name) => {
   await pressButton(page, 'Add group');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await pressButton(page, 'Add to offer');
-};
-
-const convertDocument = async (page, typeLabel) => {
-  await pressButton(page, 'Convert');
-  await pressButton(page, typeLabel);
 };
 
 test('writes an offer with groups, a catalog line and a free line', async ({

@@ -14,3 +14,8 @@ export const finalizeDraft = async (page, typeNoun) => {
   await pressButton(page, 'Finalize');
   await pressButton(page, `Finalize ${typeNoun}`);
 };
+
+export const convertDocument = async (page, typeLabel) => {
+  await pressButton(page, 'Convert');
+  await pressButton(page, typeLabel);
+};

@@ -101,7 +101,9 @@ export const buildConversion = (
     type,
     date,
     introText: source.workDone,
-    fixedPrice: DOCUMENT_TYPES[type].priceSide ? raiseFixedPrice(source, positions.filter(isAccepted)) : null,
+    fixedPrice: DOCUMENT_TYPES[type].priceSide
+      ? raiseFixedPrice(source, positions.filter(isAccepted))
+      : null,
     positions: clonePositions(positions),
   });
 };

@@ -78,7 +78,7 @@ export const loadUsedQuantities = documentId => async (dispatch, getState) => {
   const followUps = documents.filter(
     document =>
       document.sourceDocId === documentId &&
- ['partialInvoice', 'creditNote'].includes(document.type) &&
+      ['partialInvoice', 'creditNote'].includes(document.type) &&
       !isEditable(document) &&
       !isCancelled(document, documents),
   );

@@ -23,11 +23,12 @@ export const buildHistory = ({
   documents,
   signatures,
   settlementEvents,
- bills }) =>
+  bills,
+}) =>
   [
     ...[
       ...settlementEvents,
- ...bills.map(bill => buildEvent('bill', bill, bill.date, bill.createdAt)),
+      ...bills.map(bill => buildEvent('bill', bill, bill.date, bill.createdAt)),
       ...signatures.map(signature =>
         buildEvent(
           'signature',

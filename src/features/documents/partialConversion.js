@@ -102,14 +102,22 @@ const buildPortionFields = (source, portion, documents) => {
  * @param {import('../../services/api/schema').Document} source With positions.
  * @param {{type: string, date: string, portion: Portion, documents: object[]}} options
  */
-export const buildPartialConversion = (source, { type, date, portion, documents }) => {
+export const buildPartialConversion = (
+  source,
+  { type, date, portion, documents },
+) => {
   const buildDraft = part =>
-    buildLinkedDraft(source, { type, date, ...buildPortionFields(source, part, documents) });
+    buildLinkedDraft(source, {
+      type,
+      date,
+      ...buildPortionFields(source, part, documents),
+    });
   const draft = buildDraft(portion);
   // Only a cancellation is sure to return the remaining VAT to the cent.
   const isWholeRest =
     type === 'creditNote' &&
-    calculateTotals(draft).grossTotal === calculateUncreditedTotal(source, documents);
+    calculateTotals(draft).grossTotal ===
+      calculateUncreditedTotal(source, documents);
   return isWholeRest ? buildDraft({ mode: 'all' }) : draft;
 };
 

@@ -120,7 +120,9 @@ export const DocumentDetailScreen = ({ document }) => {
               <OfferDecisionCard offer={document} />
             )}
             {hasRepairDetails && <RepairCard document={document} />}
-{document.type === 'hourlyReport' && <TimeEntriesSection document={document} />}
+            {document.type === 'hourlyReport' && (
+              <TimeEntriesSection document={document} />
+            )}
             <HistorySection document={document} documents={documents} />
             {hasLines && Boolean(priceSide) && (
               <Card>

@@ -5,7 +5,9 @@ import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
 import { useOfferDecision } from './useOfferDecision';
 
 const isPosted = ({ type, finalizedAt, grossTotal }) =>
- Boolean(finalizedAt) && Number(grossTotal) > 0 && (DOCUMENT_TYPES[type].isInvoice || ['creditNote', 'reminder'].includes(type));
+  Boolean(finalizedAt) &&
+  Number(grossTotal) > 0 &&
+  (DOCUMENT_TYPES[type].isInvoice || ['creditNote', 'reminder'].includes(type));
 
 /** The actions that depend on the type of a locked document. One that does not apply is falsy. */
 export const useFlowActions = (document, { documents, openSheet }) => {
@@ -55,12 +57,14 @@ export const useFlowActions = (document, { documents, openSheet }) => {
     projectAccounting: type === 'order' && {
       icon: 'insights',
       label: 'Project accounting',
-      onPress: () => navigation.push('ProjectAccounting', { orderId: documentId }),
+      onPress: () =>
+        navigation.push('ProjectAccounting', { orderId: documentId }),
     },
     bill: type === 'purchaseOrder' && {
       icon: 'receipt-long',
       label: 'Enter supplier’s bill',
-      onPress: () => navigation.push('BillEdit', { purchaseOrderId: documentId }),
+      onPress: () =>
+        navigation.push('BillEdit', { purchaseOrderId: documentId }),
     },
     journal: isPosted(document) && {
       icon: 'menu-book',

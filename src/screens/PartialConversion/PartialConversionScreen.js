@@ -105,7 +105,11 @@ const PartialConversion = ({ source }) => {
           <>
             {header}
             <PortionFields values={values} wording={wording} />
- {values.mode === 'all' && <Card><TotalsRows document={draft} /></Card>}
+            {values.mode === 'all' && (
+              <Card>
+                <TotalsRows document={draft} />
+              </Card>
+            )}
           </>
         )}
       </Screen>

@@ -1,4 +1,7 @@
-import { convertDocument, loadUsedQuantities } from '../../../features/documents/conversionThunks';
+import {
+  convertDocument,
+  loadUsedQuantities,
+} from '../../../features/documents/conversionThunks';
 import { buildPartialConversion } from '../../../features/documents/partialConversion';
 import { buildGroup } from '../../../features/positions/positionBuilders';
 import { selectRecord } from '../../../features/records/recordsSelectors';
@@ -73,7 +76,11 @@ describe('buildPartialConversion', () => {
   it('turns a credit of the whole amount into a cancellation', () => {
     const portion = { mode: 'amount', amount: '1190', priceMode: 'gross' };
 
-    const creditNote = convertPortion(buildFinalInvoice(), portion, 'creditNote');
+    const creditNote = convertPortion(
+      buildFinalInvoice(),
+      portion,
+      'creditNote',
+    );
 
     expect(creditNote.isCancellation).toBe(true);
   });
@@ -123,11 +130,20 @@ describe('loadUsedQuantities', () => {
 describe('convertDocument', () => {
   it('bills a delivery note at its proportion of the order’s fixed price', async () => {
     const order = buildOrder({ fixedPrice: '900' });
-    const deliveryNote = buildFollowUp(order, { type: 'deliveryNote', positions: [buildLine({ qty: '0.5' })] });
-    const { store } = await createTestStore({ records: { document: [order, deliveryNote] } });
+    const deliveryNote = buildFollowUp(order, {
+      type: 'deliveryNote',
+      positions: [buildLine({ qty: '0.5' })],
+    });
+    const { store } = await createTestStore({
+      records: { document: [order, deliveryNote] },
+    });
 
-    const id = await store.dispatch(convertDocument({ documentId: deliveryNote.id, type: 'invoice' }));
+    const id = await store.dispatch(
+      convertDocument({ documentId: deliveryNote.id, type: 'invoice' }),
+    );
 
-    expect(selectRecord(store.getState(), 'document', id).netTotal).toBe('450.00');
+    expect(selectRecord(store.getState(), 'document', id).netTotal).toBe(
+      '450.00',
+    );
   });
 });

@@ -84,6 +84,19 @@ describe('downloadFile', () => {
     );
   });
 
+  it('posts data as JSON', async () => {
+    fetchResponse.mockResolvedValue({ status: 200, body: '%PDF' });
+
+    await filesAdapter.downloadFile({ ...request, data: { rows: [] } });
+
+    expect(fetchResponse).toHaveBeenLastCalledWith(
+      'POST',
+      request.url,
+      { ...request.headers, 'Content-Type': 'application/json' },
+      '{"rows":[]}',
+    );
+  });
+
   it('replaces an earlier download', async () => {
     files.set('/documents/pdf/1.pdf', 'old');
     fetchResponse.mockResolvedValue({ status: 200, body: 'new' });

@@ -8,7 +8,10 @@ import { useSettlementEvents } from '../../../components/payments/useSettlementE
 import { useFormat } from '../../../context/FormatContext';
 import { buildHistory } from '../../../features/documents/documentHistory';
 import { useSignatures } from '../../../features/documents/documentsHooks';
-import { useRecords, useSyncState } from '../../../features/records/recordsHooks';
+import {
+  useRecords,
+  useSyncState,
+} from '../../../features/records/recordsHooks';
 import { joinDetails } from '../../../utils/text';
 
 const DELIVERY_ROW_PROPS = {
@@ -47,7 +50,7 @@ const HistoryRow = ({ event: { kind, record, date } }) => {
     case 'settlement':
       return <SettlementRow settlement={record} />;
     case 'bill':
- return <BillRow bill={record} />;
+      return <BillRow bill={record} />;
     case 'delivery':
       return (
         <ListRow
@@ -76,13 +79,15 @@ const HistoryRow = ({ event: { kind, record, date } }) => {
 export const HistorySection = ({ document, documents }) => {
   const signatures = useSignatures(document.id);
   const settlementEvents = useSettlementEvents(document.id);
-  const bills = useRecords('bill').filter(({ purchaseOrderId }) => purchaseOrderId === document.id);
+  const bills = useRecords('bill').filter(
+    ({ purchaseOrderId }) => purchaseOrderId === document.id,
+  );
   const events = buildHistory({
     document,
     documents,
     signatures,
     settlementEvents,
- bills,
+    bills,
   });
 
   if (events.length === 0) {

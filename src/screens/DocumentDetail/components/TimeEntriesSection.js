@@ -36,7 +36,12 @@ export const TimeEntriesSection = ({ document }) => {
       )}
       <ListCard>
         {entries.map(entry => (
-          <ListRow key={entry.id} icon="schedule" title={formatDate(entry.date)} {...getTimeEntryRowProps(entry)} />
+          <ListRow
+            key={entry.id}
+            icon="schedule"
+            title={formatDate(entry.date)}
+            {...getTimeEntryRowProps(entry)}
+          />
         ))}
       </ListCard>
     </>
