@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isEditable } from '../../features/documents/documentStatus';
 import { getTypeNoun } from '../../features/documents/documentTypes';
 import { useRecord } from '../../features/records/recordsHooks';
 import { formatHours } from '../../features/time/timeEntryRules';
@@ -8,11 +9,12 @@ const describeGroup = ({ document }) => {
   if (!document) {
     return { subtitle: 'Hours not billed yet', action: 'Bill hours' };
   }
-  return document.number
-    ? { subtitle: `Hours on ${document.number}`, action: 'Bill hours' }
+  const noun = getTypeNoun(document.type);
+  return isEditable(document)
+    ? { subtitle: `Hours in a draft ${noun}`, action: 'Finish draft' }
     : {
-        subtitle: `Hours in a draft ${getTypeNoun(document.type)}`,
-        action: 'Finish draft',
+        subtitle: `Hours on ${document.number ?? `a new ${noun}`}`,
+        action: 'Bill hours',
       };
 };
 

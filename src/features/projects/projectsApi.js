@@ -3,7 +3,8 @@ import { shareServerFile } from '../media/mediaThunks';
 
 const REPORT_PATH = '/reports/project-accounting';
 
-const buildQuery = ({ orderId, siteId }) => (orderId ? `orderId=${orderId}` : `siteId=${siteId}`);
+const buildQuery = ({ orderId, siteId }) =>
+  orderId ? `orderId=${orderId}` : `siteId=${siteId}`;
 
 const projectsApi = api.injectEndpoints({
   endpoints: builder => ({

@@ -1,4 +1,5 @@
 import { roundQuantity, toDecimal, toDecimalString } from '../../utils/decimal';
+import { isEditable } from '../documents/documentStatus';
 import { DOCUMENT_TYPES } from '../documents/documentTypes';
 import { buildItem } from '../positions/positionBuilders';
 import { formatHours, MINUTES_PER_HOUR, sumMinutes } from './timeEntryRules';
@@ -33,7 +34,7 @@ export const getBillingStatus = (entry, document) => {
   if (!document) {
     return 'notBilled';
   }
-  return document.finalizedAt ? 'awaitingInvoice' : 'inDraft';
+  return isEditable(document) ? 'inDraft' : 'awaitingInvoice';
 };
 
 export const isUnbilled = status =>

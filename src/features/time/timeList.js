@@ -1,8 +1,6 @@
 import moment from 'moment';
 import { addDays, countDaysBetween } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
 import { getBillingStatus, isUnbilled } from './timeBilling';
-import { formatHours, sumMinutes } from './timeEntryRules';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -31,14 +29,18 @@ export const formatWeekTitle = (weekDates, today, { formatShortDate }) =>
   RELATIVE_WEEK_TITLES[
     Math.floor(countDaysBetween(weekDates[0], today) / DAYS_PER_WEEK)
   ] ??
-  `${formatShortDate(weekDates[0], today)} – ${formatShortDate(weekDates.at(-1), today)}`;
+  `${formatShortDate(weekDates[0], weekDates[0])} – ${formatShortDate(weekDates.at(-1), today)}`;
 
-const formatDayTitle = (date, today, { formatWeekday, formatShortDate }) =>
+export const formatDayTitle = (
+  date,
+  today,
+  { formatWeekday, formatShortDate },
+) =>
   RELATIVE_DAY_TITLES[countDaysBetween(date, today)] ??
   `${formatWeekday(date)}, ${formatShortDate(date, today)}`;
 
-/** Splits date-sorted `entries` into one section for each day, titled with its total. */
-export const groupEntriesByDay = (entries, today, format) => {
+/** Splits date-sorted `entries` into one section for each day. */
+export const groupEntriesByDay = entries => {
   const sections = [];
   for (const entry of entries) {
     if (sections.at(-1)?.key !== entry.date) {
@@ -46,12 +48,5 @@ export const groupEntriesByDay = (entries, today, format) => {
     }
     sections.at(-1).items.push(entry);
   }
-  return sections.map(({ key, items }) => ({
-    key,
-    items,
-    title: joinDetails([
-      formatDayTitle(key, today, format),
-      formatHours(sumMinutes(items)),
-    ]),
-  }));
+  return sections;
 };

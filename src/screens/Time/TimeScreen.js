@@ -20,15 +20,17 @@ import { synchronize } from '../../features/sync/syncThunks';
 import { formatHours, sumMinutes } from '../../features/time/timeEntryRules';
 import {
   DAYS_PER_WEEK,
+  formatDayTitle,
   groupEntriesByDay,
   listWeekDates,
+  matchesFilter,
 } from '../../features/time/timeList';
 import { selectFilteredEntries } from '../../features/time/timeSelectors';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useToday } from '../../hooks/useToday';
 import { addDays } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 import { PayrollExportSheet } from './components/PayrollExportSheet';
 import { TimeFilters } from './components/TimeFilters';
 import { TimerHero } from './components/TimerHero';
@@ -36,6 +38,16 @@ import { UnbilledHoursSheet } from './components/UnbilledHoursSheet';
 import { WeekCard } from './components/WeekCard';
 
 const EMPTY_FILTER = { siteId: null, worker: null, billing: null };
+
+// A component, so that only the dates on screen are formatted.
+const DayTitle = ({ date, entries }) => {
+  const format = useFormat();
+  const today = useToday();
+  return joinDetails([
+    formatDayTitle(date, today, format),
+    formatHours(sumMinutes(entries)),
+  ]);
+};
 
 /** Lists entries from the selected week backwards. The optional `siteId` parameter presets the filter. */
 export const TimeScreen = ({ route }) => {
@@ -63,16 +75,20 @@ export const TimeScreen = ({ route }) => {
     () =>
       groupEntriesByDay(
         entries.filter(({ date }) => !lastDate || date <= lastDate),
-        today,
-        format,
-      ),
-    [entries, lastDate, today, format],
+      ).map(section => ({
+        ...section,
+        title: <DayTitle date={section.key} entries={section.items} />,
+      })),
+    [entries, lastDate],
   );
 
   const openEntry = useCallback(({ id }) => setEditedEntryId(id), []);
 
-  const revealEntry = ({ date }) => {
-    if (lastDate && date > lastDate) {
+  const revealEntry = entry => {
+    if (!matchesFilter(entry, filter)) {
+      setFilter(EMPTY_FILTER);
+    }
+    if (lastDate && entry.date > lastDate) {
       setWeekOffset(0);
     }
   };

@@ -69,15 +69,13 @@ export const WeekCard = ({ weekDates, entries, filter, onMove }) => {
         <Text role="heading" variant="section" style={styles.title}>
           {formatWeekTitle(weekDates, today, format)}
         </Text>
+        <Text variant="bodyStrong">{formatHours(sumMinutes(weekEntries))}</Text>
         <IconButton
           icon="chevron-right"
           label="Next week"
           disabled={weekDates.includes(today)}
           onPress={() => onMove(1)}
         />
-        <Text variant="bodyStrong" style={styles.total}>
-          {formatHours(sumMinutes(weekEntries))}
-        </Text>
       </Row>
       <Row fill>
         {weekDates.map((date, index) => (
@@ -96,9 +94,8 @@ export const WeekCard = ({ weekDates, entries, filter, onMove }) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.xs },
-  header: { marginLeft: -spacing.md },
-  title: { flexShrink: 1 },
-  total: { marginLeft: 'auto' },
+  header: { marginHorizontal: -spacing.md },
+  title: { flex: 1 },
   day: { gap: spacing.xs },
   track: { height: MAX_BAR_HEIGHT, justifyContent: 'flex-end' },
   bar: {
