@@ -9,26 +9,36 @@ const selectArgument = (_state, argument) => argument;
 const compareStartDescending = (left, right) =>
   left.start > right.start ? -1 : Number(left.start < right.start);
 
+const groupByDate = entries => {
+  const entriesByDate = {};
+  for (const entry of entries) {
+    entriesByDate[entry.date] ??= [];
+    entriesByDate[entry.date].push(entry);
+  }
+  return entriesByDate;
+};
+
+const listNewestFirst = entriesByDate =>
+  Object.keys(entriesByDate)
+    .sort()
+    .reverse()
+    .flatMap(date => [...entriesByDate[date]].sort(compareStartDescending));
+
 export const selectEntriesByDate = createSelector(
   [selectTimeEntries],
-  entries => {
-    const entriesByDate = {};
-    for (const entry of entries) {
-      entriesByDate[entry.date] ??= [];
-      entriesByDate[entry.date].push(entry);
-    }
-    return entriesByDate;
-  },
+  groupByDate,
 );
 
-/** Newest first. */
 export const selectSortedEntries = createSelector(
   [selectEntriesByDate],
-  entriesByDate =>
-    Object.keys(entriesByDate)
-      .sort()
-      .reverse()
-      .flatMap(date => [...entriesByDate[date]].sort(compareStartDescending)),
+  listNewestFirst,
+);
+
+// Filters before it sorts, so that Home never sorts the years of billed entries.
+const selectUnclaimedEntries = createSelector([selectTimeEntries], entries =>
+  listNewestFirst(
+    groupByDate(entries.filter(entry => isUnbilled(getBillingStatus(entry)))),
+  ),
 );
 
 const canLeadToBilling = ({ type, cancelledAt, archivedAt }) =>
@@ -57,7 +67,7 @@ export const selectBillingStatus = (state, entry) =>
 
 /** Entries that are to be billed and are on no finalized invoice; newest first. */
 export const selectUnbilledEntries = createSelector(
-  [selectSortedEntries, selectDocumentsByEntryId],
+  [selectUnclaimedEntries, selectDocumentsByEntryId],
   (entries, documentsByEntryId) =>
     entries.filter(entry =>
       isUnbilled(getBillingStatus(entry, documentsByEntryId.get(entry.id))),
