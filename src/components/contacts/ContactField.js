@@ -9,6 +9,7 @@ export const ContactField = ({
   value,
   onChange,
   role,
+  clearLabel,
   ...props
 }) => {
   const contact = useRecord('contact', value);
@@ -25,8 +26,9 @@ export const ContactField = ({
       <ContactPickerSheet
         visible={picker.visible}
         role={role}
+        clearLabel={clearLabel}
         selectedId={value}
-        onSelect={selected => onChange(selected.id, selected)}
+        onSelect={selected => onChange(selected?.id ?? null, selected)}
         onClose={picker.close}
       />
     </>

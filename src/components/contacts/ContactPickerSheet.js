@@ -14,6 +14,7 @@ const OpenContactPickerSheet = ({
   onClose,
   onSelect,
   selectedId,
+  clearLabel,
   role = 'customer',
   title = 'Choose a contact',
 }) => {
@@ -41,6 +42,7 @@ const OpenContactPickerSheet = ({
         searchPlaceholder="Search contacts"
         createLabel="New contact"
         onCreate={setNewContactName}
+        clearLabel={clearLabel}
         empty={
           isLoading ? (
             <ListSkeleton />
@@ -66,6 +68,6 @@ const OpenContactPickerSheet = ({
   );
 };
 
-/** Picks a contact, or creates one with `role`. */
+/** Picks a contact, or creates one with `role`. `clearLabel` adds a row that selects null. */
 export const ContactPickerSheet = ({ visible = true, ...props }) =>
   visible ? <OpenContactPickerSheet {...props} /> : null;

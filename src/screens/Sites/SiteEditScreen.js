@@ -28,7 +28,7 @@ export const SiteEditScreen = ({ navigation, route }) => {
       title={siteId ? 'Edit site' : 'New site'}
       onSubmit={submitSite}
     >
-      <FormField as={ContactField} name="contactId" />
+      <FormField as={ContactField} name="contactId" clearLabel="No contact" />
       <SiteBasicFields />
     </FormScreen>
   );
