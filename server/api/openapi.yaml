@@ -4340,8 +4340,8 @@ paths:
         - in: query
           name: vatRate
           schema:
-            $ref: '#/components/schemas/Percentage'
-          x-go-type-skip-optional-pointer: false
+            pattern: ^[0-9]{1,3}(\.[0-9]{1,4})?$
+            type: string
       responses:
         "200":
           content:

@@ -106,8 +106,7 @@ paths:
             { type: array, items: { $ref: '#/components/schemas/TaxCategory' } }
         - name: vatRate
           in: query
-          x-go-type-skip-optional-pointer: false
-          schema: { $ref: '#/components/schemas/Percentage' }
+          schema: { type: string, pattern: '^[0-9]{1,3}(\.[0-9]{1,4})?$' }
       responses:
         '200':
           description: One page of journal entries

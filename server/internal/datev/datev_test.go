@@ -78,6 +78,24 @@ func TestPaymentCarriesTheInvoiceNumber(t *testing.T) {
 	assert.Equal(t, `1190,00;"S";;;;;1200;10001;"";0503;"INV-0001"`, strings.Join(exportFields(t, workspace)[2][:11], ";"))
 }
 
+func TestCashDiscountExportsGrossOnItsAutomaticAccount(t *testing.T) {
+	workspace := newWorkspace(testserver.Start(t))
+	invoice := workspace.CreateFinalDocument(fields{"date": "2027-02-01"})
+	workspace.CreateWriteOff(invoice, fields{"kind": "cashDiscount", "amount": "23.80"})
+
+	assert.Equal(t, []string{"23,80 H 10001 8736"}, exportPostings(t, workspace))
+}
+
+func TestReminderFeeCarriesInvoiceNumberAndDunningCase(t *testing.T) {
+	workspace := newWorkspace(testserver.Start(t))
+	workspace.UpdateCompany(fields{"dunningLevels": []fields{{"level": 1, "days": 7, "fee": "5"}}})
+	workspace.CreateReminder(workspace.CreateFinalDocument(fields{"date": "2027-01-04"}), nil)
+
+	row := exportFields(t, workspace)[2]
+
+	assert.Equal(t, []string{"5,00", "10001", "2700", `"INV-0001"`, "40"}, []string{row[0], row[6], row[7], row[10], row[17]})
+}
+
 func TestCustomerKeepsItsAccountAcrossPeriods(t *testing.T) {
 	workspace := newWorkspace(testserver.Start(t))
 	workspace.CreateFinalDocument(fields{"date": "2027-02-01"})

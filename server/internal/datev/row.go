@@ -9,17 +9,19 @@ import (
 	"corbel/server/internal/ledger"
 )
 
+// chargeRoles are those of the lines that create an open item.
+var chargeRoles = []ledger.Role{ledger.RoleRevenue, ledger.RoleReverseChargeRevenue, ledger.RoleExemptRevenue, ledger.RoleExpense}
+
 // row is one posting of a batch, between two accounts.
 type row struct {
 	// amount is positive if account is debited.
-	amount        decimal.Decimal
-	account       string
-	contraAccount string
-	key           taxKey
-	date          civil.Date
-	voucherNumber string
-	text          string
-	// dueDate is set on the rows that create an open item.
+	amount          decimal.Decimal
+	account         string
+	contraAccount   string
+	key             taxKey
+	date            civil.Date
+	voucherNumber   string
+	text            string
 	dueDate         *civil.Date
 	isReminderFee   bool
 	isReverseCharge bool
@@ -47,7 +49,7 @@ func (c *chart) convertEntry(entry *ledger.JournalEntry, source voucher) []row {
 			isReminderFee:   line.Role == ledger.RoleFeeIncome,
 			isReverseCharge: line.key == keyReverseCharge,
 		}
-		if line.TaxCategory != "" && entry.PaymentID == nil {
+		if slices.Contains(chargeRoles, line.Role) {
 			converted.dueDate = source.DueDate
 		}
 		rows = append(rows, converted)

@@ -4,7 +4,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
 	"corbel/server/internal/civil"
@@ -23,7 +22,8 @@ type EntryFilter struct {
 	AccountID     uuid.UUID
 	AccountTypes  []AccountType
 	TaxCategories []TaxCategory
-	VatRate       *decimal.Decimal
+	// VatRate is a decimal number, such as "19".
+	VatRate string
 }
 
 func (f EntryFilter) selectEntries(db *gorm.DB, companyID uuid.UUID) *gorm.DB {
@@ -35,13 +35,13 @@ func (f EntryFilter) selectEntries(db *gorm.DB, companyID uuid.UUID) *gorm.DB {
 	for word := range strings.FieldsSeq(f.Search) {
 		statement = statement.Where("strpos(lower(description), lower(?)) > 0", word)
 	}
-	if f.AccountID == uuid.Nil && len(f.AccountTypes) == 0 && len(f.TaxCategories) == 0 && f.VatRate == nil {
+	if f.AccountID == uuid.Nil && len(f.AccountTypes) == 0 && len(f.TaxCategories) == 0 && f.VatRate == "" {
 		return statement
 	}
 
 	lines := f.limitToPeriod(db.Model(&JournalLine{}).Where("company_id = ?", companyID)).
 		Where(&JournalLine{AccountID: f.AccountID})
-	if f.VatRate != nil {
+	if f.VatRate != "" {
 		lines = lines.Where("vat_rate = ?", f.VatRate)
 	}
 	if len(f.TaxCategories) > 0 {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Screen, TopBar } from '../../components/common';
+import { Fab, Screen, TopBar } from '../../components/common';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import {
   buildPeriod,
@@ -8,7 +8,7 @@ import {
 import { useToday } from '../../hooks/useToday';
 import {
   AddAccountFab,
-  AddEntryFab,
+  AddEntryButton,
   MoreButton,
 } from './components/AccountingMenus';
 import { ShareReportButton } from './components/ShareReportButton';
@@ -43,6 +43,7 @@ const TABS = [
     Content: JournalTab,
     report: { type: 'journal', title: 'Journal' },
     searchPlaceholder: 'Search entries',
+fab: <AddEntryButton as={Fab} />,
   },
   {
     value: 'accounts',
@@ -50,6 +51,7 @@ const TABS = [
     Content: AccountsTab,
     report: { type: 'trialBalance', title: 'Trial balance' },
     searchPlaceholder: 'Search number or name',
+fab: <AddAccountFab />,
   },
 ];
 
@@ -82,6 +84,7 @@ export const AccountingScreen = ({ navigation, route }) => {
       }
       actions={
         <>
+{!tab.fab && <AddEntryButton />}
           <ShareReportButton report={{ ...tab.report, ...reportDates }} />
           <MoreButton />
         </>
@@ -94,7 +97,7 @@ export const AccountingScreen = ({ navigation, route }) => {
       scroll={false}
       topBar={topBar}
       banner={<OfflineBanner />}
-      fab={tab.value === 'accounts' ? <AddAccountFab /> : <AddEntryFab />}
+      fab={tab.fab}
     >
       <tab.Content
         period={period}

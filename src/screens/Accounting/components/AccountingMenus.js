@@ -54,8 +54,8 @@ const LinkMenu = ({ as: Trigger, icon, label, links }) => {
   );
 };
 
-export const AddEntryFab = () => (
-  <LinkMenu as={Fab} icon="add" label="Add to the books" links={ADD_LINKS} />
+export const AddEntryButton = ({ as = IconButton }) => (
+  <LinkMenu as={as} icon="add" label="Add to the books" links={ADD_LINKS} />
 );
 
 export const AddAccountFab = () => {
