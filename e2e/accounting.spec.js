@@ -2,9 +2,14 @@ import { createBill } from '../dev/api/ledgerBuilders';
 import { createFinalDocument, expect, test } from './support';
 import { pressButton } from './support/documentSteps';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true });
 
-test('an invoice posts a balanced entry, and its net counts as revenue', async ({ page, device, api }) => {
+test('an invoice posts a balanced entry, and its net counts as revenue', async ({
+  page,
+  device,
+  api,
+}) => {
   const invoice = await createFinalDocument(api);
   await device.signIn();
   await pressButton(page, 'Accounting');
@@ -12,12 +17,18 @@ test('an invoice posts a balanced entry, and its net counts as revenue', async (
 
   await page.getByRole('tab', { name: 'Journal' }).click();
 
-  await expect(getButton(page, new RegExp(`^${invoice.number} ·`))).toContainText(
+  await expect(
+    getButton(page, new RegExp(`^${invoice.number} ·`)),
+  ).toContainText(
     /Receivables€1,190\.00.*Sales€1,000\.00.*Output VAT€190\.00Total€1,190\.00€1,190\.00/,
   );
 });
 
-test('a figure of the tax summary leads to its invoice', async ({ page, device, api }) => {
+test('a figure of the tax summary leads to its invoice', async ({
+  page,
+  device,
+  api,
+}) => {
   const invoice = await createFinalDocument(api);
   await device.signIn();
   await pressButton(page, 'Accounting');
@@ -30,7 +41,11 @@ test('a figure of the tax summary leads to its invoice', async ({ page, device, 
   await expect(getButton(page, 'Record payment')).toBeVisible();
 });
 
-test('a report shows its last result after a restart offline', async ({ page, device, api }) => {
+test('a report shows its last result after a restart offline', async ({
+  page,
+  device,
+  api,
+}) => {
   await createFinalDocument(api);
   await createBill(api);
   await device.signIn();
@@ -45,7 +60,11 @@ test('a report shows its last result after a restart offline', async ({ page, de
   await expect(page.getByText(/^As of /)).toBeVisible();
 });
 
-test('a manual entry is posted only once it balances', async ({ page, device, api }) => {
+test('a manual entry is posted only once it balances', async ({
+  page,
+  device,
+  api,
+}) => {
   await device.signIn();
   await pressButton(page, 'Accounting');
   await pressButton(page, 'Add to the books');
@@ -69,7 +88,11 @@ test('a manual entry is posted only once it balances', async ({ page, device, ap
   expect((await api.get('/journal-entries')).items).toHaveLength(1);
 });
 
-test('the DATEV batch of a period is shared with the adviser’s numbers', async ({ page, device, createAccount }) => {
+test('the DATEV batch of a period is shared with the adviser’s numbers', async ({
+  page,
+  device,
+  createAccount,
+}) => {
   const account = await createAccount({ chartTemplate: 'skr03' });
   await createFinalDocument(account.api);
   await device.signIn(account);
@@ -80,8 +103,12 @@ test('the DATEV batch of a period is shared with the adviser’s numbers', async
   await page.getByRole('textbox', { name: 'Adviser number' }).fill('29098');
   await page.getByRole('textbox', { name: 'Client number' }).fill('55003');
 
-  const file = await device.receiveSharedFile(getButton(page, 'Share DATEV file'));
+  const file = await device.receiveSharedFile(
+    getButton(page, 'Share DATEV file'),
+  );
 
   expect(file.name).toMatch(/^EXTF_.*\.csv$/);
-  expect(file.content.toString('latin1')).toMatch(/;29098;55003;.*\r\n1190,00;"S";;;;;10001;8400;/s);
+  expect(file.content.toString('latin1')).toMatch(
+    /;29098;55003;.*\r\n1190,00;"S";;;;;10001;8400;/s,
+  );
 });

@@ -2,30 +2,47 @@ import { createBill, getAccountIds } from '../dev/api/ledgerBuilders';
 import { expect, test } from './support';
 import { pressButton } from './support/documentSteps';
 
-test('an expense entered offline is posted with its receipt after reconnecting', async ({ page, device, api }) => {
+test('an expense entered offline is posted with its receipt after reconnecting', async ({
+  page,
+  device,
+  api,
+}) => {
   await device.signIn();
   await pressButton(page, 'Bills');
   await device.setOffline(true);
 
   await pressButton(page, 'Add bill or expense');
-  await device.pickFiles(page.getByRole('button', { name: 'Take photo' }), 'dev/demo/images/logo.png');
+  await device.pickFiles(
+    page.getByRole('button', { name: 'Take photo' }),
+    'dev/demo/images/logo.png',
+  );
   await page.getByRole('textbox', { name: 'Description' }).fill('Masking tape');
   await page.getByRole('textbox', { name: 'Amount incl. VAT' }).fill('23,80');
   await pressButton(page, 'Account');
   await pressButton(page, /^Materials,/);
   await page.getByRole('radio', { name: 'Cash' }).click();
   await pressButton(page, 'Save');
-  await expect(page.getByRole('button', { name: /Masking tape.*Paid, Not sent yet/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Masking tape.*Paid, Not sent yet/ }),
+  ).toBeVisible();
   await device.setOffline(false);
 
   await expect
     .poll(async () => (await api.get('/bills')).items)
-    .toMatchObject([{ netTotal: '20', balance: '0', receiptUrls: [expect.any(String)] }]);
+    .toMatchObject([
+      { netTotal: '20', balance: '0', receiptUrls: [expect.any(String)] },
+    ]);
 });
 
-test('a paid bill that is corrected upwards is reversed and open again', async ({ page, device, api }) => {
+test('a paid bill that is corrected upwards is reversed and open again', async ({
+  page,
+  device,
+  api,
+}) => {
   const accountId = (await getAccountIds(api))['5000'];
-  await createBill(api, { lines: [{ accountId, net: '200', vat: '38', vatRate: '19' }] });
+  await createBill(api, {
+    lines: [{ accountId, net: '200', vat: '38', vatRate: '19' }],
+  });
   await device.signIn();
   await pressButton(page, 'Bills');
   await pressButton(page, /^Wall paint/);
@@ -36,7 +53,9 @@ test('a paid bill that is corrected upwards is reversed and open again', async (
   await page.getByRole('textbox', { name: 'Amount incl. VAT' }).fill('357');
   await pressButton(page, 'Save');
 
-  await expect.poll(async () => (await api.get('/bills')).items).toMatchObject([{ balance: '119' }]);
+  await expect
+    .poll(async () => (await api.get('/bills')).items)
+    .toMatchObject([{ balance: '119' }]);
   await pressButton(page, /^Journal entries/);
   await expect(page.getByText('Reversal: Wall paint')).toBeVisible();
 });

@@ -22,6 +22,12 @@ export const payBill = (api, bill, overrides) =>
     ...bill,
     payments: [
       ...bill.payments,
-      { id: randomUUID(), date: bill.date, amount: bill.balance, method: 'bank', ...overrides },
+      {
+        id: randomUUID(),
+        date: bill.date,
+        amount: bill.balance,
+        method: 'bank',
+        ...overrides,
+      },
     ],
   });

@@ -1,5 +1,9 @@
 import { createRecord, getRelativeDate } from '../../api/builders.js';
-import { createBill, getAccountIds, payBill } from '../../api/ledgerBuilders.js';
+import {
+  createBill,
+  getAccountIds,
+  payBill,
+} from '../../api/ledgerBuilders.js';
 import { createByKey } from '../demoBuilders.js';
 
 const VAT_RATE = 19;
@@ -13,16 +17,70 @@ const OPENING_BALANCES = [
 ];
 
 const BILLS = {
-  classroomPaint: { description: 'Paint for the classrooms', supplier: 'paintSupplier', reference: 'HT-20418', daysAgo: 72, account: '5000', net: 1240, method: 'bank' },
-  scaffolding: { description: 'Mobile scaffold hire', supplier: 'plasterSupplier', reference: '77-1093', daysAgo: 55, account: '5100', net: 680, method: 'bank' },
-  plaster: { description: 'Plaster and corner beads', supplier: 'plasterSupplier', reference: '77-1188', daysAgo: 31, account: '5000', net: 860, method: 'bank' },
-  vanService: { description: 'Van service', daysAgo: 24, account: '6300', net: 310, method: 'card' },
-  sander: { description: 'Drywall sander', supplier: 'plasterSupplier', reference: '77-1240', daysAgo: 18, account: '6400', net: 389 },
-  fuel: { description: 'Diesel', daysAgo: 3, account: '6300', net: 74, method: 'cash' },
-  facadePaint: { description: 'Facade paint and primer', supplier: 'paintSupplier', reference: 'HT-20977', daysAgo: 1, account: '5000', net: 545 },
+  classroomPaint: {
+    description: 'Paint for the classrooms',
+    supplier: 'paintSupplier',
+    reference: 'HT-20418',
+    daysAgo: 72,
+    account: '5000',
+    net: 1240,
+    method: 'bank',
+  },
+  scaffolding: {
+    description: 'Mobile scaffold hire',
+    supplier: 'plasterSupplier',
+    reference: '77-1093',
+    daysAgo: 55,
+    account: '5100',
+    net: 680,
+    method: 'bank',
+  },
+  plaster: {
+    description: 'Plaster and corner beads',
+    supplier: 'plasterSupplier',
+    reference: '77-1188',
+    daysAgo: 31,
+    account: '5000',
+    net: 860,
+    method: 'bank',
+  },
+  vanService: {
+    description: 'Van service',
+    daysAgo: 24,
+    account: '6300',
+    net: 310,
+    method: 'card',
+  },
+  sander: {
+    description: 'Drywall sander',
+    supplier: 'plasterSupplier',
+    reference: '77-1240',
+    daysAgo: 18,
+    account: '6400',
+    net: 389,
+  },
+  fuel: {
+    description: 'Diesel',
+    daysAgo: 3,
+    account: '6300',
+    net: 74,
+    method: 'cash',
+  },
+  facadePaint: {
+    description: 'Facade paint and primer',
+    supplier: 'paintSupplier',
+    reference: 'HT-20977',
+    daysAgo: 1,
+    account: '5000',
+    net: 545,
+  },
 };
 
-const seedBill = async (api, { supplier, daysAgo, account, net, method, ...fields }, { contacts, accountIds }) => {
+const seedBill = async (
+  api,
+  { supplier, daysAgo, account, net, method, ...fields },
+  { contacts, accountIds },
+) => {
   const bill = await createBill(api, {
     ...fields,
     contactId: contacts[supplier]?.id,
@@ -42,7 +100,11 @@ const seedBill = async (api, { supplier, daysAgo, account, net, method, ...field
 
 export default async function seedCosts(api, { contacts }) {
   const accountIds = await getAccountIds(api);
-  const buildLine = ({ account, debit = '0', credit = '0' }) => ({ accountId: accountIds[account], debit, credit });
+  const buildLine = ({ account, debit = '0', credit = '0' }) => ({
+    accountId: accountIds[account],
+    debit,
+    credit,
+  });
 
   await createRecord(api, 'manual-entries', {
     date: getRelativeDate(-120),
@@ -53,9 +115,14 @@ export default async function seedCosts(api, { contacts }) {
   await createRecord(api, 'manual-entries', {
     date: getRelativeDate(-12),
     description: 'Wages',
-    lines: [{ account: '6000', debit: '1850' }, { account: '1010', credit: '1850' }].map(buildLine),
+    lines: [
+      { account: '6000', debit: '1850' },
+      { account: '1010', credit: '1850' },
+    ].map(buildLine),
   });
   return {
-    bills: await createByKey(BILLS, fields => seedBill(api, fields, { contacts, accountIds })),
+    bills: await createByKey(BILLS, fields =>
+      seedBill(api, fields, { contacts, accountIds }),
+    ),
   };
 }

@@ -43,7 +43,7 @@ const TABS = [
     Content: JournalTab,
     report: { type: 'journal', title: 'Journal' },
     searchPlaceholder: 'Search entries',
-fab: <AddEntryButton as={Fab} />,
+    fab: <AddEntryButton as={Fab} />,
   },
   {
     value: 'accounts',
@@ -51,7 +51,7 @@ fab: <AddEntryButton as={Fab} />,
     Content: AccountsTab,
     report: { type: 'trialBalance', title: 'Trial balance' },
     searchPlaceholder: 'Search number or name',
-fab: <AddAccountFab />,
+    fab: <AddAccountFab />,
   },
 ];
 
@@ -84,7 +84,7 @@ export const AccountingScreen = ({ navigation, route }) => {
       }
       actions={
         <>
-{!tab.fab && <AddEntryButton />}
+          {!tab.fab && <AddEntryButton />}
           <ShareReportButton report={{ ...tab.report, ...reportDates }} />
           <MoreButton />
         </>

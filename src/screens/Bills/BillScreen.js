@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { HeroFigure, ListCard, ListRow } from '../../components/cards';
-import { BottomBar, Button, IconButton, Screen, TopBar } from '../../components/common';
+import {
+  BottomBar,
+  Button,
+  IconButton,
+  Screen,
+  TopBar,
+} from '../../components/common';
 import { MissingRecordScreen } from '../../components/common/MissingRecordScreen';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';

@@ -1,4 +1,9 @@
-import { calculateBillTotals, findPossibleDuplicate, findUsualAccountId, getBillBadge } from '../../../features/bills/billRules';
+import {
+  calculateBillTotals,
+  findPossibleDuplicate,
+  findUsualAccountId,
+  getBillBadge,
+} from '../../../features/bills/billRules';
 
 const buildBill = overrides => ({
   date: '2027-03-01',
@@ -11,11 +16,15 @@ const buildBill = overrides => ({
 });
 
 it('subtracts payments from the gross total', () => {
-  expect(calculateBillTotals(buildBill({ payments: [{ amount: '100' }] }))).toEqual({ netTotal: '200', grossTotal: '238', balance: '138' });
+  expect(
+    calculateBillTotals(buildBill({ payments: [{ amount: '100' }] })),
+  ).toEqual({ netTotal: '200', grossTotal: '238', balance: '138' });
 });
 
 it('owes the supplier only the net under reverse charge', () => {
-  expect(calculateBillTotals(buildBill({ isReverseCharge: true })).balance).toBe('200');
+  expect(
+    calculateBillTotals(buildBill({ isReverseCharge: true })).balance,
+  ).toBe('200');
 });
 
 it.each([
@@ -40,6 +49,13 @@ it('suggests the account of the latest bill of the supplier', () => {
 it.each([
   ['supplier', true],
   ['other', false],
-])('reports the same number from %s as a duplicate: %s', (contactId, expected) => {
-  expect(Boolean(findPossibleDuplicate([buildBill()], { contactId, reference: ' ht-1' }))).toBe(expected);
-});
+])(
+  'reports the same number from %s as a duplicate: %s',
+  (contactId, expected) => {
+    expect(
+      Boolean(
+        findPossibleDuplicate([buildBill()], { contactId, reference: ' ht-1' }),
+      ),
+    ).toBe(expected);
+  },
+);

@@ -4,7 +4,10 @@ import { Button, EmptyState, Notice, Stack } from '../../../components/common';
 import { useListJournalEntriesInfiniteQuery } from '../../../features/accounting/accountingApi';
 import { EntrySheet } from './EntrySheet';
 import { JournalEntryRow } from './JournalEntryRow';
-import { QueryFallback, StaleNotice } from '../../../components/sync/QueryStates';
+import {
+  QueryFallback,
+  StaleNotice,
+} from '../../../components/sync/QueryStates';
 
 const NO_ENTRIES = (
   <EmptyState

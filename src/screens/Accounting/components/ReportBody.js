@@ -3,7 +3,10 @@ import { ScrollBody } from '../../../components/common';
 import { BottomPaddingContext } from '../../../components/common/Screen';
 import { useGetLedgerReportQuery } from '../../../features/accounting/accountingApi';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { QueryFallback, StaleNotice } from '../../../components/sync/QueryStates';
+import {
+  QueryFallback,
+  StaleNotice,
+} from '../../../components/sync/QueryStates';
 
 /** Loads the report that `request` names, and shows it with `Report` between `header` and `footer`. */
 export const ReportBody = ({ request, Report, header, footer }) => {

@@ -107,6 +107,7 @@ export const BillFields = ({ bill }) => {
         label="Supplier"
         role="supplier"
         placeholder="No supplier"
+        clearLabel="No supplier"
         onChange={suggestAccount}
       />
       <BillLineFields hasVat={hasVat} canSplit={!isOpeningBalance} />
