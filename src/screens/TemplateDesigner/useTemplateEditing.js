@@ -1,10 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { useCompany } from '../../features/company/companyHooks';
-import { useRecords } from '../../features/records/recordsHooks';
+import { selectRecords } from '../../features/records/recordsSelectors';
 import { extractDesign } from '../../features/templates/blockTree';
 import {
   findDefaultTemplate,
@@ -39,15 +39,17 @@ export const useTemplateEditing = (target, typeDescriptions) => {
   const { confirm } = useDialog();
   const { showToast } = useToast();
   const { dunningLevels } = useCompany();
-  const templates = useRecords('template');
 
   const builtIn = typeDescriptions.find(
     ({ docType }) => docType === target.docType,
   );
-  const template = findTargetTemplate(target, templates, dunningLevels);
-  const fallback =
-    (target.dunningLevel && findDefaultTemplate(templates, target.docType)) ||
-    builtIn;
+  const template = useSelector(state =>
+    findTargetTemplate(target, selectRecords(state, 'template'), dunningLevels),
+  );
+  const defaultTemplate = useSelector(state =>
+    findDefaultTemplate(selectRecords(state, 'template'), target.docType),
+  );
+  const fallback = (target.dunningLevel && defaultTemplate) || builtIn;
   const [savedDesign, setSavedDesign] = useState(() =>
     extractDesign(template ?? fallback),
   );

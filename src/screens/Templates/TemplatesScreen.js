@@ -8,9 +8,9 @@ import { useCompany } from '../../features/company/companyHooks';
 import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
 import {
   useIsCollectionLoading,
-  useRecords,
   useSyncState,
 } from '../../features/records/recordsHooks';
+import { selectRecords } from '../../features/records/recordsSelectors';
 import { useTypeDescriptions } from '../../features/templates/templatesHooks';
 import {
   findTargetTemplate,
@@ -21,6 +21,7 @@ import {
   REPORT_TYPES,
   TEMPLATE_TYPES,
 } from '../../features/templates/templateTypes';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { toLocalDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { VariantMenu } from './VariantMenu';
@@ -65,7 +66,9 @@ const TemplateRow = ({ target, template }) => {
 
 export const TemplatesScreen = () => {
   const { dunningLevels } = useCompany();
-  const templates = useRecords('template');
+  const templates = useFocusedSelector(state =>
+    selectRecords(state, 'template'),
+  );
   const isLoading = useIsCollectionLoading('template');
   // Loading them here lets the designer open without a wait.
   useTypeDescriptions();
