@@ -6,6 +6,6 @@ export const OfflineReminderNotice = () =>
     <Notice
       tone="warning"
       icon="cloud-off"
-      message="You’re offline. Reminders get their number and go out when you’re back online."
+      message="You’re offline. Reminders are numbered, and any e-mails sent, once you’re back online."
     />
   );
