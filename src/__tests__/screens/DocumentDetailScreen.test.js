@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildFinalInvoice,
   buildFinalOffer,
+  buildFollowUp,
   TIMESTAMP,
 } from '../utils/documentFixtures';
 import {
@@ -56,6 +57,22 @@ describe('DocumentDetailScreen', () => {
     expect(
       screen.getByText('“accounts” isn’t an e-mail address.'),
     ).toBeOnTheScreen();
+  });
+
+  it('says why a closed order offers no invoice', async () => {
+    const order = buildFinalOffer({ type: 'order' });
+    const invoice = buildFollowUp(order, {
+      type: 'finalInvoice',
+      number: 'FIN-0001',
+    });
+    await renderDocument(order, { document: [order, invoice] });
+
+    await pressButton('Convert');
+
+    expect(
+      screen.getByText(/closed by final invoice FIN-0001/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Invoice' })).toBeNull();
   });
 
   it('warns before invoicing an offer whose order is already invoiced', async () => {

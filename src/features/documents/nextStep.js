@@ -1,5 +1,8 @@
 import { calculateInvoicedTotal, listActiveInvoices } from './deductions';
+import { getDisplayStatus } from './documentStatus';
 import { DOCUMENT_TYPES } from './documentTypes';
+
+const CLOSED_STATUSES = ['paid', 'cancelled', 'expired'];
 
 const hasFollowUp = ({ id }, documents) =>
   documents.some(({ sourceDocId }) => sourceDocId === id);
@@ -18,14 +21,14 @@ const isAwaitingInvoice = (order, documents) => {
  * @param {object[]} documents Those of the same job.
  * @returns {'send' | 'sign' | 'convert' | null} What a locked document is waiting for, payments aside.
  */
-export const findNextStep = (document, documents) => {
+export const findNextStep = (document, documents, today) => {
   const { type } = document;
   const { isInvoice, isSignable, conversionTargets } = DOCUMENT_TYPES[type];
   if (
     document.archivedAt ||
     document.declinedAt ||
     document.isOpening ||
-    ['paid', 'cancelled'].includes(document.status)
+    CLOSED_STATUSES.includes(getDisplayStatus(document, today))
   ) {
     return null;
   }

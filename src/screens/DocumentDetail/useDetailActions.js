@@ -5,6 +5,7 @@ import {
   getTypeNoun,
 } from '../../features/documents/documentTypes';
 import { findNextStep } from '../../features/documents/nextStep';
+import { useToday } from '../../hooks/useToday';
 import { useFlowActions } from './useFlowActions';
 
 const MAX_QUICK_ACTION_COUNT = 4;
@@ -23,6 +24,7 @@ export const useDetailActions = (
     useDocumentActions(document);
   const flow = useFlowActions(document, { documents, openSheet });
   const saveAsSample = useSaveAsSample(document);
+  const today = useToday();
   const { type } = document;
   const disabled = !document.finalizedAt;
 
@@ -49,7 +51,8 @@ export const useDetailActions = (
 
   return {
     primaryAction:
-      receivable.primaryAction ?? nextSteps[findNextStep(document, documents)],
+      receivable.primaryAction ??
+      nextSteps[findNextStep(document, documents, today)],
     shareAction: { ...share, disabled },
     quickActions: [
       preview,

@@ -36,22 +36,27 @@ export const ConvertMenu = ({ document, openSheet, onClose }) => {
     }
   };
 
-  const actions = DOCUMENT_TYPES[document.type].conversionTargets.map(type => {
-    const { icon, label, description } = DOCUMENT_TYPES[type];
-    const errorMessage = findConversionError(document, type, documents);
-    return {
-      icon,
-      label,
-      subtitle: errorMessage ?? description,
-      disabled: Boolean(errorMessage),
-      onPress: () => selectType(type),
-    };
-  });
+  const { conversionTargets } = DOCUMENT_TYPES[document.type];
+  const findError = type => findConversionError(document, type, documents);
+  const errorMessage = conversionTargets.map(findError).find(Boolean);
+  const actions = conversionTargets
+    .filter(type => !findError(type))
+    .map(type => {
+      const { icon, label, description } = DOCUMENT_TYPES[type];
+      return {
+        icon,
+        label,
+        subtitle: description,
+        onPress: () => selectType(type),
+      };
+    });
 
   return (
     <ActionMenu
       title="Convert to"
-      subtitle={`A new draft from ${getDocumentTitle(document)}`}
+      subtitle={
+        errorMessage ?? `A new draft from ${getDocumentTitle(document)}`
+      }
       actions={actions}
       onClose={onClose}
     />

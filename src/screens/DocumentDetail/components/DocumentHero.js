@@ -11,6 +11,7 @@ import {
   DOCUMENT_TYPES,
   getDueDateWording,
 } from '../../../features/documents/documentTypes';
+import { splitBalance } from '../../../features/payments/paymentRules';
 import { useToday } from '../../../hooks/useToday';
 import { toDecimal } from '../../../utils/decimal';
 import { formatCount, joinDetails } from '../../../utils/text';
@@ -23,6 +24,9 @@ const describeKeyFigure = (document, today, format) => {
   const dueText =
     dueDate && wording && `${wording.prefix} ${formatShortDate(dueDate)}`;
 
+  if (balance.gt(0) && splitBalance(document).principal.eq(0)) {
+    return { label: 'Fees still to pay', value: formatMoney(balance) };
+  }
   if (balance.gt(0)) {
     const timing = formatDaysLate(document, today) ?? dueText;
     return {

@@ -67,7 +67,7 @@ const HistoryRow = ({ event: { kind, record, date } }) => {
       return (
         <ListRow
           icon="lock"
-          title="Finalized"
+          title={record.isOpening ? 'Carried over' : 'Finalized'}
           subtitle={formatShortDate(date)}
         />
       );
