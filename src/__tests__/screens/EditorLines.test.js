@@ -6,6 +6,7 @@ import {
   pressButton,
   renderDocument,
 } from '../utils/renderDocumentScreens';
+import { buildStoredEntry } from '../utils/timeFixtures';
 
 const primer = buildProduct({
   id: 'primer',
@@ -96,6 +97,22 @@ describe('lines in the editor', () => {
     await pressButton(/^Primer/);
 
     expect(screen.queryByText(/€/, { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('adds tracked time to an hourly report', async () => {
+    await renderDocument(
+      buildStoredDraft({ type: 'hourlyReport', siteId: 'site', positions: [] }),
+      {
+        timeEntry: [buildStoredEntry({ siteId: 'site', end: '08:50' })],
+      },
+    );
+
+    await pressButton('Add time');
+    await pressButton(/^Continue with/);
+    await fillField('Price per hour', '60');
+    await pressButton('Add hours');
+
+    expect(screen.getByText(/^Net €50\.00/)).toBeOnTheScreen();
   });
 
   it('stores the fault of a repair order', async () => {
