@@ -69,6 +69,12 @@ describe('payments', () => {
 });
 
 describe('aging', () => {
+  it('lists the oldest invoice of a group first', () => {
+    const [newer, older] = [buildLateInvoice(2), buildLateInvoice(20)];
+
+    expect(groupByAge([newer, older], TODAY)[0].items).toEqual([older, newer]);
+  });
+
   it.each([
     [0, 'Not due yet'],
     [1, '1–30 days late'],

@@ -7,12 +7,17 @@ const AGE_GROUPS = [
   { key: 'upTo30', title: '1–30 days late', minDaysLate: 1 },
 ];
 
-/** Returns a copy of `invoices`, earliest dueDate first. */
-export const sortByDueDate = invoices =>
-  [...invoices].sort((left, right) => {
-    const field = left.dueDate === right.dueDate ? 'number' : 'dueDate';
-    return left[field] < right[field] ? -1 : 1;
-  });
+/** Earliest first. Avoids a comparator, whose calls dominate a sort on Hermes. */
+export const sortByDueDate = invoices => {
+  const invoicesByDueDate = {};
+  for (const invoice of invoices) {
+    invoicesByDueDate[invoice.dueDate] ??= [];
+    invoicesByDueDate[invoice.dueDate].push(invoice);
+  }
+  return Object.keys(invoicesByDueDate)
+    .sort()
+    .flatMap(dueDate => invoicesByDueDate[dueDate]);
+};
 
 /**
  * Groups unpaid `invoices` by the days since their dueDate, oldest first.
