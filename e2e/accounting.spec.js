@@ -67,12 +67,14 @@ test('a manual entry is posted only once it balances', async ({
 }) => {
   await device.signIn();
   await pressButton(page, 'Accounting');
+  await page.getByRole('tab', { name: 'Balance' }).click();
   await pressButton(page, 'Add to the books');
   await pressButton(page, 'Journal entry');
-  await page.getByRole('textbox', { name: 'Description' }).fill('March wages');
-  for (const accountName of ['Wages', 'Bank']) {
+  await page
+    .getByRole('textbox', { name: 'Description' })
+    .fill('Cash withdrawal');
+  for (const accountName of ['Cash', 'Bank']) {
     await getButton(page, 'Account').first().click();
-    await page.getByPlaceholder('Search number or name').fill(accountName);
     await pressButton(page, new RegExp(`^${accountName},`));
   }
   const amounts = page.getByRole('textbox', { name: 'Amount' });
@@ -84,7 +86,7 @@ test('a manual entry is posted only once it balances', async ({
   await amounts.last().fill('500');
   await pressButton(page, 'Book entry');
 
-  await expect(getButton(page, 'Wages: €500.00')).toBeVisible();
+  await expect(getButton(page, 'Cash: €500.00')).toBeVisible();
   expect((await api.get('/journal-entries')).items).toHaveLength(1);
 });
 

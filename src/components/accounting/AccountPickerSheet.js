@@ -4,6 +4,7 @@ import {
   ACCOUNT_TYPES,
   formatAccount,
 } from '../../features/accounting/accountRules';
+import { ListSkeleton } from '../common';
 import { PickerSheet } from '../modals';
 import { AccountSheet } from './AccountSheet';
 
@@ -24,7 +25,8 @@ const OpenAccountPickerSheet = ({ types, onChange, onClose, ...props }) => {
   return (
     <>
       <PickerSheet
-        options={accounts}
+        options={accounts ?? []}
+        empty={accounts ? undefined : <ListSkeleton />}
         getValue={account => account.id}
         getLabel={formatAccount}
         getRowProps={getRowProps}

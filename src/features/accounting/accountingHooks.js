@@ -10,8 +10,14 @@ export const useAccounts = () => {
   return useMemo(() => sortByNumber(accounts), [accounts]);
 };
 
-export const usePostableAccounts = types =>
-  listPostableAccounts(useAccounts(), useRecords('accountAssignment'), types);
+/** Returns undefined until the assignments, which identify the control accounts, are loaded. */
+export const usePostableAccounts = types => {
+  const accounts = useAccounts();
+  const assignments = useRecords('accountAssignment');
+  return assignments.length > 0
+    ? listPostableAccounts(accounts, assignments, types)
+    : undefined;
+};
 
 /** Returns the day after the company's lock date, or undefined without one. */
 export const useFirstOpenDate = () => {
