@@ -419,6 +419,8 @@ components:
           $ref: '#/components/schemas/Uuid'
         method:
           $ref: '#/components/schemas/PaymentMethod'
+        note:
+          $ref: '#/components/schemas/ShortText'
       required:
         - id
         - date

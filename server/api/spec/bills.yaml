@@ -99,6 +99,7 @@ components:
           description: Negative for a refund from the supplier.
           allOf: [{ $ref: '#/components/schemas/Amount' }]
         method: { $ref: '#/components/schemas/PaymentMethod' }
+        note: { $ref: '#/components/schemas/ShortText' }
     BillInput:
       type: object
       required: [version, date, description, lines]

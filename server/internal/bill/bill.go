@@ -50,6 +50,7 @@ type Payment struct {
 	Date   civil.Date      `json:"date"`
 	Amount decimal.Decimal `json:"amount"`
 	Method string          `json:"method"`
+	Note   string          `json:"note"`
 }
 
 func (b *Bill) calculateTotals() {

@@ -102,9 +102,9 @@ func encodeBill(bill *Bill) api.Bill {
 }
 
 func decodePayment(payment api.BillPayment) Payment {
-	return Payment{ID: payment.ID, Date: payment.Date, Amount: payment.Amount, Method: string(payment.Method)}
+	return Payment{ID: payment.ID, Date: payment.Date, Amount: payment.Amount, Method: string(payment.Method), Note: payment.Note}
 }
 
 func encodePayment(payment Payment) api.BillPayment {
-	return api.BillPayment{ID: payment.ID, Date: payment.Date, Amount: payment.Amount, Method: api.PaymentMethod(payment.Method)}
+	return api.BillPayment{ID: payment.ID, Date: payment.Date, Amount: payment.Amount, Method: api.PaymentMethod(payment.Method), Note: payment.Note}
 }

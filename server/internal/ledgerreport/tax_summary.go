@@ -64,7 +64,7 @@ func (s source) calculateTaxSummary() (TaxSummary, error) {
 
 	err = s.db.Raw(`
 		SELECT coalesce(sum(credit) - sum(debit), 0) FROM journal_lines
-		WHERE company_id = ? AND date BETWEEN ? AND ? AND tax_category = ''
+		WHERE company_id = ? AND date BETWEEN ? AND ? AND role = 'manual'
 			AND account_id IN (SELECT id FROM accounts WHERE company_id = ? AND type = 'tax')`,
 		s.owner.ID, s.period.StartDate, s.period.EndDate, s.owner.ID).Row().Scan(&summary.ManualTotal)
 	if err != nil {

@@ -16,11 +16,11 @@ export const saveBill = (id, changes) => (dispatch, getState) => {
   );
 };
 
-export const addBillPayment = (bill, { date, amount, method }) =>
+export const addBillPayment = (bill, { date, amount, method, note }) =>
   saveBill(bill.id, {
     payments: [
       ...bill.payments,
-      { id: createId(), date, amount: toDecimalString(amount), method },
+      { id: createId(), date, amount: toDecimalString(amount), method, note },
     ],
   });
 

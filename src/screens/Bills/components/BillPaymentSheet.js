@@ -1,17 +1,14 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { ChoiceChips, Notice, Row } from '../../../components/common';
+import { Notice } from '../../../components/common';
+import { FormSheet } from '../../../components/forms';
 import {
-  FormDateField,
-  FormField,
-  FormMoneyField,
-  FormSheet,
-} from '../../../components/forms';
+  buildTransferValues,
+  TransferFields,
+} from '../../../components/payments/TransferFields';
 import { useFormat } from '../../../context/FormatContext';
 import { useToast } from '../../../context/ToastContext';
-import { PAYMENT_METHOD_OPTIONS } from '../../../features/bills/billRules';
 import { addBillPayment } from '../../../features/bills/billsThunks';
-import { getToday } from '../../../utils/dates';
 import {
   toDecimal,
   toDecimalOrZero,
@@ -26,11 +23,7 @@ export const BillPaymentSheet = ({ bill, onClose }) => {
   const balance = toDecimal(bill.balance);
   const isRefund = balance.lt(0);
   const form = useForm({
-    defaultValues: {
-      amount: toDecimalString(balance.abs()),
-      date: getToday(),
-      method: 'bank',
-    },
+    defaultValues: buildTransferValues(toDecimalString(balance.abs())),
   });
   const amount = toDecimalOrZero(
     useWatch({ control: form.control, name: 'amount' }),
@@ -56,30 +49,17 @@ export const BillPaymentSheet = ({ bill, onClose }) => {
       onSubmit={savePayment}
       onClose={onClose}
     >
-      <Row fill align="flex-start">
-        <FormMoneyField
-          name="amount"
-          label="Amount"
-          required="Enter the amount."
-          positive
-        />
-        <FormDateField name="date" label="Paid on" required="Enter a date." />
-      </Row>
-      {remainder.gt(0) && (
-        <Notice message={`${formatMoney(remainder)} will still be open.`} />
-      )}
-      {remainder.lt(0) && (
-        <Notice
-          tone="warning"
-          message={`That’s ${formatMoney(remainder.abs())} more than is open.`}
-        />
-      )}
-      <FormField
-        as={ChoiceChips}
-        name="method"
-        label="Method"
-        options={PAYMENT_METHOD_OPTIONS}
-      />
+      <TransferFields dateLabel="Paid on">
+        {remainder.gt(0) && (
+          <Notice message={`${formatMoney(remainder)} will still be open.`} />
+        )}
+        {remainder.lt(0) && (
+          <Notice
+            tone="warning"
+            message={`That’s ${formatMoney(remainder.abs())} more than is open.`}
+          />
+        )}
+      </TransferFields>
     </FormSheet>
   );
 };

@@ -7,6 +7,7 @@ import { useToast } from '../../../context/ToastContext';
 import { reverseBillPayment } from '../../../features/bills/billsThunks';
 import { PAYMENT_METHOD_LABELS } from '../../../features/payments/paymentRules';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { joinDetails } from '../../../utils/text';
 
 export const BillPayments = ({ bill }) => {
   const dispatch = useDispatch();
@@ -40,7 +41,7 @@ export const BillPayments = ({ bill }) => {
             icon="payments"
             tone="success"
             title={PAYMENT_METHOD_LABELS[payment.method]}
-            subtitle={formatDate(payment.date)}
+            subtitle={joinDetails([formatDate(payment.date), payment.note])}
             amount={formatMoney(payment.amount)}
             trailing={
               <IconButton
