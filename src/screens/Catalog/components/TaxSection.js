@@ -1,8 +1,10 @@
+import { AccountField } from '../../../components/accounting/AccountField';
 import { VatRateField } from '../../../components/company/VatRateField';
-import { FormSelectField } from '../../../components/forms';
+import { FormField } from '../../../components/forms';
 import { useFormat } from '../../../context/FormatContext';
+import { formatAccount } from '../../../features/accounting/accountRules';
 import { useCompany } from '../../../features/company/companyHooks';
-import { useRecords } from '../../../features/records/recordsHooks';
+import { useRecord } from '../../../features/records/recordsHooks';
 import { joinDetails } from '../../../utils/text';
 import { ProductSection } from './ProductSection';
 
@@ -12,14 +14,10 @@ export const TaxSection = ({ fields }) => {
   const { formatPercent } = useFormat();
   const { defaultVat, taxTreatment } = useCompany();
   const chargesVat = taxTreatment !== 'exempt';
-  const accountOptions = useRecords('account')
-    .filter(account => account.type === 'revenue')
-    .map(({ id, number, name }) => ({ value: id, label: `${number} ${name}` }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const account = useRecord('account', fields.revenueAccountId);
   const summary = joinDetails([
     chargesVat && formatPercent(fields.vatRate ?? defaultVat[0] ?? '0'),
-    accountOptions.find(({ value }) => value === fields.revenueAccountId)
-      ?.label ?? DEFAULT_ACCOUNT_LABEL,
+    formatAccount(account) || DEFAULT_ACCOUNT_LABEL,
   ]);
 
   return (
@@ -28,10 +26,11 @@ export const TaxSection = ({ fields }) => {
       summary={summary}
     >
       {chargesVat && <VatRateField name="vatRate" nullable />}
-      <FormSelectField
+      <FormField
+        as={AccountField}
         name="revenueAccountId"
         label="Revenue account"
-        options={accountOptions}
+        types={['revenue']}
         clearLabel={DEFAULT_ACCOUNT_LABEL}
       />
     </ProductSection>
