@@ -1,6 +1,7 @@
 package migrations
 
 import (
+	"corbel/server/internal/apikey"
 	"corbel/server/internal/auth"
 	"corbel/server/internal/bill"
 	"corbel/server/internal/catalog"
@@ -22,6 +23,7 @@ import (
 
 // models lists every table that AutoMigrate creates and extends.
 var models = []any{
+	&apikey.APIKey{},
 	&auth.Session{},
 	&auth.SignInCode{},
 	&auth.User{},

@@ -10,6 +10,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
 
+	"corbel/server/internal/apikey"
 	"corbel/server/internal/auth"
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/company"
@@ -29,6 +30,7 @@ type App struct {
 	Files     *media.FileStore
 	Companies *company.Service
 	Auth      *auth.Service
+	APIKeys   *apikey.Service
 
 	hub    *realtime.Hub
 	router http.Handler
@@ -63,6 +65,7 @@ func (a *App) buildServices(settings config.Config) (err error) {
 	}
 	a.Companies = company.NewService(a.Feed)
 	a.Auth = auth.NewService(a.Feed, a.Companies, a.Mailer, settings)
+	a.APIKeys = apikey.NewService(a.Feed)
 	a.hub = realtime.NewHub(a.Feed, a.Auth.Authenticate, settings.DatabaseURL)
 
 	a.Jobs.RegisterPeriodicTask("auth:delete-expired", 5*time.Minute, a.Auth.DeleteExpired)
@@ -75,7 +78,7 @@ func (a *App) buildRouter(settings config.Config) error {
 	if err != nil {
 		return err
 	}
-	router, err := httpapi.NewRouter(featureHandlers, a.Auth.Authenticate, settings.TrustedProxies)
+	router, err := httpapi.NewRouter(featureHandlers, a.APIKeys.WrapAuthenticator(a.Auth.Authenticate), settings.TrustedProxies)
 	if err != nil {
 		return err
 	}

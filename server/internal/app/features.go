@@ -2,6 +2,7 @@ package app
 
 import (
 	"corbel/server/api"
+	"corbel/server/internal/apikey"
 	"corbel/server/internal/auth"
 	"corbel/server/internal/bill"
 	"corbel/server/internal/catalog"
@@ -10,11 +11,13 @@ import (
 	"corbel/server/internal/contact"
 	"corbel/server/internal/datev"
 	"corbel/server/internal/document"
+	"corbel/server/internal/documentfile"
 	"corbel/server/internal/documentreport"
 	"corbel/server/internal/dunning"
 	"corbel/server/internal/httpapi"
 	"corbel/server/internal/ledger"
 	"corbel/server/internal/ledgerreport"
+	"corbel/server/internal/masterdata"
 	"corbel/server/internal/measurement"
 	"corbel/server/internal/media"
 	"corbel/server/internal/note"
@@ -25,10 +28,13 @@ import (
 	"corbel/server/internal/site"
 	"corbel/server/internal/template"
 	"corbel/server/internal/timeentry"
+	"corbel/server/internal/workspacearchive"
 )
 
 // The aliases give the embedded handlers distinct field names.
 type (
+	apiKeyHandler         = apikey.Handler
+	archiveHandler        = workspacearchive.Handler
 	authHandler           = auth.Handler
 	billHandler           = bill.Handler
 	catalogHandler        = catalog.Handler
@@ -36,11 +42,13 @@ type (
 	contactHandler        = contact.Handler
 	datevHandler          = datev.Handler
 	documentHandler       = document.Handler
+	documentFileHandler   = documentfile.Handler
 	documentReportHandler = documentreport.Handler
 	dunningHandler        = dunning.Handler
 	feedHandler           = changefeed.Handler
 	ledgerHandler         = ledger.Handler
 	statementHandler      = ledgerreport.Handler
+	masterDataHandler     = masterdata.Handler
 	measurementHandler    = measurement.Handler
 	mediaHandler          = media.Handler
 	noteHandler           = note.Handler
@@ -56,6 +64,8 @@ type (
 // handlers combines the features' handlers into the interface that the contract generates.
 type handlers struct {
 	httpapi.HealthHandler
+	*apiKeyHandler
+	*archiveHandler
 	*authHandler
 	*billHandler
 	*catalogHandler
@@ -63,11 +73,13 @@ type handlers struct {
 	*contactHandler
 	*datevHandler
 	*documentHandler
+	*documentFileHandler
 	*documentReportHandler
 	*dunningHandler
 	*feedHandler
 	*ledgerHandler
 	*statementHandler
+	*masterDataHandler
 	*measurementHandler
 	*mediaHandler
 	*noteHandler
@@ -126,8 +138,27 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		Accounts:    accounts,
 		Templates:   templates,
 	})
+	masterData := &masterdata.Service{Feed: a.Feed, Companies: a.Companies, Contacts: contacts, Products: products, Accounts: accounts}
+	documentFiles := &documentfile.Service{
+		Feed:      a.Feed,
+		Companies: a.Companies,
+		Contacts:  contacts,
+		Sites:     sites,
+		Products:  products,
+		Documents: documents,
+	}
+	archiveSources := workspacearchive.Dependencies{
+		Feed:          a.Feed,
+		MasterData:    masterData,
+		DocumentFiles: documentFiles,
+		Documents:     documents,
+		Journal:       journal,
+		Images:        images,
+	}
 
 	return &handlers{
+		apiKeyHandler:         apikey.NewHandler(a.APIKeys),
+		archiveHandler:        workspacearchive.NewHandler(archiveSources),
 		authHandler:           auth.NewHandler(a.Auth),
 		billHandler:           bill.NewHandler(bills),
 		catalogHandler:        catalog.NewHandler(products),
@@ -135,10 +166,12 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		contactHandler:        contact.NewHandler(contacts),
 		datevHandler:          datev.NewHandler(datev.NewService(a.Feed, a.Companies)),
 		documentHandler:       document.NewHandler(documents),
+		documentFileHandler:   documentfile.NewHandler(documentFiles),
 		documentReportHandler: documentreport.NewHandler(a.Feed, documents, templates),
 		dunningHandler:        dunning.NewHandler(dunning.NewService(a.Feed, a.Companies, documents, payments, journal)),
 		feedHandler:           changefeed.NewHandler(a.Feed),
 		ledgerHandler:         ledger.NewHandler(accounts, journal),
+		masterDataHandler:     masterdata.NewHandler(masterData),
 		measurementHandler:    measurement.NewHandler(measurement.NewService(a.Feed, a.Companies, sites, templates)),
 		mediaHandler:          media.NewHandler(images),
 		noteHandler:           note.NewHandler(note.NewService(a.Feed, contacts, products, sites)),

@@ -14,6 +14,7 @@ const (
 	KindMalformed Kind = iota + 1
 	KindInvalid
 	KindUnauthenticated
+	KindForbidden
 	KindNotFound
 	KindConflict
 	KindTooLarge

@@ -2,24 +2,57 @@ package catalog
 
 import (
 	"fmt"
+	"regexp"
+	"strconv"
+	"strings"
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/database"
 )
 
-// assignNumber gives product the number after the highest one of the form P-0001.
-func assignNumber(tx *changefeed.Tx, product *Product) error {
-	var highestValue int64
+const assignedNumberSyntax = `^p-([0-9]{1,18})$`
+
+var assignedNumberPattern = regexp.MustCompile(assignedNumberSyntax)
+
+// NumberSequence assigns numbers of the form P-0001 within one transaction.
+type NumberSequence struct {
+	highestValue int64
+}
+
+// LoadNumberSequence returns the sequence that continues after the company's highest number.
+func LoadNumberSequence(tx *changefeed.Tx) (*NumberSequence, error) {
+	var sequence NumberSequence
 	err := tx.DB.Model(&Product{}).
-		Select(`coalesce(max(substring(number_key FROM '^p-([0-9]{1,18})$')::bigint), 0)`).
+		Select(`coalesce(max(substring(number_key FROM '`+assignedNumberSyntax+`')::bigint), 0)`).
 		Where("company_id = ? AND starts_with(number_key, 'p-')", tx.CompanyID).
-		Scan(&highestValue).Error
+		Scan(&sequence.highestValue).Error
 	if err != nil {
-		return fmt.Errorf("find highest product number: %w", err)
+		return nil, fmt.Errorf("find highest product number: %w", err)
 	}
-	product.setNumber(fmt.Sprintf("P-%04d", highestValue+1))
-	return nil
+	return &sequence, nil
+}
+
+// ReserveNumber makes the sequence continue after number, if that has the assigned form.
+func (s *NumberSequence) ReserveNumber(number string) {
+	if match := assignedNumberPattern.FindStringSubmatch(strings.ToLower(strings.TrimSpace(number))); match != nil {
+		value, _ := strconv.ParseInt(match[1], 10, 64)
+		s.highestValue = max(s.highestValue, value)
+	}
+}
+
+// AssignNumber gives product the next number.
+func (s *NumberSequence) AssignNumber(product *Product) {
+	s.highestValue++
+	product.setNumber(fmt.Sprintf("P-%04d", s.highestValue))
+}
+
+func assignNumber(tx *changefeed.Tx, product *Product) error {
+	sequence, err := LoadNumberSequence(tx)
+	if err == nil {
+		sequence.AssignNumber(product)
+	}
+	return err
 }
 
 func (s *Service) checkNumberAvailable(tx *changefeed.Tx, product *Product) error {

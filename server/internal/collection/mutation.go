@@ -30,11 +30,12 @@ func (c *Collection[R]) Write(ctx context.Context, companyID uuid.UUID, write fu
 // Put creates or replaces record, whose Version is zero or the version that the client last read.
 func (c *Collection[R]) Put(ctx context.Context, companyID uuid.UUID, record R) (R, error) {
 	return c.Write(ctx, companyID, func(tx *changefeed.Tx) (R, error) {
-		return record, c.putIn(tx, record)
+		return record, c.PutIn(tx, record)
 	})
 }
 
-func (c *Collection[R]) putIn(tx *changefeed.Tx, record R) error {
+// PutIn is Put inside a transaction.
+func (c *Collection[R]) PutIn(tx *changefeed.Tx, record R) error {
 	base := record.GetBase()
 	rows, err := c.loadRecords(c.selectWithDeleted(tx.DB, tx.CompanyID).Where("id = ?", base.ID))
 	if err != nil {

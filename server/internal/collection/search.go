@@ -14,8 +14,8 @@ var (
 	likeEscaper    = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
 )
 
-// foldText removes letter case and accents from text, for searching and sorting.
-func foldText(text string) string {
+// FoldText removes letter case and accents from text, for searching and sorting.
+func FoldText(text string) string {
 	unaccented := strings.Map(func(character rune) rune {
 		if character > unicode.MaxASCII && unicode.Is(unicode.Mn, character) {
 			return -1
@@ -27,7 +27,7 @@ func foldText(text string) string {
 
 // filterByWords keeps the rows whose search text contains every word of search.
 func filterByWords(statement *gorm.DB, search string) *gorm.DB {
-	for word := range strings.FieldsSeq(foldText(search)) {
+	for word := range strings.FieldsSeq(FoldText(search)) {
 		statement = statement.Where("search_text LIKE ?", "%"+likeEscaper.Replace(word)+"%")
 	}
 	return statement

@@ -88,7 +88,7 @@ func (c *Collection[R]) trackChange(tx *changefeed.Tx, record R) {
 	base.UpdatedAt = tx.Now
 	base.SortKey = c.buildSortKey(record)
 	if c.options.ListSearchTerms != nil {
-		base.SearchText = foldText(strings.Join(c.options.ListSearchTerms(record), " "))
+		base.SearchText = FoldText(strings.Join(c.options.ListSearchTerms(record), " "))
 	}
 	estimatedBytes := len(base.SearchText)
 	if c.options.EstimateSize != nil {
@@ -101,6 +101,6 @@ func (c *Collection[R]) buildSortKey(record R) string {
 	if c.options.BuildSortKey == nil {
 		return record.GetBase().CreatedAt.Format(sortableTimeLayout)
 	}
-	sortKey := foldText(c.options.BuildSortKey(record))
+	sortKey := FoldText(c.options.BuildSortKey(record))
 	return strings.ToValidUTF8(sortKey[:min(len(sortKey), maxSortKeyBytes)], "")
 }

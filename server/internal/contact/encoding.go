@@ -10,7 +10,8 @@ import (
 	"corbel/server/internal/httpapi"
 )
 
-func decodeContact(id uuid.UUID, input *api.ContactInput) *Contact {
+// DecodeContact converts the contact of a request.
+func DecodeContact(id uuid.UUID, input *api.ContactInput) *Contact {
 	return &Contact{
 		Base:            collection.Base{ID: id, Version: input.Version},
 		Name:            input.Name,
@@ -27,7 +28,8 @@ func decodeContact(id uuid.UUID, input *api.ContactInput) *Contact {
 	}
 }
 
-func encodeContact(contact *Contact) api.Contact {
+// EncodeContact returns the API representation of contact.
+func EncodeContact(contact *Contact) api.Contact {
 	return api.Contact{
 		ID:              contact.ID,
 		Version:         contact.Version,

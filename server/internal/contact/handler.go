@@ -15,7 +15,7 @@ type Handler struct {
 
 // NewHandler returns the handler of service and adds contacts to the change feed.
 func NewHandler(service *Service) *Handler {
-	service.RegisterFeed(func(contact *Contact) any { return encodeContact(contact) })
+	service.RegisterFeed(func(contact *Contact) any { return EncodeContact(contact) })
 	return &Handler{service: service}
 }
 
@@ -27,7 +27,7 @@ func (h *Handler) ListContacts(ctx context.Context, request api.ListContactsRequ
 	if err != nil {
 		return nil, err
 	}
-	return api.ListContacts200JSONResponse{Items: httpapi.ConvertSlice(page.Items, encodeContact), NextCursor: page.NextCursor}, nil
+	return api.ListContacts200JSONResponse{Items: httpapi.ConvertSlice(page.Items, EncodeContact), NextCursor: page.NextCursor}, nil
 }
 
 // GetContact implements GET /contacts/{id}.
@@ -36,16 +36,16 @@ func (h *Handler) GetContact(ctx context.Context, request api.GetContactRequestO
 	if err != nil {
 		return nil, err
 	}
-	return api.GetContact200JSONResponse(encodeContact(contact)), nil
+	return api.GetContact200JSONResponse(EncodeContact(contact)), nil
 }
 
 // PutContact implements PUT /contacts/{id}.
 func (h *Handler) PutContact(ctx context.Context, request api.PutContactRequestObject) (api.PutContactResponseObject, error) {
-	contact, err := h.service.Put(ctx, httpapi.GetCompanyID(ctx), decodeContact(request.ID, request.Body))
+	contact, err := h.service.Put(ctx, httpapi.GetCompanyID(ctx), DecodeContact(request.ID, request.Body))
 	if err != nil {
 		return nil, err
 	}
-	return api.PutContact200JSONResponse(encodeContact(contact)), nil
+	return api.PutContact200JSONResponse(EncodeContact(contact)), nil
 }
 
 // DeleteContact implements DELETE /contacts/{id}.
@@ -62,7 +62,7 @@ func (h *Handler) ArchiveContact(ctx context.Context, request api.ArchiveContact
 	if err != nil {
 		return nil, err
 	}
-	return api.ArchiveContact200JSONResponse(encodeContact(contact)), nil
+	return api.ArchiveContact200JSONResponse(EncodeContact(contact)), nil
 }
 
 // RestoreContact implements POST /contacts/{id}/restore.
@@ -71,5 +71,5 @@ func (h *Handler) RestoreContact(ctx context.Context, request api.RestoreContact
 	if err != nil {
 		return nil, err
 	}
-	return api.RestoreContact200JSONResponse(encodeContact(contact)), nil
+	return api.RestoreContact200JSONResponse(EncodeContact(contact)), nil
 }

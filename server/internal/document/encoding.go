@@ -11,7 +11,8 @@ import (
 	"corbel/server/internal/totals"
 )
 
-func decodeDocument(id uuid.UUID, input *api.DocumentInput) *Document {
+// DecodeDocument converts the document of a request.
+func DecodeDocument(id uuid.UUID, input *api.DocumentInput) *Document {
 	return &Document{
 		Base:             collection.Base{ID: id, Version: input.Version},
 		Type:             doctype.Type(input.Type),

@@ -55,7 +55,7 @@ func (h *Handler) GetDocument(ctx context.Context, request api.GetDocumentReques
 
 // PutDocument implements PUT /documents/{id}.
 func (h *Handler) PutDocument(ctx context.Context, request api.PutDocumentRequestObject) (api.PutDocumentResponseObject, error) {
-	document, err := h.service.Put(ctx, httpapi.GetCompanyID(ctx), decodeDocument(request.ID, request.Body))
+	document, err := h.service.Put(ctx, httpapi.GetCompanyID(ctx), DecodeDocument(request.ID, request.Body))
 	if err != nil {
 		return nil, err
 	}
@@ -172,7 +172,7 @@ func (h *Handler) buildPreview(ctx context.Context, companyID uuid.UUID, body *a
 	case body.DocumentID != nil:
 		return h.service.PreviewStored(ctx, companyID, *body.DocumentID, overrides)
 	case body.Document != nil:
-		draft := decodeDocument(uuid.Nil, body.Document)
+		draft := DecodeDocument(uuid.Nil, body.Document)
 		draft.CompanyID = companyID
 		return h.service.PreviewDocument(ctx, draft, overrides)
 	case body.DocType != "":

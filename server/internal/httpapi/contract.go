@@ -18,6 +18,9 @@ const (
 	defaultTimeoutSeconds = 60
 )
 
+// sessionOnlyTags mark the operations that an API key must not call.
+var sessionOnlyTags = []string{"auth", "sessions", "api-keys"}
+
 // LoadContract returns the parsed OpenAPI contract. Callers must not modify it.
 var LoadContract = sync.OnceValues(func() (*openapi3.T, error) {
 	return openapi3.NewLoader().LoadFromData(api.Contract)
@@ -25,11 +28,12 @@ var LoadContract = sync.OnceValues(func() (*openapi3.T, error) {
 
 // operation is what the contract requires of the requests to one route.
 type operation struct {
-	isPublic    bool
-	parameters  openapi3.Parameters
-	body        *openapi3.RequestBody
-	bodyLimitMB int64
-	timeout     time.Duration
+	isPublic      bool
+	isSessionOnly bool
+	parameters    openapi3.Parameters
+	body          *openapi3.RequestBody
+	bodyLimitMB   int64
+	timeout       time.Duration
 }
 
 // loadOperations returns the operations by method and Gin path, such as "PUT /contacts/:id".
@@ -50,10 +54,11 @@ func loadOperations() (map[string]operation, error) {
 
 func buildOperation(pathItem *openapi3.PathItem, definition *openapi3.Operation) operation {
 	result := operation{
-		isPublic:    definition.Security != nil && len(*definition.Security) == 0,
-		parameters:  slices.Concat(pathItem.Parameters, definition.Parameters),
-		bodyLimitMB: readExtension(definition, "x-body-limit-mb", defaultBodyLimitMB),
-		timeout:     time.Duration(readExtension(definition, "x-timeout-seconds", defaultTimeoutSeconds)) * time.Second,
+		isPublic:      definition.Security != nil && len(*definition.Security) == 0,
+		isSessionOnly: slices.ContainsFunc(definition.Tags, func(tag string) bool { return slices.Contains(sessionOnlyTags, tag) }),
+		parameters:    slices.Concat(pathItem.Parameters, definition.Parameters),
+		bodyLimitMB:   readExtension(definition, "x-body-limit-mb", defaultBodyLimitMB),
+		timeout:       time.Duration(readExtension(definition, "x-timeout-seconds", defaultTimeoutSeconds)) * time.Second,
 	}
 	if definition.RequestBody != nil {
 		result.body = definition.RequestBody.Value

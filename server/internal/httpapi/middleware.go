@@ -10,7 +10,13 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
+
+	"corbel/server/internal/apperror"
 )
+
+var errSessionRequired = &apperror.Error{
+	Kind: apperror.KindForbidden, Code: "session_required", Detail: "An API key can't manage keys or devices. Use the app.",
+}
 
 // enforceContract authenticates first, so that the server reads no body for an anonymous client.
 func enforceContract(operations map[string]operation, authenticate Authenticator) gin.HandlerFunc {
@@ -19,6 +25,9 @@ func enforceContract(operations map[string]operation, authenticate Authenticator
 		scope := newRequestScope(c)
 		if !operation.isPublic {
 			identity, err := authenticate(c.Request.Context(), readBearerToken(c))
+			if err == nil && operation.isSessionOnly && identity.SessionID == uuid.Nil {
+				err = errSessionRequired
+			}
 			if err != nil {
 				writeProblem(c, err)
 				return

@@ -20,6 +20,7 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.KindMalformed:       http.StatusBadRequest,
 	apperror.KindInvalid:         http.StatusUnprocessableEntity,
 	apperror.KindUnauthenticated: http.StatusUnauthorized,
+	apperror.KindForbidden:       http.StatusForbidden,
 	apperror.KindNotFound:        http.StatusNotFound,
 	apperror.KindConflict:        http.StatusConflict,
 	apperror.KindTooLarge:        http.StatusRequestEntityTooLarge,

@@ -7,7 +7,7 @@ import (
 	"github.com/google/uuid"
 )
 
-// Identity is the authenticated sender of a request.
+// Identity is the authenticated sender of a request. That of an API key has only a CompanyID.
 type Identity struct {
 	CompanyID uuid.UUID
 	UserID    uuid.UUID

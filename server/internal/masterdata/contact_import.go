@@ -1,0 +1,165 @@
+package masterdata
+
+import (
+	"cmp"
+	"context"
+	"maps"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"corbel/server/api"
+	"corbel/server/internal/changefeed"
+	"corbel/server/internal/collection"
+	"corbel/server/internal/contact"
+	"corbel/server/internal/csvtable"
+)
+
+// contactImport is the state of one import of contacts.
+type contactImport struct {
+	*importJob[*contactRow]
+	contacts *contact.Service
+	tx       *changefeed.Tx
+
+	matcher             *contact.Matcher
+	rowNumberByIdentity map[contact.Identity]int
+	rowNumberByID       map[uuid.UUID]int
+	pendingContacts     []*contact.Contact
+}
+
+// ImportContacts creates a contact for each valid row that matches no stored contact.
+func (s *Service) ImportContacts(ctx context.Context, companyID uuid.UUID, request ImportRequest) (api.CsvImportReport, error) {
+	job, err := newImportJob(request, buildContactSchema, refineContactSuggestion)
+	if err != nil {
+		return api.CsvImportReport{}, err
+	}
+	return runImport(ctx, s.Feed, companyID, job, func(tx *changefeed.Tx) error {
+		return (&contactImport{importJob: job, contacts: s.Contacts, tx: tx}).importRows()
+	})
+}
+
+func (c *contactImport) importRows() (err error) {
+	if c.matcher, err = c.contacts.LoadMatcher(c.tx); err != nil {
+		return err
+	}
+	c.rowNumberByIdentity, c.rowNumberByID = map[contact.Identity]int{}, map[uuid.UUID]int{}
+	for row := range c.table.IterateRows() {
+		if err := c.recordFailure(row.Number, c.importRow(row)); err != nil {
+			return err
+		}
+		if len(c.pendingContacts) == batchSize {
+			if err := c.savePending(); err != nil {
+				return err
+			}
+		}
+	}
+	return c.savePending()
+}
+
+func (c *contactImport) savePending() error {
+	batch := c.pendingContacts
+	c.pendingContacts = nil
+	if c.IsDryRun {
+		return nil
+	}
+	return c.contacts.SaveAll(c.tx, batch)
+}
+
+func (c *contactImport) importRow(row csvtable.Row) error {
+	record := &contact.Contact{Base: collection.Base{ID: newRecordID()}}
+	if err := c.parseContact(row, record); err != nil {
+		return err
+	}
+	identity, stored := record.GetIdentity(), c.matcher.FindMatch(record)
+	if earlierRowNumber, isRepeated := c.rowNumberByIdentity[identity]; isRepeated {
+		return newRowError("This contact is already in row %d.", earlierRowNumber)
+	}
+	if stored != nil {
+		return c.updateContact(row, stored)
+	}
+	if record.Roles == nil {
+		record.Roles = []contact.Role{contact.RoleCustomer}
+	}
+	c.rowNumberByIdentity[identity] = row.Number
+	c.pendingContacts = append(c.pendingContacts, record)
+	c.recordSuccess(buildContactPreview(row, record))
+	return nil
+}
+
+func (c *contactImport) updateContact(row csvtable.Row, stored *contact.Contact) error {
+	if !c.UpdateExisting {
+		return newRowError("“%s” is already in your contacts.", stored.Name)
+	}
+	if earlierRowNumber, isRepeated := c.rowNumberByID[stored.ID]; isRepeated {
+		return newRowError("Row %d already updates this contact.", earlierRowNumber)
+	}
+	record := *stored
+	record.Roles, record.Attributes = slices.Clone(stored.Roles), maps.Clone(stored.Attributes)
+	record.Addresses, record.Persons = slices.Clone(stored.Addresses), slices.Clone(stored.Persons)
+	isChanged, err := detectChange(&record, func() error { return c.parseContact(row, &record) })
+	if err != nil {
+		return err
+	}
+	if isChanged {
+		c.pendingContacts = append(c.pendingContacts, &record)
+	}
+	c.rowNumberByID[stored.ID] = row.Number
+	c.recordSuccess(buildContactPreview(row, &record))
+	return nil
+}
+
+func (c *contactImport) parseContact(row csvtable.Row, record *contact.Contact) error {
+	parsed := &contactRow{Contact: record, isArchived: record.ArchivedAt != nil}
+	if err := c.parseRow(row, parsed); err != nil {
+		return err
+	}
+	record.ArchivedAt = resolveArchivedAt(parsed.isArchived, record.ArchivedAt, c.tx.Now)
+	return cmp.Or(parsed.resolveName(), parsed.resolveAddresses())
+}
+
+// resolveName names the contact after the company if there is one. The other name is then a person's.
+func (r *contactRow) resolveName() (err error) {
+	personName := r.lastName
+	if !strings.HasPrefix(r.lastName, r.firstName+" ") {
+		personName = strings.Join(removeEmpty(r.firstName, r.lastName), " ")
+	}
+	names := slices.Compact(removeEmpty(r.companyName, r.fullName, personName))
+	r.Persons = slices.DeleteFunc(r.Persons, func(person contact.Person) bool { return person == contact.Person{} })
+	if len(names) == 0 && len(r.Persons) > 0 {
+		names = removeEmpty(r.Persons[0].Name)
+	}
+	if len(names) == 0 {
+		return errNameMissing
+	}
+	for _, name := range names[1:] {
+		if !slices.ContainsFunc(r.Persons, func(person contact.Person) bool { return person.Name == name }) {
+			r.Persons = append(r.Persons, contact.Person{Name: name})
+		}
+	}
+	r.Name = names[0]
+	_, err = cell{text: personName, header: "Name"}.parseText(maxNameLength)
+	return err
+}
+
+func (r *contactRow) resolveAddresses() (err error) {
+	if r.houseNumber != "" {
+		address := ensureElement(&r.Addresses, 0)
+		street := cell{text: strings.TrimSpace(address.Street + " " + r.houseNumber), header: "Street"}
+		address.Street, err = street.parseText(maxShortTextLength)
+	}
+	r.Addresses = slices.DeleteFunc(r.Addresses, func(address contact.Address) bool { return address == contact.Address{} })
+	defaultType := contact.AddressTypeBilling
+	for index := range r.Addresses {
+		r.Addresses[index].Type, defaultType = cmp.Or(r.Addresses[index].Type, defaultType), "other"
+	}
+	return err
+}
+
+func buildContactPreview(row csvtable.Row, record *contact.Contact) api.ImportPreviewRow {
+	address := record.GetBillingAddress()
+	return api.ImportPreviewRow{
+		RowNumber: row.Number, IsUpdate: record.Version > 0, Name: record.Name,
+		Details: removeEmpty(address.Street, strings.TrimSpace(address.Zip+" "+address.City), record.Email, record.Phone),
+	}
+}

@@ -1,0 +1,67 @@
+package masterdata_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"corbel/server/api"
+	"corbel/server/internal/testserver"
+)
+
+func TestImportContactsNamesTheCompanyAndListsItsPerson(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	importContacts(client, "First Name,Last Name,Company\nHelen,Marsh,Alder Homes\nTom,Reed,\n", nil)
+
+	contacts := listContacts(client)
+	assert.Equal(t, []string{"Alder Homes", "Helen Marsh", "Tom Reed"}, []string{contacts[0].Name, contacts[0].Persons[0].Name, contacts[1].Name})
+}
+
+func TestImportContactsReadsAGermanAddressList(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	importContacts(client, "Vorname;Name;Straße;Hausnr.;PLZ;Ort;Land\nJörg;Müller;Elbweg;4a;01067;Dresden;Deutschland\n", nil)
+
+	imported := listContacts(client)[0]
+	assert.Equal(t, "Jörg Müller", imported.Name)
+	assert.Equal(t, []api.ContactAddress{{Type: "billing", Street: "Elbweg 4a", Zip: "01067", City: "Dresden", Country: "DE"}}, imported.Addresses)
+}
+
+func TestImportContactsKeepsASecondPhoneAsAttribute(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	importContacts(client, "Name,Phone,Mobile\nAnn,011,077\nBen,,078\n", nil)
+
+	contacts := listContacts(client)
+	assert.Equal(t, []string{"011", "077", "078"}, []string{contacts[0].Phone, contacts[0].Attributes["Mobile"], contacts[1].Phone})
+}
+
+func TestImportContactsTwiceCreatesNoDuplicates(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+	namesakes := "Name,City\nJohn Smith,Leeds\nJohn Smith,York\n"
+	importContacts(client, namesakes, nil)
+
+	report := importContacts(client, namesakes, nil)
+
+	assert.Equal(t, 2, report.SkippedCount)
+	assert.Len(t, listContacts(client), 2)
+}
+
+func TestImportContactsUpdatesTheContactWithTheSameNameAndEmail(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+	importContacts(client, "Name,Email,City,Role\nAnn,ann@example.com,Leeds,supplier\n", nil)
+
+	importContacts(client, "Name,Email,City\nAnn,ann@example.com,York\n", updateExisting)
+
+	updated := listContacts(client)[0]
+	assert.Equal(t, []any{"York", []api.ContactRole{"supplier"}}, []any{updated.Addresses[0].City, updated.Roles})
+}
+
+func TestImportContactsReadsTheFirstRowOfAHeaderlessFile(t *testing.T) {
+	options := form{"hasHeader": "false", "mapping": `[{"field":"name"},{"field":"phone"}]`}
+
+	report := importContacts(testserver.Start(t).SignIn(), "Ann,011\nBen,012\n", options)
+
+	assert.Equal(t, 2, report.CreatedCount)
+}

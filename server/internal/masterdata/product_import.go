@@ -1,0 +1,236 @@
+package masterdata
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"maps"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"corbel/server/api"
+	"corbel/server/internal/catalog"
+	"corbel/server/internal/changefeed"
+	"corbel/server/internal/collection"
+	"corbel/server/internal/contact"
+	"corbel/server/internal/csvtable"
+)
+
+// productImport is the state of one import of products.
+type productImport struct {
+	*importJob[*productRow]
+	*Service
+	tx *changefeed.Tx
+
+	storedIDByNumber map[string]uuid.UUID
+	// storedIDsByName matches the rows that have no number.
+	storedIDsByName    map[string][]uuid.UUID
+	importedIDByNumber map[string]uuid.UUID
+	rowNumberByID      map[uuid.UUID]int
+	contactIDByName    map[string]uuid.UUID
+	contactNameByID    map[uuid.UUID]string
+	accountIDByNumber  map[string]uuid.UUID
+	numbers            *catalog.NumberSequence
+
+	pendingSuppliers []*contact.Contact
+	pendingProducts  []*catalog.Product
+	pendingBundles   []parsedProduct
+}
+
+// parsedProduct is a valid row.
+type parsedProduct struct {
+	*productRow
+	rowNumber int
+	isUpdate  bool
+	isChanged bool
+}
+
+// ImportProducts creates a product for each valid row, or updates the one with its number.
+func (s *Service) ImportProducts(ctx context.Context, companyID uuid.UUID, request ImportRequest) (api.CsvImportReport, error) {
+	job, err := newImportJob(request, buildProductSchema, refineProductSuggestion)
+	if err != nil {
+		return api.CsvImportReport{}, err
+	}
+	return runImport(ctx, s.Feed, companyID, job, func(tx *changefeed.Tx) error {
+		return (&productImport{importJob: job, Service: s, tx: tx}).importRows()
+	})
+}
+
+func (p *productImport) importRows() error {
+	if err := p.loadIndexes(); err != nil {
+		return err
+	}
+	batch := make([]csvtable.Row, 0, batchSize)
+	for row := range p.table.IterateRows() {
+		if batch = append(batch, row); len(batch) == batchSize || row.Number == p.table.LastRowNumber {
+			if err := p.importBatch(batch); err != nil {
+				return err
+			}
+			batch = batch[:0]
+		}
+	}
+	if !p.IsDryRun && p.report.UpdatedCount > 0 {
+		if err := p.Products.RepriceBundles(p.tx); err != nil {
+			return err
+		}
+	}
+	return p.importBundles()
+}
+
+func (p *productImport) loadIndexes() error {
+	references, err := p.loadProductReferences(p.tx.DB, p.tx.CompanyID)
+	if err != nil {
+		return err
+	}
+	p.storedIDByNumber = indexByLabel(references.productNumbers, strings.ToLower)
+	p.contactIDByName, p.contactNameByID = indexByLabel(references.contactNames, normalizeName), indexByID(references.contactNames)
+	p.accountIDByNumber = indexByLabel(references.accountNumbers, normalizeName)
+	p.importedIDByNumber, p.rowNumberByID = map[string]uuid.UUID{}, map[uuid.UUID]int{}
+
+	names, err := loadLabels(p.Products.Select(p.tx), "name")
+	if err != nil {
+		return err
+	}
+	p.storedIDsByName = map[string][]uuid.UUID{}
+	for _, name := range names {
+		key := normalizeName(name.Label)
+		p.storedIDsByName[key] = append(p.storedIDsByName[key], name.ID)
+	}
+
+	if p.numbers, err = catalog.LoadNumberSequence(p.tx); err != nil {
+		return err
+	}
+	for row := range p.table.IterateRows() {
+		p.numbers.ReserveNumber(p.getCell(row, "number"))
+	}
+	return nil
+}
+
+func (p *productImport) getCell(row csvtable.Row, fieldKey string) string {
+	if source := findColumn(p.columns, fieldKey); source != nil {
+		return row.GetCell(source.index)
+	}
+	return ""
+}
+
+// findStoredIDs returns the products that existed before the import and match row.
+func (p *productImport) findStoredIDs(row csvtable.Row) []uuid.UUID {
+	number := strings.TrimSpace(p.getCell(row, "number"))
+	if number == "" {
+		return p.storedIDsByName[normalizeName(p.getCell(row, "name"))]
+	}
+	if id, isFound := p.storedIDByNumber[strings.ToLower(number)]; isFound {
+		return []uuid.UUID{id}
+	}
+	return nil
+}
+
+func (p *productImport) loadStoredProducts(rows []csvtable.Row) (map[uuid.UUID]*catalog.Product, error) {
+	var ids []uuid.UUID
+	for _, row := range rows {
+		if matches := p.findStoredIDs(row); p.UpdateExisting && len(matches) == 1 {
+			ids = append(ids, matches[0])
+		}
+	}
+	var products []*catalog.Product
+	if err := p.Products.Select(p.tx).Where("id IN ?", ids).Find(&products).Error; err != nil {
+		return nil, fmt.Errorf("load %d products to update: %w", len(ids), err)
+	}
+	productByID := make(map[uuid.UUID]*catalog.Product, len(products))
+	for _, product := range products {
+		productByID[product.ID] = product
+	}
+	return productByID, nil
+}
+
+func (p *productImport) importBatch(rows []csvtable.Row) error {
+	storedByID, err := p.loadStoredProducts(rows)
+	if err != nil {
+		return err
+	}
+	p.pendingSuppliers, p.pendingProducts = nil, nil
+	for _, row := range rows {
+		if err := p.recordFailure(row.Number, p.importRow(row, storedByID)); err != nil {
+			return err
+		}
+	}
+	if p.IsDryRun {
+		return nil
+	}
+	if err := p.Contacts.SaveAll(p.tx, p.pendingSuppliers); err != nil {
+		return err
+	}
+	return p.Products.SaveAll(p.tx, p.pendingProducts)
+}
+
+func (p *productImport) importRow(row csvtable.Row, storedByID map[uuid.UUID]*catalog.Product) error {
+	parsed, err := p.matchRow(row, storedByID)
+	if err != nil {
+		return err
+	}
+	if parsed.Number == "" {
+		p.numbers.AssignNumber(parsed.Product)
+	}
+	// A cell shares the memory of its whole row, which the index must not retain.
+	p.importedIDByNumber[strings.Clone(parsed.NumberKey)], p.rowNumberByID[parsed.ID] = parsed.ID, row.Number
+	if len(parsed.components) > 0 {
+		p.pendingBundles = append(p.pendingBundles, parsed)
+		return nil
+	}
+	if parsed.isChanged {
+		p.pendingProducts = append(p.pendingProducts, parsed.Product)
+	}
+	p.recordSuccess(parsed.buildPreview())
+	return nil
+}
+
+// matchRow parses row into a new product, or into a copy of the stored one that it matches.
+func (p *productImport) matchRow(row csvtable.Row, storedByID map[uuid.UUID]*catalog.Product) (parsed parsedProduct, err error) {
+	number, storedIDs := strings.TrimSpace(p.getCell(row, "number")), p.findStoredIDs(row)
+	parsed = parsedProduct{rowNumber: row.Number, isUpdate: len(storedIDs) > 0, isChanged: true}
+	importedID, isRepeated := p.importedIDByNumber[strings.ToLower(number)]
+	switch {
+	case isRepeated:
+		err = newRowError("The number “%s” is already used in row %d.", number, p.rowNumberByID[importedID])
+	case !parsed.isUpdate:
+		parsed.productRow = &productRow{Product: &catalog.Product{Base: collection.Base{ID: newRecordID()}}}
+		err = p.parseProduct(row, parsed.productRow)
+	case !p.UpdateExisting:
+		err = newRowError("“%s” is already in your catalog.", cmp.Or(number, p.getCell(row, "name")))
+	case len(storedIDs) > 1:
+		err = newRowError("Several items have this name. Add the number of the one to update.")
+	case p.rowNumberByID[storedIDs[0]] != 0:
+		err = newRowError("Row %d already updates this item.", p.rowNumberByID[storedIDs[0]])
+	default:
+		product := *storedByID[storedIDs[0]]
+		product.TechData = maps.Clone(product.TechData)
+		parsed.productRow = &productRow{Product: &product, isArchived: product.ArchivedAt != nil}
+		parsed.isChanged, err = detectChange(&product, func() error { return p.parseProduct(row, parsed.productRow) })
+	}
+	return parsed, err
+}
+
+func (p *productImport) parseProduct(row csvtable.Row, product *productRow) error {
+	if err := p.parseRow(row, product); err != nil {
+		return err
+	}
+	if len(product.components) > 0 {
+		product.Kind = cmp.Or(product.Kind, catalog.KindBundle)
+	}
+	product.ArchivedAt = resolveArchivedAt(product.isArchived, product.ArchivedAt, p.tx.Now)
+	product.Normalize()
+	if product.Name == "" {
+		return errNameMissing
+	}
+	if err := product.Validate(); err != nil {
+		return err
+	}
+	return p.resolveReferences(product)
+}
+
+func (p parsedProduct) buildPreview() api.ImportPreviewRow {
+	return api.ImportPreviewRow{
+		RowNumber: p.rowNumber, IsUpdate: p.isUpdate, Name: p.Name, Details: removeEmpty(p.Number, p.SellUnit), SellPrice: p.SellPrice.String(),
+	}
+}

@@ -1,0 +1,145 @@
+package masterdata_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"corbel/server/api"
+	"corbel/server/internal/testserver"
+)
+
+const ambiguousFile = "Name;Price\nSprayer;1,234\n"
+
+func TestImportProductsReadsAGermanPriceList(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	importProducts(client, "Preisliste 2027\n\nArt.-Nr.;Bezeichnung;Preis (€);ME;MwSt;Farbton\n007;Wandfarbe;1.234,50 €;l;19 %;weiß\n", nil)
+
+	product := listProducts(client)[0]
+	actual := []string{product.Number, product.Name, product.SellPrice.String(), product.SellUnit, product.VatRate.String(), product.TechData["Farbton"]}
+	assert.Equal(t, []string{"007", "Wandfarbe", "1234.5", "l", "19", "weiß"}, actual)
+}
+
+func TestImportProductsListsBadRowsAndImportsTheRest(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	report := importProducts(client, "SKU,Name,Price,VAT\nA,Brush,2,\nB,,3,\nC,Tape,ask,\na,Roller,4,\nD,Sand,1,0.19\nTotal,,10,\n", nil)
+
+	assert.Equal(t, []api.SkippedRow{
+		{RowNumber: 3, Message: "The name is missing."},
+		{RowNumber: 4, Message: "“ask” in the column “Price” isn't a number."},
+		{RowNumber: 5, Message: "The number “a” is already used in row 2."},
+		{RowNumber: 6, Message: "“0.19” in the column “VAT” can mean 0.19% or 19%. Write it with a percent sign."},
+		{RowNumber: 7, Message: "This row looks like a total."},
+	}, report.SkippedRows)
+	assert.Len(t, listProducts(client), 1)
+}
+
+func TestImportProductsKeepsExistingNumbersByDefault(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+	importProducts(client, "SKU,Name,Price\nA,Brush,2\n", nil)
+
+	report := importProducts(client, "SKU,Name,Price\nA,Brush,3\n", nil)
+
+	assert.Equal(t, 1, report.SkippedCount)
+	assert.Equal(t, "2", listProducts(client)[0].SellPrice.String())
+}
+
+func TestImportProductsUpdatesOnlyMappedColumns(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+	importProducts(client, "SKU,Name,Price,Cost,Width\nA,Brush,2,1,50 mm\n", nil)
+
+	importProducts(client, "SKU,Price,Color\nA,3,red\n", updateExisting)
+
+	product := listProducts(client)[0]
+	assert.Equal(t, []any{"Brush", "3", "1", 2}, []any{product.Name, product.SellPrice.String(), product.BuyPrice.String(), product.Version})
+	assert.Equal(t, api.TextMap{"Width": "50 mm", "Color": "red"}, product.TechData)
+}
+
+func TestImportProductsRepricesBundles(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+	importProducts(client, "SKU,Name,Price,Bundle components\nK,Kit,,A=2\nA,Brush,2,\n", nil)
+
+	importProducts(client, "SKU,Price\nA,3\n", updateExisting)
+
+	assert.Equal(t, "6", listProducts(client)[1].SellPrice.String())
+}
+
+func TestImportProductsSkipsCyclicBundles(t *testing.T) {
+	report := importProducts(testserver.Start(t).SignIn(), "SKU,Name,Bundle components\nA,One,B=1\nB,Two,A=1\n", nil)
+
+	assert.Equal(t, []int{0, 2}, []int{report.CreatedCount, report.SkippedCount})
+}
+
+func TestImportProductsAssignsNumbersThatTheFileDoesNotUse(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	importProducts(client, "SKU,Name\n,Brush\nP-0001,Tape\n", nil)
+
+	assert.Equal(t, "P-0002", listProducts(client)[0].Number)
+}
+
+func TestImportProductsMatchesRowsWithoutNumberByName(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+	importProducts(client, "Name,Price\nBrush,2\n", nil)
+
+	importProducts(client, "Name,Price\nBrush,2\n", nil)
+
+	assert.Len(t, listProducts(client), 1)
+}
+
+func TestImportProductsRejectsAnAmbiguousColumn(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	problem := client.Upload("/imports/products", []byte(ambiguousFile), nil).RequireProblem(http.StatusUnprocessableEntity, "ambiguous_column")
+
+	assert.Contains(t, problem.Detail, "“1,234” in row 2 of the column “Price”")
+	assert.Empty(t, listProducts(client))
+}
+
+func TestImportProductsUsesTheChosenDecimalSeparator(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	importProducts(client, ambiguousFile, form{"mapping": `[{"field":"name"},{"field":"sellPrice","decimalSeparator":","}]`})
+
+	assert.Equal(t, "1.234", listProducts(client)[0].SellPrice.String())
+}
+
+func TestImportProductsInfersTheSeparatorFromOtherRows(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	importProducts(client, ambiguousFile+"Tape;2.50\n", nil)
+
+	assert.Equal(t, "1234", listProducts(client)[0].SellPrice.String())
+}
+
+func TestImportProductsKeepsUnknownPricesOutOfTechnicalData(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	importProducts(client, "SKU,Name,Price (incl. VAT),Trade discount\nA,Brush,2.38,30\n", nil)
+
+	product := listProducts(client)[0]
+	assert.Empty(t, product.TechData)
+	assert.True(t, product.SellPrice.IsZero())
+}
+
+func TestDryRunReportsWithoutWriting(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	report := importProducts(client, "Name,Supplier\nBrush,Harbor Supply\n", form{"dryRun": "true"})
+
+	require.Equal(t, []int{1, 1}, []int{report.CreatedCount, report.CreatedSupplierCount})
+	assert.Empty(t, listProducts(client))
+	assert.Empty(t, listContacts(client))
+}
+
+func TestImportRejectsInvalidMappings(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	for _, mapping := range []string{`{}`, `[{"field":"name"}]`, `[{"field":"name"},{"field":"name"}]`, `[{"field":"name"},{"field":"weight"}]`} {
+		client.Upload("/imports/products", []byte("Name,Price\nBrush,2\n"), form{"mapping": mapping}).RequireFieldError("mapping")
+	}
+}
