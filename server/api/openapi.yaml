@@ -244,6 +244,41 @@ components:
       x-go-type: decimal.Decimal
       x-go-type-import:
         path: github.com/shopspring/decimal
+    ApiKey:
+      properties:
+        createdAt:
+          $ref: '#/components/schemas/Timestamp'
+        id:
+          $ref: '#/components/schemas/Uuid'
+        lastUsedAt:
+          $ref: '#/components/schemas/NullableTimestamp'
+        name:
+          $ref: '#/components/schemas/Name'
+        secretSuffix:
+          type: string
+      required:
+        - id
+        - name
+        - secretSuffix
+        - createdAt
+        - lastUsedAt
+      type: object
+    ApiKeyInput:
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+      required:
+        - name
+      type: object
+    ApiKeyList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ApiKey'
+          type: array
+      required:
+        - items
+      type: object
     BalanceSheet:
       description: The tax accounts are assets if their sum is a debit, and liabilities otherwise.
       properties:
@@ -554,6 +589,18 @@ components:
     Color:
       pattern: ^#[0-9A-Fa-f]{6}$
       type: string
+    ColumnMapping:
+      properties:
+        decimalSeparator:
+          description: Decides values such as 1,234.
+          pattern: ^[.,]?$
+          type: string
+        field:
+          description: A key of the report's fields, or "ignore".
+          type: string
+      required:
+        - field
+      type: object
     Company:
       allOf:
         - $ref: '#/components/schemas/CompanyInput'
@@ -818,6 +865,77 @@ components:
     CountryCode:
       pattern: ^([A-Z]{2})?$
       type: string
+    CreatedApiKey:
+      properties:
+        key:
+          $ref: '#/components/schemas/ApiKey'
+        secret:
+          description: The bearer token.
+          type: string
+      required:
+        - key
+        - secret
+      type: object
+    CsvImportForm:
+      properties:
+        dryRun:
+          type: boolean
+        file:
+          description: Up to 50 MB and 200,000 rows.
+          format: binary
+          type: string
+        hasHeader:
+          description: False if the file has no column headings.
+          type: boolean
+        mapping:
+          description: JSON of the schema ImportMapping. The default is the suggested mapping.
+          type: string
+        updateExisting:
+          type: boolean
+      required:
+        - file
+      type: object
+    CsvImportReport:
+      properties:
+        columns:
+          description: Can be sent back as the mapping.
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+          type: array
+        createdCount:
+          type: integer
+        createdSupplierCount:
+          type: integer
+        fields:
+          items:
+            $ref: '#/components/schemas/ImportField'
+          type: array
+        mappingProblem:
+          description: In a dry run, why an import with this mapping would be rejected.
+          type: string
+        previewRows:
+          items:
+            $ref: '#/components/schemas/ImportPreviewRow'
+          type: array
+        skippedCount:
+          type: integer
+        skippedRows:
+          description: The first 10,000.
+          items:
+            $ref: '#/components/schemas/SkippedRow'
+          type: array
+        updatedCount:
+          type: integer
+      required:
+        - createdCount
+        - updatedCount
+        - skippedCount
+        - skippedRows
+        - createdSupplierCount
+        - columns
+        - fields
+        - previewRows
+      type: object
     Date:
       format: date
       type: string
@@ -1026,6 +1144,66 @@ components:
             - pdfUrl
             - deliveries
           type: object
+    DocumentFile:
+      properties:
+        currency:
+          description: An import rejects any but the company's.
+          type: string
+        documents:
+          items:
+            $ref: '#/components/schemas/DocumentFileEntry'
+          type: array
+        format:
+          description: Always "corbel-documents".
+          type: string
+        formatVersion:
+          type: integer
+      required:
+        - format
+        - formatVersion
+        - documents
+      type: object
+    DocumentFileEntry:
+      description: An export holds every field of Document and Contact. An import reads these.
+      properties:
+        contact:
+          $ref: '#/components/schemas/ContactInput'
+        document:
+          $ref: '#/components/schemas/DocumentInput'
+      required:
+        - document
+      type: object
+    DocumentImportReport:
+      properties:
+        createdCount:
+          type: integer
+        results:
+          description: In the file's order.
+          items:
+            $ref: '#/components/schemas/DocumentImportResult'
+          type: array
+      required:
+        - createdCount
+        - results
+      type: object
+    DocumentImportResult:
+      properties:
+        draftId:
+          allOf:
+            - $ref: '#/components/schemas/NullableUuid'
+          description: Null if the document was skipped.
+        label:
+          type: string
+        notes:
+          description: Why it was skipped, or what was not carried over.
+          items:
+            type: string
+          type: array
+      required:
+        - label
+        - draftId
+        - notes
+      type: object
     DocumentInput:
       properties:
         buyerReference:
@@ -1173,6 +1351,66 @@ components:
         - catalog
         - none
       type: string
+    ImportColumn:
+      properties:
+        ambiguousValue:
+          description: A value whose decimal separator the file doesn't determine.
+          type: string
+        decimalSeparator:
+          description: The mapping's answer to ambiguousValue.
+          type: string
+        field:
+          type: string
+        header:
+          type: string
+        samples:
+          items:
+            type: string
+          type: array
+      required:
+        - header
+        - field
+        - samples
+      type: object
+    ImportField:
+      properties:
+        isRepeatable:
+          description: Whether several columns may map to the field.
+          type: boolean
+        key:
+          type: string
+        label:
+          type: string
+      required:
+        - key
+        - label
+        - isRepeatable
+      type: object
+    ImportMapping:
+      description: One entry for each column, in the file's order.
+      items:
+        $ref: '#/components/schemas/ColumnMapping'
+      type: array
+    ImportPreviewRow:
+      properties:
+        details:
+          items:
+            type: string
+          type: array
+        isUpdate:
+          type: boolean
+        name:
+          type: string
+        rowNumber:
+          type: integer
+        sellPrice:
+          type: string
+      required:
+        - rowNumber
+        - isUpdate
+        - name
+        - details
+      type: object
     JournalEntry:
       properties:
         billId:
@@ -2732,6 +2970,17 @@ components:
         $ref: '#/components/schemas/MediaUrl'
       maxItems: 1000
       type: array
+    SkippedRow:
+      properties:
+        message:
+          type: string
+        rowNumber:
+          description: As a spreadsheet numbers the row.
+          type: integer
+      required:
+        - rowNumber
+        - message
+      type: object
     TaxCategory:
       enum:
         - sales
@@ -3461,6 +3710,54 @@ paths:
       summary: Create or replace one account
       tags:
         - ledger
+  /api-keys:
+    get:
+      operationId: listApiKeys
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiKeyList'
+          description: Every key, without its secret
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the API keys, newest first
+      tags:
+        - api-keys
+    post:
+      operationId: createApiKey
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApiKeyInput'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedApiKey'
+          description: The key with its secret, which no other response contains
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create an API key
+      tags:
+        - api-keys
+  /api-keys/{id}:
+    delete:
+      operationId: revokeApiKey
+      responses:
+        "204":
+          description: Revoked
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Revoke an API key
+      tags:
+        - api-keys
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
   /auth/request:
     post:
       operationId: requestSignInCode
@@ -4159,6 +4456,39 @@ paths:
     parameters:
       - $ref: '#/components/parameters/RecordId'
       - $ref: '#/components/parameters/SignatureId'
+  /exports/archive:
+    get:
+      operationId: exportArchive
+      responses:
+        "200":
+          content:
+            application/zip:
+              schema:
+                format: binary
+                type: string
+          description: A ZIP file, streamed
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Export all records, PDFs and images
+      tags:
+        - exports
+      x-timeout-seconds: 3600
+  /exports/contacts:
+    get:
+      operationId: exportContacts
+      responses:
+        "200":
+          content:
+            text/csv:
+              schema:
+                format: binary
+                type: string
+          description: CSV with the separators of the company's locale
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Export every contact
+      tags:
+        - exports
   /exports/datev:
     get:
       operationId: exportDatevBatch
@@ -4206,6 +4536,36 @@ paths:
       summary: Write the journal of a period as a DATEV posting batch
       tags:
         - ledger
+  /exports/documents:
+    get:
+      operationId: exportDocuments
+      parameters:
+        - in: query
+          name: documentId
+          schema:
+            $ref: '#/components/schemas/Uuid'
+        - in: query
+          name: startDate
+          schema:
+            $ref: '#/components/schemas/Date'
+        - description: Inclusive.
+          in: query
+          name: endDate
+          schema:
+            $ref: '#/components/schemas/Date'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentFile'
+          description: The document file
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Export documents with their positions and contacts
+      tags:
+        - exports
+      x-timeout-seconds: 600
   /exports/ledger-report:
     get:
       operationId: exportLedgerReport
@@ -4252,6 +4612,22 @@ paths:
       summary: Write a report as a file
       tags:
         - ledger
+  /exports/products:
+    get:
+      operationId: exportProducts
+      responses:
+        "200":
+          content:
+            text/csv:
+              schema:
+                format: binary
+                type: string
+          description: CSV with the separators of the company's locale
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Export every product
+      tags:
+        - exports
   /exports/time-entries:
     get:
       operationId: exportTimeEntries
@@ -4283,6 +4659,88 @@ paths:
       summary: Report that the server accepts requests
       tags:
         - system
+  /imports/contacts:
+    post:
+      operationId: importContacts
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CsvImportForm'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CsvImportReport'
+          description: What was imported, or would be
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Import contacts from CSV
+      tags:
+        - imports
+      x-body-limit-mb: 50
+      x-timeout-seconds: 600
+  /imports/documents:
+    post:
+      operationId: importDocuments
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                file:
+                  description: JSON of the schema DocumentFile.
+                  format: binary
+                  type: string
+              required:
+                - file
+              type: object
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DocumentImportReport'
+          description: What was imported
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Import a document file as drafts
+      tags:
+        - imports
+      x-body-limit-mb: 50
+      x-timeout-seconds: 600
+  /imports/products:
+    post:
+      operationId: importProducts
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CsvImportForm'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CsvImportReport'
+          description: What was imported, or would be
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Import products from CSV
+      tags:
+        - imports
+      x-body-limit-mb: 50
+      x-timeout-seconds: 600
   /journal-entries:
     get:
       operationId: listJournalEntries

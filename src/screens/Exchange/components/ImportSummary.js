@@ -1,0 +1,38 @@
+import { CountCard, ListRow } from '../../../components/cards';
+import { Row } from '../../../components/common';
+import { useFormat } from '../../../context/FormatContext';
+
+const COUNTS = [
+  { name: 'createdCount', label: 'New', icon: 'add', tone: 'success' },
+  { name: 'updatedCount', label: 'Updated', icon: 'sync', tone: 'info' },
+  { name: 'skippedCount', label: 'Skipped', icon: 'redo', tone: 'warning' },
+];
+
+/** @param {{report: import('../../../services/api/schema').CsvImportReport}} props */
+export const ImportCounts = ({ report }) => {
+  const { formatNumber } = useFormat();
+  return (
+    <Row fill gap="sm" align="stretch">
+      {COUNTS.map(({ name, tone, ...cardProps }) => (
+        <CountCard
+          key={name}
+          value={formatNumber(report[name])}
+          tone={report[name] > 0 ? tone : 'neutral'}
+          {...cardProps}
+        />
+      ))}
+    </Row>
+  );
+};
+
+export const SkippedRow = ({ row }) => (
+  <ListRow dense title={`Row ${row.rowNumber}`} subtitle={row.message} />
+);
+
+export const getRowKey = row => String(row.rowNumber);
+
+/** Returns a CardList section, whose title says if `rows` are fewer than `totalCount`. */
+export const buildRowSection = (title, rows, totalCount) => {
+  const suffix = rows.length < totalCount ? ` (first ${rows.length})` : '';
+  return { key: title, title: title + suffix, items: rows };
+};

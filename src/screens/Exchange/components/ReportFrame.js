@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { CardList } from '../../../components/cards';
+import {
+  BottomBar,
+  Button,
+  EmptyState,
+  Stack,
+} from '../../../components/common';
+import { ImportFrame } from './ImportStates';
+
+/** The last screen of an import. `children` follow the message; other props go to the CardList. */
+export const ReportFrame = ({
+  title,
+  hasImported,
+  message,
+  children,
+  ...listProps
+}) => {
+  const navigation = useNavigation();
+  return (
+    <ImportFrame
+      title={title}
+      scroll={false}
+      bottomBar={
+        <BottomBar>
+          <Button title="Done" onPress={() => navigation.goBack()} />
+        </BottomBar>
+      }
+    >
+      <CardList
+        header={
+          <Stack gap="md">
+            <EmptyState
+              compact
+              illustration={hasImported ? 'done' : 'error'}
+              title={hasImported ? 'Import finished' : 'Nothing was imported'}
+              message={message}
+            />
+            {children}
+          </Stack>
+        }
+        {...listProps}
+      />
+    </ImportFrame>
+  );
+};
