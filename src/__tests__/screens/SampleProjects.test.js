@@ -8,15 +8,14 @@ import {
   fillField,
   pressButton,
   renderDocument,
+  renderRoute,
 } from '../utils/renderDocumentScreens';
-import { renderNavigation } from '../utils/renderNavigation';
 
 const sample = { id: 'flat', version: 1, name: 'Small flat', positions: TREE };
 const records = { sampleProject: [sample] };
 
 const openSample = async () => {
-  await renderNavigation({ records });
-  await pressButton('Sample projects');
+  await renderRoute({ name: 'SampleProjects' }, records);
   await pressButton(/^Small flat/);
 };
 

@@ -2,14 +2,19 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { documentRoutes } from '../../navigation/routes/documentRoutes';
+import { sampleRoutes } from '../../navigation/routes/sampleRoutes';
 import { DocumentsScreen } from '../../screens/Documents/DocumentsScreen';
 import { CUSTOMER } from './documentFixtures';
 import { renderWithApp } from './renderWithApp';
 
 const Stack = createStackNavigator();
-const SCREENS = { Documents: DocumentsScreen, ...documentRoutes };
+const SCREENS = {
+  Documents: DocumentsScreen,
+  ...documentRoutes,
+  ...sampleRoutes,
+};
 
-const renderRoute = (route, records) =>
+export const renderRoute = (route, records) =>
   renderWithApp(
     <NavigationContainer initialState={{ routes: [route] }}>
       <Stack.Navigator
@@ -37,7 +42,10 @@ export const renderDocument = (document, records) =>
 
 export const pressButton = async name => {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited, because it may be waiting for a dialog.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 };
 
 export const fillField = (label, text) =>
