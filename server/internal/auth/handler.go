@@ -35,8 +35,36 @@ func (h *Handler) VerifySignInCode(ctx context.Context, request api.VerifySignIn
 // RevokeCurrentSession implements POST /auth/sign-out.
 func (h *Handler) RevokeCurrentSession(ctx context.Context, _ api.RevokeCurrentSessionRequestObject) (api.RevokeCurrentSessionResponseObject, error) {
 	identity := httpapi.GetIdentity(ctx)
-	if err := h.service.RevokeSession(ctx, identity.CompanyID, identity.SessionID); err != nil {
+	if err := h.service.RevokeSession(ctx, identity, identity.SessionID); err != nil {
 		return nil, err
 	}
 	return api.RevokeCurrentSession204Response{}, nil
+}
+
+// ListSessions implements GET /sessions.
+func (h *Handler) ListSessions(ctx context.Context, _ api.ListSessionsRequestObject) (api.ListSessionsResponseObject, error) {
+	identity := httpapi.GetIdentity(ctx)
+	sessions, err := h.service.ListSessions(ctx, identity)
+	if err != nil {
+		return nil, err
+	}
+	items := make([]api.DeviceSession, len(sessions))
+	for index, session := range sessions {
+		items[index] = api.DeviceSession{
+			ID:         session.ID,
+			DeviceName: session.DeviceName,
+			CreatedAt:  session.CreatedAt,
+			LastUsedAt: session.LastUsedAt,
+			IsCurrent:  session.ID == identity.SessionID,
+		}
+	}
+	return api.ListSessions200JSONResponse{Items: items}, nil
+}
+
+// RevokeSession implements DELETE /sessions/{id}.
+func (h *Handler) RevokeSession(ctx context.Context, request api.RevokeSessionRequestObject) (api.RevokeSessionResponseObject, error) {
+	if err := h.service.RevokeSession(ctx, httpapi.GetIdentity(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	return api.RevokeSession204Response{}, nil
 }

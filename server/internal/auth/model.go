@@ -21,6 +21,7 @@ type Session struct {
 	UserID     uuid.UUID `gorm:"type:uuid;not null"`
 	DeviceName string    `gorm:"not null"`
 	CreatedAt  time.Time `gorm:"not null"`
+	LastUsedAt time.Time `gorm:"not null"`
 	ExpiresAt  time.Time `gorm:"not null"`
 }
 

@@ -15,10 +15,14 @@ import (
 // RevocationChannel is the PostgreSQL channel that announces the ID of each revoked session.
 const RevocationChannel = "revoked_sessions"
 
-const sessionLifetime = 365 * 24 * time.Hour
+const (
+	sessionLifetime = 365 * 24 * time.Hour
+	// lastUsePrecision spares most requests a write.
+	lastUsePrecision = 5 * time.Minute
+)
 
 const revokeSessionSQL = `
-	WITH revoked AS (DELETE FROM sessions WHERE company_id = ? AND id = ? RETURNING id)
+	WITH revoked AS (DELETE FROM sessions WHERE company_id = ? AND user_id = ? AND id = ? RETURNING id)
 	SELECT pg_notify(?, id::text) FROM revoked`
 
 var errUnauthenticated = apperror.NewUnauthenticated(apperror.CodeUnauthenticated, "Please sign in to continue.")
@@ -46,12 +50,31 @@ func (s *Service) Authenticate(ctx context.Context, token string) (httpapi.Ident
 	if lookup.RowsAffected == 0 {
 		return httpapi.Identity{}, errUnauthenticated
 	}
+	if err := s.recordUse(ctx, session); err != nil {
+		return httpapi.Identity{}, err
+	}
 	return httpapi.Identity{CompanyID: session.CompanyID, UserID: session.UserID, SessionID: session.ID}, nil
 }
 
-// RevokeSession invalidates a session's token and closes its sockets on every instance.
-func (s *Service) RevokeSession(ctx context.Context, companyID, sessionID uuid.UUID) error {
-	return s.feed.DB(ctx).Exec(revokeSessionSQL, companyID, sessionID, RevocationChannel).Error
+func (s *Service) recordUse(ctx context.Context, session Session) error {
+	now := s.feed.Now()
+	if now.Sub(session.LastUsedAt) < lastUsePrecision {
+		return nil
+	}
+	return s.feed.DB(ctx).Model(&session).Update("last_used_at", now).Error
+}
+
+// ListSessions returns the user's unexpired sessions, most recently used first.
+func (s *Service) ListSessions(ctx context.Context, identity httpapi.Identity) ([]Session, error) {
+	var sessions []Session
+	err := s.feed.DB(ctx).Order("last_used_at DESC").
+		Find(&sessions, "company_id = ? AND user_id = ? AND expires_at > ?", identity.CompanyID, identity.UserID, s.feed.Now()).Error
+	return sessions, err
+}
+
+// RevokeSession invalidates one of the user's sessions and closes its sockets on every instance.
+func (s *Service) RevokeSession(ctx context.Context, identity httpapi.Identity, sessionID uuid.UUID) error {
+	return s.feed.DB(ctx).Exec(revokeSessionSQL, identity.CompanyID, identity.UserID, sessionID, RevocationChannel).Error
 }
 
 func (s *Service) createSession(tx *changefeed.Tx, user User, deviceName string) (SignInResult, error) {
@@ -65,6 +88,7 @@ func (s *Service) createSession(tx *changefeed.Tx, user User, deviceName string)
 		UserID:     user.ID,
 		DeviceName: deviceName,
 		CreatedAt:  tx.Now,
+		LastUsedAt: tx.Now,
 		ExpiresAt:  tx.Now.Add(sessionLifetime),
 	}
 	if err := tx.DB.Create(&session).Error; err != nil {

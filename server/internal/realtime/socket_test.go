@@ -107,3 +107,15 @@ func TestSignOutClosesSocket(t *testing.T) {
 
 	requireClosedAsUnauthenticated(t, conn)
 }
+
+func TestRevocationClosesSocketOnAnotherInstance(t *testing.T) {
+	server := testserver.Start(t)
+	revoked := server.SignIn()
+	sessionID := testserver.Decode[api.SessionList](revoked.Get("/sessions")).Items[0].ID
+	conn := openSocket(t, server.StartSecondInstance(), revoked.Token)
+	readRevision(t, conn)
+
+	server.SignInAs(revoked.Email).Delete("/sessions/" + sessionID.String()).RequireStatus(http.StatusNoContent)
+
+	requireClosedAsUnauthenticated(t, conn)
+}
