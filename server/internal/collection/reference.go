@@ -28,7 +28,7 @@ func (c *Collection[R]) RequireReferences(tx *changefeed.Tx, field string, ids .
 			if row.DeletedAt == nil {
 				continue
 			}
-			if err := c.restoreDeleted(tx, row.ID); err != nil {
+			if err := c.RestoreIfDeleted(tx, row.ID); err != nil {
 				return err
 			}
 		}
@@ -36,9 +36,10 @@ func (c *Collection[R]) RequireReferences(tx *changefeed.Tx, field string, ids .
 	return nil
 }
 
-func (c *Collection[R]) restoreDeleted(tx *changefeed.Tx, id uuid.UUID) error {
-	records, err := c.loadRecords(c.selectWithDeleted(tx.DB, tx.CompanyID).Where("id = ?", id))
-	if err != nil {
+// RestoreIfDeleted restores the record if it is soft-deleted, and otherwise does nothing.
+func (c *Collection[R]) RestoreIfDeleted(tx *changefeed.Tx, id uuid.UUID) error {
+	records, err := c.loadRecords(c.selectWithDeleted(tx.DB, tx.CompanyID).Where("id = ? AND deleted_at IS NOT NULL", id))
+	if err != nil || len(records) == 0 {
 		return err
 	}
 	record := records[0]

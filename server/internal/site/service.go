@@ -43,6 +43,11 @@ func NewService(feed *changefeed.Feed, contacts *contact.Service) *Service {
 // ChangePhotos appends those of addedURLs that the site lacks, and drops removedURLs.
 func (s *Service) ChangePhotos(ctx context.Context, companyID, id uuid.UUID, addedURLs, removedURLs []string) (*Site, error) {
 	return s.Write(ctx, companyID, func(tx *changefeed.Tx) (*Site, error) {
+		if len(addedURLs) > 0 {
+			if err := s.RestoreIfDeleted(tx, id); err != nil {
+				return nil, err
+			}
+		}
 		site, err := s.Find(tx, id)
 		if err != nil {
 			return nil, err

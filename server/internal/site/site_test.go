@@ -74,6 +74,16 @@ func TestChangeSitePhotosRemovesPhoto(t *testing.T) {
 	assert.Equal(t, []string{secondPhoto}, site.PhotoUrls)
 }
 
+func TestChangeSitePhotosRestoresDeletedSite(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	path := testrecords.GetSitePath(workspace.CreateSite(nil))
+	workspace.DeleteRecord(path).RequireStatus(http.StatusNoContent)
+
+	workspace.Post(path+"/photos", fields{"added": []string{firstPhoto}}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{firstPhoto}, testserver.Decode[api.Site](workspace.Get(path)).PhotoUrls)
+}
+
 func TestChangeSitePhotosHidesSiteOfAnotherCompany(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 	path := testrecords.GetSitePath(workspace.CreateSite(nil))

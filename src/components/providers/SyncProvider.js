@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectToken } from '../../features/auth/authSelectors';
+import { watchPendingRevocations } from '../../features/auth/revocationThunks';
 import {
   startAutomaticSync,
   watchConnectivity,
@@ -13,6 +14,8 @@ export const SyncProvider = ({ children }) => {
   const dispatch = useDispatch();
   const token = useSelector(selectToken);
   const isConnected = useSelector(selectIsConnected);
+
+  useEffect(() => dispatch(watchPendingRevocations()), [dispatch, token]);
 
   useEffect(
     () => (token ? dispatch(watchConnectivity()) : undefined),

@@ -1,19 +1,30 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   useInitialSyncProgress,
   useSyncSummary,
 } from '../../features/sync/syncHooks';
-import { selectStorageError } from '../../features/sync/syncSelectors';
+import {
+  selectHasStalledMutation,
+  selectStorageError,
+} from '../../features/sync/syncSelectors';
 import { storageErrorDismissed } from '../../features/sync/syncSlice';
 import { Banner, ProgressBar } from '../common';
 import { describePendingChanges } from './syncStatus';
 
-/** Shows a storage failure, else that the phone is offline, else the progress of the first sync. */
+/** Shows the first that applies: a storage failure, no connectivity, a stalled mutation, the first sync. */
 export const OfflineBanner = () => {
   const dispatch = useDispatch();
   const { isOnline, pendingCount } = useSyncSummary();
   const storageError = useSelector(selectStorageError);
   const progress = useInitialSyncProgress();
+  const hasStalledMutation = useSelector(selectHasStalledMutation);
+  const navigation = useContext(NavigationContext);
+  const linkProps = {
+    actionLabel: 'View',
+    onAction: () => navigation.navigate('Sync'),
+  };
 
   if (storageError) {
     return (
@@ -29,7 +40,17 @@ export const OfflineBanner = () => {
     return (
       <Banner
         icon="cloud-off"
-        message={`Offline. ${describePendingChanges(pendingCount)}`}
+        message={`Offline. ${progress === null ? '' : 'Some of your data isn’t downloaded yet. '}${describePendingChanges(pendingCount)}`}
+        {...linkProps}
+      />
+    );
+  }
+  if (hasStalledMutation) {
+    return (
+      <Banner
+        icon="sync-problem"
+        message="A change isn’t reaching the server."
+        {...linkProps}
       />
     );
   }
@@ -39,6 +60,7 @@ export const OfflineBanner = () => {
         tone="info"
         icon="cloud-download"
         message="Downloading your data. You can already work."
+        {...linkProps}
       >
         <ProgressBar progress={progress} label="Download" />
       </Banner>

@@ -1,11 +1,11 @@
 import { shallowEqual, useSelector } from 'react-redux';
-import { selectRejectionsAffecting } from '../../features/outbox/outboxSelectors';
+import { selectFailuresAffecting } from '../../features/outbox/outboxSelectors';
 import { RejectedMutation } from './RejectedMutation';
 
-/** Shows the rejected mutations of a record, and those that its own wait for. */
+/** Shows the failed mutations of a record, and those that its own wait for. */
 export const RejectionNotice = ({ recordId }) => {
   const mutations = useSelector(
-    state => selectRejectionsAffecting(state, recordId),
+    state => selectFailuresAffecting(state, recordId),
     shallowEqual,
   );
   return mutations.map(mutation => (

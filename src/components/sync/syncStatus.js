@@ -1,20 +1,39 @@
+import { useSelector } from 'react-redux';
+import {
+  useInitialSyncProgress,
+  useSyncSummary,
+} from '../../features/sync/syncHooks';
+import { selectSyncError } from '../../features/sync/syncSelectors';
 import { formatCount } from '../../utils/text';
+
+/** Says why a rejected or stalled mutation was not applied. */
+export const describeFailure = ({ rejection }) =>
+  rejection
+    ? [
+        ...new Set([
+          rejection.message,
+          ...Object.values(rejection.fieldErrors),
+        ]),
+      ].join(' ')
+    : 'The server has trouble with this change. Corbel keeps trying, and sends your other work meanwhile.';
 
 export const describePendingChanges = pendingCount =>
   pendingCount === 0
     ? 'You can keep working.'
     : `${formatCount(pendingCount, 'change is', 'changes are')} saved on this phone.`;
 
-/** Returns the icon, tone and words for a sync summary and the error of the last cycle. */
-export const describeSyncStatus = (
-  { isOnline, pendingCount, rejectedCount },
+const describeSyncStatus = ({
+  isOnline,
+  pendingCount,
+  failedCount,
   error,
-) => {
-  if (rejectedCount > 0) {
+  isDownloading,
+}) => {
+  if (failedCount > 0) {
     return {
       icon: 'sync-problem',
       tone: 'danger',
-      title: `${formatCount(rejectedCount, 'change needs', 'changes need')} your attention`,
+      title: `${formatCount(failedCount, 'change needs', 'changes need')} your attention`,
       message: 'Nothing is lost. Choose what to do below.',
     };
   }
@@ -28,6 +47,14 @@ export const describeSyncStatus = (
       tone: 'warning',
       title: "Couldn't sync",
       message: `${message} Corbel keeps trying.`,
+    };
+  }
+  if (isDownloading) {
+    return {
+      icon: 'cloud-download',
+      tone: 'info',
+      title: 'Downloading your data',
+      message,
     };
   }
   if (pendingCount > 0) {
@@ -45,3 +72,11 @@ export const describeSyncStatus = (
     message: 'All your changes have been sent.',
   };
 };
+
+/** Returns the `icon`, `tone`, `title` and `message` of the current sync status. */
+export const useSyncStatus = () =>
+  describeSyncStatus({
+    ...useSyncSummary(),
+    error: useSelector(selectSyncError),
+    isDownloading: useInitialSyncProgress() !== null,
+  });

@@ -11,9 +11,9 @@ import {
   sessionOpened,
   sessionRestoreFailed,
 } from './authSlice';
+import { revokeSignedOutSessions } from './revocationThunks';
 
 const SIGN_IN_TIMEOUT_MS = 15_000;
-const SIGN_OUT_TIMEOUT_MS = 5000;
 
 const openSession =
   session =>
@@ -115,17 +115,11 @@ export const signOut =
 
     await syncRunner.cancel();
     await runExclusive(async () => {
-      await storage.writeSession(null);
+      await storage.closeSession(token);
       dispatch(sessionClosed());
       dispatch(api.util.resetApiState());
-      // Not awaited: offline, the deleted token is left to expire on the server.
-      apiClient
-        .post('/auth/sign-out', undefined, {
-          headers: { Authorization: buildAuthorization(token) },
-          timeout: SIGN_OUT_TIMEOUT_MS,
-        })
-        .catch(error => console.warn(`revoke session: ${error.code}`));
       await storage.openAccount(companyId).clear(ENTITY_TYPES);
       await device.files.deletePath(companyId).catch(throwWriteError);
     });
+    await dispatch(revokeSignedOutSessions());
   };

@@ -37,7 +37,7 @@ const buildConfirmation = mutationCount =>
 export const useSignOut = () => {
   const dispatch = useDispatch();
   const { confirm } = useDialog();
-  const { pendingCount, rejectedCount } = useSyncSummary();
+  const { pendingCount, failedCount } = useSyncSummary();
 
   return useAsyncAction(async () => {
     const isTimerActive =
@@ -45,7 +45,7 @@ export const useSignOut = () => {
     if (isTimerActive && !(await confirm(ACTIVE_TIMER_CONFIRMATION))) {
       return;
     }
-    if (await confirm(buildConfirmation(pendingCount + rejectedCount))) {
+    if (await confirm(buildConfirmation(pendingCount + failedCount))) {
       await dispatch(signOut());
     }
   });

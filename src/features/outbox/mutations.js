@@ -14,6 +14,7 @@ import { createId } from '../../utils/ids';
  * @property {string} queuedAt
  * @property {string[]} referencedIds Records with earlier mutations that its content names.
  * @property {boolean} [isNew] Save: it creates the record.
+ * @property {boolean} [isRestoring] Save: it brings back a record that another device deleted.
  * @property {object} [changes] Save: the changed top-level fields.
  * @property {object} [base] Save and delete: the record as the user saw it before.
  * @property {number} [baseVersion] Delete and command: the version that the user
@@ -24,11 +25,13 @@ import { createId } from '../../utils/ids';
  * @property {object} [request] The axios request, fixed at the first send.
  * @property {Record<string, number>} [sentVersions] Confirmed versions of its
  *   target records at the first send.
+ * @property {number} [failureCount] 5xx responses to `request` while other requests succeeded.
  * @property {boolean} [isAcknowledged] Command: it succeeded, and its result is not pulled yet.
  * @property {{code: string, message: string, fieldErrors: object}} [rejection]
  */
 
 const METADATA_FIELDS = ['id', 'version', 'createdAt', 'updatedAt'];
+const STALLED_FAILURE_COUNT = 3;
 
 export const filterFields = (object, predicate) =>
   Object.fromEntries(
@@ -77,6 +80,7 @@ export const buildCommand = ({ record, ...fields }) =>
 export const resetMutation = ({
   request,
   sentVersions,
+  failureCount,
   rejection,
   ...mutation
 }) => mutation;
@@ -111,6 +115,18 @@ export const isSave = mutation => mutation.kind === 'save';
 
 /** Reports whether the server may have applied the mutation, which makes it immutable. */
 export const isSent = mutation => Boolean(mutation.request);
+
+/** Reports whether the server keeps failing its request. It is still repeated, but independent mutations pass it. */
+export const isStalled = mutation =>
+  mutation.failureCount >= STALLED_FAILURE_COUNT;
+
+export const isFailed = mutation =>
+  Boolean(mutation.rejection) || isStalled(mutation);
+
+export const canDiscard = mutation => !isSent(mutation) || isStalled(mutation);
+
+export const isEditOfDeletedRecord = mutation =>
+  isSave(mutation) && mutation.rejection?.code === 'not_found';
 
 /** Reports whether it is a command, such as finalize, that confirms what the user saw. */
 export const isContentConfirmation = mutation =>

@@ -139,7 +139,7 @@ const rebaseSave = (save, values) => ({
   base: { ...save.base, ...values },
 });
 
-/** Removes an unsent or rejected mutation, and what makes no sense without it. */
+/** Removes an unsent or failed mutation, and what makes no sense without it. */
 export const withdrawMutation = (outbox, mutation) => {
   const adjustSuccessor = successor => {
     if (mutation.isNew || isContentConfirmation(successor)) {
@@ -179,6 +179,10 @@ export const completeMutation = (outbox, mutation, savedRecord) => {
   });
 
   return mutation.kind === 'command'
-    ? replaceMutation(rebased, { ...mutation, isAcknowledged: true })
+    ? replaceMutation(rebased, {
+        ...mutation,
+        isAcknowledged: true,
+        failureCount: 0,
+      })
     : removeMutation(rebased, mutation);
 };

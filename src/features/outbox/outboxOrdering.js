@@ -35,14 +35,17 @@ export const collectWithDependents = (outbox, isRoot) => {
   return mutations;
 };
 
-/** Returns the rejected mutations and those that wait for them. */
-export const findBlockedMutations = outbox =>
-  outbox.some(isBlocking)
-    ? collectWithDependents(outbox, isBlocking)
+/** Returns the rejected mutations, those of `skippedIds`, and those that wait for them. */
+export const findBlockedMutations = (outbox, skippedIds = []) => {
+  const isRoot = mutation =>
+    isBlocking(mutation) || skippedIds.includes(mutation.id);
+  return outbox.some(isRoot)
+    ? collectWithDependents(outbox, isRoot)
     : new Set();
+};
 
-export const findNextMutation = outbox => {
-  const blockedMutations = findBlockedMutations(outbox);
+export const findNextMutation = (outbox, skippedIds) => {
+  const blockedMutations = findBlockedMutations(outbox, skippedIds);
   return outbox.find(
     mutation =>
       !mutation.rejection &&

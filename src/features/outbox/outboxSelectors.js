@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { getTargetIds } from './mutationEffects';
-import { collectWithDependents, isBlocking } from './outboxOrdering';
+import { isFailed, isStalled } from './mutations';
+import { collectWithDependents, findBlockedMutations } from './outboxOrdering';
 
 const NO_MUTATIONS = [];
 
@@ -10,6 +11,30 @@ export const selectOutbox = state => state.outbox;
 export const selectRejectedMutations = createSelector([selectOutbox], outbox =>
   outbox.filter(({ rejection }) => rejection),
 );
+
+export const selectMutation = (state, mutationId) =>
+  selectOutbox(state).find(({ id }) => id === mutationId);
+
+export const selectFailedMutations = createSelector([selectOutbox], outbox =>
+  outbox.filter(isFailed),
+);
+
+/** Splits the outbox into the `failed` mutations, the `blocked` ones that wait for them, and the `pending` rest. */
+export const selectMutationGroups = createSelector([selectOutbox], outbox => {
+  const stalledIds = outbox.filter(isStalled).map(({ id }) => id);
+  const blocked = findBlockedMutations(outbox, stalledIds);
+  const remaining = outbox.filter(mutation => !isFailed(mutation));
+  return {
+    failed: outbox.filter(isFailed),
+    blocked: remaining.filter(mutation => blocked.has(mutation)),
+    pending: remaining.filter(mutation => !blocked.has(mutation)),
+  };
+});
+
+/** The number of later mutations that name the mutation's records. Not memoized. */
+export const selectDependentCount = (state, mutationId) =>
+  collectWithDependents(selectOutbox(state), ({ id }) => id === mutationId)
+    .size - 1;
 
 const selectMutationsByRecordId = createSelector([selectOutbox], outbox => {
   const index = {};
@@ -38,18 +63,18 @@ export const selectSyncState = (state, id) => {
   return mutations.some(({ rejection }) => rejection) ? 'rejected' : 'pending';
 };
 
-/** The rejected mutations that write a record or block one that does. Not memoized. */
-export const selectRejectionsAffecting = (state, id) => {
+/** The failed mutations that write a record or block one that does. Not memoized. */
+export const selectFailuresAffecting = (state, id) => {
   const mutations = selectRecordMutations(state, id);
-  return selectRejectedMutations(state).filter(rejected => {
+  return selectFailedMutations(state).filter(failed => {
     const affected = collectWithDependents(
       selectOutbox(state),
-      other => other === rejected,
+      other => other === failed,
     );
     return mutations.some(
       mutation =>
-        mutation === rejected ||
-        (isBlocking(rejected) && affected.has(mutation)),
+        mutation === failed ||
+        (failed.kind !== 'notice' && affected.has(mutation)),
     );
   });
 };

@@ -3,10 +3,11 @@ import { getAccountStorage, runWithWriteLock } from '../../store/accountThunks';
 import { loadConfirmedRecord } from '../records/confirmedRecordThunks';
 import { syncRequested } from '../sync/syncSlice';
 import { applyConflictChoices } from './conflicts';
-import { isSent, resetMutation } from './mutations';
+import { canDiscard, isEditOfDeletedRecord, resetMutation } from './mutations';
 import { replaceMutation, withdrawMutation } from './outboxEditing';
 import { selectOutbox } from './outboxSelectors';
 import { outboxStored } from './outboxSlice';
+import { restoreEditedRecord } from './recordCopies';
 
 /** Stores `transform(outbox)`, then shows it. The caller holds the write lock. */
 export const updateOutbox = transform => async (dispatch, getState) => {
@@ -39,7 +40,7 @@ const changeMutation =
 
 export const discardMutation = mutationId =>
   changeMutation(mutationId, mutation => {
-    if (isSent(mutation)) {
+    if (!canDiscard(mutation)) {
       throw new AppError({
         code: 'mutation_sent',
         message: "This change is already on its way and can't be discarded.",
@@ -48,10 +49,19 @@ export const discardMutation = mutationId =>
     return updateOutbox(outbox => withdrawMutation(outbox, mutation));
   });
 
-/** Sends a rejected mutation again. After `review_required`, this confirms the current record. */
+/**
+ * Sends a rejected mutation again. This confirms the current record after
+ * `review_required`, and restores an edited record after `not_found`.
+ */
 export const retryMutation = mutationId =>
   changeMutation(mutationId, mutation => async dispatch => {
     if (!mutation.rejection || mutation.kind === 'notice') {
+      return;
+    }
+    if (isEditOfDeletedRecord(mutation)) {
+      await dispatch(
+        updateOutbox(outbox => restoreEditedRecord(outbox, mutation)),
+      );
       return;
     }
     const retry = resetMutation(mutation);
@@ -64,7 +74,7 @@ export const retryMutation = mutationId =>
     await dispatch(updateOutbox(outbox => replaceMutation(outbox, retry)));
   });
 
-/** `choices` maps each field of `rejection.conflicts` to 'local' or 'server'. */
+/** `choices` maps the key of each of `rejection.conflicts` to 'local' or 'server'. */
 export const resolveConflict = ({ mutationId, choices }) =>
   changeMutation(mutationId, mutation =>
     updateOutbox(outbox =>

@@ -1,9 +1,10 @@
 import { commands } from '../../store/commands';
 import { createId } from '../../utils/ids';
 import { buildRecordUrl, ENTITIES, isRecordLocked } from '../records/entities';
-import { findConflicts, keepDraftAsCopy } from './conflicts';
+import { findConflicts, mergeChanges } from './conflicts';
 import { rejectMutation } from './mutations';
 import { removeMutation, replaceMutation } from './outboxEditing';
+import { keepDraftAsCopy } from './recordCopies';
 
 const REVIEW_REQUIRED = {
   code: 'review_required',
@@ -47,11 +48,22 @@ const findCopyCause = ({ entityType, isNew }, record, conflicts) => {
     : null;
 };
 
+const buildSaveBody = (save, record) => {
+  if (record) {
+    return { ...record, ...mergeChanges(save, record) };
+  }
+  const version = save.isRestoring ? 0 : save.base.version;
+  return { ...save.base, ...save.changes, version };
+};
+
 const prepareSave = (outbox, save, record) => {
   const conflicts = record ? findConflicts(save, record) : [];
   const copyCause = findCopyCause(save, record, conflicts);
   if (copyCause) {
     return keepDraftAsCopy(outbox, save, copyCause);
+  }
+  if (record === null && !save.isNew && !save.isRestoring) {
+    return setRejection(outbox, save, RECORD_DELETED);
   }
   if (conflicts.length > 0) {
     return setRejection(outbox, save, { ...CONFLICT, conflicts });
@@ -59,7 +71,7 @@ const prepareSave = (outbox, save, record) => {
   return setRequest(outbox, save, {
     method: 'put',
     url: buildRecordUrl(save.entityType, save.recordId),
-    data: { ...(record ?? save.base), ...save.changes },
+    data: buildSaveBody(save, record),
   });
 };
 
@@ -78,11 +90,17 @@ const prepareDelete = (outbox, deletion, record) => {
 };
 
 const prepareCommand = (outbox, command, record) => {
+  const { buildRequest, findRejection, needsReview, restoresRecord } =
+    commands[command.name];
+  const input = {
+    record: record ?? { id: command.recordId },
+    payload: command.payload,
+  };
   if (!record) {
-    return setRejection(outbox, command, RECORD_DELETED);
+    return restoresRecord
+      ? setRequest(outbox, command, buildRequest(input))
+      : setRejection(outbox, command, RECORD_DELETED);
   }
-  const { buildRequest, findRejection, needsReview } = commands[command.name];
-  const input = { record, payload: command.payload };
   if (record.version > command.baseVersion && needsReview?.(input)) {
     return setRejection(outbox, command, REVIEW_REQUIRED);
   }

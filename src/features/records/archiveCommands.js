@@ -9,8 +9,8 @@ const ACTION_LABELS = { archive: 'Archive', restore: 'Restore' };
  */
 export const defineArchiveCommand = (entityType, action) => ({
   entityType,
-  describe: ({ record }) =>
-    `${ACTION_LABELS[action]} ${record?.name ?? ENTITIES[entityType].label.toLowerCase()}`,
+  describe: () =>
+    `${ACTION_LABELS[action]} ${ENTITIES[entityType].label.toLowerCase()}`,
   buildRequest: ({ record }) => ({
     method: 'post',
     url: `${buildRecordUrl(entityType, record.id)}/${action}`,

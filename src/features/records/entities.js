@@ -1,9 +1,14 @@
+const getOwnValue = item => item;
+
 /**
  * The synchronized entity types, by their name in the change feed.
  *
  * - `path`: the REST collection, or the record itself if `isSingleton`.
  * - `label`: the type in the user's words.
  * - `computedFields`: set locally for display, but owned by the server. They never conflict.
+ * - `fieldGroups`: fields that are only valid together, and conflict as one value.
+ * - `listKeys`: lists that merge item by item, with the function that identifies an item.
+ * - `isSoftDeleted`: the server keeps a deleted record, which can be restored.
  * - `hasDetachedPositions`: `positions` is stored and loaded apart from the
  *   record, and an edit that cannot be merged is kept as a copy.
  * - `isLocked`: whether the server rejects every edit of a record.
@@ -19,6 +24,8 @@ export const ENTITIES = {
     path: '/bills',
     label: 'Bill',
     computedFields: ['balance', 'grossTotal', 'netTotal'],
+    listKeys: { payments: payment => payment.id, receiptUrls: getOwnValue },
+    isSoftDeleted: true,
   },
   company: {
     path: '/company',
@@ -26,7 +33,7 @@ export const ENTITIES = {
     isSingleton: true,
     computedFields: ['isSetupComplete'],
   },
-  contact: { path: '/contacts', label: 'Contact' },
+  contact: { path: '/contacts', label: 'Contact', isSoftDeleted: true },
   document: {
     path: '/documents',
     label: 'Document',
@@ -46,25 +53,57 @@ export const ENTITIES = {
     isLocked: record => Boolean(record.finalizedAt),
     draftFields: { status: 'draft', number: null, finalizedAt: null },
   },
-  manualEntry: { path: '/manual-entries', label: 'Journal entry' },
+  manualEntry: {
+    path: '/manual-entries',
+    label: 'Journal entry',
+    isSoftDeleted: true,
+  },
   measurement: {
     path: '/measurements',
     label: 'Measurement',
-    computedFields: ['deductions', 'result'],
+    fieldGroups: {
+      figures: [
+        'calculation',
+        'count',
+        'deductionRows',
+        'deductions',
+        'dims',
+        'grossResult',
+        'result',
+        'resultType',
+        'shape',
+        'unit',
+      ],
+    },
   },
   note: { path: '/notes', label: 'Note' },
   numberRange: { path: '/number-ranges', label: 'Number range' },
   payment: { path: '/payments', label: 'Payment' },
-  priceList: { path: '/price-lists', label: 'Price list' },
-  product: { path: '/products', label: 'Catalog item' },
+  priceList: {
+    path: '/price-lists',
+    label: 'Price list',
+    listKeys: { contactIds: getOwnValue, entries: entry => entry.productId },
+  },
+  product: {
+    path: '/products',
+    label: 'Catalog item',
+    listKeys: { imageUrls: getOwnValue },
+    isSoftDeleted: true,
+  },
   sampleProject: { path: '/sample-projects', label: 'Sample project' },
   signature: { path: '/signatures', label: 'Signature' },
-  site: { path: '/sites', label: 'Site' },
+  site: {
+    path: '/sites',
+    label: 'Site',
+    fieldGroups: { pin: ['lat', 'lng'] },
+    isSoftDeleted: true,
+  },
   template: { path: '/templates', label: 'Template' },
   timeEntry: {
     path: '/time-entries',
     label: 'Time entry',
     computedFields: ['minutes'],
+    isSoftDeleted: true,
   },
   writeOff: { path: '/write-offs', label: 'Write-off' },
 };

@@ -2,6 +2,7 @@
 export const siteCommands = {
   changeSitePhotos: {
     entityType: 'site',
+    restoresRecord: true,
     describe: ({ payload }) =>
       payload.added.length > 0 ? 'Add photos' : 'Delete photo',
     buildRequest: ({ record, payload }) => ({

@@ -6,6 +6,7 @@ import {
   isContentConfirmation,
   isSave,
   isSent,
+  isStalled,
   rejectMutation,
   resetMutation,
 } from '../outbox/mutations';
@@ -47,11 +48,11 @@ const prepareMutation = mutation => async dispatch => {
 };
 
 /** Resolves to the next mutation to send, with its request stored, or undefined. */
-const prepareNextMutation = () => async (dispatch, getState) => {
-  let mutation = findNextMutation(selectOutbox(getState()));
+const prepareNextMutation = skippedIds => async (dispatch, getState) => {
+  let mutation = findNextMutation(selectOutbox(getState()), skippedIds);
   while (mutation && !isSent(mutation)) {
     await dispatch(prepareMutation(mutation));
-    mutation = findNextMutation(selectOutbox(getState()));
+    mutation = findNextMutation(selectOutbox(getState()), skippedIds);
   }
   return mutation;
 };
@@ -65,10 +66,10 @@ const storeSuccess = (mutation, responseBody) => async dispatch => {
   } else if (savedRecord) {
     const record = await dispatch(loadTargetRecord(mutation));
     // A pull between two attempts can have brought a later version or the deletion.
-    if (
-      record === undefined ||
-      (record !== null && savedRecord.version > record.version)
-    ) {
+    const isNewer = record
+      ? savedRecord.version > record.version
+      : record === undefined || mutation.isRestoring;
+    if (isNewer) {
       await dispatch(
         storeConfirmedRecords([{ entityType, id, record: savedRecord }]),
       );
@@ -130,19 +131,54 @@ const sendMutation =
     }
   };
 
-/** Sends every unblocked mutation in order. Throws at the first failure that a retry can fix. */
+/**
+ * Counts a 5xx against the mutation, and resolves to whether it is stalled. The
+ * pull throws first if the whole server is failing.
+ */
+const recordServerFailure = (mutation, signal) => async dispatch => {
+  await dispatch(pullChanges(signal));
+  if (isStalled(mutation)) {
+    return true;
+  }
+  const failed = {
+    ...mutation,
+    failureCount: (mutation.failureCount ?? 0) + 1,
+  };
+  await dispatch(
+    lockAndUpdateOutbox(outbox => replaceMutation(outbox, failed)),
+  );
+  return isStalled(failed);
+};
+
+/**
+ * Sends every unblocked mutation in order, and throws at the first failure that a
+ * retry can fix. A stalled mutation is skipped instead, and its error is the result.
+ */
 export const pushOutbox = signal => async (dispatch, getState) => {
+  const skippedIds = [];
+  let stallError = null;
   for (;;) {
     // A command changes versions that the next request needs.
     if (selectHasAcknowledgedCommand(getState())) {
       await dispatch(pullChanges(signal));
     }
     const mutation = await dispatch(
-      runWithWriteLock(() => dispatch(prepareNextMutation())),
+      runWithWriteLock(() => dispatch(prepareNextMutation(skippedIds))),
     );
     if (!mutation) {
-      return;
+      return stallError;
     }
-    await dispatch(sendMutation(mutation, signal));
+    try {
+      await dispatch(sendMutation(mutation, signal));
+    } catch (error) {
+      const canSkip =
+        error.status >= 500 &&
+        (await dispatch(recordServerFailure(mutation, signal)));
+      if (!canSkip) {
+        throw error;
+      }
+      skippedIds.push(mutation.id);
+      stallError = error;
+    }
   }
 };

@@ -1,8 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  selectOutbox,
-  selectRejectedMutations,
-} from '../outbox/outboxSelectors';
+import { isStalled } from '../outbox/mutations';
+import { selectFailedMutations, selectOutbox } from '../outbox/outboxSelectors';
 
 export const selectFeed = state => state.sync.feed;
 
@@ -21,18 +19,21 @@ export const selectIsOnline = state =>
 export const selectHasAcknowledgedCommand = state =>
   selectOutbox(state).some(({ isAcknowledged }) => isAcknowledged);
 
+export const selectHasStalledMutation = state =>
+  selectOutbox(state).some(isStalled);
+
 export const selectSyncSummary = createSelector(
   [
     selectIsOnline,
     state => state.sync.isSyncing,
     state => selectOutbox(state).length,
-    state => selectRejectedMutations(state).length,
+    state => selectFailedMutations(state).length,
   ],
-  (isOnline, isSyncing, mutationCount, rejectedCount) => ({
+  (isOnline, isSyncing, mutationCount, failedCount) => ({
     isOnline,
     isSyncing,
-    pendingCount: mutationCount - rejectedCount,
-    rejectedCount,
+    pendingCount: mutationCount - failedCount,
+    failedCount,
   }),
 );
 

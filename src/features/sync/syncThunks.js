@@ -7,16 +7,12 @@ import { selectFeed, selectSyncError } from './syncSelectors';
 import { syncFailed, syncStarted, syncSucceeded } from './syncSlice';
 
 const pushAndPull = signal => async dispatch => {
-  try {
-    await dispatch(pushOutbox(signal));
-  } catch (error) {
-    // A request that the server keeps failing must not hide other devices' changes.
-    if (error.status >= 500) {
-      await dispatch(pullChanges(signal));
-    }
-    throw error;
-  }
+  const stallError = await dispatch(pushOutbox(signal));
   await dispatch(pullChanges(signal));
+  // Failing the cycle schedules the next attempt.
+  if (stallError) {
+    throw stallError;
+  }
 };
 
 const runSyncCycle = signal => async (dispatch, getState) => {
@@ -28,12 +24,12 @@ const runSyncCycle = signal => async (dispatch, getState) => {
   dispatch(syncStarted());
   try {
     await dispatch(pushAndPull(signal));
+    dispatch(syncSucceeded());
   } catch (error) {
     dispatch(syncFailed(toAppError(error)));
-    return;
   }
-  dispatch(syncSucceeded());
-  if (previousError || selectFeed(getState()).cursor !== previousCursor) {
+  const hasRecovered = previousError && !selectSyncError(getState());
+  if (hasRecovered || selectFeed(getState()).cursor !== previousCursor) {
     dispatch(api.util.invalidateTags([REVISION_TAG]));
   }
 };

@@ -7,6 +7,7 @@ import { homeRoutes } from './homeRoutes';
 import { sampleRoutes } from './sampleRoutes';
 import { settingsRoutes } from './settingsRoutes';
 import { siteRoutes } from './siteRoutes';
+import { syncRoutes } from './syncRoutes';
 
 /** The screens that stack above the tabs, by route name. */
 export const stackRoutes = {
@@ -19,4 +20,5 @@ export const stackRoutes = {
   ...sampleRoutes,
   ...settingsRoutes,
   ...siteRoutes,
+  ...syncRoutes,
 };

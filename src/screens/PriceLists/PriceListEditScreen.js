@@ -7,6 +7,7 @@ import { RejectionNotice } from '../../components/sync/RejectionNotice';
 import { NAME_MAX_LENGTH } from '../../constants/limits';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
+import { mergeChanges } from '../../features/outbox/conflicts';
 import { useRecord } from '../../features/records/recordsHooks';
 import { deleteRecord, saveRecord } from '../../features/records/recordsThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -33,9 +34,13 @@ export const PriceListEditScreen = ({ navigation, route }) => {
 
   const savePriceList = async values => {
     const fields = trimFields(values);
-    const changes = priceListId
-      ? pickChangedFields(defaultValues, fields)
-      : fields;
+    const edit = {
+      entityType: 'priceList',
+      base: defaultValues,
+      changes: pickChangedFields(defaultValues, fields),
+    };
+    // Keeps the entries that another device changed while the form was open.
+    const changes = priceList ? mergeChanges(edit, priceList) : fields;
     await dispatch(saveRecord({ entityType: 'priceList', id, changes }));
     showToast('Price list saved');
     navigation.goBack();

@@ -82,6 +82,13 @@ export const SettingsScreen = ({ navigation }) => {
       <SectionHeader title="Account" subtle />
       <ListCard>
         <ListRow
+          icon="devices"
+          title="Signed-in devices"
+          subtitle="Where your account is in use"
+          chevron
+          onPress={() => navigation.navigate('Devices')}
+        />
+        <ListRow
           icon="logout"
           tone="danger"
           title="Sign out"

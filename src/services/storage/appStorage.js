@@ -14,6 +14,13 @@ export const createAppStorage = deviceStorage => {
     return databases.get(name);
   };
 
+  const readSignedOutTokens = async () => {
+    const [tokens] = await openDatabase(SESSION_DATABASE).readValues([
+      'signedOutTokens',
+    ]);
+    return tokens ?? [];
+  };
+
   return {
     async readSession() {
       const [session] = await openDatabase(SESSION_DATABASE).readValues([
@@ -23,6 +30,21 @@ export const createAppStorage = deviceStorage => {
     },
     writeSession: session =>
       openDatabase(SESSION_DATABASE).writeValues({ session }),
+    /** Removes the session, and keeps its token until it is revoked. */
+    closeSession: async token =>
+      openDatabase(SESSION_DATABASE).writeValues({
+        session: null,
+        signedOutTokens: [...(await readSignedOutTokens()), token].filter(
+          Boolean,
+        ),
+      }),
+    readSignedOutTokens,
+    removeSignedOutToken: async token =>
+      openDatabase(SESSION_DATABASE).writeValues({
+        signedOutTokens: (await readSignedOutTokens()).filter(
+          other => other !== token,
+        ),
+      }),
     openAccount: companyId => createAccountStorage(openDatabase, companyId),
   };
 };

@@ -4,13 +4,19 @@ import {
   selectIsSessionExpired,
 } from '../../../features/auth/authSelectors';
 import { signOut } from '../../../features/auth/authThunks';
+import { revokeSignedOutSessions } from '../../../features/auth/revocationThunks';
 import { addImage } from '../../../features/media/mediaThunks';
 import { loadCollection } from '../../../features/records/recordsThunks';
 import { FORMAT_VERSION } from '../../../services/storage/accountStorage';
 import { createId } from '../../../utils/ids';
 import { buildProblem } from '../../utils/fakeServer';
 import { TEST_COMPANY } from '../../utils/testStore';
-import { CONTACT, createClient, dropRequest } from '../sync/syncHelpers';
+import {
+  CONTACT,
+  createClient,
+  deliverRequest,
+  dropRequest,
+} from '../sync/syncHelpers';
 
 describe('sign-in', () => {
   it('knows the company before the first sync', async () => {
@@ -103,6 +109,23 @@ describe('sign-out', () => {
     ]);
   });
 
+  it('revokes the session later if the server was unreachable', async () => {
+    const client = await createClient();
+    client.server.transport = dropRequest;
+    await client.dispatch(signOut());
+    client.server.transport = deliverRequest;
+    client.server.requests.length = 0;
+
+    await (await client.restart()).dispatch(revokeSignedOutSessions());
+
+    expect(client.server.requests).toMatchObject([
+      {
+        route: 'post /auth/sign-out',
+        headers: { Authorization: 'Bearer test-token' },
+      },
+    ]);
+  });
+
   it('deletes the rows and files of the account', async () => {
     const { device, dispatch } = await createClient();
     await dispatch(
@@ -118,7 +141,10 @@ describe('sign-out', () => {
     const rows = [...device.storage.databases.values()].flatMap(database => [
       ...database,
     ]);
-    expect(rows).toEqual([['session', 'null']]);
+    expect(rows).toEqual([
+      ['session', 'null'],
+      ['signedOutTokens', '[]'],
+    ]);
     expect(device.files.paths.size).toBe(0);
   });
 });

@@ -1,0 +1,161 @@
+import { ACCOUNT_TYPES } from '../accounting/accountRules';
+import { PRODUCT_KINDS } from '../catalog/productRules';
+import {
+  CHART_TEMPLATE_OPTIONS,
+  CURRENCY_OPTIONS,
+  LOCALE_OPTIONS,
+} from '../company/companyOptions';
+import { TAX_TREATMENT_OPTIONS } from '../company/taxTreatments';
+import { ROLE_OPTIONS } from '../contacts/contactRules';
+import { DOCUMENT_TYPES } from '../documents/documentTypes';
+import { PAGE_SIZE_OPTIONS } from '../templates/templateTypes';
+import {
+  createListFormatter,
+  createOptionFormatter,
+  createReferenceFormatter,
+  createTypeFormatter,
+  formatAccountId,
+  formatBillLine,
+  formatBillPayment,
+  formatBlock,
+  formatBoolean,
+  formatBundleItem,
+  formatDate,
+  formatDays,
+  formatDiscountTier,
+  formatDunningLevel,
+  formatFullAddress,
+  formatJournalLine,
+  formatMeasurement,
+  formatPercent,
+  formatPerson,
+  formatPosition,
+  formatPrice,
+  formatProductId,
+  formatQuantity,
+  formatTextMap,
+} from './valueFormatters';
+
+/** `[label, formatter]` of everything that can conflict, by field or by `entityType.field`. Text needs no formatter. */
+const FIELDS = {
+  'account.type': ['Type', createTypeFormatter(ACCOUNT_TYPES)],
+  'bill.contactId': ['Supplier', createReferenceFormatter('contact')],
+  'bill.lines': ['Amounts', createListFormatter(formatBillLine)],
+  'document.type': ['Type', createTypeFormatter(DOCUMENT_TYPES)],
+  'manualEntry.lines': ['Lines', createListFormatter(formatJournalLine)],
+  accountId: ['Account', formatAccountId],
+  activity: ['Activity'],
+  address: ['Address', formatFullAddress],
+  addresses: ['Addresses', createListFormatter(formatFullAddress)],
+  attributes: ['Attributes', formatTextMap],
+  bankAccountNumber: ['Account number'],
+  bankCode: ['Bank code'],
+  bankName: ['Bank'],
+  bic: ['BIC'],
+  blocks: ['Page layout', createListFormatter(formatBlock)],
+  breakMin: ['Break', minutes => `${minutes} min`],
+  bundleItems: ['Bundle contents', createListFormatter(formatBundleItem)],
+  buyerReference: ['Customer reference'],
+  buyMin: ['Minimum purchase', formatQuantity],
+  buyMultiple: ['Bought in multiples of', formatQuantity],
+  buyPrice: ['Purchase price', formatPrice],
+  buyUnit: ['Purchase unit'],
+  chartTemplate: [
+    'Chart of accounts',
+    createOptionFormatter(CHART_TEMPLATE_OPTIONS),
+  ],
+  closingText: ['Closing text'],
+  contactId: ['Contact', createReferenceFormatter('contact')],
+  currency: ['Currency', createOptionFormatter(CURRENCY_OPTIONS)],
+  date: ['Date', formatDate],
+  datevAdviserNumber: ['DATEV adviser number'],
+  datevClientNumber: ['DATEV client number'],
+  defaultVat: ['VAT rates', createListFormatter(formatPercent)],
+  description: ['Description'],
+  discountTiers: [
+    'Quantity discounts',
+    createListFormatter(formatDiscountTier),
+  ],
+  dueDate: ['Due date', formatDate],
+  dunningLevels: ['Reminder levels', createListFormatter(formatDunningLevel)],
+  email: ['E-mail'],
+  end: ['End'],
+  fault: ['Fault'],
+  figures: ['Measurement', formatMeasurement],
+  fixedPrice: ['Fixed price', formatPrice],
+  footer: ['Footer', createListFormatter(formatBlock)],
+  header: ['Header', createListFormatter(formatBlock)],
+  iban: ['IBAN'],
+  ignoredOpeningArea: ['Ignore openings up to (m²)', formatQuantity],
+  includesYear: ['Year in the number', formatBoolean],
+  introText: ['Opening text'],
+  kind: ['Kind', createTypeFormatter(PRODUCT_KINDS)],
+  label: ['Name'],
+  locale: ['Language and formats', createOptionFormatter(LOCALE_OPTIONS)],
+  lockDate: ['Books locked until', formatDate],
+  logoUrl: ['Logo', () => 'This logo'],
+  name: ['Name'],
+  nextValue: ['Next number'],
+  number: ['Number'],
+  offerValidityDays: ['Offers valid for', formatDays],
+  ownerName: ['Owner'],
+  pageSize: ['Paper size', createOptionFormatter(PAGE_SIZE_OPTIONS)],
+  payments: ['Payment', formatBillPayment],
+  paymentTermDays: ['Payment terms', formatDays],
+  persons: ['People', createListFormatter(formatPerson)],
+  phone: ['Phone'],
+  pin: ['Map pin', ({ lat, lng }) => (lat === null ? '' : `${lat}, ${lng}`)],
+  positions: ['Lines', createListFormatter(formatPosition)],
+  prefix: ['Prefix'],
+  'priceList.entries': [
+    'Price',
+    ({ productId, price }, context) =>
+      `${formatPrice(price, context)} for ${formatProductId(productId, context)}`,
+  ],
+  priceMode: [
+    'Prices',
+    mode => (mode === 'gross' ? 'Including VAT' : 'Before VAT'),
+  ],
+  purchaseOrderId: ['Purchase order', createReferenceFormatter('document')],
+  reference: ['Reference'],
+  revenueAccountId: ['Revenue account', formatAccountId],
+  roles: ['Roles', createListFormatter(createOptionFormatter(ROLE_OPTIONS))],
+  sellMin: ['Minimum sale', formatQuantity],
+  sellMultiple: ['Sold in multiples of', formatQuantity],
+  sellPrice: ['Selling price', formatPrice],
+  sellUnit: ['Selling unit'],
+  serviceEndDate: ['Work ended', formatDate],
+  serviceStartDate: ['Work started', formatDate],
+  siteId: ['Site', createReferenceFormatter('site')],
+  sourceDocId: ['Based on', createReferenceFormatter('document')],
+  start: ['Start'],
+  subject: ['Subject'],
+  supplierId: ['Supplier', createReferenceFormatter('contact')],
+  tagline: ['Your trade'],
+  taxId: ['Tax ID'],
+  taxTreatment: ['VAT treatment', createOptionFormatter(TAX_TREATMENT_OPTIONS)],
+  techData: ['Technical data', formatTextMap],
+  text: ['Note'],
+  timeZone: ['Time zone'],
+  unitFactor: ['Selling units per purchase unit', formatQuantity],
+  units: ['Units', units => units.join(', ')],
+  vatId: ['VAT ID'],
+  vatRate: ['VAT rate', formatPercent],
+  website: ['Website'],
+  width: ['Digits'],
+  workDone: ['Work done'],
+  worker: ['Worker'],
+  writtenAt: ['Written', (value, { format }) => format.formatDateTime(value)],
+};
+
+const getField = (entityType, field) =>
+  FIELDS[`${entityType}.${field}`] ?? FIELDS[field] ?? ['Other detail'];
+
+export const getFieldLabel = (entityType, field) =>
+  getField(entityType, field)[0];
+
+/** Returns a value in the user's words, or '' if it is empty. */
+export const formatFieldValue = ({ entityType, field, value }, context) => {
+  const [, formatValue = String] = getField(entityType, field);
+  return (value ?? '') === '' ? '' : formatValue(value, context);
+};
