@@ -998,6 +998,26 @@ components:
         - sent
         - failed
       type: string
+    DeviceSession:
+      properties:
+        createdAt:
+          $ref: '#/components/schemas/Timestamp'
+        deviceName:
+          $ref: '#/components/schemas/ShortText'
+        id:
+          $ref: '#/components/schemas/Uuid'
+        isCurrent:
+          description: True for the session of this request.
+          type: boolean
+        lastUsedAt:
+          $ref: '#/components/schemas/Timestamp'
+      required:
+        - id
+        - deviceName
+        - createdAt
+        - lastUsedAt
+        - isCurrent
+      type: object
     DiscountTier:
       properties:
         minQty:
@@ -2801,6 +2821,15 @@ components:
           $ref: '#/components/schemas/ShortText'
       required:
         - recipients
+      type: object
+    SessionList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/DeviceSession'
+          type: array
+      required:
+        - items
       type: object
     ShortText:
       maxLength: 300
@@ -5646,6 +5675,34 @@ paths:
       summary: Create or replace one sample project
       tags:
         - sample-projects
+  /sessions:
+    get:
+      operationId: listSessions
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionList'
+          description: The sessions that have not expired
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the user's signed-in devices, most recently used first
+      tags:
+        - auth
+  /sessions/{id}:
+    delete:
+      operationId: revokeSession
+      responses:
+        "204":
+          description: The user has no such session any more
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Revoke one of the user's sessions and close its sockets
+      tags:
+        - auth
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
   /sites:
     get:
       operationId: listSites
