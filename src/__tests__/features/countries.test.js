@@ -37,6 +37,15 @@ describe('getCountryDefaults', () => {
     );
   });
 
+  it('has a country for every selectable currency', () => {
+    const currencies = COUNTRY_OPTIONS.map(
+      ({ value }) => getCountryDefaults(value).currency,
+    );
+    expect(currencies).toEqual(
+      expect.arrayContaining(CURRENCY_OPTIONS.map(option => option.value)),
+    );
+  });
+
   it.each([
     ['currency', CURRENCY_OPTIONS],
     ['locale', LOCALE_OPTIONS],

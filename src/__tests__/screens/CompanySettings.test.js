@@ -84,6 +84,14 @@ describe('saveSetupStep', () => {
     expect(selectCompany(store.getState()).currency).toBe('CHF');
   });
 
+  it('applies the chart of accounts of the country at the first step', async () => {
+    const { store } = await createTestStore();
+
+    await store.dispatch(saveSetupStep({ address: { country: 'DE' } }));
+
+    expect(selectCompany(store.getState()).chartTemplate).toBe('skr03');
+  });
+
   it('keeps edited VAT rates when the country is unchanged', async () => {
     const { store } = await createTestStore();
 

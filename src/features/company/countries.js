@@ -79,12 +79,31 @@ const COUNTRY_PROFILES = {
     zipLabel: 'Postal code',
     bankCodeLabel: 'Transit and institution number',
   },
+  CZ: {
+    defaultVat: ['21', '12', '0'],
+    currency: 'CZK',
+    timeZone: 'Europe/Prague',
+  },
   DK: {
     defaultVat: ['25', '0'],
     currency: 'DKK',
     timeZone: 'Europe/Copenhagen',
   },
   FR: { defaultVat: ['20', '10', '5.5', '0'], timeZone: 'Europe/Paris' },
+  HU: {
+    defaultVat: ['27', '18', '5', '0'],
+    currency: 'HUF',
+    timeZone: 'Europe/Budapest',
+  },
+  IN: {
+    defaultVat: ['18', '5', '0'],
+    currency: 'INR',
+    locale: 'en-GB',
+    timeZone: 'Asia/Kolkata',
+    taxIdLabel: 'GSTIN',
+    zipLabel: 'PIN code',
+    bankCodeLabel: 'IFSC',
+  },
   IT: { defaultVat: ['22', '10', '4', '0'], timeZone: 'Europe/Rome' },
   LU: { defaultVat: ['17', '8', '3', '0'], timeZone: 'Europe/Luxembourg' },
   NL: { defaultVat: ['21', '9', '0'], timeZone: 'Europe/Amsterdam' },
@@ -102,11 +121,39 @@ const COUNTRY_PROFILES = {
     currency: 'PLN',
     timeZone: 'Europe/Warsaw',
   },
+  RO: {
+    defaultVat: ['21', '11', '0'],
+    currency: 'RON',
+    timeZone: 'Europe/Bucharest',
+  },
+  SG: {
+    defaultVat: ['9', '0'],
+    currency: 'SGD',
+    locale: 'en-GB',
+    timeZone: 'Asia/Singapore',
+    taxIdLabel: 'GST number',
+    bankCodeLabel: 'Bank and branch code',
+  },
+  ZA: {
+    defaultVat: ['15', '0'],
+    currency: 'ZAR',
+    locale: 'en-GB',
+    timeZone: 'Africa/Johannesburg',
+    taxIdLabel: 'VAT number',
+    bankCodeLabel: 'Branch code',
+  },
   ES: { defaultVat: ['21', '10', '4', '0'], timeZone: 'Europe/Madrid' },
   SE: {
     defaultVat: ['25', '12', '6', '0'],
     currency: 'SEK',
     timeZone: 'Europe/Stockholm',
+  },
+  AE: {
+    defaultVat: ['5', '0'],
+    currency: 'AED',
+    locale: 'en-GB',
+    timeZone: 'Asia/Dubai',
+    taxIdLabel: 'Tax registration number',
   },
 };
 
@@ -137,13 +184,14 @@ export const getCountryDefaults = (
   country,
   deviceTimeZone = getDeviceOptions().timeZone,
 ) => {
-  const { currency, locale, defaultVat, units, timeZone } =
+  const { currency, locale, defaultVat, units, chartTemplate, timeZone } =
     getCountryProfile(country);
   return {
     currency,
     locale,
     defaultVat,
     units,
+    chartTemplate,
     timeZone: timeZone ?? deviceTimeZone,
   };
 };

@@ -2,7 +2,6 @@ import { useController } from 'react-hook-form';
 import { ListCard, ListRow } from '../../../components/cards';
 import { Icon } from '../../../components/common';
 import { CHART_TEMPLATE_OPTIONS } from '../../../features/company/companyOptions';
-import { getCountryProfile } from '../../../features/company/countries';
 
 const ChartTemplateFields = () => {
   const { field } = useController({ name: 'chartTemplate' });
@@ -41,7 +40,4 @@ export const accountsSection = {
       option => option.value === company.chartTemplate,
     ).label,
   toFormValues: ({ chartTemplate }) => ({ chartTemplate }),
-  suggestFormValues: company => ({
-    chartTemplate: getCountryProfile(company.address.country).chartTemplate,
-  }),
 };

@@ -26,7 +26,8 @@ const BankFields = () => {
           <FormTextField
             name="bankCode"
             label={bankCodeLabel ?? 'Bank code'}
-            keyboardType="numeric"
+            kind="code"
+            keyboardType="numbers-and-punctuation"
           />
           <FormTextField
             name="bankAccountNumber"
