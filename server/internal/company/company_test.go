@@ -55,6 +55,14 @@ func TestPutCompanyDefaultsOmittedSettings(t *testing.T) {
 	assert.Subset(t, stored, testserver.Object{"currency": "EUR", "paymentTermDays": 14.0, "defaultVat": []any{"19", "7", "0"}})
 }
 
+func TestPutCompanyKeepsOmittedEmail(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	stored := testserver.Decode[api.Company](client.Put("/company", testserver.Object{"version": 1, "name": "Ada Paints"}))
+
+	assert.Equal(t, client.Email, stored.Email)
+}
+
 func TestPutCompanyRejectsInvalidField(t *testing.T) {
 	client := testserver.Start(t).SignIn()
 	firstLevel := testserver.Object{"level": 1, "days": 14, "fee": "0"}

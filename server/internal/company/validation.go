@@ -1,6 +1,7 @@
 package company
 
 import (
+	"cmp"
 	"fmt"
 	"strings"
 	"time"
@@ -13,13 +14,15 @@ import (
 )
 
 func prepareCompany(tx *changefeed.Tx, company, stored *Company) error {
-	company.Name, company.Email = strings.TrimSpace(company.Name), strings.TrimSpace(company.Email)
+	company.Name = strings.TrimSpace(company.Name)
+	// Email is the Reply-To of sent documents, so it is never cleared.
+	company.Email = cmp.Or(strings.TrimSpace(company.Email), stored.Email)
 	company.IsSetupComplete, company.HasPostings = true, stored.HasPostings
 
 	if company.Name == "" {
 		return apperror.NewInvalidField("name", "Enter your company's name.")
 	}
-	if company.Email != "" && !mail.IsValidAddress(company.Email) {
+	if !mail.IsValidAddress(company.Email) {
 		return apperror.NewInvalidField("email", "Enter a valid e-mail address.")
 	}
 	if _, err := currency.ParseISO(company.Currency); err != nil {

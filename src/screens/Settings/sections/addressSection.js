@@ -12,6 +12,7 @@ const AddressAndContactFields = () => (
       label="E-mail"
       kind="email"
       hint="Customers’ replies go to this address."
+      required="Enter the address that customers reply to."
     />
     <FormTextField name="website" label="Website" kind="url" />
   </>
