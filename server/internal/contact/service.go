@@ -13,32 +13,22 @@ import (
 	"corbel/server/internal/collection"
 )
 
-// FinalDocumentCheck reports whether a contact has a finalized document.
-type FinalDocumentCheck func(tx *changefeed.Tx, contactID uuid.UUID) (bool, error)
-
 // Service reads and writes contacts.
 type Service struct {
 	*collection.Collection[*Contact]
-	hasFinalDocument FinalDocumentCheck
 }
 
 // NewService returns the service.
 func NewService(feed *changefeed.Feed) *Service {
-	service := &Service{}
-	service.Collection = collection.New(feed, collection.Options[*Contact]{
+	return &Service{Collection: collection.New(feed, collection.Options[*Contact]{
 		EntityType:      "contact",
 		Label:           "contact",
 		IsSoftDeleted:   true,
 		BuildSortKey:    func(contact *Contact) string { return contact.Name },
 		ListSearchTerms: listSearchTerms,
 		BeforePut:       prepareContact,
-		BeforeDelete:    service.checkDeletable,
-	})
-	return service
+	})}
 }
-
-// SetFinalDocumentCheck injects the check that blocks a deletion, as this package cannot import documents.
-func (s *Service) SetFinalDocumentCheck(check FinalDocumentCheck) { s.hasFinalDocument = check }
 
 // ListByRole returns the contacts that have role, or all contacts when role is empty.
 func (s *Service) ListByRole(ctx context.Context, companyID uuid.UUID, role Role, query collection.Query) (collection.Page[*Contact], error) {
@@ -72,15 +62,4 @@ func prepareContact(_ *changefeed.Tx, contact, stored *Contact) error {
 		return apperror.NewInvalidField("name", "Enter the contact's name.")
 	}
 	return nil
-}
-
-func (s *Service) checkDeletable(tx *changefeed.Tx, contact *Contact) error {
-	if s.hasFinalDocument == nil {
-		return nil
-	}
-	isInUse, err := s.hasFinalDocument(tx, contact.ID)
-	if err != nil || !isInUse {
-		return err
-	}
-	return apperror.NewConflict("contact_has_documents", "This contact has finalized documents, so it can't be deleted. Archive it instead.")
 }

@@ -115,8 +115,12 @@ func (s *Service) checkDeletable(tx *changefeed.Tx, draft *Document) error {
 	return err
 }
 
-func (s *Service) hasFinalDocuments(tx *changefeed.Tx, contactID uuid.UUID) (bool, error) {
-	return database.HasRows(s.Select(tx).Where("contact_id = ? AND finalized_at IS NOT NULL", contactID))
+func (s *Service) checkContactDeletable(tx *changefeed.Tx, contactID uuid.UUID) error {
+	isUsed, err := database.HasRows(s.Select(tx).Where("contact_id = ? AND finalized_at IS NOT NULL", contactID))
+	if isUsed {
+		return apperror.NewConflict("contact_has_documents", "This contact has finalized documents, so it can't be deleted. Archive it instead.")
+	}
+	return err
 }
 
 func (s *Service) checkSiteDeletable(tx *changefeed.Tx, siteID uuid.UUID) error {

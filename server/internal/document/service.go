@@ -69,7 +69,7 @@ func NewService(deps Dependencies) *Service {
 		BeforeDelete:    service.checkDeletable,
 		LoadChildren:    loadPositions,
 	})
-	deps.Contacts.SetFinalDocumentCheck(service.hasFinalDocuments)
+	deps.Contacts.AddDeleteHook(service.checkContactDeletable)
 	deps.Sites.AddDeleteHook(service.checkSiteDeletable)
 	deps.Mailer.OnCompletion(mailTopic, service.recordDeliveryResult)
 	return service
