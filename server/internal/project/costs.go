@@ -16,6 +16,7 @@ import (
 
 const amountDecimals = 2
 
+// hourUnitPattern also matches an empty unit. testdata/hourUnits.json keeps it equal to the app's.
 var hourUnitPattern = regexp.MustCompile(`(?i)^(h|hrs?|hours?|std|stunden?)?\.?$`)
 
 // costItem is a line, or one component of a bundle's line, at its purchase price.

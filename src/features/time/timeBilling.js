@@ -7,6 +7,7 @@ import { formatHours, MINUTES_PER_HOUR, sumMinutes } from './timeEntryRules';
 /** @typedef {import('../../services/api/schema').Position} Position */
 /** @typedef {import('../../services/api/schema').TimeEntry} TimeEntry */
 
+// Also matches an empty unit. testdata/hourUnits.json keeps it equal to the server's.
 const HOUR_UNIT_PATTERN = /^(h|hrs?|hours?|std|stunden?)?\.?$/i;
 
 export const BILLING_BADGES = {

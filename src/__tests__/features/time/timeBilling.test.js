@@ -1,6 +1,10 @@
+import hourUnitCases from '../../../../testdata/hourUnits.json';
 import { finalizeDocument } from '../../../features/documents/documentsThunks';
 import { calculateLineNet } from '../../../features/positions/lineNet';
-import { buildTimePositions } from '../../../features/time/timeBilling';
+import {
+  buildTimePositions,
+  isHourlyRate,
+} from '../../../features/time/timeBilling';
 import {
   selectBillingStatus,
   selectUnbilledGroups,
@@ -47,6 +51,15 @@ describe('buildTimePositions', () => {
       { text: 'Labor', timeEntryIds: [entries[1].id] },
     ]);
   });
+});
+
+describe('isHourlyRate', () => {
+  it.each(hourUnitCases)(
+    'is $isHourUnit for labor in "$unit"',
+    ({ unit, isHourUnit }) => {
+      expect(isHourlyRate({ kind: 'labor', sellUnit: unit })).toBe(isHourUnit);
+    },
+  );
 });
 
 describe('the billing status', () => {
