@@ -94,6 +94,11 @@ test('hours become an invoice at the chosen rate, which locks them', async ({
     sellPrice: '60',
     sellUnit: 'h',
   });
+  await createProduct(api, {
+    kind: 'labor',
+    name: 'Apprentice',
+    sellUnit: 'h',
+  });
   await createTimeEntry(api, { siteId: site.id, end: '08:50' });
   await device.signIn();
 

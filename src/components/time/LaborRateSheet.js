@@ -34,6 +34,11 @@ const useHourlyRates = contactId => {
   );
 };
 
+const getInitialValues = rates =>
+  rates.length === 1
+    ? { productId: rates[0].product.id, unitPrice: rates[0].unitPrice }
+    : { productId: null, unitPrice: '' };
+
 /** Asks for an hourly rate, and passes the positions for `entries` to `onSubmit`. */
 export const LaborRateSheet = ({
   entries,
@@ -45,7 +50,11 @@ export const LaborRateSheet = ({
   const { formatDate, formatMoney, formatQuantity, formatUnitPrice } =
     useFormat();
   const rates = useHourlyRates(contactId);
-  const form = useForm({ defaultValues: { productId: null, unitPrice: '' } });
+  // The catalog may finish loading after the sheet opens.
+  const form = useForm({
+    values: getInitialValues(rates),
+    resetOptions: { keepDirtyValues: true },
+  });
   const values = useWatch({ control: form.control });
 
   const buildPositions = ({ productId, unitPrice }) =>

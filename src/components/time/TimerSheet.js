@@ -20,10 +20,11 @@ export const TimerSheet = ({ onClose }) => {
   const dialog = useDialog();
   const { timer, status } = useTimer();
   const site = useRecord('site', timer.details.siteId);
-  const form = useForm({
-    defaultValues: { ...timer.details, siteId: site?.id ?? null },
-  });
   const isIdle = status === 'idle';
+  const keepsSite = site && !(isIdle && site.isArchived);
+  const form = useForm({
+    defaultValues: { ...timer.details, siteId: keepsSite ? site.id : null },
+  });
 
   const saveDetails = async values => {
     const details = trimFields(values);

@@ -16,8 +16,8 @@ const formatStart = (startedAt, today, { formatRelativeDate }) => {
   const date = toLocalDate(startedAt);
   const time = moment(startedAt).format('HH:mm');
   return date === today
-    ? `since ${time}`
-    : `since ${formatRelativeDate(date, today)}, ${time}`;
+    ? `Since ${time}`
+    : `Since ${formatRelativeDate(date, today)}, ${time}`;
 };
 
 export const TimerHero = () => {
@@ -35,7 +35,7 @@ export const TimerHero = () => {
         site?.name,
         timer.details.activity,
         status === 'paused'
-          ? 'paused'
+          ? 'Paused'
           : formatStart(timer.intervals[0].startedAt, today, format),
       ]);
 
