@@ -1,5 +1,11 @@
 import { createMeasurement, createSite } from '../dev/api/siteBuilders';
-import { createContact, createDocument, expect, test } from './support';
+import {
+  createContact,
+  createDocument,
+  createProduct,
+  expect,
+  test,
+} from './support';
 import { openDocumentsTab, pressButton } from './support/documentSteps';
 import { fillField, openSite } from './support/siteSteps';
 
@@ -85,4 +91,29 @@ test('a measurement saved to a site is shared as a sheet', async ({
 
   expect(sheet.name).toBe('Measurements Mill Lane 14.pdf');
   expect(sheet.content.subarray(0, 5).toString()).toBe('%PDF-');
+});
+
+test('a result from Home starts a new offer', async ({ page, device, api }) => {
+  await createContact(api, { name: 'Harbour Dental' });
+  await createProduct(api, {
+    name: 'Skim coat',
+    sellPrice: '20',
+    sellUnit: 'm²',
+  });
+  await device.signIn();
+  await pressButton(page, 'Measure');
+  await fillField(page, 'Width', '5');
+  await fillField(page, 'Height', '3');
+
+  await pressButton(page, 'Use as quantity');
+  await pressButton(page, 'New document');
+  await pressButton(page, 'Offer');
+  await pressButton(page, /^Harbour Dental/);
+  await page.getByRole('checkbox', { name: 'Skim coat' }).click();
+  await pressButton(page, 'Add 1 item');
+  await pressButton(page, 'Add to offer');
+
+  await expect
+    .poll(() => api.get('/documents'))
+    .toMatchObject({ items: [{ type: 'offer', netTotal: '300' }] });
 });

@@ -60,7 +60,7 @@ const TypeSheet = ({ presetSample, onSelect, onClose }) => {
 
 /**
  * Asks for the type and, without `contactId`, the contact; then creates and opens the draft.
- * `siteId` and the sample project `sample` are optional presets.
+ * `siteId`, the sample project `sample` and a `measurement` for a new line are optional presets.
  */
 export const NewDocumentSheet = ({
   visible,
@@ -68,6 +68,7 @@ export const NewDocumentSheet = ({
   contactId,
   siteId,
   sample: presetSample,
+  measurement,
 }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -83,7 +84,7 @@ export const NewDocumentSheet = ({
     if (sample) {
       await dispatch(updateDraft({ documentId, changes: { positions } }));
     }
-    navigation.navigate('Document', { documentId });
+    navigation.navigate('Document', { documentId, measurement });
   });
 
   const selectType = selected => {

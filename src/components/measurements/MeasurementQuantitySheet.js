@@ -26,7 +26,7 @@ const OpenQuantitySheet = ({
   onUse,
   onClose,
 }) => {
-  const { describeMeasurement } = useMeasurementFormat();
+  const { buildQuantity } = useMeasurementFormat();
   const site = useRecord('site', siteId);
   const hasSavedMeasurements = useRecords('measurement').length > 0;
   const [source, setSource] = useState('new');
@@ -49,11 +49,7 @@ const OpenQuantitySheet = ({
       ? [calculator.buildMeasurement(values)]
       : selection.selected;
     onClose();
-    onUse({
-      qty: total.result,
-      unit: total.unit === expectedUnit ? lineUnit : UNITS[total.unit].symbol,
-      description: measurements.map(describeMeasurement).join('\n'),
-    });
+    onUse(buildQuantity(measurements));
   };
 
   return (

@@ -14,6 +14,7 @@ import { EditorTopBar } from './components/EditorTopBar';
 import { HeaderCard } from './components/HeaderCard';
 import { RepairCard } from './components/RepairCard';
 import { EDITOR_SHEETS } from './sheets/editorSheets';
+import { useMeasurementParam } from './useMeasurementParam';
 import { usePositionActions } from './usePositionActions';
 
 // With more rows the list's end is off screen, so the add buttons move to the bottom bar.
@@ -40,6 +41,7 @@ export const DocumentEditorScreen = ({ document }) => {
   );
 
   const openSheet = useCallback((name, props) => setSheet({ name, props }), []);
+  useMeasurementParam(openSheet);
   const editPosition = useCallback(
     position => openSheet('position', { position }),
     [openSheet],

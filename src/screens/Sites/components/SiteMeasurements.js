@@ -10,12 +10,8 @@ import {
   SectionHeader,
   Stack,
 } from '../../../components/common';
-import { MeasurementChecklist } from '../../../components/measurements/MeasurementChecklist';
 import { MeasurementRow } from '../../../components/measurements/MeasurementRow';
-import { ResultSummary } from '../../../components/measurements/ResultSummary';
 import { useMeasurementFormat } from '../../../components/measurements/useMeasurementFormat';
-import { useMeasurementSelection } from '../../../components/measurements/useMeasurementSelection';
-import { Sheet } from '../../../components/modals';
 import { spacing } from '../../../constants/spacing';
 import { sumMeasurements } from '../../../features/measurements/calculation';
 import { selectSiteMeasurements } from '../../../features/measurements/measurementsSelectors';
@@ -25,22 +21,9 @@ import { useIsCollectionLoading } from '../../../features/records/recordsHooks';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useExpandableList } from '../../../hooks/useExpandableList';
+import { SumSheet } from './SumSheet';
 
 const COLLAPSED_ROW_COUNT = 4;
-
-const SumSheet = ({ site, onClose }) => {
-  const selection = useMeasurementSelection(site.id);
-  return (
-    <Sheet
-      title="Add up"
-      subtitle={site.name}
-      footer={<ResultSummary {...selection.summary} />}
-      onClose={onClose}
-    >
-      <MeasurementChecklist selection={selection} />
-    </Sheet>
-  );
-};
 
 const Totals = ({ site, measurements }) => {
   const dispatch = useDispatch();
@@ -86,7 +69,11 @@ const Totals = ({ site, measurements }) => {
           onPress={printSheet}
         />
       </Row>
-      {sumSheet.visible && <SumSheet site={site} onClose={sumSheet.close} />}
+      <SumSheet
+        visible={sumSheet.visible}
+        site={site}
+        onClose={sumSheet.close}
+      />
     </Stack>
   );
 };
