@@ -12,6 +12,7 @@ const share = {
     Object.assign(anchor, { href: uri, download: name });
     anchor.click();
   },
+  shareText: text => navigator.clipboard.writeText(text),
 };
 
 const location = {

@@ -4,6 +4,7 @@ export const readBlob = async uri => (await fetch(uri)).blob();
 export const createLocalFile = file => ({
   uri: URL.createObjectURL(file),
   name: file.name,
+  size: file.size,
   mimeType: file.type || 'application/octet-stream',
 });
 

@@ -2,6 +2,7 @@ import { accountingRoutes } from './accountingRoutes';
 import { catalogRoutes } from './catalogRoutes';
 import { contactRoutes } from './contactRoutes';
 import { documentRoutes } from './documentRoutes';
+import { exchangeRoutes } from './exchangeRoutes';
 import { paymentRoutes } from './paymentRoutes';
 import { homeRoutes } from './homeRoutes';
 import { sampleRoutes } from './sampleRoutes';
@@ -15,6 +16,7 @@ export const stackRoutes = {
   ...catalogRoutes,
   ...contactRoutes,
   ...documentRoutes,
+  ...exchangeRoutes,
   ...paymentRoutes,
   ...homeRoutes,
   ...sampleRoutes,

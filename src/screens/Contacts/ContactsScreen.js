@@ -11,6 +11,7 @@ import {
   TopBar,
 } from '../../components/common';
 import { ContactRow } from '../../components/contacts/ContactRow';
+import { CsvImportButton } from '../../components/exchange/CsvImportButton';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton';
 import { ROLE_OPTIONS } from '../../features/contacts/contactRules';
@@ -109,6 +110,10 @@ export const ContactsScreen = ({ navigation }) => {
             />
           )
         }
+        footer={
+          visibleContacts.length > 0 &&
+          !isSearching && <CsvImportButton target="contacts" />
+        }
         empty={
           isSearching ? (
             <NoMatchesState
@@ -123,7 +128,9 @@ export const ContactsScreen = ({ navigation }) => {
               actionLabel="Add contact"
               actionIcon="add"
               onAction={addContact}
-            />
+            >
+              <CsvImportButton target="contacts" />
+            </EmptyState>
           )
         }
       />

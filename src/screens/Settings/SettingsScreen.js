@@ -79,6 +79,24 @@ export const SettingsScreen = ({ navigation }) => {
         <CompanySectionRow section="lockDate" />
       </ListCard>
 
+      <SectionHeader title="Your data" subtle />
+      <ListCard>
+        <ListRow
+          icon="import-export"
+          title="Import and export"
+          subtitle="Contacts, catalog and documents"
+          chevron
+          onPress={() => navigation.navigate('ImportExport')}
+        />
+        <ListRow
+          icon="hub"
+          title="Integrations"
+          subtitle="DATEV, other systems and API keys"
+          chevron
+          onPress={() => navigation.navigate('Integrations')}
+        />
+      </ListCard>
+
       <SectionHeader title="Account" subtle />
       <ListCard>
         <ListRow

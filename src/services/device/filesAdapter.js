@@ -18,7 +18,7 @@ const DOWNLOAD_TIMEOUT_MS = 60000;
 const resolvePath = path => `${fs.dirs.DocumentDir}/${path}`;
 
 /** The picker returns a content:// URI on Android, which is readable only for a short time. */
-const copyPickedFile = async ({ uri, name, type }) => {
+const copyPickedFile = async ({ uri, name, type, size }) => {
   const fileName = name ?? 'import';
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName }],
@@ -31,6 +31,7 @@ const copyPickedFile = async ({ uri, name, type }) => {
     uri: copy.localUri,
     name: fileName,
     mimeType: type ?? 'application/octet-stream',
+    size,
   };
 };
 

@@ -16,4 +16,6 @@ const shareFile = async ({ uri, name, mimeType }) => {
   await Share.open({ url, type: mimeType, failOnCancel: false });
 };
 
-export const shareAdapter = { shareFile };
+const shareText = message => Share.open({ message, failOnCancel: false });
+
+export const shareAdapter = { shareFile, shareText };

@@ -34,3 +34,12 @@ it('deletes the copy of the previous share', async () => {
 
   expect(files.has('/cache/shared/first.pdf')).toBe(false);
 });
+
+it('shares text without failing on cancellation', async () => {
+  await shareAdapter.shareText('corbel_KEY');
+
+  expect(Share.open).toHaveBeenCalledWith({
+    message: 'corbel_KEY',
+    failOnCancel: false,
+  });
+});

@@ -1,4 +1,5 @@
 import { EmptyState, NoMatchesState } from '../../../components/common';
+import { CsvImportButton } from '../../../components/exchange/CsvImportButton';
 import { PRODUCT_KINDS } from '../../../features/catalog/productRules';
 
 const EMPTY_TEXTS = {
@@ -40,7 +41,9 @@ export const CatalogEmptyState = ({
         actionLabel={addLabel}
         actionIcon="add"
         onAction={onAdd}
-      />
+      >
+        <CsvImportButton target="products" />
+      </EmptyState>
     );
   }
   if (!matchingKind) {

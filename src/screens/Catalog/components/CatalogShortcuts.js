@@ -19,6 +19,11 @@ export const CatalogShortcuts = () => {
         label="Price lists"
         onPress={() => navigation.navigate('PriceLists')}
       />
+      <Chip
+        icon="upload-file"
+        label="Import"
+        onPress={() => navigation.navigate('CsvImport', { target: 'products' })}
+      />
       {archivedProducts.length > 0 && (
         <Chip
           icon="archive"

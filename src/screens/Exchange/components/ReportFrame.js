@@ -8,11 +8,12 @@ import {
 } from '../../../components/common';
 import { ImportFrame } from './ImportStates';
 
-/** The last screen of an import. `children` follow the message; other props go to the CardList. */
+/** The last screen of an import. `action` replaces the Done button; other props go to the CardList. */
 export const ReportFrame = ({
   title,
   hasImported,
   message,
+  action,
   children,
   ...listProps
 }) => {
@@ -23,7 +24,11 @@ export const ReportFrame = ({
       scroll={false}
       bottomBar={
         <BottomBar>
-          <Button title="Done" onPress={() => navigation.goBack()} />
+          <Button
+            title="Done"
+            onPress={() => navigation.goBack()}
+            {...action}
+          />
         </BottomBar>
       }
     >
