@@ -65,7 +65,7 @@ func (s *Service) FindRevenueAccountIDs(tx *changefeed.Tx, productIDs []uuid.UUI
 	}
 	var products []*Product
 	err := s.Select(tx).Select("id", "revenue_account_id").
-		Where("id IN ? AND revenue_account_id IS NOT NULL", productIDs).
+		Where("id = ANY(?) AND revenue_account_id IS NOT NULL", database.UUIDArray(productIDs)).
 		Find(&products).Error
 	if err != nil {
 		return nil, fmt.Errorf("load revenue accounts of %d products: %w", len(productIDs), err)

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"corbel/server/internal/changefeed"
+	"corbel/server/internal/database"
 )
 
 // Base holds the columns that every collection's model embeds. The collection maintains them.
@@ -79,7 +80,7 @@ func New[R Record](feed *changefeed.Feed, options Options[R]) *Collection[R] {
 // RegisterFeed makes the change feed return this collection's records as encode represents them.
 func (c *Collection[R]) RegisterFeed(encode func(record R) any) {
 	load := func(db *gorm.DB, companyID uuid.UUID, ids []uuid.UUID) (map[uuid.UUID]any, error) {
-		records, err := c.loadRecords(c.SelectIn(db, companyID).Where("id IN ?", ids))
+		records, err := c.loadRecords(c.SelectIn(db, companyID).Where("id = ANY(?)", database.UUIDArray(ids)))
 		if err != nil {
 			return nil, err
 		}

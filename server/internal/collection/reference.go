@@ -9,28 +9,34 @@ import (
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
+	"corbel/server/internal/database"
 )
 
 // RequireReferences returns an error on field unless each of ids names a record of the company.
 // It restores soft-deleted ones: a device that was offline during the deletion keeps its work.
 func (c *Collection[R]) RequireReferences(tx *changefeed.Tx, field string, ids ...uuid.UUID) error {
 	sortedIDs := slices.SortedFunc(slices.Values(ids), func(a, b uuid.UUID) int { return bytes.Compare(a[:], b[:]) })
-	for batch := range slices.Chunk(slices.Compact(sortedIDs), batchSize) {
-		var rows []Base
-		err := c.selectWithDeleted(tx.DB, tx.CompanyID).Select("id", "deleted_at").Where("id IN ?", batch).Find(&rows).Error
-		if err != nil {
+	distinctIDs := database.UUIDArray(slices.Compact(sortedIDs))
+	if len(distinctIDs) == 0 {
+		return nil
+	}
+	var activeCount int64
+	err := c.Select(tx).Where("id = ANY(?)", distinctIDs).Count(&activeCount).Error
+	if err != nil || int(activeCount) == len(distinctIDs) {
+		return err
+	}
+
+	var deletedIDs []uuid.UUID
+	err = c.selectWithDeleted(tx.DB, tx.CompanyID).Where("id = ANY(?) AND deleted_at IS NOT NULL", distinctIDs).Pluck("id", &deletedIDs).Error
+	if err != nil {
+		return err
+	}
+	if int(activeCount)+len(deletedIDs) < len(distinctIDs) {
+		return apperror.NewInvalidField(field, fmt.Sprintf("The selected %s doesn't exist.", c.options.Label))
+	}
+	for _, id := range deletedIDs {
+		if err := c.RestoreIfDeleted(tx, id); err != nil {
 			return err
-		}
-		if len(rows) < len(batch) {
-			return apperror.NewInvalidField(field, fmt.Sprintf("The selected %s doesn't exist.", c.options.Label))
-		}
-		for _, row := range rows {
-			if row.DeletedAt == nil {
-				continue
-			}
-			if err := c.RestoreIfDeleted(tx, row.ID); err != nil {
-				return err
-			}
 		}
 	}
 	return nil

@@ -11,6 +11,7 @@ import (
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
+	"corbel/server/internal/database"
 	"corbel/server/internal/design"
 	"corbel/server/internal/printable"
 )
@@ -50,13 +51,13 @@ func findHeader(db *gorm.DB, companyID, id uuid.UUID) (*Document, error) {
 }
 
 func loadPositions(db *gorm.DB, documents []*Document) error {
-	ids := make([]uuid.UUID, len(documents))
+	ids := make(database.UUIDArray, len(documents))
 	documentsByID := make(map[uuid.UUID]*Document, len(documents))
 	for index, document := range documents {
 		ids[index], documentsByID[document.ID] = document.ID, document
 	}
 	var lists []PositionList
-	if err := db.Where("company_id = ? AND document_id IN ?", documents[0].CompanyID, ids).Find(&lists).Error; err != nil {
+	if err := db.Where("company_id = ? AND document_id = ANY(?)", documents[0].CompanyID, ids).Find(&lists).Error; err != nil {
 		return fmt.Errorf("load positions of %d documents: %w", len(ids), err)
 	}
 	for _, list := range lists {

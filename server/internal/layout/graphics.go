@@ -2,10 +2,9 @@ package layout
 
 import (
 	"cmp"
-	"image/color"
 	"slices"
 
-	"github.com/boombuler/barcode/qr"
+	qr "github.com/piglig/go-qr"
 
 	"corbel/server/internal/design"
 	"corbel/server/internal/drawing"
@@ -19,6 +18,8 @@ const (
 	signatureStrokeWidth   = 1.1
 	// moduleOverlap hides the anti-aliased seam between the rows of a QR code.
 	moduleOverlap = 0.08
+	// automaticMask makes the encoder choose the mask pattern that scans best.
+	automaticMask = -1
 )
 
 // layOutImage prints the company logo if block names no image.
@@ -105,20 +106,20 @@ func (r *renderer) layOutPaymentCode(block *design.Block, area frame) []fragment
 			"The payment code prints only on invoices and reminders in euros, and needs your IBAN.")
 		return nil
 	}
-	code, err := qr.Encode(payload, qr.M, qr.Unicode)
+	code, err := encodePaymentCode(payload)
 	if err != nil {
 		r.addWarning(block.ID, drawing.WarningMissingData, "The payment code couldn’t be created.")
 		return nil
 	}
 	area = area.withMaxWidth(min(cmp.Or(block.Style.Width, defaultCodeSize), maxGroupHeight))
-	moduleCount := code.Bounds().Dx()
+	moduleCount := code.Size()
 	moduleSize := area.width / float64(moduleCount)
 	// About every fourth module starts a run.
 	elements := make([]drawing.Element, 0, moduleCount*moduleCount/3)
 	for row := range moduleCount {
 		for column := 0; column < moduleCount; column++ {
 			startColumn := column
-			for column < moduleCount && code.At(column, row) == color.Black {
+			for column < moduleCount && code.Module(column, row) {
 				column++
 			}
 			if column > startColumn {
@@ -130,4 +131,13 @@ func (r *renderer) layOutPaymentCode(block *design.Block, area frame) []fragment
 	}
 	r.elementCount += len(elements)
 	return []fragment{{height: area.width, elements: elements}}
+}
+
+// encodePaymentCode keeps error correction level M, which EPC069-12 prescribes and EncodeBinary would raise.
+func encodePaymentCode(payload string) (*qr.QrCode, error) {
+	segment, err := qr.MakeBytes([]byte(payload))
+	if err != nil {
+		return nil, err
+	}
+	return qr.EncodeSegments([]*qr.QrSegment{segment}, qr.Medium, qr.MinVersion, qr.MaxVersion, automaticMask, false)
 }
