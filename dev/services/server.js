@@ -11,11 +11,12 @@ const BINARY_DIRECTORY = path.join(STATE_DIRECTORY, 'bin');
 
 export class ServerStartError extends Error {}
 
-export const buildServer = () =>
+/** Builds directories of server/cmd. */
+export const buildServer = (commands = ['devserver', 'droptestdb']) =>
   runCommand('go', [
     ...['-C', 'server', 'build', '-buildvcs=false'],
     ...['-o', BINARY_DIRECTORY + path.sep],
-    ...['./cmd/devserver', './cmd/droptestdb'],
+    ...commands.map(command => `./cmd/${command}`),
   ]);
 
 export const dropTestDatabase = databaseUrl =>
@@ -24,18 +25,19 @@ export const dropTestDatabase = databaseUrl =>
   });
 
 /**
- * Starts one instance of the binary of buildServer, and resolves once it is healthy.
+ * Starts one instance of a binary of buildServer, and resolves once it is healthy.
  * Its output is appended to logPath, or goes to the terminal if there is none.
  * `stop('SIGKILL')` simulates a crash.
  */
 export const startServer = async ({
+  command = 'devserver',
   host = LOOPBACK_HOST,
   port,
   variables,
   logPath,
 }) => {
   const output = logPath ? openSync(logPath, 'a') : 'inherit';
-  const child = startProcess(path.join(BINARY_DIRECTORY, 'devserver'), [], {
+  const child = startProcess(path.join(BINARY_DIRECTORY, command), [], {
     env: { ...process.env, ...variables, HTTP_ADDR: `${host}:${port}` },
     stdio: ['ignore', output, output],
   });
@@ -53,7 +55,7 @@ export const startServer = async ({
   );
   if (!child.isRunning()) {
     const log = logPath ? readFileSync(logPath, 'utf8') : '';
-    throw new ServerStartError(`devserver exited during start-up\n${log}`);
+    throw new ServerStartError(`${command} exited during start-up\n${log}`);
   }
   return { ...child, port, url };
 };

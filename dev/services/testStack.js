@@ -42,8 +42,9 @@ export const createTestStack = async () => {
     inboxUrl: inbox.url,
     serverVariables,
 
-    startServer: async ({ port, variables, logPath } = {}) => {
+    startServer: async ({ command, port, variables, logPath } = {}) => {
       const server = await startServer({
+        command,
         port: port ?? (await findFreePort()),
         variables: { ...serverVariables, ...variables },
         logPath: logPath ?? path.join(directory, 'server.log'),
