@@ -9,13 +9,16 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { Button, Row } from '../common';
 import { useDiscardMutation } from './useDiscardMutation';
 
+// Repeating the request cannot cure these.
+const PERMANENT_REJECTION_CODES = ['signed_content_changed', 'totals_changed'];
+
 /** The ways to continue after a mutation failed. */
 export const FailureActions = ({ mutation, onEdit }) => {
   const dispatch = useDispatch();
   const navigation = useContext(NavigationContext);
   const discardMutation = useDiscardMutation();
   const sendAgain = useAsyncAction(() => dispatch(retryMutation(mutation.id)));
-  const { conflicts, copyId } = mutation.rejection ?? {};
+  const { code, conflicts, copyId } = mutation.rejection ?? {};
 
   const getMainAction = () => {
     if (copyId) {
@@ -39,7 +42,9 @@ export const FailureActions = ({ mutation, onEdit }) => {
 
   return (
     <Row gap="sm" wrap style={styles.actions}>
-      <Button size="small" variant="outline" {...getMainAction()} />
+      {!PERMANENT_REJECTION_CODES.includes(code) && (
+        <Button size="small" variant="outline" {...getMainAction()} />
+      )}
       {onEdit && (
         <Button size="small" variant="outline" title="Edit" onPress={onEdit} />
       )}

@@ -59,8 +59,8 @@ export const OfflineBanner = () => {
       <Banner
         tone="info"
         icon="cloud-download"
-        message="Downloading your data. You can already work."
-        {...linkProps}
+        title={`Downloading your data · ${Math.floor(progress * 100)}%`}
+        message="You can already work. Lists fill in as it arrives."
       >
         <ProgressBar progress={progress} label="Download" />
       </Banner>

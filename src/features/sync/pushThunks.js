@@ -1,5 +1,6 @@
 import { isRejection } from '../../services/api/errors';
 import { runWithWriteLock } from '../../store/accountThunks';
+import { commands } from '../../store/commands';
 import { buildUploadBody } from '../media/mediaFiles';
 import { getEffects } from '../outbox/mutationEffects';
 import {
@@ -84,7 +85,9 @@ const storeSuccess = (mutation, responseBody) => async dispatch => {
 const refreshOutdatedRecord = (mutation, error, signal) => async dispatch => {
   // Repeating another command on a newer version could, say, issue a second reminder.
   const isCheckedBeforeSend =
-    mutation.kind !== 'command' || isContentConfirmation(mutation);
+    mutation.kind !== 'command' ||
+    isContentConfirmation(mutation) ||
+    commands[mutation.name].findRejection;
   if (!isCheckedBeforeSend || !OUTDATED_RECORD_CODES.includes(error.code)) {
     return false;
   }

@@ -10,7 +10,6 @@ import { ActiveTimerCard } from './components/ActiveTimerCard';
 import { BusinessGrid } from './components/BusinessGrid';
 import { HomeActions } from './components/HomeActions';
 import { HomeCounts } from './components/HomeCounts';
-import { InitialSyncProgress } from './components/InitialSyncProgress';
 import { NeedsAttention } from './components/NeedsAttention';
 import { ReceivablesHero } from './components/ReceivablesHero';
 
@@ -42,7 +41,6 @@ export const HomeScreen = ({ navigation }) => {
       banner={<OfflineBanner />}
       onRefresh={() => dispatch(synchronize())}
     >
-      <InitialSyncProgress />
       <ActiveTimerCard />
       <HomeCounts />
       <HomeActions onNewDocument={newDocumentSheet.open} />
