@@ -3354,6 +3354,43 @@ components:
       required:
         - items
       type: object
+    TenderImportReport:
+      properties:
+        documentId:
+          $ref: '#/components/schemas/Uuid'
+        groupCount:
+          type: integer
+        itemCount:
+          type: integer
+        notices:
+          items:
+            $ref: '#/components/schemas/TenderNotice'
+          type: array
+        subject:
+          type: string
+      required:
+        - documentId
+        - subject
+        - itemCount
+        - groupCount
+        - notices
+      type: object
+    TenderNotice:
+      properties:
+        itemNumbers:
+          description: Empty if the notice is about the whole file.
+          items:
+            type: string
+          type: array
+        message:
+          type: string
+        title:
+          type: string
+      required:
+        - title
+        - message
+        - itemNumbers
+      type: object
     TextMap:
       additionalProperties:
         maxLength: 2000
@@ -4269,6 +4306,30 @@ paths:
       summary: Record that the customer declined a final offer
       tags:
         - documents
+  /documents/{id}/e-invoice:
+    get:
+      description: If the document was finalized without required data, the answer is 422 e_invoice_incomplete.
+      operationId: getEInvoice
+      responses:
+        "200":
+          content:
+            application/xml:
+              schema:
+                format: binary
+                type: string
+          description: The Cross Industry Invoice. It never changes.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the EN 16931 XML of a final invoice or credit note
+      tags:
+        - documents
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
   /documents/{id}/finalize:
     parameters:
       - $ref: '#/components/parameters/RecordId'
@@ -4294,6 +4355,53 @@ paths:
       summary: Number, post and lock a draft
       tags:
         - documents
+  /documents/{id}/gaeb:
+    get:
+      operationId: exportBid
+      responses:
+        "200":
+          content:
+            application/xml:
+              schema:
+                format: binary
+                type: string
+          description: The X84 file
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Export an imported offer, draft or final, as a GAEB X84 bid
+      tags:
+        - gaeb
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+  /documents/{id}/gaeb/notices:
+    get:
+      operationId: listBidNotices
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                properties:
+                  items:
+                    items:
+                      $ref: '#/components/schemas/TenderNotice'
+                    type: array
+                required:
+                  - items
+                type: object
+          description: The notices
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List where an offer is incomplete or departs from its X83
+      tags:
+        - gaeb
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
   /documents/{id}/mail-text:
     get:
       operationId: getDocumentMailText
@@ -4743,6 +4851,37 @@ paths:
       summary: Import a document file as drafts
       tags:
         - imports
+      x-body-limit-mb: 50
+      x-timeout-seconds: 600
+  /imports/gaeb:
+    post:
+      operationId: importTender
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              properties:
+                file:
+                  format: binary
+                  type: string
+              required:
+                - file
+              type: object
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TenderImportReport'
+          description: The new draft and what needs attention
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Import a GAEB X83 bill of quantities as a draft offer
+      tags:
+        - gaeb
       x-body-limit-mb: 50
       x-timeout-seconds: 600
   /imports/products:

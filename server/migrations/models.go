@@ -9,6 +9,7 @@ import (
 	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
 	"corbel/server/internal/document"
+	"corbel/server/internal/gaeb"
 	"corbel/server/internal/ledger"
 	"corbel/server/internal/mail"
 	"corbel/server/internal/measurement"
@@ -39,6 +40,7 @@ var models = []any{
 	&document.PositionList{},
 	&document.Signature{},
 	&document.Snapshot{},
+	&gaeb.Tender{},
 	&ledger.AccountAssignment{},
 	&ledger.Account{},
 	&ledger.JournalEntry{},

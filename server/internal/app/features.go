@@ -14,6 +14,7 @@ import (
 	"corbel/server/internal/documentfile"
 	"corbel/server/internal/documentreport"
 	"corbel/server/internal/dunning"
+	"corbel/server/internal/gaeb"
 	"corbel/server/internal/httpapi"
 	"corbel/server/internal/ledger"
 	"corbel/server/internal/ledgerreport"
@@ -46,6 +47,7 @@ type (
 	documentReportHandler = documentreport.Handler
 	dunningHandler        = dunning.Handler
 	feedHandler           = changefeed.Handler
+	gaebHandler           = gaeb.Handler
 	ledgerHandler         = ledger.Handler
 	statementHandler      = ledgerreport.Handler
 	masterDataHandler     = masterdata.Handler
@@ -77,6 +79,7 @@ type handlers struct {
 	*documentReportHandler
 	*dunningHandler
 	*feedHandler
+	*gaebHandler
 	*ledgerHandler
 	*statementHandler
 	*masterDataHandler
@@ -170,6 +173,7 @@ func (a *App) buildFeatures() (api.StrictServerInterface, error) {
 		documentReportHandler: documentreport.NewHandler(a.Feed, documents, templates),
 		dunningHandler:        dunning.NewHandler(dunning.NewService(a.Feed, a.Companies, documents, payments, journal)),
 		feedHandler:           changefeed.NewHandler(a.Feed),
+		gaebHandler:           gaeb.NewHandler(gaeb.NewService(a.Feed, a.Companies, documents)),
 		ledgerHandler:         ledger.NewHandler(accounts, journal),
 		masterDataHandler:     masterdata.NewHandler(masterData),
 		measurementHandler:    measurement.NewHandler(measurement.NewService(a.Feed, a.Companies, sites, templates)),

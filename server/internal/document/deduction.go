@@ -98,7 +98,10 @@ func buildDeduction(deducted *Document, breakdown []totals.VatAmount) Deduction 
 
 // buildPrintable adds what was received on the deducted invoice and what is unpaid, fees aside.
 func (d Deduction) buildPrintable(billingDocuments []*Document) printable.Deduction {
-	row := printable.Deduction{Number: d.Number, Date: d.Date}
+	row := printable.Deduction{Number: d.Number, Date: d.Date, TaxTreatment: string(d.TaxTreatment)}
+	for _, amount := range d.VatBreakdown {
+		row.VatBreakdown = append(row.VatBreakdown, printable.VatAmount(amount))
+	}
 	row.Net, row.Vat = totals.SumBreakdown(d.VatBreakdown)
 	gross := row.Net.Add(row.Vat)
 	index := slices.IndexFunc(billingDocuments, func(document *Document) bool { return document.ID == d.DocumentID && document.Type.IsInvoice() })

@@ -51,7 +51,7 @@ func buildStandardText(document *Document, sender *company.Company) MailText {
 	}
 }
 
-func buildMail(document *Document, sender *company.Company, options SendOptions, pdf PDF) mail.Message {
+func buildMail(document *Document, sender *company.Company, options SendOptions, attachments []mail.Attachment) mail.Message {
 	standardText := buildStandardText(document, sender)
 	message := mail.Message{
 		Topic:       mailTopic,
@@ -60,7 +60,7 @@ func buildMail(document *Document, sender *company.Company, options SendOptions,
 		Recipients:  options.Recipients,
 		Subject:     cmp.Or(strings.TrimSpace(options.Subject), standardText.Subject),
 		Text:        cmp.Or(strings.TrimSpace(options.Message), standardText.Message),
-		Attachments: []mail.Attachment{{Name: pdf.FileName, ContentType: "application/pdf", Content: pdf.Content}},
+		Attachments: attachments,
 	}
 	if mail.IsValidAddress(sender.Email) {
 		message.ReplyTo = sender.Email

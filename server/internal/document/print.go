@@ -105,11 +105,12 @@ func (s *Service) getPDF(ctx context.Context, document *Document) (PDF, error) {
 	if err != nil {
 		return PDF{}, fmt.Errorf("get PDF of document %s: %w", document.ID, err)
 	}
-	return PDF{FileName: document.buildFileName(""), Content: content}, nil
+	return PDF{FileName: document.BuildFileName(".pdf"), Content: content}, nil
 }
 
-func (d *Document) buildFileName(suffix string) string {
-	return unsafeFileNameCharacters.ReplaceAllString(cmp.Or(d.GetNumber(), "draft"), "-") + suffix + ".pdf"
+// BuildFileName returns the number in ASCII, followed by suffix, which includes the extension.
+func (d *Document) BuildFileName(suffix string) string {
+	return unsafeFileNameCharacters.ReplaceAllString(cmp.Or(d.GetNumber(), "draft"), "-") + suffix
 }
 
 func (s *Service) getStoredPDF(ctx context.Context, document *Document) ([]byte, error) {
@@ -135,5 +136,9 @@ func (s *Service) renderPDF(ctx context.Context, document *Document) ([]byte, er
 	if err != nil {
 		return nil, err
 	}
-	return s.deps.Renderer.RenderDocumentPDF(ctx, document.CompanyID, snapshot.Template, &snapshot.Data)
+	content, err := s.deps.Renderer.RenderDocumentPDF(ctx, document.CompanyID, snapshot.Template, &snapshot.Data)
+	if err != nil {
+		return nil, err
+	}
+	return s.embedEInvoice(ctx, document, snapshot, content)
 }

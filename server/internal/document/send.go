@@ -59,23 +59,32 @@ func (s *Service) Send(ctx context.Context, companyID, id uuid.UUID, options Sen
 	if options.Recipients, err = normalizeRecipients(options.Recipients); err != nil {
 		return err
 	}
-	pdf, err := s.getAttachment(ctx, document, options.SignatureID)
+	attachments, err := s.listAttachments(ctx, document, options.SignatureID)
 	if err != nil {
 		return err
 	}
 	return s.deps.Feed.Write(ctx, companyID, func(tx *changefeed.Tx) error {
-		return s.enqueueDelivery(tx, id, options, pdf)
+		return s.enqueueDelivery(tx, id, options, attachments)
 	})
 }
 
-func (s *Service) getAttachment(ctx context.Context, document *Document, signatureID *uuid.UUID) (PDF, error) {
+func (s *Service) listAttachments(ctx context.Context, document *Document, signatureID *uuid.UUID) ([]mail.Attachment, error) {
+	pdf, err := s.getAttachedPDF(ctx, document, signatureID)
+	if err != nil {
+		return nil, err
+	}
+	attachments, err := s.listXRechnungAttachments(ctx, document)
+	return slices.Insert(attachments, 0, mail.Attachment{Name: pdf.FileName, ContentType: "application/pdf", Content: pdf.Content}), err
+}
+
+func (s *Service) getAttachedPDF(ctx context.Context, document *Document, signatureID *uuid.UUID) (PDF, error) {
 	if signatureID == nil {
 		return s.getPDF(ctx, document)
 	}
 	return s.GetSignedPDF(ctx, document.CompanyID, document.ID, *signatureID)
 }
 
-func (s *Service) enqueueDelivery(tx *changefeed.Tx, id uuid.UUID, options SendOptions, pdf PDF) error {
+func (s *Service) enqueueDelivery(tx *changefeed.Tx, id uuid.UUID, options SendOptions, attachments []mail.Attachment) error {
 	document, err := s.FindHeader(tx, id)
 	if err != nil {
 		return err
@@ -84,7 +93,7 @@ func (s *Service) enqueueDelivery(tx *changefeed.Tx, id uuid.UUID, options SendO
 	if err != nil {
 		return err
 	}
-	mailID, err := s.deps.Mailer.Enqueue(tx, buildMail(document, sender, options, pdf))
+	mailID, err := s.deps.Mailer.Enqueue(tx, buildMail(document, sender, options, attachments))
 	if err != nil {
 		return err
 	}

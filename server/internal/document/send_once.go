@@ -18,7 +18,7 @@ func (s *Service) SendOnce(ctx context.Context, document *Document, options Send
 	if options.Recipients, err = normalizeRecipients(options.Recipients); err != nil {
 		return err
 	}
-	pdf, err := s.getPDF(ctx, document)
+	attachments, err := s.listAttachments(ctx, document, options.SignatureID)
 	if err != nil {
 		return err
 	}
@@ -27,6 +27,6 @@ func (s *Service) SendOnce(ctx context.Context, document *Document, options Send
 		if err != nil || len(current.Deliveries) > 0 {
 			return err
 		}
-		return s.enqueueDelivery(tx, document.ID, options, pdf)
+		return s.enqueueDelivery(tx, document.ID, options, attachments)
 	})
 }

@@ -29,7 +29,7 @@ func (s *Service) GetSignedPDF(ctx context.Context, companyID, id, signatureID u
 		}
 		return s.deps.Renderer.RenderDocumentPDF(ctx, companyID, snapshot.Template, &snapshot.Data)
 	})
-	return PDF{FileName: document.buildFileName("-signed"), Content: content}, err
+	return PDF{FileName: document.BuildFileName("-signed.pdf"), Content: content}, err
 }
 
 // PreviewSignedCopy returns the pages of GetSignedPDF.

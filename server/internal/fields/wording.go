@@ -53,28 +53,29 @@ func getDocumentTitle(document *printable.Document, language locale.Locale) stri
 	return GetTitle(document.Type, language)
 }
 
-func (s *Scope) getTaxNote() string {
-	country := s.Company.Address.Country
-	switch s.Document.TaxTreatment {
+// GetTaxNote returns why a company in country charges no tax, or "" for the standard taxTreatment.
+func GetTaxNote(taxTreatment, country string, language locale.Locale) string {
+	switch taxTreatment {
 	case "reverseCharge":
-		return s.Locale.Translate(
+		return language.Translate(
 			"Reverse charge: the customer accounts for the tax",
 			"Steuerschuldnerschaft des Leistungsempfängers",
 		) + reverseChargeStatutes[country] + "."
 	case "exempt":
 		if statute, exists := exemptionStatutes[country]; exists {
-			return s.Locale.Translate(
+			return language.Translate(
 				"No VAT is charged under the exemption for small businesses",
 				"Es gilt die Steuerbefreiung für Kleinunternehmer",
 			) + statute + "."
 		}
-		return s.Locale.TaxName() + s.Locale.Translate(" is not charged.", " wird nicht berechnet.")
+		return language.TaxName() + language.Translate(" is not charged.", " wird nicht berechnet.")
 	default:
 		return ""
 	}
 }
 
-func (s *Scope) formatLaborNote() string {
+// FormatLaborNote returns the sentence on the labor share, or "" if the document has none.
+func (s *Scope) FormatLaborNote() string {
 	net, vat := s.Document.LaborNet, s.Document.LaborVat
 	if !net.IsPositive() || !s.Document.ShowsPrices() {
 		return ""

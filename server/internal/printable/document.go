@@ -97,6 +97,9 @@ type Deduction struct {
 	Date   civil.Date      `json:"date,omitzero"`
 	Net    decimal.Decimal `json:"net"`
 	Vat    decimal.Decimal `json:"vat"`
+	// VatBreakdown divides Net and Vat by rate.
+	VatBreakdown []VatAmount `json:"vatBreakdown,omitempty"`
+	TaxTreatment string      `json:"taxTreatment,omitempty"`
 	// Received is the gross amount paid on that invoice and includes ReceivedVat.
 	Received    decimal.Decimal `json:"received,omitzero"`
 	ReceivedVat decimal.Decimal `json:"receivedVat,omitzero"`
