@@ -25,17 +25,24 @@ var (
 	percentageLimit = decimal.New(1, 3)
 )
 
-// listTotals holds the running totals of an item list. Markups count in all, but not in the others.
+// listTotals holds the running totals of an item list. items and markedItems are the bases of a
+// markup. They restart at the first item after a markup.
 type listTotals struct {
 	all, items, markedItems decimal.Decimal
+	followsMarkup           bool
 }
 
 func (t *listTotals) add(item *Item, row *position.Position) {
 	amount := getCountedAmount(row)
 	t.all = t.all.Add(amount)
-	if item.Markup == nil {
-		t.items = t.items.Add(amount)
+	if item.Markup != nil {
+		t.followsMarkup = true
+		return
 	}
+	if t.followsMarkup {
+		*t = listTotals{all: t.all}
+	}
+	t.items = t.items.Add(amount)
 	if item.IsMarked {
 		t.markedItems = t.markedItems.Add(amount)
 	}

@@ -102,6 +102,14 @@ func TestBidStatesMarkupAsPercentage(t *testing.T) {
 	assert.Equal(t, []string{"ITMarkup 1205.00", "Markup 10", "IT 120.50"}, bid.formatEntry("01.01.020"))
 }
 
+func TestBidRestartsMarkupBaseAfterEarlierMarkup(t *testing.T) {
+	entries := `<Item RNoPart="021"><Qty>2</Qty></Item><MarkupItem RNoPart="022"><MarkupType>AllInCat</MarkupType></MarkupItem>`
+	offer := importPricedOffer(t, "</MarkupItem>", "</MarkupItem>"+entries)
+	offer.findPosition("01.01.021").UnitPrice = decimal.NewFromInt(30)
+
+	assert.Equal(t, "60.00", exportBid(t, offer).entriesByNumber["01.01.022"].GetText("ITMarkup"))
+}
+
 func TestBidBasesMarkupOnListedQuantity(t *testing.T) {
 	listed := `ListInSubQty</MarkupType><MarkupSubQty><RefItem IDRef="walls"/><SubQty>50</SubQty></MarkupSubQty>`
 

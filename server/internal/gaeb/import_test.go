@@ -140,6 +140,7 @@ func TestImportRejectsInvalidFile(t *testing.T) {
 		"it is damaged":                   readTender(t, "</GAEB>", ""),
 		"isn’t a request for bids":        readTender(t, "<DP>83", "<DP>84"),
 		"01.01.010 has the number “120,5": readTender(t, "120.500", "120,500"),
+		"01.01.010 has two values":        readTender(t, "<QU>m2", "<Qty>2</Qty><QU>m2"),
 		"01.02.010 occurs twice":          readTender(t, `"999"`, `"010"`),
 	} {
 		assert.Contains(t, workspace.Upload("/imports/gaeb", content, nil).RequireFieldError("file"), expectedMessage)

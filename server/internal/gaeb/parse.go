@@ -7,6 +7,7 @@ import (
 	"regexp"
 	"slices"
 	"strconv"
+	"strings"
 
 	"github.com/shopspring/decimal"
 
@@ -126,7 +127,8 @@ func (p *parsedTender) readTerms(root *xmltree.Node, bidderCurrency string) {
 	if slices.ContainsFunc(awardTermNames, func(name string) bool { return terms.GetText(name) != "" }) {
 		p.notices.add(noticeTerms, "")
 	}
-	if currency := cmp.Or(terms.GetText("Cur"), root.GetText("PrjInfo", "Cur"), bidderCurrency); currency != bidderCurrency {
+	currency := strings.Replace(cmp.Or(terms.GetText("Cur"), root.GetText("PrjInfo", "Cur"), bidderCurrency), "€", "EUR", 1)
+	if currency != bidderCurrency {
 		message := fmt.Sprintf("The client asks for prices in %.3s. Your offer and bid are in %s.", currency, bidderCurrency)
 		p.notices.add(Notice{Title: "Another currency", Message: message}, "")
 	}
@@ -149,6 +151,9 @@ func parseNumber(node *xmltree.Node, name, itemNumber string) (*decimal.Decimal,
 	text := node.GetText(name)
 	if text == "" {
 		return nil, nil
+	}
+	if len(node.FindAll(name)) > 1 {
+		return nil, newFileError("Item %s has two values for “%s”. Ask the client to correct the file.", itemNumber, name)
 	}
 	if !numberPattern.MatchString(text) {
 		return nil, newFileError("Item %s has the number “%.20s”, which GAEB doesn’t allow. Ask the client to export the file again.", itemNumber, text)

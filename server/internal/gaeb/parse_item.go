@@ -39,7 +39,7 @@ func (r *bodyReader) readItem(node *xmltree.Node, scope bodyScope) (err error) {
 	}
 	unit := truncateText(node.GetText("QU"), maxUnitLength)
 	row.Qty, row.Unit = item.Qty, cmp.Or(unitsBySpelling[unit], unit)
-	row.Description = joinLines(r.describeKind(node, scope), row.Description, text.readSubDescriptions(node))
+	row.Description = joinLines(r.describeKind(node, scope), r.describeReference(node), row.Description, text.readSubDescriptions(node))
 	r.addPosition(row, scope, &text)
 	r.numbersByID[node.GetAttribute("ID")] = item.Number
 	scope.group.Items = append(scope.group.Items, item)
@@ -95,6 +95,15 @@ func (r *bodyReader) describeKind(node *xmltree.Node, scope bodyScope) string {
 	default:
 		return ""
 	}
+}
+
+// describeReference names the earlier item whose description node continues.
+func (r *bodyReader) describeReference(node *xmltree.Node) string {
+	id := node.Find("RefRNo").GetAttribute("IDRef")
+	if id == "" || r.numbersByID[id] == "" {
+		return ""
+	}
+	return r.language.Translate("Based on item ", "Bezug auf Position ") + r.numbersByID[id]
 }
 
 func (r *bodyReader) reportItem(node *xmltree.Node, item *Item) error {

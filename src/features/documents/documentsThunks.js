@@ -173,6 +173,14 @@ export const shareDocumentPdf = (document, signatureId) =>
     isImmutable: Boolean(document.finalizedAt),
   });
 
+export const shareEInvoice = document =>
+  shareServerFile({
+    path: `/documents/${document.id}/e-invoice`,
+    name: `${getDocumentTitle(document)}.xml`,
+    mimeType: 'application/xml',
+    isImmutable: true,
+  });
+
 /** Synchronizes first, since the server prints its stored version of a draft. */
 export const shareBillOfQuantities =
   (document, { hasPrices }) =>

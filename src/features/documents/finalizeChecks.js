@@ -44,19 +44,33 @@ export const findContentError = draft => {
 
 const isAddressComplete = address => Boolean(address?.street && address.city);
 
-/** @returns {{label: string, owner: 'company' | 'contact', field: string}[]} */
-export const listMissingLegalDetails = ({ document, company, contact }) =>
+/** @typedef {{label: string, owner: 'company' | 'contact', field: string}} MissingDetail */
+
+/** @returns {MissingDetail[]} */
+export const listMissingIssuerDetails = company =>
   [
     !isAddressComplete(company.address) && {
       label: 'Your company’s address',
       owner: 'company',
       field: 'address',
     },
+    isAddressComplete(company.address) &&
+      !company.address.country && {
+        label: 'Your company’s country',
+        owner: 'company',
+        field: 'country',
+      },
     !company.taxId && {
       label: 'Your tax ID',
       owner: 'company',
       field: 'taxId',
     },
+  ].filter(Boolean);
+
+/** @returns {MissingDetail[]} */
+export const listMissingLegalDetails = ({ document, company, contact }) =>
+  [
+    ...listMissingIssuerDetails(company),
     !isAddressComplete(getBillingAddress(contact)) && {
       label: `Address of ${contact.name}`,
       owner: 'contact',

@@ -9,6 +9,7 @@ import { sampleRoutes } from './sampleRoutes';
 import { settingsRoutes } from './settingsRoutes';
 import { siteRoutes } from './siteRoutes';
 import { syncRoutes } from './syncRoutes';
+import { tenderRoutes } from './tenderRoutes';
 
 /** The screens that stack above the tabs, by route name. */
 export const stackRoutes = {
@@ -23,4 +24,5 @@ export const stackRoutes = {
   ...settingsRoutes,
   ...siteRoutes,
   ...syncRoutes,
+  ...tenderRoutes,
 };

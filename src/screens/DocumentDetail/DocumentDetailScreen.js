@@ -19,6 +19,7 @@ import { PositionList } from '../../components/positions/PositionList';
 import { useCollapsedGroups } from '../../components/positions/useCollapsedGroups';
 import { useCopyRows } from '../../components/positions/useCopyRows';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
+import { BidSheet } from '../../components/tenders/BidSheet';
 import { useJobDocuments } from '../../features/documents/documentsHooks';
 import {
   DOCUMENT_TYPES,
@@ -44,6 +45,7 @@ import { useDetailActions } from './useDetailActions';
 
 /** Each sheet receives `document`, `openSheet`, `onClose` and the props it was opened with. */
 const DETAIL_SHEETS = {
+  bid: BidSheet,
   billOfQuantities: BillOfQuantitiesMenu,
   conversionQuestions: ConvertSheet,
   convert: ConvertMenu,

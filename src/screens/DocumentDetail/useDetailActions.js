@@ -6,6 +6,7 @@ import {
 } from '../../features/documents/documentTypes';
 import { findNextStep } from '../../features/documents/nextStep';
 import { useToday } from '../../hooks/useToday';
+import { useFileActions } from './useFileActions';
 import { useFlowActions } from './useFlowActions';
 
 const MAX_QUICK_ACTION_COUNT = 4;
@@ -23,6 +24,7 @@ export const useDetailActions = (
   const { preview, share, copy, archive, openContact } =
     useDocumentActions(document);
   const flow = useFlowActions(document, { documents, openSheet });
+  const fileActions = useFileActions(document, openSheet);
   const saveAsSample = useSaveAsSample(document);
   const today = useToday();
   const { type } = document;
@@ -69,6 +71,7 @@ export const useDetailActions = (
     menuActions: [
       ...receivable.menuActions,
       ...flow.decisions,
+      ...fileActions,
       flow.materials,
       flow.quantities,
       flow.projectAccounting,

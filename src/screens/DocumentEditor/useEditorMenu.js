@@ -3,10 +3,12 @@ import { useDispatch } from 'react-redux';
 import { useDocumentActions } from '../../components/documents/useDocumentActions';
 import { useCurrentPricesPrompt } from '../../components/positions/useCurrentPricesPrompt';
 import { useSaveAsSample } from '../../components/samples/useSaveAsSample';
+import { BID_ACTION } from '../../components/tenders/BidSheet';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { isGroup } from '../../features/positions/positionKinds';
 import { deleteRecord } from '../../features/records/recordsThunks';
+import { isTenderOffer } from '../../features/tenders/tenderRules';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 const buildCollapseAction = ({ positions = [], collapsedGroups }) => {
@@ -75,6 +77,10 @@ export const useEditorMenu = editor => {
 
   return [
     { icon: 'check', label: 'Save and close', onPress: closeDraft },
+    isTenderOffer(document, positions) && {
+      ...BID_ACTION,
+      onPress: () => editor.openSheet('bid', { document }),
+    },
     (hasSalesLines || costs) && {
       icon: costs ? 'visibility-off' : 'insights',
       label: costs ? 'Hide cost and margin' : 'Show cost and margin',

@@ -1,14 +1,7 @@
 import { ListRow } from '../../components/cards';
-import { useFileImport } from '../../features/exchange/useFileImport';
 import { formatCount } from '../../utils/text';
-import {
-  FileIntro,
-  ImportFailure,
-  ImportFrame,
-  ImportProgress,
-} from './components/ImportStates';
+import { DirectImport } from './components/DirectImport';
 import { ReportFrame } from './components/ReportFrame';
-import { usePickedFile } from './usePickedFile';
 
 const TITLE = 'Import documents';
 
@@ -24,47 +17,28 @@ const renderResult = ({ label, notes, draftId }) => (
   />
 );
 
-export const DocumentImportScreen = () => {
-  const { report, error, isImporting, progress, startImport } = useFileImport();
-  const importFile = pickedFile =>
-    startImport({
-      url: '/imports/documents',
-      file: pickedFile,
-      idempotencyKey: pickedFile.id,
-    });
-  const { file, pickFile } = usePickedFile(importFile);
+const renderReport = report => (
+  <ReportFrame
+    title={TITLE}
+    hasImported={report.createdCount > 0}
+    message={`Added ${formatCount(report.createdCount, 'draft')} to Documents.`}
+    items={report.results.map((result, index) => ({
+      ...result,
+      id: String(index),
+    }))}
+    renderItem={renderResult}
+  />
+);
 
-  if (report) {
-    return (
-      <ReportFrame
-        title={TITLE}
-        hasImported={report.createdCount > 0}
-        message={`Added ${formatCount(report.createdCount, 'draft')} to Documents.`}
-        items={report.results.map((result, index) => ({
-          ...result,
-          id: String(index),
-        }))}
-        renderItem={renderResult}
-      />
-    );
-  }
-  return (
-    <ImportFrame title={TITLE} file={file}>
-      {!file && (
-        <FileIntro
-          title="Documents arrive as drafts"
-          message="Choose a JSON file that Corbel exported. Nothing is numbered or booked until you finalize it."
-          onPickFile={pickFile}
-        />
-      )}
-      {isImporting && <ImportProgress progress={progress} />}
-      {error && (
-        <ImportFailure
-          error={error}
-          onRetry={() => importFile(file)}
-          onPickFile={pickFile}
-        />
-      )}
-    </ImportFrame>
-  );
-};
+export const DocumentImportScreen = () => (
+  <DirectImport
+    title={TITLE}
+    url="/imports/documents"
+    intro={{
+      title: 'Documents arrive as drafts',
+      message:
+        'Choose a JSON file that Corbel exported. Nothing is numbered or booked until you finalize it.',
+    }}
+    renderReport={renderReport}
+  />
+);

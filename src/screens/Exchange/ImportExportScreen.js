@@ -31,6 +31,13 @@ export const ImportExportScreen = ({ navigation }) => (
         chevron
         onPress={() => navigation.navigate('DocumentImport')}
       />
+      <ListRow
+        icon="gavel"
+        title="Import GAEB tender"
+        subtitle="X83 bill of quantities, as a draft offer"
+        chevron
+        onPress={() => navigation.navigate('GaebImport')}
+      />
     </ListCard>
 
     <SectionHeader title="Export" subtle />

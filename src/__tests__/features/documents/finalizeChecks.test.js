@@ -33,7 +33,7 @@ describe('findContentError', () => {
 describe('listMissingLegalDetails', () => {
   const company = {
     taxId: 'DE123456789',
-    address: { street: 'Yard Road 3', city: 'Northfield' },
+    address: { street: 'Yard Road 3', city: 'Northfield', country: 'DE' },
   };
   const listFields = overrides =>
     listMissingLegalDetails({
@@ -51,6 +51,14 @@ describe('listMissingLegalDetails', () => {
     expect(listFields({ company: { taxId: '', address: {} } })).toEqual([
       'address',
       'taxId',
+    ]);
+  });
+
+  it('lists a company address without a country', () => {
+    const address = { ...company.address, country: '' };
+
+    expect(listFields({ company: { ...company, address } })).toEqual([
+      'country',
     ]);
   });
 

@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button, Notice, Text } from '../../../components/common';
 import { TotalsRows } from '../../../components/documents/TotalsRows';
 import { Sheet } from '../../../components/modals';
 import { useFormat } from '../../../context/FormatContext';
-import { useCompany } from '../../../features/company/companyHooks';
 import {
   findBillingError,
   findBillingWarning,
@@ -16,41 +14,18 @@ import {
   DOCUMENT_TYPES,
   getTypeNoun,
 } from '../../../features/documents/documentTypes';
-import {
-  findContentError,
-  listMissingLegalDetails,
-} from '../../../features/documents/finalizeChecks';
+import { findContentError } from '../../../features/documents/finalizeChecks';
 import { useRecord } from '../../../features/records/recordsHooks';
 import { useIsOnline } from '../../../features/sync/syncHooks';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { joinDetails } from '../../../utils/text';
-
-const COMPANY_SECTIONS = { address: 'address', taxId: 'tax' };
-
-const MissingDetailNotice = ({ detail, contactId }) => {
-  const navigation = useNavigation();
-  const openForm = () =>
-    detail.owner === 'company'
-      ? navigation.push('CompanySettings', {
-          section: COMPANY_SECTIONS[detail.field],
-        })
-      : navigation.push('ContactEdit', { contactId });
-  return (
-    <Notice
-      tone="warning"
-      message={`${detail.label} is missing.`}
-      actionLabel="Add"
-      onAction={openForm}
-    />
-  );
-};
+import { MissingDetails } from '../components/MissingDetails';
 
 export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
   const dispatch = useDispatch();
   const format = useFormat();
   const documents = useJobDocuments(document.id);
   const isOnline = useIsOnline();
-  const company = useCompany();
   const contact = useRecord('contact', document.contactId);
   const confirmFinalize = useAsyncAction(() =>
     dispatch(finalizeDocument(document.id)),
@@ -74,11 +49,6 @@ export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
   }
 
   const warning = findBillingWarning(document, documents, format);
-  const missingDetails = listMissingLegalDetails({
-    document,
-    company,
-    contact,
-  });
   return (
     <Sheet
       title={`Finalize this ${typeNoun}?`}
@@ -98,13 +68,7 @@ export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
           : 'It can’t be changed afterwards, and gets its number when you’re back online.'}
       </Text>
       {warning && <Notice tone="warning" message={warning} />}
-      {missingDetails.map(detail => (
-        <MissingDetailNotice
-          key={detail.field}
-          detail={detail}
-          contactId={contact.id}
-        />
-      ))}
+      <MissingDetails document={document} contact={contact} />
       {DOCUMENT_TYPES[document.type].priceSide && (
         <View>
           <TotalsRows document={document} />

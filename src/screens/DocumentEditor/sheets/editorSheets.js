@@ -1,4 +1,5 @@
 import { BillOfQuantitiesMenu } from '../../../components/documents/BillOfQuantitiesMenu';
+import { BidSheet } from '../../../components/tenders/BidSheet';
 import { FinalizeSheet } from './FinalizeSheet';
 import { HeaderSheet } from './HeaderSheet';
 import { LineSourceSheet } from './LineSourceSheet';
@@ -13,6 +14,7 @@ import { TimeSourceSheet } from './TimeSourceSheet';
 
 /** Opened by `editor.openSheet(name, props)`. Each receives `editor` and `onClose` as well. */
 export const EDITOR_SHEETS = {
+  bid: BidSheet,
   billOfQuantities: BillOfQuantitiesMenu,
   finalize: FinalizeSheet,
   header: HeaderSheet,

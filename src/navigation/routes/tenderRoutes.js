@@ -1,0 +1,3 @@
+import { GaebImportScreen } from '../../screens/Exchange/GaebImportScreen';
+
+export const tenderRoutes = { GaebImport: GaebImportScreen };
