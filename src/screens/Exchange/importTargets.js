@@ -6,7 +6,7 @@ export const IMPORT_TARGETS = {
     illustration: 'contacts',
     introTitle: 'Bring your contacts along',
     introMessage:
-      'Choose a CSV file from a spreadsheet, Outlook, Google Contacts or your old program. You check it before anything is saved.',
+      'Choose a CSV file from a spreadsheet, Outlook, Google Contacts or your old program. You see a preview first.',
     updateLabel: 'Update existing contacts',
     updateHint: 'Matched by name, email and address.',
   },
@@ -16,7 +16,7 @@ export const IMPORT_TARGETS = {
     illustration: 'catalog',
     introTitle: 'Fill your catalog from a file',
     introMessage:
-      'Choose a CSV file, such as a supplier’s price list. You check it before anything is saved.',
+      'Choose a CSV file, such as a supplier’s price list. You see a preview first.',
     updateLabel: 'Update existing items',
     updateHint: 'Matched by number. Only imported columns change.',
   },

@@ -3,6 +3,7 @@ import {
   BottomBar,
   Button,
   EmptyState,
+  IconButton,
   ListSkeleton,
   Notice,
   Screen,
@@ -29,7 +30,7 @@ export const CsvReview = ({
   onPickFile,
   onImport,
 }) => {
-  const { formatNumber } = useFormat();
+  const { formatQuantity } = useFormat();
   const [tab, setTab] = useState('columns');
   const { title, noun } = IMPORT_TARGETS[settings.target];
   const error = previewError ?? importError;
@@ -50,7 +51,7 @@ export const CsvReview = ({
     return rowCount === 0
       ? { title: 'Nothing to import', disabled: true }
       : {
-          title: `Import ${formatNumber(rowCount)} ${noun}${rowCount === 1 ? '' : 's'}`,
+          title: `Import ${formatQuantity(rowCount)} ${noun}${rowCount === 1 ? '' : 's'}`,
           onPress: onImport,
         };
   };
@@ -81,10 +82,9 @@ export const CsvReview = ({
           subtitle={settings.file.name}
           tabs={{ options: TABS, value: tab, onChange: setTab }}
           actions={
-            <Button
-              title="Change file"
-              variant="onBrand"
-              size="small"
+            <IconButton
+              icon="upload-file"
+              label="Choose another file"
               onPress={onPickFile}
             />
           }

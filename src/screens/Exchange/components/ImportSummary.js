@@ -10,13 +10,13 @@ const COUNTS = [
 
 /** @param {{report: import('../../../services/api/schema').CsvImportReport}} props */
 export const ImportCounts = ({ report }) => {
-  const { formatNumber } = useFormat();
+  const { formatQuantity } = useFormat();
   return (
-    <Row fill gap="sm" align="stretch">
+    <Row fill gap="sm">
       {COUNTS.map(({ name, tone, ...cardProps }) => (
         <CountCard
           key={name}
-          value={formatNumber(report[name])}
+          value={formatQuantity(report[name])}
           tone={report[name] > 0 ? tone : 'neutral'}
           {...cardProps}
         />
