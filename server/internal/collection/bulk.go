@@ -1,6 +1,7 @@
 package collection
 
 import (
+	"cmp"
 	"database/sql/driver"
 	"fmt"
 	"reflect"
@@ -8,50 +9,83 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5/pgtype"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"corbel/server/internal/changefeed"
 )
 
-// SaveAll inserts or replaces records in one statement and raises their versions. A new record has
-// version 0; any other was read in tx. It calls none of the hooks in Options.
+// BulkWriter inserts or replaces many records. PostgreSQL stores one batch while the caller
+// prepares the next, so the caller must call Flush before any other use of the transaction.
+type BulkWriter[R Record] struct {
+	collection   *Collection[R]
+	tx           *changefeed.Tx
+	pendingWrite errgroup.Group
+}
+
+// NewBulkWriter returns a writer that calls none of the hooks in Options.
+func (c *Collection[R]) NewBulkWriter(tx *changefeed.Tx) *BulkWriter[R] {
+	return &BulkWriter[R]{collection: c, tx: tx}
+}
+
+// SaveAll writes one batch with a BulkWriter and waits for it.
 func (c *Collection[R]) SaveAll(tx *changefeed.Tx, records []R) error {
+	writer := c.NewBulkWriter(tx)
+	return cmp.Or(writer.WriteBatch(records), writer.Flush())
+}
+
+// WriteBatch starts to store records and raises their versions. A new record has version 0; any
+// other was read in the transaction.
+func (w *BulkWriter[R]) WriteBatch(records []R) error {
 	if len(records) == 0 {
 		return nil
 	}
-	statement := &gorm.Statement{DB: tx.DB}
-	if err := statement.Parse(records[0]); err != nil {
-		return err
-	}
-	ctx, columns := tx.DB.Statement.Context, statement.Schema.DBNames
 	hasUpdates := false
 	for _, record := range records {
 		base := record.GetBase()
 		if base.Version == 0 {
-			base.CompanyID, base.CreatedAt = tx.CompanyID, tx.Now
+			base.CompanyID, base.CreatedAt = w.tx.CompanyID, w.tx.Now
 		}
 		hasUpdates = hasUpdates || base.Version > 0
 		base.Version++
-		c.trackChange(tx, record)
+		w.collection.trackChange(w.tx, record)
 	}
-	arrays := make([]any, len(columns))
-	for columnIndex, column := range columns {
+	statement := w.tx.DB.Model(records[0]).Statement
+	if err := statement.Parse(records[0]); err != nil {
+		return err
+	}
+	arrays, err := encodeColumns(statement, records)
+	if err := cmp.Or(err, w.Flush()); err != nil {
+		return err
+	}
+	w.pendingWrite.Go(func() error {
+		// GORM's Exec would expand each slice into a list of parameters; the connection passes arrays.
+		if _, err := statement.ConnPool.ExecContext(statement.Context, buildBulkSQL(statement, hasUpdates), arrays...); err != nil {
+			return fmt.Errorf("save %d rows of %s: %w", len(records), statement.Table, err)
+		}
+		return nil
+	})
+	return nil
+}
+
+// Flush waits for the last batch and returns the first error of any.
+func (w *BulkWriter[R]) Flush() error { return w.pendingWrite.Wait() }
+
+func encodeColumns[R Record](statement *gorm.Statement, records []R) ([]any, error) {
+	arrays := make([]any, len(statement.Schema.DBNames))
+	for columnIndex, column := range statement.Schema.DBNames {
 		field, texts := statement.Schema.FieldsByDBName[column], make([]pgtype.Text, len(records))
 		for index, record := range records {
-			value, _ := field.ValueOf(ctx, reflect.ValueOf(record))
+			value, _ := field.ValueOf(statement.Context, reflect.ValueOf(record))
 			driverValue, err := driver.DefaultParameterConverter.ConvertValue(value)
 			if err != nil {
-				return fmt.Errorf("encode column %s.%s: %w", statement.Table, column, err)
+				return nil, fmt.Errorf("encode column %s.%s: %w", statement.Table, column, err)
 			}
 			texts[index] = encodeAsText(driverValue)
 		}
 		arrays[columnIndex] = pgtype.FlatArray[pgtype.Text](texts)
 	}
-	// GORM's Exec would expand each slice into a list of parameters; the connection passes arrays.
-	if _, err := tx.DB.Statement.ConnPool.ExecContext(ctx, buildBulkSQL(statement, hasUpdates), arrays...); err != nil {
-		return fmt.Errorf("save %d records of entity type %q: %w", len(records), c.options.EntityType, err)
-	}
-	return nil
+	return arrays, nil
 }
 
 // buildBulkSQL returns an INSERT whose parameters are one text array for each column.

@@ -7,6 +7,7 @@ import (
 	"iter"
 	"slices"
 	"strings"
+	"unicode"
 
 	"corbel/server/internal/apperror"
 )
@@ -27,6 +28,8 @@ type Table struct {
 	Headers []string
 	// LastRowNumber is the number of the last data row.
 	LastRowNumber int
+	// HasFootnote reports whether the last row is a single cell below an empty row.
+	HasFootnote bool
 
 	text         string
 	delimiter    rune
@@ -60,6 +63,7 @@ func Read(content []byte, options Options) (*Table, error) {
 		if len(row.Cells) > maxColumnCount || columnCount > maxColumnCount {
 			return nil, apperror.NewTooLarge("This file has too many columns. The limit is 2,000.")
 		}
+		table.HasFootnote = rowCount > 1 && columnCount > 2 && len(row.Cells) == 1 && row.Number > table.LastRowNumber+1
 		table.LastRowNumber = row.Number
 		if options.IsHeaderless {
 			columnCount = max(columnCount, len(row.Cells))
@@ -72,11 +76,11 @@ func Read(content []byte, options Options) (*Table, error) {
 	return table, nil
 }
 
-// IterateRows yields the data rows. It omits empty rows and repetitions of the header.
+// IterateRows yields the data rows.
 func (t *Table) IterateRows() iter.Seq[Row] {
 	return func(yield func(Row) bool) {
 		for row := range parseRows(t.text, t.delimiter) {
-			if row.Number < t.firstDataRow || (row.Problem == "" && slices.Equal(row.Cells, t.Headers)) {
+			if row.Number < t.firstDataRow || t.isDecoration(row) {
 				continue
 			}
 			if len(row.Cells) > len(t.Headers) {
@@ -88,6 +92,15 @@ func (t *Table) IterateRows() iter.Seq[Row] {
 			}
 		}
 	}
+}
+
+// isDecoration reports whether row repeats the header or has only punctuation, such as a rule.
+func (t *Table) isDecoration(row Row) bool {
+	return row.Problem == "" && (slices.Equal(row.Cells, t.Headers) || !slices.ContainsFunc(row.Cells, hasLetterOrDigit))
+}
+
+func hasLetterOrDigit(cell string) bool {
+	return strings.ContainsFunc(cell, func(character rune) bool { return unicode.IsLetter(character) || unicode.IsDigit(character) })
 }
 
 type headerCandidate struct {

@@ -36,6 +36,7 @@ func TestReadAcceptsEachWayToSaveAFile(t *testing.T) {
 		"separator line":  "sep=;\nName;Zip\nMüller;01067\n",
 		"padding":         "Name , Zip,,\n Müller , \"01067\",,\n",
 		"text formula":    "Name,Zip\nMüller,=\"01067\"\n",
+		"rules":           "Name,Zip\n----,---\nMüller,01067\n```\n",
 		"repeated header": "Name,Zip\nMüller,01067\nName,Zip\n",
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -23,8 +23,13 @@ type column struct {
 
 func sampleColumns(table *csvtable.Table) []*column {
 	columns := make([]*column, len(table.Headers))
+	countByHeader := map[string]int{}
 	for index, header := range table.Headers {
 		description := api.ImportColumn{Header: cmp.Or(header, fmt.Sprintf("Column %d", index+1)), Samples: []string{}}
+		// Headers become map keys, so a repeated one is numbered.
+		if countByHeader[description.Header]++; countByHeader[description.Header] > 1 {
+			description.Header += fmt.Sprintf(" (%d)", countByHeader[description.Header])
+		}
 		columns[index] = &column{ImportColumn: description, index: index, hasHeader: header != ""}
 	}
 	for row := range table.IterateRows() {

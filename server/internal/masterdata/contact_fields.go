@@ -13,6 +13,7 @@ import (
 const (
 	attributeKey       = "attribute"
 	attributePrefix    = "Detail: "
+	outlookEmptyDate   = "0.0.00"
 	maxPaymentTermDays = 365
 	// A contact file has columns for this many addresses and as many persons, at least and at most.
 	minGroupCount = 2
@@ -132,6 +133,9 @@ var billingFields = []field[*contactRow]{
 }
 
 func parseAttribute(row *contactRow, input cell) error {
+	if input.text == outlookEmptyDate {
+		return nil
+	}
 	return setMapEntry(&row.Attributes, trimKeyPrefix(input.header, attributePrefix), input)
 }
 

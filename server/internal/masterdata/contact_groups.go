@@ -45,8 +45,11 @@ func buildAddressFields(index int) []field[*contactRow] {
 	street.isRepeatable = true
 	street.parse = func(row *contactRow, input cell) (err error) {
 		address := getAddress(row)
+		if strings.HasPrefix(strings.ToLower(input.header), "shipping") {
+			address.Type = "delivery"
+		}
 		if !row.markFilled(street.key) {
-			input.text = strings.Join([]string{address.Street, input.text}, ", ")
+			input.text = address.Street + ", " + input.text
 		}
 		address.Street, err = input.parseText(maxShortTextLength)
 		return err

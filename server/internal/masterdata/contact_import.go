@@ -97,6 +97,10 @@ func (c *contactImport) updateContact(row csvtable.Row, stored *contact.Contact)
 	record := *stored
 	record.Roles, record.Attributes = slices.Clone(stored.Roles), maps.Clone(stored.Attributes)
 	record.Addresses, record.Persons = slices.Clone(stored.Addresses), slices.Clone(stored.Persons)
+	// A file without address types means the billing address by its first one.
+	if index := slices.Index(record.Addresses, record.GetBillingAddress()); index > 0 && findColumn(c.columns, "addresses.0.type") == nil {
+		record.Addresses[0], record.Addresses[index] = record.Addresses[index], record.Addresses[0]
+	}
 	isChanged, err := detectChange(&record, func() error { return c.parseContact(row, &record) })
 	if err != nil {
 		return err

@@ -58,6 +58,21 @@ func TestImportContactsUpdatesTheContactWithTheSameNameAndEmail(t *testing.T) {
 	assert.Equal(t, []any{"York", []api.ContactRole{"supplier"}}, []any{updated.Addresses[0].City, updated.Roles})
 }
 
+func TestImportContactsUpdatesTheBillingAddress(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+	importContacts(client, "Name,Email,City,Address 1: type,Address 2: city,Address 2: type\nAnn,ann@example.com,Hull,delivery,Leeds,billing\n", nil)
+
+	importContacts(client, "Name,Email,City\nAnn,ann@example.com,York\n", updateExisting)
+
+	assert.Equal(t, []api.ContactAddress{{Type: "billing", City: "York"}, {Type: "delivery", City: "Hull"}}, listContacts(client)[0].Addresses)
+}
+
+func TestImportContactsSkipsAFootnote(t *testing.T) {
+	report := importContacts(testserver.Start(t).SignIn(), "Name,Phone,City\nAnn,011,York\n\nPrinted on Monday\n", nil)
+
+	assert.Equal(t, []api.SkippedRow{{RowNumber: 4, Message: "This row looks like a note below the table."}}, report.SkippedRows)
+}
+
 func TestImportContactsReadsTheFirstRowOfAHeaderlessFile(t *testing.T) {
 	options := form{"hasHeader": "false", "mapping": `[{"field":"name"},{"field":"phone"}]`}
 

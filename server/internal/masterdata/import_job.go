@@ -112,6 +112,9 @@ func (j *importJob[R]) parseRow(row csvtable.Row, record R) error {
 	if row.Problem != "" {
 		return newRowError("%s", row.Problem)
 	}
+	if row.Number == j.table.LastRowNumber && j.table.HasFootnote {
+		return newRowError("This row looks like a note below the table.")
+	}
 	if row.Number == j.table.LastRowNumber && totalRowPattern.MatchString(strings.Join(row.Cells, " ")) {
 		return newRowError("This row looks like a total.")
 	}

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"regexp"
 	"strings"
+	"unicode"
 
 	"github.com/shopspring/decimal"
 
@@ -41,6 +42,8 @@ type productRow struct {
 	accountNumber string
 	components    []component
 	isArchived    bool
+	// priceQuantity is the number of units for which the row states its prices, such as 100 screws.
+	priceQuantity decimal.Decimal
 	// techDataName is the key for the next "techDataValue" cell.
 	techDataName string
 }
@@ -74,13 +77,14 @@ var productFields = []field[*productRow]{
 	buildTextField("description", "Description", "salesdescription productdescription itemdescription longdescription beschreibung artikelbeschreibung langtext shortdescription",
 		maxLongTextLength, func(row *productRow) *string { return &row.Description }),
 	buildDecimalField("sellPrice", "Sales price", "sellprice sellingprice salespricerate salesunitprice regularprice netprice pricenet priceexvat priceexclvat unitprice price "+
-		"verkaufspreis verkaufspreisnetto vknetto vkpreis vk nettopreis preisnetto einzelpreis preis listprice listenpreis retailprice saleprice rate",
+		"verkaufspreis verkaufspreisnetto vknetto vkpreis vk nettopreis preisnetto einzelpreis preis listprice listenpreis retailprice saleprice rate netto",
 		func(row *productRow) *decimal.Decimal { return &row.SellPrice }),
 	buildTextField("sellUnit", "Sales unit", "sellunit unit uom unitofmeasure verkaufseinheit einheit mengeneinheit me",
 		maxUnitLength, func(row *productRow) *string { return &row.SellUnit }),
 	buildDecimalField("buyPrice", "Purchase price", "buyprice buyingprice purchasecost purchasesunitprice costprice unitcost cost einkaufspreis einkaufspreisnetto eknetto ekpreis ek",
 		func(row *productRow) *decimal.Decimal { return &row.BuyPrice }),
 	buildTextField("buyUnit", "Purchase unit", "buyunit einkaufseinheit", maxUnitLength, func(row *productRow) *string { return &row.BuyUnit }),
+	buildPriceQuantityField(),
 	buildDecimalField("unitFactor", "Sales units per purchase unit", "unitfactor umrechnungsfaktor",
 		func(row *productRow) *decimal.Decimal { return &row.UnitFactor }),
 	buildDecimalField("sellMin", "Sales minimum", "sellmin mindestmenge", func(row *productRow) *decimal.Decimal { return &row.SellMin }),
@@ -130,6 +134,13 @@ func buildDecimalField(key, label, aliases string, getTarget func(*productRow) *
 	}
 }
 
+func buildPriceQuantityField() field[*productRow] {
+	priceQuantity := buildDecimalField("priceQuantity", "Units per price", "priceunit priceper pricequantity per preiseinheit preisper preisje pe",
+		func(row *productRow) *decimal.Decimal { return &row.priceQuantity })
+	priceQuantity.format = nil
+	return priceQuantity
+}
+
 // isFraction reports whether rate could be a spreadsheet's unformatted percentage, such as 0.19.
 func isFraction(rate decimal.Decimal) bool { return rate.IsPositive() && rate.IntPart() == 0 }
 
@@ -171,6 +182,13 @@ func suggestOtherProductField(header string) string {
 
 func refineProductSuggestion(columns []*column) {
 	remapUnknownChoices(columns, "kind", kindByWord, techDataKey)
+	// A column "Price unit" holds either quantities or the units themselves.
+	if priceQuantity := findColumn(columns, "priceQuantity"); priceQuantity != nil && !unicode.IsDigit(rune(priceQuantity.Samples[0][0])) {
+		priceQuantity.Field = techDataKey
+		if findColumn(columns, "sellUnit") == nil {
+			priceQuantity.Field = "sellUnit"
+		}
+	}
 	// Price lists often call the name "Description".
 	if description := findColumn(columns, "description"); description != nil && findColumn(columns, "name") == nil {
 		description.Field = "name"

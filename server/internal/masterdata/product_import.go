@@ -21,7 +21,8 @@ import (
 type productImport struct {
 	*importJob[*productRow]
 	*Service
-	tx *changefeed.Tx
+	tx     *changefeed.Tx
+	writer *collection.BulkWriter[*catalog.Product]
 
 	storedIDByNumber map[string]uuid.UUID
 	// storedIDsByName matches the rows that have no number.
@@ -53,7 +54,7 @@ func (s *Service) ImportProducts(ctx context.Context, companyID uuid.UUID, reque
 		return api.CsvImportReport{}, err
 	}
 	return runImport(ctx, s.Feed, companyID, job, func(tx *changefeed.Tx) error {
-		return (&productImport{importJob: job, Service: s, tx: tx}).importRows()
+		return (&productImport{importJob: job, Service: s, tx: tx, writer: s.Products.NewBulkWriter(tx)}).importRows()
 	})
 }
 
@@ -69,6 +70,9 @@ func (p *productImport) importRows() error {
 			}
 			batch = batch[:0]
 		}
+	}
+	if err := p.writer.Flush(); err != nil {
+		return err
 	}
 	if !p.IsDryRun && p.report.UpdatedCount > 0 {
 		if err := p.Products.RepriceBundles(p.tx); err != nil {
@@ -133,11 +137,17 @@ func (p *productImport) loadStoredProducts(rows []csvtable.Row) (map[uuid.UUID]*
 			ids = append(ids, matches[0])
 		}
 	}
+	productByID := make(map[uuid.UUID]*catalog.Product, len(ids))
+	if len(ids) == 0 {
+		return productByID, nil
+	}
+	if err := p.writer.Flush(); err != nil {
+		return nil, err
+	}
 	var products []*catalog.Product
 	if err := p.Products.Select(p.tx).Where("id IN ?", ids).Find(&products).Error; err != nil {
 		return nil, fmt.Errorf("load %d products to update: %w", len(ids), err)
 	}
-	productByID := make(map[uuid.UUID]*catalog.Product, len(products))
 	for _, product := range products {
 		productByID[product.ID] = product
 	}
@@ -158,10 +168,12 @@ func (p *productImport) importBatch(rows []csvtable.Row) error {
 	if p.IsDryRun {
 		return nil
 	}
-	if err := p.Contacts.SaveAll(p.tx, p.pendingSuppliers); err != nil {
-		return err
+	if len(p.pendingSuppliers) > 0 {
+		if err := cmp.Or(p.writer.Flush(), p.Contacts.SaveAll(p.tx, p.pendingSuppliers)); err != nil {
+			return err
+		}
 	}
-	return p.Products.SaveAll(p.tx, p.pendingProducts)
+	return p.writer.WriteBatch(p.pendingProducts)
 }
 
 func (p *productImport) importRow(row csvtable.Row, storedByID map[uuid.UUID]*catalog.Product) error {
@@ -209,24 +221,6 @@ func (p *productImport) matchRow(row csvtable.Row, storedByID map[uuid.UUID]*cat
 		parsed.isChanged, err = detectChange(&product, func() error { return p.parseProduct(row, parsed.productRow) })
 	}
 	return parsed, err
-}
-
-func (p *productImport) parseProduct(row csvtable.Row, product *productRow) error {
-	if err := p.parseRow(row, product); err != nil {
-		return err
-	}
-	if len(product.components) > 0 {
-		product.Kind = cmp.Or(product.Kind, catalog.KindBundle)
-	}
-	product.ArchivedAt = resolveArchivedAt(product.isArchived, product.ArchivedAt, p.tx.Now)
-	product.Normalize()
-	if product.Name == "" {
-		return errNameMissing
-	}
-	if err := product.Validate(); err != nil {
-		return err
-	}
-	return p.resolveReferences(product)
 }
 
 func (p parsedProduct) buildPreview() api.ImportPreviewRow {

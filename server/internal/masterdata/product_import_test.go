@@ -126,6 +126,22 @@ func TestImportProductsKeepsUnknownPricesOutOfTechnicalData(t *testing.T) {
 	assert.True(t, product.SellPrice.IsZero())
 }
 
+func TestImportProductsDividesPricesByTheirQuantity(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	importProducts(client, "Bezeichnung;Preis;Preiseinheit\nSchraube;4,90;100\n", nil)
+
+	assert.Equal(t, "0.049", listProducts(client)[0].SellPrice.String())
+}
+
+func TestImportProductsKeepsColumnsWithTheSameHeader(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+
+	importProducts(client, "SKU,Name,Color,Color\nA,Brush,red,blue\n", nil)
+
+	assert.Equal(t, api.TextMap{"Color": "red", "Color (2)": "blue"}, listProducts(client)[0].TechData)
+}
+
 func TestDryRunReportsWithoutWriting(t *testing.T) {
 	client := testserver.Start(t).SignIn()
 

@@ -4,36 +4,7 @@ import (
 	"strings"
 
 	"corbel/server/internal/catalog"
-	"corbel/server/internal/collection"
-	"corbel/server/internal/contact"
 )
-
-// resolveReferences sets the revenue account and the supplier, which it creates if necessary.
-func (p *productImport) resolveReferences(product *productRow) error {
-	if product.accountNumber != "" {
-		accountID, isFound := p.accountIDByNumber[normalizeName(product.accountNumber)]
-		if !isFound {
-			return newRowError("You have no revenue account with the number “%s”.", truncateText(product.accountNumber))
-		}
-		product.RevenueAccountID = &accountID
-	}
-	isSupplierUnchanged := product.SupplierID != nil && p.contactNameByID[*product.SupplierID] == product.supplierName
-	if product.supplierName == "" || isSupplierUnchanged {
-		return nil
-	}
-	nameKey := normalizeName(product.supplierName)
-	supplierID, isFound := p.contactIDByName[nameKey]
-	if !isFound {
-		supplierID = newRecordID()
-		p.contactIDByName[nameKey] = supplierID
-		p.report.CreatedSupplierCount++
-		p.pendingSuppliers = append(p.pendingSuppliers, &contact.Contact{
-			Base: collection.Base{ID: supplierID}, Name: product.supplierName, Roles: []contact.Role{contact.RoleSupplier},
-		})
-	}
-	product.SupplierID = &supplierID
-	return nil
-}
 
 // importBundles saves the rows that have components, each after the bundles that it contains.
 func (p *productImport) importBundles() error {
