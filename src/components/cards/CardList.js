@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useContext, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, spacing } from '../../constants/spacing';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { Divider, ListSkeleton, SectionHeader } from '../common';
+import { Divider, ListSkeleton, SectionHeader, VirtualList } from '../common';
 import { BottomPaddingContext } from '../common/Screen';
 
 // By default FlashList anchors the visible rows, which hides a row inserted at the top.
@@ -78,7 +77,7 @@ export const CardList = ({
   };
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       keyExtractor={row =>

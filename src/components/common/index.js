@@ -33,3 +33,4 @@ export { Text } from './Text';
 export { TextInput } from './TextInput';
 export { TopBar } from './TopBar';
 export { Touchable } from './Touchable';
+export { VirtualList } from './VirtualList';

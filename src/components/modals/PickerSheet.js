@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/spacing';
@@ -10,6 +9,7 @@ import {
   Icon,
   NoMatchesState,
   SearchInput,
+  VirtualList,
 } from '../common';
 import { Sheet } from './Sheet';
 
@@ -171,7 +171,7 @@ const OpenPickerSheet = ({
         </View>
       )}
       {isVirtualized ? (
-        <FlashList
+        <VirtualList
           data={matches}
           renderItem={({ item }) => renderOption(item)}
           keyExtractor={option => String(getValue(option))}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '../../../components/common';
+import { Text, Touchable, VirtualList } from '../../../components/common';
 import { BottomPaddingContext } from '../../../components/common/Screen';
 import { radius, spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
@@ -63,7 +62,7 @@ const Tile = ({ product, isCustomerView, onPress }) => {
 export const ShowroomGrid = ({ products, isCustomerView, onSelect }) => {
   const paddingBottom = useContext(BottomPaddingContext);
   return (
-    <FlashList
+    <VirtualList
       data={products}
       numColumns={2}
       keyExtractor={product => product.id}

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Touchable } from '../../../components/common';
+import { Touchable, VirtualList } from '../../../components/common';
 import { colors } from '../../../constants/colors';
 import { radius, spacing } from '../../../constants/spacing';
 import { ProductImage } from './ProductImage';
@@ -26,7 +25,7 @@ export const ThumbnailList = ({ products, index, onSelect }) => {
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         horizontal
         data={products}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { VirtualList } from '../../../components/common';
 import { DragPreview } from '../../../components/reorder/DragPreview';
 import { DropIndicator } from '../../../components/reorder/DropIndicator';
 import { isRowInViewport } from '../../../components/reorder/listGeometry';
@@ -78,7 +78,7 @@ export const BlockList = ({ editor, fields, preview, onOpenSheet }) => {
 
   return (
     <View testID="block-list" style={styles.list}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
