@@ -59,3 +59,46 @@ test('a paid bill that is corrected upwards is reversed and open again', async (
   await pressButton(page, /^Journal entries/);
   await expect(page.getByText('Reversal: Wall paint')).toBeVisible();
 });
+
+test('a short payment with cash discount settles a bill', async ({
+  page,
+  device,
+  api,
+}) => {
+  await createBill(api);
+  await device.signIn();
+  await pressButton(page, 'Bills');
+  await pressButton(page, /^Wall paint/);
+
+  await pressButton(page, 'Record payment');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('233.24');
+  await page.getByRole('switch', { name: /4\.76 is cash discount/ }).click();
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => api.get('/reports/tax-summary'))
+    .toMatchObject({ inputVat: '37.24' });
+});
+
+test('a company that charges no VAT owes it on a reverse-charge bill', async ({
+  page,
+  device,
+  createAccount,
+}) => {
+  const account = await createAccount({ taxTreatment: 'exempt' });
+  await device.signIn(account);
+  await pressButton(page, 'Bills');
+
+  await pressButton(page, 'Add bill or expense');
+  await page.getByRole('textbox', { name: 'Description' }).fill('Scaffolding');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('200');
+  await pressButton(page, 'Account');
+  await pressButton(page, /^Subcontractors,/);
+  await pressButton(page, /^Special cases/);
+  await page.getByRole('switch', { name: 'Reverse charge' }).click();
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => account.api.get('/reports/tax-summary'))
+    .toMatchObject({ vatPayable: '38' });
+});

@@ -452,6 +452,9 @@ components:
           $ref: '#/components/schemas/Date'
         id:
           $ref: '#/components/schemas/Uuid'
+        isCashDiscount:
+          description: The amount was deducted, not paid. It lowers the cost and the VAT of each line.
+          type: boolean
         method:
           $ref: '#/components/schemas/PaymentMethod'
         note:
@@ -2051,6 +2054,10 @@ components:
           $ref: '#/components/schemas/PaymentMethod'
         note:
           $ref: '#/components/schemas/ShortText'
+        recoveredAmount:
+          allOf:
+            - $ref: '#/components/schemas/Amount'
+          description: The part that replaced bad debts. A reversal writes it off again.
         reversedAt:
           $ref: '#/components/schemas/NullableTimestamp'
         updatedAt:
@@ -2067,6 +2074,7 @@ components:
         - amount
         - method
         - note
+        - recoveredAmount
         - reversedAt
       type: object
     PaymentInput:
@@ -2091,11 +2099,8 @@ components:
         - amount
       type: object
     PaymentMethod:
-      enum:
-        - bank
-        - cash
-        - card
-        - other
+      description: Such as `bank` (the default), `cash` or `card`. Cash posts to the cash account, and every other method to the bank account.
+      maxLength: 40
       type: string
     PaymentPage:
       properties:
@@ -2263,6 +2268,7 @@ components:
         - reverseChargeOutputVat
         - reverseChargeInputVat
         - cashDiscount
+        - reverseChargeCashDiscount
         - badDebt
         - feeIncome
         - expense

@@ -75,6 +75,7 @@ components:
           reverseChargeOutputVat,
           reverseChargeInputVat,
           cashDiscount,
+          reverseChargeCashDiscount,
           badDebt,
           feeIncome,
           expense,

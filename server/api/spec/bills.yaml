@@ -99,6 +99,9 @@ components:
           description: Negative for a refund from the supplier.
           allOf: [{ $ref: '#/components/schemas/Amount' }]
         method: { $ref: '#/components/schemas/PaymentMethod' }
+        isCashDiscount:
+          description: The amount was deducted, not paid. It lowers the cost and the VAT of each line.
+          type: boolean
         note: { $ref: '#/components/schemas/ShortText' }
     BillInput:
       type: object

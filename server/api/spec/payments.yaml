@@ -141,8 +141,11 @@ paths:
 components:
   schemas:
     PaymentMethod:
+      description: >-
+        Such as `bank` (the default), `cash` or `card`. Cash posts to the cash account, and every other
+        method to the bank account.
       type: string
-      enum: [bank, cash, card, other]
+      maxLength: 40
     PaymentInput:
       type: object
       required: [id, documentId, amount]
@@ -168,6 +171,7 @@ components:
           amount,
           method,
           note,
+          recoveredAmount,
           reversedAt,
         ]
       properties:
@@ -180,6 +184,9 @@ components:
         amount: { $ref: '#/components/schemas/Amount' }
         method: { $ref: '#/components/schemas/PaymentMethod' }
         note: { $ref: '#/components/schemas/ShortText' }
+        recoveredAmount:
+          description: The part that replaced bad debts. A reversal writes it off again.
+          allOf: [{ $ref: '#/components/schemas/Amount' }]
         reversedAt: { $ref: '#/components/schemas/NullableTimestamp' }
     PaymentPage:
       type: object

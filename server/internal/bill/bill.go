@@ -2,6 +2,8 @@
 package bill
 
 import (
+	"slices"
+
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
@@ -33,6 +35,8 @@ type Bill struct {
 	// GrossTotal is owed to the supplier, so it excludes reverse-charge VAT.
 	GrossTotal decimal.Decimal `gorm:"type:numeric;not null"`
 	Balance    decimal.Decimal `gorm:"type:numeric;not null"`
+	// IsVatDeductible is false for a company that was exempt from VAT when the bill's VAT was entered.
+	IsVatDeductible bool `gorm:"not null"`
 }
 
 // Line is the part of a bill that posts to one account at one rate. Vat is stored as the supplier
@@ -51,16 +55,26 @@ type Payment struct {
 	Amount decimal.Decimal `json:"amount"`
 	Method string          `json:"method"`
 	Note   string          `json:"note"`
+	// IsCashDiscount marks an amount that was deducted, not paid.
+	IsCashDiscount bool `json:"isCashDiscount"`
+}
+
+func (b *Bill) getOwedAmount(line Line) decimal.Decimal {
+	if b.IsReverseCharge {
+		return line.Net
+	}
+	return line.Net.Add(line.Vat)
+}
+
+func (b *Bill) hasVat() bool {
+	return slices.ContainsFunc(b.Lines, func(line Line) bool { return !line.Vat.IsZero() })
 }
 
 func (b *Bill) calculateTotals() {
 	b.NetTotal, b.GrossTotal = decimal.Zero, decimal.Zero
 	for _, line := range b.Lines {
 		b.NetTotal = b.NetTotal.Add(line.Net)
-		b.GrossTotal = b.GrossTotal.Add(line.Net).Add(line.Vat)
-	}
-	if b.IsReverseCharge {
-		b.GrossTotal = b.NetTotal
+		b.GrossTotal = b.GrossTotal.Add(b.getOwedAmount(line))
 	}
 	b.Balance = b.GrossTotal
 	for _, payment := range b.Payments {

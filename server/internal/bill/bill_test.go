@@ -39,6 +39,14 @@ func TestPutBillPosts(t *testing.T) {
 			fields{"payments": buildPayments(fields{"amount": "100"})},
 			balances{"6900": "200", "1300": "38", "1010": "-100", "2000": "-138"},
 		},
+		"cash discount": {
+			fields{"payments": buildPayments(fields{"amount": "4.76", "isCashDiscount": true})},
+			balances{"6900": "196", "1300": "37.24", "2000": "-233.24"},
+		},
+		"cash discount under reverse charge": {
+			fields{"isReverseCharge": true, "payments": buildPayments(fields{"amount": "4", "isCashDiscount": true})},
+			balances{"6900": "196", "1330": "37.24", "2230": "-37.24", "2000": "-196"},
+		},
 		"reverse charge":  {fields{"isReverseCharge": true}, balances{"6900": "200", "1330": "38", "2230": "-38", "2000": "-200"}},
 		"opening balance": {fields{"isOpeningBalance": true}, balances{"3900": "238", "2000": "-238"}},
 		"supplier credit": {
@@ -152,4 +160,33 @@ func TestDeleteContactRejectsSupplierOfBill(t *testing.T) {
 	workspace.CreateBill(fields{"contactId": workspace.Customer.ID})
 
 	workspace.DeleteRecord("/contacts/"+workspace.Customer.ID.String()).RequireProblem(http.StatusConflict, "record_in_use")
+}
+
+func TestExemptCompanyOwesReverseChargeVatWithoutDeduction(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	workspace.UpdateCompany(fields{"taxTreatment": "exempt"})
+
+	workspace.CreateBill(fields{"isReverseCharge": true})
+
+	assert.Equal(t, balances{"6900": "238", "2230": "-38", "2000": "-200"}, workspace.GetAccountBalances())
+}
+
+func TestTaxSummaryOmitsNonDeductibleVat(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	workspace.UpdateCompany(fields{"taxTreatment": "exempt"})
+	workspace.CreateBill(fields{"isReverseCharge": true})
+
+	row := testserver.Decode[api.TaxSummary](workspace.Get("/reports/tax-summary")).Rows[0]
+
+	assert.Equal(t, []string{"200", "38", "0"}, []string{row.Net.String(), row.OutputVat.String(), row.InputVat.String()})
+}
+
+func TestBillKeepsItsInputVatAfterCompanyBecomesExempt(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	bill := workspace.CreateBill(nil)
+	workspace.UpdateCompany(fields{"taxTreatment": "exempt"})
+
+	workspace.Update(getPath(bill), fields{"payments": buildPayments(nil)}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, balances{"6900": "200", "1300": "38", "1010": "-238"}, workspace.GetAccountBalances())
 }

@@ -102,9 +102,15 @@ func encodeBill(bill *Bill) api.Bill {
 }
 
 func decodePayment(payment api.BillPayment) Payment {
-	return Payment{ID: payment.ID, Date: payment.Date, Amount: payment.Amount, Method: string(payment.Method), Note: payment.Note}
+	return Payment{
+		ID: payment.ID, Date: payment.Date, Amount: payment.Amount,
+		Method: payment.Method, IsCashDiscount: payment.IsCashDiscount, Note: payment.Note,
+	}
 }
 
 func encodePayment(payment Payment) api.BillPayment {
-	return api.BillPayment{ID: payment.ID, Date: payment.Date, Amount: payment.Amount, Method: api.PaymentMethod(payment.Method), Note: payment.Note}
+	return api.BillPayment{
+		ID: payment.ID, Date: payment.Date, Amount: payment.Amount,
+		Method: payment.Method, IsCashDiscount: payment.IsCashDiscount, Note: payment.Note,
+	}
 }

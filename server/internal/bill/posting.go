@@ -1,21 +1,24 @@
 package bill
 
 import (
+	"github.com/shopspring/decimal"
+
 	"corbel/server/internal/ledger"
 	"corbel/server/internal/locale"
 )
-
-// methodCash pays from the cash account. Every other method pays from the bank account.
-const methodCash = "cash"
 
 // buildPostings returns the posting of the bill, followed by one for each payment. A nil bill has none.
 func (b *Bill) buildPostings(language locale.Locale) []ledger.Posting {
 	if b == nil {
 		return nil
 	}
-	postings := []ledger.Posting{b.buildCostPosting()}
+	postings := []ledger.Posting{b.buildBillPosting()}
 	for _, payment := range b.Payments {
-		postings = append(postings, b.buildPaymentPosting(payment, language))
+		if payment.IsCashDiscount {
+			postings = append(postings, b.buildCashDiscountPosting(payment, language))
+		} else {
+			postings = append(postings, b.buildPaymentPosting(payment, language))
+		}
 	}
 	return postings
 }
@@ -30,46 +33,59 @@ func (b *Bill) newPosting() ledger.Posting {
 	}
 }
 
-func (b *Bill) buildCostPosting() ledger.Posting {
+func (b *Bill) buildBillPosting() ledger.Posting {
+	if !b.IsOpeningBalance {
+		return b.buildCostPosting(b.Lines, b.GrossTotal)
+	}
 	posting := b.newPosting()
-	payable := ledger.PostingLine{Role: ledger.RolePayables, Amount: b.GrossTotal.Neg()}
-	if b.IsOpeningBalance {
-		posting.Lines = []ledger.PostingLine{{Role: ledger.RoleOpeningBalance, Amount: b.GrossTotal}, payable}
-		return posting
+	posting.Lines = []ledger.PostingLine{
+		{Role: ledger.RoleOpeningBalance, Amount: b.GrossTotal},
+		{Role: ledger.RolePayables, Amount: b.GrossTotal.Neg()},
 	}
-	if b.IsReverseCharge {
-		posting.TaxTreatment = ledger.TreatmentReverseCharge
-	}
-	for _, line := range b.Lines {
-		posting.Lines = append(posting.Lines, line.buildPostingLines(b.IsReverseCharge)...)
-	}
-	posting.Lines = append(posting.Lines, payable)
 	return posting
 }
 
-func (l Line) buildPostingLines(isReverseCharge bool) []ledger.PostingLine {
-	expense := ledger.PostingLine{Role: ledger.RoleExpense, AccountID: l.AccountID, Amount: l.Net, VatRate: &l.VatRate}
-	if !isReverseCharge {
-		return []ledger.PostingLine{expense, {Role: ledger.RoleInputVat, Amount: l.Vat, VatRate: &l.VatRate}}
+func (b *Bill) buildCashDiscountPosting(discount Payment, language locale.Locale) ledger.Posting {
+	posting := b.buildCostPosting(b.splitByLine(discount.Amount.Neg()), discount.Amount.Neg())
+	posting.Date, posting.BillPaymentID = discount.Date, &discount.ID
+	posting.Description = ledger.JoinDescription(language.Translate("Cash discount", "Skonto"), posting.Description)
+	return posting
+}
+
+func (b *Bill) buildCostPosting(lines []Line, owedAmount decimal.Decimal) ledger.Posting {
+	posting := b.newPosting()
+	if b.IsReverseCharge {
+		posting.TaxTreatment = ledger.TreatmentReverseCharge
 	}
-	return []ledger.PostingLine{
-		expense,
-		{Role: ledger.RoleReverseChargeInputVat, Amount: l.Vat, VatRate: &l.VatRate},
-		{Role: ledger.RoleReverseChargeOutputVat, Amount: l.Vat.Neg(), VatRate: &l.VatRate},
+	for _, line := range lines {
+		posting.Lines = append(posting.Lines, b.buildPostingLines(line)...)
 	}
+	posting.Lines = append(posting.Lines, ledger.PostingLine{Role: ledger.RolePayables, Amount: owedAmount.Neg()})
+	return posting
+}
+
+func (b *Bill) buildPostingLines(line Line) []ledger.PostingLine {
+	expense := ledger.PostingLine{Role: ledger.RoleExpense, AccountID: line.AccountID, Amount: line.Net, VatRate: &line.VatRate}
+	vat := ledger.PostingLine{Role: ledger.RoleInputVat, Amount: line.Vat, VatRate: &line.VatRate}
+	switch {
+	case !b.IsVatDeductible:
+		vat.Role, vat.AccountID = ledger.RoleNonDeductibleVat, line.AccountID
+	case b.IsReverseCharge:
+		vat.Role = ledger.RoleReverseChargeInputVat
+	}
+	if !b.IsReverseCharge {
+		return []ledger.PostingLine{expense, vat}
+	}
+	return []ledger.PostingLine{expense, vat, {Role: ledger.RoleReverseChargeOutputVat, Amount: line.Vat.Neg(), VatRate: &line.VatRate}}
 }
 
 func (b *Bill) buildPaymentPosting(payment Payment, language locale.Locale) ledger.Posting {
-	moneyRole := ledger.RoleBank
-	if payment.Method == methodCash {
-		moneyRole = ledger.RoleCash
-	}
 	posting := b.newPosting()
 	posting.Date, posting.BillPaymentID = payment.Date, &payment.ID
 	posting.Description = ledger.JoinDescription(language.Translate("Payment", "Zahlung"), posting.Description)
 	posting.Lines = []ledger.PostingLine{
 		{Role: ledger.RolePayables, Amount: payment.Amount},
-		{Role: moneyRole, Amount: payment.Amount.Neg()},
+		{Role: ledger.GetMoneyRole(payment.Method), Amount: payment.Amount.Neg()},
 	}
 	return posting
 }

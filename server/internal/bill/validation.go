@@ -20,7 +20,7 @@ var (
 	amountLimit = decimal.New(1, 12)
 )
 
-func (s *Service) prepareBill(tx *changefeed.Tx, bill, _ *Bill) error {
+func (s *Service) prepareBill(tx *changefeed.Tx, bill, stored *Bill) error {
 	bill.Description, bill.Reference = strings.TrimSpace(bill.Description), strings.TrimSpace(bill.Reference)
 	if bill.Description == "" {
 		return apperror.NewInvalidField("description", "Say what this was for.")
@@ -34,7 +34,25 @@ func (s *Service) prepareBill(tx *changefeed.Tx, bill, _ *Bill) error {
 		return err
 	}
 	bill.calculateTotals()
+	if err := s.resolveDeductibility(tx, bill, stored); err != nil {
+		return err
+	}
 	return s.resolveReferences(tx, bill)
+}
+
+// resolveDeductibility keeps the treatment of VAT that is already posted, so that paying an old bill
+// after the company's tax treatment changed does not repost it.
+func (s *Service) resolveDeductibility(tx *changefeed.Tx, bill, stored *Bill) error {
+	if stored != nil && stored.hasVat() {
+		bill.IsVatDeductible = stored.IsVatDeductible
+		return nil
+	}
+	owner, err := s.deps.Companies.Find(tx, tx.CompanyID)
+	if err != nil {
+		return err
+	}
+	bill.IsVatDeductible = owner.TaxTreatment != ledger.TreatmentExempt
+	return nil
 }
 
 func isAmountInRange(amount decimal.Decimal) bool {

@@ -81,3 +81,11 @@ func (d *Date) Scan(value any) error {
 
 // GormDataType names the column type for GORM.
 func (Date) GormDataType() string { return "date" }
+
+// Max returns the later of a and b.
+func Max(a, b Date) Date {
+	if a.Before(b) {
+		return b
+	}
+	return a
+}

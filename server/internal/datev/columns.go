@@ -13,13 +13,14 @@ func listColumnNames() []string {
 			"Konto", "Gegenkonto (ohne BU-Schlüssel)", "BU-Schlüssel", "Belegdatum", "Belegfeld 1", "Belegfeld 2", "Skonto",
 			"Buchungstext", "Postensperre", "Diverse Adressnummer", "Geschäftspartnerbank", "Sachverhalt", "Zinssperre", "Beleglink",
 		},
-		listPairNames("Beleginfo", 8),
+		listPairNames("Beleginfo - Art", "Beleginfo - Inhalt", 8),
 		[]string{
 			"KOST1 - Kostenstelle", "KOST2 - Kostenstelle", "Kost-Menge", "EU-Land u. UStID (Bestimmung)", "EU-Steuersatz (Bestimmung)",
 			"Abw. Versteuerungsart", "Sachverhalt L+L", "Funktionsergänzung L+L", "BU 49 Hauptfunktionstyp",
 			"BU 49 Hauptfunktionsnummer", "BU 49 Funktionsergänzung",
 		},
-		listPairNames("Zusatzinformation", 20),
+		// DATEV spells the second name without a space before the hyphen.
+		listPairNames("Zusatzinformation - Art", "Zusatzinformation- Inhalt", 20),
 		[]string{
 			"Stück", "Gewicht", "Zahlweise", "Forderungsart", "Veranlagungsjahr", "Zugeordnete Fälligkeit", "Skontotyp",
 			"Auftragsnummer", "Buchungstyp", "USt-Schlüssel (Anzahlungen)", "EU-Land (Anzahlungen)", "Sachverhalt L+L (Anzahlungen)",
@@ -32,10 +33,10 @@ func listColumnNames() []string {
 	)
 }
 
-func listPairNames(prefix string, pairCount int) []string {
+func listPairNames(firstName, secondName string, pairCount int) []string {
 	var names []string
 	for number := 1; number <= pairCount; number++ {
-		names = append(names, fmt.Sprintf("%s - Art %d", prefix, number), fmt.Sprintf("%s - Inhalt %d", prefix, number))
+		names = append(names, fmt.Sprintf("%s %d", firstName, number), fmt.Sprintf("%s %d", secondName, number))
 	}
 	return names
 }

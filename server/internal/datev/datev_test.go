@@ -129,6 +129,21 @@ func TestBillExports(t *testing.T) {
 	}
 }
 
+func TestReverseChargeBillOfExemptCompanyExportsKeyWithoutDeduction(t *testing.T) {
+	workspace := newWorkspace(testserver.Start(t))
+	workspace.UpdateCompany(fields{"taxTreatment": "exempt"})
+	workspace.CreateBill(fields{"isReverseCharge": true})
+
+	assert.Equal(t, []string{"200,00 H 70000 4900 95"}, exportPostings(t, workspace))
+}
+
+func TestReverseChargeBadDebtExportsKeyOfItsSale(t *testing.T) {
+	workspace := newWorkspace(testserver.Start(t))
+	workspace.CreateWriteOff(workspace.CreateFinalDocument(fields{"date": "2027-02-01", "taxTreatment": "reverseCharge"}), nil)
+
+	assert.Equal(t, []string{"1000,00 H 10001 2400 46"}, exportPostings(t, workspace))
+}
+
 func TestReversalExportsTheOppositeSide(t *testing.T) {
 	workspace := newWorkspace(testserver.Start(t))
 	workspace.DeleteRecord("/bills/" + workspace.CreateBill(nil).ID.String()).RequireStatus(http.StatusNoContent)

@@ -1,6 +1,8 @@
 package datev
 
 import (
+	"slices"
+
 	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/ledger"
@@ -46,11 +48,21 @@ func (c *chart) mergeVatLines(lines []ledger.JournalLine) []grossLine {
 	return result
 }
 
+func isNonDeductibleVat(line ledger.JournalLine) bool {
+	return line.Role == ledger.RoleNonDeductibleVat
+}
+
 func (c *chart) mergeLinesOfKey(lines []ledger.JournalLine, key taxKey) (bases []grossLine, isMerged bool) {
+	if slices.ContainsFunc(lines, isNonDeductibleVat) {
+		if key != keyReverseCharge {
+			return nil, false
+		}
+		key = keyReverseChargeNoDeduction
+	}
 	var nets []decimal.Decimal
 	vat := decimal.Zero
 	for _, line := range lines {
-		if line.Role.IsInputVat() || line.Role.IsOutputVat() {
+		if line.Role.IsInputVat() || line.Role.IsOutputVat() || isNonDeductibleVat(line) {
 			vat = vat.Add(line.GetAmount())
 			continue
 		}
@@ -63,7 +75,7 @@ func (c *chart) mergeLinesOfKey(lines []ledger.JournalLine, key taxKey) (bases [
 		return nil, false
 	}
 	// Reverse-charge VAT is calculated on top of the amount, and its two lines cancel out.
-	if key == keyReverseCharge {
+	if key.isReverseChargePurchase() {
 		return bases, true
 	}
 

@@ -47,7 +47,7 @@ func (c *chart) convertEntry(entry *ledger.JournalEntry, source voucher) []row {
 			voucherNumber:   source.Number,
 			text:            entry.Description,
 			isReminderFee:   line.Role == ledger.RoleFeeIncome,
-			isReverseCharge: line.key == keyReverseCharge,
+			isReverseCharge: line.key.isReverseChargePurchase(),
 		}
 		if slices.Contains(chargeRoles, line.Role) {
 			converted.dueDate = source.DueDate

@@ -148,23 +148,18 @@ func (s *Service) cancelOpeningInvoice(tx *changefeed.Tx, invoice *Document) err
 	if err := s.deps.Numbers.ReleaseNumber(tx, invoice.GetNumber()); err != nil {
 		return err
 	}
-	return s.deps.Journal.Post(tx, owner, buildOpeningPosting(invoice, owner))
+	return s.deps.Journal.ReverseDocument(tx, owner, invoice.ID)
 }
 
-// buildOpeningPosting returns the opposite posting once invoice is cancelled.
 func buildOpeningPosting(invoice *Document, owner *company.Company) ledger.Posting {
-	language := locale.New(owner.Locale, owner.Currency)
-	prefix, amount := language.Translate("Opening balance ", "Saldovortrag "), invoice.GrossTotal
-	if invoice.CancelledAt != nil {
-		prefix, amount = language.Translate("Reversal: ", "Storno: ")+prefix, amount.Neg()
-	}
+	prefix := locale.New(owner.Locale, owner.Currency).Translate("Opening balance ", "Saldovortrag ")
 	return ledger.Posting{
 		Date:        ledger.GetFirstOpenDate(owner, invoice.Date),
 		Description: prefix + invoice.FormatReference(),
 		DocumentID:  &invoice.ID,
 		Lines: []ledger.PostingLine{
-			{Role: ledger.RoleReceivables, Amount: amount, OpenItemID: &invoice.ID},
-			{Role: ledger.RoleOpeningBalance, Amount: amount.Neg()},
+			{Role: ledger.RoleReceivables, Amount: invoice.GrossTotal, OpenItemID: &invoice.ID},
+			{Role: ledger.RoleOpeningBalance, Amount: invoice.GrossTotal.Neg()},
 		},
 	}
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -33,19 +34,31 @@ const (
 	RoleFeeIncome            Role = "feeIncome"
 	RoleExpense              Role = "expense"
 	RoleOpeningBalance       Role = "openingBalance"
+	// RoleReverseChargeCashDiscount has its own account, because the VAT return nets it with reverse-charge revenue.
+	RoleReverseChargeCashDiscount Role = "reverseChargeCashDiscount"
 	// The buyer of a reverse-charge service owes the VAT and deducts it at once.
 	RoleReverseChargeInputVat  Role = "reverseChargeInputVat"
 	RoleReverseChargeOutputVat Role = "reverseChargeOutputVat"
+	// RoleNonDeductibleVat has no assignment: it posts to the account of its expense.
+	RoleNonDeductibleVat Role = "nonDeductibleVat"
 	// RoleManual has no assignment: each of its lines names an account.
 	RoleManual Role = "manual"
 )
+
+// GetMoneyRole returns RoleCash for the payment method "cash", and RoleBank for any other.
+func GetMoneyRole(paymentMethod string) Role {
+	if strings.EqualFold(paymentMethod, "cash") {
+		return RoleCash
+	}
+	return RoleBank
+}
 
 // accountTypesByRole holds the type of account that each assignable role needs.
 var accountTypesByRole = map[Role]AccountType{
 	RoleBank: TypeAsset, RoleCash: TypeAsset, RoleReceivables: TypeAsset,
 	RolePayables: TypeLiability, RoleOpeningBalance: TypeEquity,
 	RoleRevenue: TypeRevenue, RoleReverseChargeRevenue: TypeRevenue, RoleExemptRevenue: TypeRevenue,
-	RoleCashDiscount: TypeRevenue, RoleFeeIncome: TypeRevenue,
+	RoleCashDiscount: TypeRevenue, RoleReverseChargeCashDiscount: TypeRevenue, RoleFeeIncome: TypeRevenue,
 	RoleExpense: TypeExpense, RoleBadDebt: TypeExpense,
 	RoleOutputVat: TypeTax, RoleInputVat: TypeTax, RoleReverseChargeOutputVat: TypeTax, RoleReverseChargeInputVat: TypeTax,
 }
@@ -148,5 +161,8 @@ func loadAssignments(db *gorm.DB, companyID uuid.UUID) (assignmentIndex, error) 
 }
 
 func (index assignmentIndex) getAccountID(role Role, vatRate *decimal.Decimal) uuid.UUID {
+	if role == RoleNonDeductibleVat {
+		role = RoleExpense
+	}
 	return cmp.Or(index[assignmentKey{role, formatRate(vatRate)}], index[assignmentKey{role: role}])
 }

@@ -57,7 +57,7 @@ var chartAccounts = []chartAccount{
 	{"4500", "8730", "4730", scopeRequired, TypeRevenue, RoleCashDiscount, "", "Cash discounts granted", "Gewährte Skonti"},
 	{"4510", "8736", "4736", scopeGerman, TypeRevenue, RoleCashDiscount, "19", "Cash discounts granted 19%", "Gewährte Skonti 19 % USt"},
 	{"4520", "8731", "4731", scopeGerman, TypeRevenue, RoleCashDiscount, "7", "Cash discounts granted 7%", "Gewährte Skonti 7 % USt"},
-	{"4530", "8741", "4741", scopeGerman, TypeRevenue, "", "", "Cash discounts granted, reverse charge", "Gewährte Skonti nach § 13b UStG"},
+	{"4530", "8741", "4741", scopeRequired, TypeRevenue, RoleReverseChargeCashDiscount, "", "Cash discounts granted, reverse charge", "Gewährte Skonti nach § 13b UStG"},
 	{"4800", "2700", "4830", scopeRequired, TypeRevenue, RoleFeeIncome, "", "Reminder fees and other income", "Sonstige Erträge"},
 	{"4900", "2650", "7100", scopeStandard, TypeRevenue, "", "", "Interest income", "Zinserträge"},
 
@@ -68,7 +68,7 @@ var chartAccounts = []chartAccount{
 	{"6000", "4110", "6010", scopeStandard, TypeExpense, "", "", "Wages", "Löhne"},
 	{"6100", "4210", "6310", scopeStandard, TypeExpense, "", "", "Rent", "Miete"},
 	{"6200", "4360", "6400", scopeStandard, TypeExpense, "", "", "Insurance", "Versicherungen"},
-	{"6300", "4500", "6500", scopeStandard, TypeExpense, "", "", "Vehicles", "Fahrzeugkosten"},
+	{"6300", "4530", "6530", scopeStandard, TypeExpense, "", "", "Vehicles", "Laufende Fahrzeug-Betriebskosten"},
 	{"6400", "4985", "6845", scopeStandard, TypeExpense, "", "", "Tools and small equipment", "Werkzeuge und Kleingeräte"},
 	{"6500", "4600", "6600", scopeStandard, TypeExpense, "", "", "Advertising", "Werbekosten"},
 	{"6600", "4920", "6805", scopeStandard, TypeExpense, "", "", "Phone", "Telefon"},
@@ -77,5 +77,7 @@ var chartAccounts = []chartAccount{
 	{"6710", "4970", "6855", scopeStandard, TypeExpense, "", "", "Bank charges", "Nebenkosten des Geldverkehrs"},
 	{"6750", "4830", "6220", scopeStandard, TypeExpense, "", "", "Depreciation", "Abschreibungen auf Sachanlagen"},
 	{"6800", "2400", "6930", scopeRequired, TypeExpense, RoleBadDebt, "", "Bad debts", "Forderungsverluste"},
+	{"6810", "2406", "6936", scopeGerman, TypeExpense, RoleBadDebt, "19", "Bad debts 19%", "Forderungsverluste 19 % USt"},
+	{"6820", "2401", "6931", scopeGerman, TypeExpense, RoleBadDebt, "7", "Bad debts 7%", "Forderungsverluste 7 % USt"},
 	{"6900", "4900", "6300", scopeRequired, TypeExpense, RoleExpense, "", "Other expenses", "Sonstige betriebliche Aufwendungen"},
 }

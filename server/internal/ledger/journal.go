@@ -20,6 +20,7 @@ type JournalEntry struct {
 	Description   string     `gorm:"not null"`
 	DocumentID    *uuid.UUID `gorm:"type:uuid"`
 	PaymentID     *uuid.UUID `gorm:"type:uuid"`
+	WriteOffID    *uuid.UUID `gorm:"type:uuid"`
 	BillID        *uuid.UUID `gorm:"type:uuid"`
 	BillPaymentID *uuid.UUID `gorm:"type:uuid"`
 	ManualEntryID *uuid.UUID `gorm:"type:uuid"`

@@ -80,3 +80,12 @@ func TestSecondOpeningBalanceEntryIsRejected(t *testing.T) {
 
 	workspace.PutManualEntry(lines, fields{"isOpeningBalance": true}).RequireProblem(http.StatusConflict, "opening_balances_exist")
 }
+
+func TestCorrectedDescriptionReachesTheJournal(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	entry := workspace.CreateManualEntry(workspace.BuildManualLines("1000", "1010", "50"), nil)
+
+	workspace.Update("/manual-entries/"+entry.ID.String(), fields{"description": "Cash withdrawal"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, "Cash withdrawal", workspace.QueryJournal("")[0].Description)
+}

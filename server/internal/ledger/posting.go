@@ -22,6 +22,7 @@ type Posting struct {
 	Description   string
 	DocumentID    *uuid.UUID
 	PaymentID     *uuid.UUID
+	WriteOffID    *uuid.UUID
 	BillID        *uuid.UUID
 	BillPaymentID *uuid.UUID
 	ManualEntryID *uuid.UUID
@@ -114,6 +115,7 @@ func buildEntry(tx *changefeed.Tx, posting Posting, assignments assignmentIndex)
 		Description:   posting.Description,
 		DocumentID:    posting.DocumentID,
 		PaymentID:     posting.PaymentID,
+		WriteOffID:    posting.WriteOffID,
 		BillID:        posting.BillID,
 		BillPaymentID: posting.BillPaymentID,
 		ManualEntryID: posting.ManualEntryID,

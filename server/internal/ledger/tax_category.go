@@ -31,7 +31,7 @@ func (r Role) IsInputVat() bool { return r == RoleInputVat || r == RoleReverseCh
 func (r Role) IsOutputVat() bool { return r == RoleOutputVat || r == RoleReverseChargeOutputVat }
 
 func getTaxCategory(line PostingLine, taxTreatment string) TaxCategory {
-	isPurchase := line.Role == RoleExpense || line.Role.IsInputVat() || line.Role == RoleReverseChargeOutputVat
+	isPurchase := line.Role == RoleExpense || line.Role == RoleNonDeductibleVat || line.Role.IsInputVat() || line.Role == RoleReverseChargeOutputVat
 	switch {
 	case line.VatRate == nil:
 		return ""

@@ -44,6 +44,8 @@ func (r *TaxRow) addBalance(role ledger.Role, balance decimal.Decimal) {
 		r.OutputVat = r.OutputVat.Sub(balance)
 	case role.IsInputVat():
 		r.InputVat = r.InputVat.Add(balance)
+	case role == ledger.RoleNonDeductibleVat:
+		// It is a cost, and neither input VAT nor part of the base.
 	case r.Category.IsPurchase():
 		r.Net = r.Net.Add(balance)
 	default:

@@ -14,23 +14,24 @@ func decodePayment(input *api.PaymentInput) *Payment {
 		DocumentID: input.DocumentID,
 		Date:       input.Date,
 		Amount:     input.Amount,
-		Method:     Method(input.Method),
+		Method:     input.Method,
 		Note:       input.Note,
 	}
 }
 
 func encodePayment(payment *Payment) api.Payment {
 	return api.Payment{
-		ID:         payment.ID,
-		Version:    payment.Version,
-		CreatedAt:  payment.CreatedAt,
-		UpdatedAt:  payment.UpdatedAt,
-		DocumentID: payment.DocumentID,
-		Date:       payment.Date,
-		Amount:     payment.Amount,
-		Note:       payment.Note,
-		Method:     api.PaymentMethod(payment.Method),
-		ReversedAt: payment.ReversedAt,
+		ID:              payment.ID,
+		Version:         payment.Version,
+		CreatedAt:       payment.CreatedAt,
+		UpdatedAt:       payment.UpdatedAt,
+		DocumentID:      payment.DocumentID,
+		Date:            payment.Date,
+		Amount:          payment.Amount,
+		Note:            payment.Note,
+		Method:          payment.Method,
+		RecoveredAmount: payment.sumRecoveries(),
+		ReversedAt:      payment.ReversedAt,
 	}
 }
 

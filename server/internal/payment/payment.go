@@ -12,14 +12,7 @@ import (
 	"corbel/server/internal/totals"
 )
 
-// Method is the way in which money was transferred.
-type Method string
-
-// The methods that select an account. Every other method posts like MethodBank.
-const (
-	MethodBank Method = "bank"
-	MethodCash Method = "cash"
-)
+const defaultMethod = "bank"
 
 // Payment is money received for a document. A refund has a negative amount.
 type Payment struct {
@@ -27,8 +20,10 @@ type Payment struct {
 	DocumentID uuid.UUID       `gorm:"type:uuid;not null"`
 	Date       civil.Date      `gorm:"not null"`
 	Amount     decimal.Decimal `gorm:"type:numeric;not null"`
-	Method     Method          `gorm:"not null"`
+	Method     string          `gorm:"not null"`
 	Note       string          `gorm:"not null"`
+	// Recoveries holds the bad debts that the payment replaced.
+	Recoveries []Recovery `gorm:"type:jsonb;serializer:json"`
 	ReversedAt *time.Time
 }
 

@@ -139,3 +139,12 @@ func TestCreditNoteRejectsIncomingPayment(t *testing.T) {
 
 	workspace.PostPayment(workspace.CreateFinalDocument(fields{"type": "creditNote"}), nil).RequireFieldError("amount")
 }
+
+func TestPaymentWithCustomMethodPostsToBank(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	invoice := workspace.CreateFinalDocument(nil)
+
+	workspace.CreatePayment(invoice, fields{"method": "cheque"})
+
+	assert.Equal(t, []string{"1010 debit 1190.00", "1100 credit 1190.00"}, workspace.FormatLatestEntry(invoice))
+}

@@ -1,7 +1,6 @@
 package payment
 
 import (
-	"corbel/server/internal/civil"
 	"corbel/server/internal/company"
 	"corbel/server/internal/document"
 	"corbel/server/internal/ledger"
@@ -20,17 +19,13 @@ var writeOffKinds = map[WriteOffKind]struct {
 // buildPaymentPosting dates the entry on the first open day, because a payment may arrive from an offline
 // client after its date was locked.
 func buildPaymentPosting(payment *Payment, openItem *document.Document, owner *company.Company) ledger.Posting {
-	moneyRole := ledger.RoleBank
-	if payment.Method == MethodCash {
-		moneyRole = ledger.RoleCash
-	}
 	return ledger.Posting{
 		Date:        ledger.GetFirstOpenDate(owner, payment.Date),
 		Description: getJournalLabel(payment, locale.New(owner.Locale, owner.Currency)) + " " + openItem.FormatReference(),
 		DocumentID:  &openItem.ID,
 		PaymentID:   &payment.ID,
 		Lines: []ledger.PostingLine{
-			{Role: moneyRole, Amount: payment.Amount},
+			{Role: ledger.GetMoneyRole(payment.Method), Amount: payment.Amount},
 			{Role: ledger.RoleReceivables, Amount: payment.Amount.Neg(), OpenItemID: &openItem.ID},
 		},
 	}
@@ -47,6 +42,9 @@ func getJournalLabel(payment *Payment, language locale.Locale) string {
 // the role of the kind and output VAT for each rate.
 func buildWriteOffPosting(writeOff *WriteOff, invoice *document.Document, owner *company.Company) ledger.Posting {
 	kind := writeOffKinds[writeOff.Kind]
+	if writeOff.Kind == KindCashDiscount && invoice.TaxTreatment == document.TaxReverseCharge {
+		kind.role = ledger.RoleReverseChargeCashDiscount
+	}
 	var lines []ledger.PostingLine
 	if writeOff.Kind == KindFeeWaiver {
 		lines = append(lines, ledger.PostingLine{Role: kind.role, Amount: writeOff.Amount})
@@ -62,17 +60,8 @@ func buildWriteOffPosting(writeOff *WriteOff, invoice *document.Document, owner 
 		Date:         ledger.GetFirstOpenDate(owner, writeOff.Date),
 		Description:  label + " " + invoice.FormatReference(),
 		DocumentID:   &invoice.ID,
+		WriteOffID:   &writeOff.ID,
 		TaxTreatment: string(invoice.TaxTreatment),
 		Lines:        append(lines, ledger.PostingLine{Role: ledger.RoleReceivables, Amount: writeOff.Amount.Neg(), OpenItemID: &invoice.ID}),
 	}
-}
-
-func buildWriteOffReversal(writeOff *WriteOff, invoice *document.Document, owner *company.Company, date civil.Date) ledger.Posting {
-	posting := buildWriteOffPosting(writeOff, invoice, owner)
-	posting.Date = ledger.GetFirstOpenDate(owner, date)
-	posting.Description = locale.New(owner.Locale, owner.Currency).Translate("Reversal: ", "Storno: ") + posting.Description
-	for index := range posting.Lines {
-		posting.Lines[index].Amount = posting.Lines[index].Amount.Neg()
-	}
-	return posting
 }

@@ -15,6 +15,10 @@ func reversePayment(workspace *testrecords.Workspace, payment api.Payment) *test
 	return workspace.Post("/payments/"+payment.ID.String()+"/reverse", nil)
 }
 
+func reverseWriteOff(workspace *testrecords.Workspace, writeOff api.WriteOff) {
+	workspace.Post("/write-offs/"+writeOff.ID.String()+"/reverse", nil).RequireStatus(http.StatusOK)
+}
+
 func TestReversePaymentAlsoReversesItsWriteOff(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 	invoice := workspace.CreateFinalDocument(nil)
@@ -60,8 +64,52 @@ func TestReverseWriteOffRestoresBalanceAndVat(t *testing.T) {
 	invoice := workspace.CreateFinalDocument(nil)
 	writeOff := workspace.CreateWriteOff(invoice, nil)
 
-	workspace.Post("/write-offs/"+writeOff.ID.String()+"/reverse", nil).RequireStatus(http.StatusOK)
+	reverseWriteOff(workspace, writeOff)
 
 	assert.Equal(t, "final, balance 1190", workspace.FormatState(invoice))
 	assert.Equal(t, []string{"6800 credit 1000.00", "2200 credit 190.00", "1100 debit 1190.00"}, workspace.FormatLatestEntry(invoice))
+}
+
+func TestWriteOffReversalMarksItsEntry(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	invoice := workspace.CreateFinalDocument(nil)
+
+	reverseWriteOff(workspace, workspace.CreateWriteOff(invoice, nil))
+
+	assert.True(t, workspace.ListJournalEntries(invoice)[1].IsReversed)
+}
+
+func TestWriteOffReversalUsesTheOriginalAccounts(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	writeOff := workspace.CreateWriteOff(workspace.CreateFinalDocument(nil), nil)
+	workspace.UpdateCompany(fields{"chartTemplate": "skr03"})
+
+	reverseWriteOff(workspace, writeOff)
+
+	assert.Equal(t, map[string]string{"1400": "1190", "8200": "-1000", "1770": "-190"}, workspace.GetAccountBalances())
+}
+
+func TestReversePaymentRestoresRecoveredBadDebt(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	invoice := workspace.CreateFinalDocument(nil)
+	workspace.CreateWriteOff(invoice, nil)
+	expected := workspace.GetAccountBalances()
+	payment := workspace.CreatePayment(invoice, fields{"amount": "119"})
+
+	reversePayment(workspace, payment).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, expected, workspace.GetAccountBalances())
+}
+
+func TestBadDebtOfReversedPaymentIsNotRestored(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	invoice := workspace.CreateFinalDocument(nil)
+	shortPayment := workspace.CreatePayment(invoice, fields{"amount": "1000"})
+	workspace.CreateWriteOff(invoice, fields{"paymentId": shortPayment.ID})
+	latePayment := workspace.CreatePayment(invoice, fields{"amount": "190"})
+	reversePayment(workspace, shortPayment).RequireStatus(http.StatusOK)
+
+	reversePayment(workspace, latePayment).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, "final, balance 1190", workspace.FormatState(invoice))
 }

@@ -73,18 +73,18 @@ func (s *Service) recordPayment(tx *changefeed.Tx, payment *Payment) error {
 		return err
 	}
 	payment.Date = cmp.Or(payment.Date, owner.GetToday(tx.Now))
-	payment.Method = cmp.Or(payment.Method, MethodBank)
+	payment.Method = cmp.Or(payment.Method, defaultMethod)
 
 	if err := s.documents.ApplySettlement(tx, openItem, balance.Settlement{PaidTotal: payment.Amount}); err != nil {
+		return err
+	}
+	if payment.Recoveries, err = s.writeOffs.recoverBadDebts(tx, openItem, payment); err != nil {
 		return err
 	}
 	if err := s.Insert(tx, payment); err != nil {
 		return err
 	}
-	if err := s.journal.Post(tx, owner, buildPaymentPosting(payment, openItem, owner)); err != nil {
-		return err
-	}
-	return s.writeOffs.recoverBadDebts(tx, openItem, payment)
+	return s.journal.Post(tx, owner, buildPaymentPosting(payment, openItem, owner))
 }
 
 // checkDirection keeps the paid total of an invoice at or above zero, and that of a credit note at or below it.
@@ -100,7 +100,8 @@ func checkDirection(openItem *document.Document, amount decimal.Decimal) error {
 	}
 }
 
-// Reverse undoes a payment and its write-offs. It returns a reversed payment unchanged.
+// Reverse undoes a payment and its write-offs, and restores the bad debts that it recovered. It
+// returns a reversed payment unchanged.
 func (s *Service) Reverse(ctx context.Context, companyID, id uuid.UUID) (*Payment, error) {
 	return s.Write(ctx, companyID, func(tx *changefeed.Tx) (*Payment, error) {
 		payment, err := s.Find(tx, id)
@@ -130,6 +131,9 @@ func (s *Service) reversePayment(tx *changefeed.Tx, payment *Payment) error {
 		return err
 	}
 	if err := s.journal.ReversePayment(tx, owner, payment.ID); err != nil {
+		return err
+	}
+	if err := s.writeOffs.restoreBadDebts(tx, openItem, payment.Recoveries); err != nil {
 		return err
 	}
 	payment.ReversedAt = &tx.Now

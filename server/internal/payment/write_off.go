@@ -64,18 +64,27 @@ func (w *WriteOffs) recordWriteOff(tx *changefeed.Tx, writeOff *WriteOff, amount
 	if writeOff.Amount, err = resolveAmount(invoice, writeOff.Kind, amount); err != nil {
 		return err
 	}
-	if err := checkPayment(tx, writeOff); err != nil {
+	isValid, err := hasValidPayment(tx, writeOff)
+	if err != nil {
 		return err
+	}
+	if !isValid {
+		return apperror.NewInvalidField("paymentId", "That payment was reversed, or isn't a payment of this invoice.")
 	}
 	return w.postWriteOff(tx, invoice, writeOff)
 }
 
-func resolveAmount(invoice *document.Document, kind WriteOffKind, amount *decimal.Decimal) (decimal.Decimal, error) {
-	// A payment covers the invoice first, so the fees are the last part of the balance to be settled.
-	openAmount := invoice.Balance.Sub(invoice.FeeTotal)
+// getOpenAmount returns the most that kind can settle. A payment covers the invoice first, so the
+// fees are the last part of the balance.
+func getOpenAmount(invoice *document.Document, kind WriteOffKind) decimal.Decimal {
 	if kind == KindFeeWaiver {
-		openAmount = decimal.Min(invoice.Balance, invoice.FeeTotal)
+		return decimal.Min(invoice.Balance, invoice.FeeTotal)
 	}
+	return invoice.Balance.Sub(invoice.FeeTotal)
+}
+
+func resolveAmount(invoice *document.Document, kind WriteOffKind, amount *decimal.Decimal) (decimal.Decimal, error) {
+	openAmount := getOpenAmount(invoice, kind)
 	switch {
 	case !invoice.Type.IsInvoice() || !invoice.IsFinal():
 		return decimal.Zero, apperror.NewInvalidField("documentId", "Only a finalized invoice can be written off.")
@@ -92,19 +101,17 @@ func resolveAmount(invoice *document.Document, kind WriteOffKind, amount *decima
 	}
 }
 
-func checkPayment(tx *changefeed.Tx, writeOff *WriteOff) error {
+// hasValidPayment reports whether writeOff names no payment, or one of its invoice that is not reversed.
+func hasValidPayment(tx *changefeed.Tx, writeOff *WriteOff) (bool, error) {
 	if writeOff.PaymentID == nil {
-		return nil
+		return true, nil
 	}
 	isActive, err := database.HasRows(tx.DB.Model(&Payment{}).Where(
 		"company_id = ? AND id = ? AND document_id = ? AND reversed_at IS NULL", tx.CompanyID, *writeOff.PaymentID, writeOff.DocumentID))
 	if err != nil {
-		return fmt.Errorf("find payment %s: %w", *writeOff.PaymentID, err)
+		return false, fmt.Errorf("find payment %s: %w", *writeOff.PaymentID, err)
 	}
-	if !isActive {
-		return apperror.NewInvalidField("paymentId", "That payment was reversed, or isn't a payment of this invoice.")
-	}
-	return nil
+	return isActive, nil
 }
 
 func (w *WriteOffs) postWriteOff(tx *changefeed.Tx, invoice *document.Document, writeOff *WriteOff) error {

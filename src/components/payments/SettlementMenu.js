@@ -35,6 +35,10 @@ export const SettlementMenu = ({ settlement, actions = [], onClose }) => {
   const writeOffText = writtenOff.gt(0)
     ? ` The ${format.formatMoney(writtenOff)} written off with it is reversed too.`
     : '';
+  const recoveryText =
+    Number(settlement.recoveredAmount) > 0
+      ? ` The ${format.formatMoney(settlement.recoveredAmount)} that it recovered is a bad debt again.`
+      : '';
 
   const reverseAction = {
     icon: 'undo',
@@ -44,7 +48,7 @@ export const SettlementMenu = ({ settlement, actions = [], onClose }) => {
     onPress: () =>
       confirmCommand({
         title: `Reverse this ${noun}?`,
-        message: `The ${amount} no longer counts, and stays in the history as reversed.${writeOffText}`,
+        message: `The ${amount} no longer counts, and stays in the history as reversed.${writeOffText}${recoveryText}`,
         confirmLabel: 'Reverse',
         destructive: true,
         thunk: reverse(settlement),

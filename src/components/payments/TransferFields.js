@@ -30,7 +30,12 @@ export const TransferFields = ({ dateLabel, maxAmount, children }) => (
         positive
         max={maxAmount}
       />
-      <FormDateField name="date" label={dateLabel} required="Enter a date." />
+      <FormDateField
+        name="date"
+        label={dateLabel}
+        maxDate={getToday()}
+        required="Enter a date."
+      />
     </Row>
     {children}
     <FormField

@@ -1,6 +1,6 @@
 import {
+  getPaymentMethodLabel,
   getSettlementKind,
-  PAYMENT_METHOD_LABELS,
   WRITE_OFF_LABELS,
 } from '../../features/payments/paymentRules';
 import { joinDetails } from '../../utils/text';
@@ -33,7 +33,7 @@ export const getSettlementRowProps = (
   ...(settlement.reversedAt && REVERSED_PROPS),
   subtitle: joinDetails([
     formatShortDate(settlement.date),
-    PAYMENT_METHOD_LABELS[settlement.method]?.toLowerCase(),
+    getPaymentMethodLabel(settlement.method)?.toLowerCase(),
     settlement.note,
   ]),
   amount: formatMoney(settlement.amount),

@@ -71,6 +71,11 @@ export const POSTING_ROLE_GROUPS = [
         hasRates: true,
       },
       {
+        role: 'reverseChargeCashDiscount',
+        label: 'Cash discounts, reverse charge',
+        accountType: 'revenue',
+      },
+      {
         role: 'badDebt',
         label: 'Bad debts',
         accountType: 'expense',

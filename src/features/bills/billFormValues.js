@@ -16,8 +16,11 @@ export const NOT_PAID = 'notPaid';
 export const isVatDeductible = (company, isOpeningBalance) =>
   company.taxTreatment !== 'exempt' && !isOpeningBalance;
 
+export const getDefaultVatRate = (company, hasVat) =>
+  (hasVat && company.defaultVat[0]) || '0';
+
 const getOrderValues = (order, defaultLine, hasVat) => {
-  const isReverseCharge = hasVat && order.taxTreatment === 'reverseCharge';
+  const isReverseCharge = order.taxTreatment === 'reverseCharge';
   const lines = order.vatBreakdown
     .filter(({ net }) => Number(net) !== 0)
     .map(amounts => {
@@ -48,8 +51,10 @@ export const buildNewBillValues = ({
   siteId = null,
   isOpeningBalance = false,
 }) => {
-  const hasVat = isVatDeductible(company, isOpeningBalance);
-  const vatRate = (hasVat && company.defaultVat[0]) || '0';
+  const hasVat =
+    isVatDeductible(company, isOpeningBalance) ||
+    purchaseOrder?.taxTreatment === 'reverseCharge';
+  const vatRate = getDefaultVatRate(company, hasVat);
   const defaultLine = { accountId, amount: '', vatRate, statedVat: '' };
   return {
     date,

@@ -16,11 +16,15 @@ export const saveBill = (id, changes) => (dispatch, getState) => {
   );
 };
 
-export const addBillPayment = (bill, { date, amount, method, note }) =>
+export const addBillPayments = (bill, payments) =>
   saveBill(bill.id, {
     payments: [
       ...bill.payments,
-      { id: createId(), date, amount: toDecimalString(amount), method, note },
+      ...payments.map(payment => ({
+        ...payment,
+        id: createId(),
+        amount: toDecimalString(payment.amount),
+      })),
     ],
   });
 

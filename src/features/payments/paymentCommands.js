@@ -34,13 +34,14 @@ export const paymentCommands = {
       url: '/payments',
       data: payment,
     }),
-    getEffects: ({
-      recordId,
-      payload: { recoveredAmount = '0', ...payment },
-    }) => [
+    getEffects: ({ recordId, payload: payment }) => [
       { entityType: 'payment', id: payment.id, create: payment },
       buildTotalEffect(recordId, 'paidTotal', payment.amount),
-      buildWriteOffEffect(recordId, 'badDebt', negate(recoveredAmount)),
+      buildWriteOffEffect(
+        recordId,
+        'badDebt',
+        negate(payment.recoveredAmount ?? '0'),
+      ),
     ],
   },
   reversePayment: {
@@ -52,10 +53,11 @@ export const paymentCommands = {
     }),
     getEffects: ({
       recordId,
-      payload: { id, amount, writeOffs, reversedAt },
+      payload: { id, amount, recoveredAmount, writeOffs, reversedAt },
     }) => [
       { entityType: 'payment', id, update: () => ({ reversedAt }) },
       buildTotalEffect(recordId, 'paidTotal', negate(amount)),
+      buildWriteOffEffect(recordId, 'badDebt', recoveredAmount),
       ...writeOffs.flatMap(writeOff =>
         buildWriteOffReversalEffects(recordId, writeOff, reversedAt),
       ),

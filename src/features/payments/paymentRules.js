@@ -17,6 +17,12 @@ export const PAYMENT_METHOD_LABELS = {
   other: 'Other',
 };
 
+/** Another system may send a method that the app doesn't offer. */
+export const getPaymentMethodLabel = method =>
+  Object.hasOwn(PAYMENT_METHOD_LABELS, method)
+    ? PAYMENT_METHOD_LABELS[method]
+    : method;
+
 export const WRITE_OFF_LABELS = {
   cashDiscount: 'Cash discount',
   badDebt: 'Bad debt',

@@ -83,7 +83,7 @@ export const recordPayment =
 
 /** Reverses a payment or a refund, together with its write-offs. */
 export const reversePayment =
-  ({ id, documentId, amount }) =>
+  ({ id, documentId, amount, recoveredAmount = '0' }) =>
   async dispatch => {
     const writeOffs = (await dispatch(loadWriteOffs(documentId)))
       .filter(writeOff => writeOff.paymentId === id && isActive(writeOff))
@@ -95,6 +95,7 @@ export const reversePayment =
         payload: {
           id,
           amount,
+          recoveredAmount,
           writeOffs,
           reversedAt: new Date().toISOString(),
         },

@@ -19,6 +19,7 @@ import { NAME_MAX_LENGTH } from '../../../constants/limits';
 import { useFormat } from '../../../context/FormatContext';
 import { useFirstOpenDate } from '../../../features/accounting/accountingHooks';
 import {
+  getDefaultVatRate,
   isVatDeductible,
   NOT_PAID,
 } from '../../../features/bills/billFormValues';
@@ -76,9 +77,21 @@ export const BillFields = ({ bill }) => {
   const { getValues, setValue } = useFormContext();
   const { field: paymentMethod } = useController({ name: 'paymentMethod' });
   const isOpeningBalance = getValues('isOpeningBalance');
+  const [isReverseCharge, lines] = useWatch({
+    name: ['isReverseCharge', 'lines'],
+  });
+  const isDeductible = isVatDeductible(company, isOpeningBalance);
   const hasVat =
-    isVatDeductible(company, isOpeningBalance) ||
-    Boolean(bill?.lines.some(line => Number(line.vatRate) > 0));
+    isDeductible ||
+    isReverseCharge ||
+    lines.some(line => Number(line.vatRate) > 0);
+
+  // Without the right to deduct VAT, only a reverse-charge bill has a rate.
+  const resetVatRates = hasRate =>
+    lines.forEach((_line, index) => {
+      setValue(`lines.${index}.vatRate`, getDefaultVatRate(company, hasRate));
+      setValue(`lines.${index}.statedVat`, '');
+    });
 
   const suggestAccount = contactId => {
     if (!getValues('lines.0.accountId') && !isOpeningBalance) {
@@ -135,7 +148,9 @@ export const BillFields = ({ bill }) => {
       <CollapsibleSection
         title="Special cases"
         summary={
-          hasVat ? 'Supplier’s credit, reverse charge' : 'Supplier’s credit'
+          isOpeningBalance
+            ? 'Supplier’s credit'
+            : 'Supplier’s credit, reverse charge'
         }
         initiallyExpanded={
           getValues('isReverseCharge') || getValues('isCredit')
@@ -146,11 +161,16 @@ export const BillFields = ({ bill }) => {
           label="Supplier’s credit"
           hint="For returned goods or a rebate. It lowers your costs."
         />
-        {hasVat && (
+        {!isOpeningBalance && (
           <FormSwitchField
             name="isReverseCharge"
             label="Reverse charge"
-            hint="A subcontractor charged no VAT. You owe it and deduct it in the same return."
+            hint={
+              isDeductible
+                ? 'A subcontractor charged no VAT. You owe it and deduct it in the same return.'
+                : 'A subcontractor charged no VAT. You owe it to the tax office, and it adds to your costs.'
+            }
+            onChange={isDeductible ? undefined : resetVatRates}
           />
         )}
       </CollapsibleSection>

@@ -1,14 +1,14 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { Notice } from '../../../components/common';
-import { FormSheet } from '../../../components/forms';
+import { FormSheet, FormSwitchField } from '../../../components/forms';
 import {
   buildTransferValues,
   TransferFields,
 } from '../../../components/payments/TransferFields';
 import { useFormat } from '../../../context/FormatContext';
 import { useToast } from '../../../context/ToastContext';
-import { addBillPayment } from '../../../features/bills/billsThunks';
+import { addBillPayments } from '../../../features/bills/billsThunks';
 import {
   toDecimal,
   toDecimalOrZero,
@@ -23,19 +23,30 @@ export const BillPaymentSheet = ({ bill, onClose }) => {
   const balance = toDecimal(bill.balance);
   const isRefund = balance.lt(0);
   const form = useForm({
-    defaultValues: buildTransferValues(toDecimalString(balance.abs())),
+    defaultValues: {
+      ...buildTransferValues(toDecimalString(balance.abs())),
+      isCashDiscount: false,
+    },
   });
-  const amount = toDecimalOrZero(
-    useWatch({ control: form.control, name: 'amount' }),
-  );
+  const [amountText, isDiscountChosen] = useWatch({
+    control: form.control,
+    name: ['amount', 'isCashDiscount'],
+  });
+  const amount = toDecimalOrZero(amountText);
   const remainder = balance.abs().minus(amount);
+  const isShortPayment = !isRefund && remainder.gt(0);
+  const hasCashDiscount = isShortPayment && isDiscountChosen;
 
-  const savePayment = async values => {
+  const savePayment = async ({ date, method, note }) => {
+    const payment = {
+      date,
+      method,
+      note,
+      amount: isRefund ? amount.neg() : amount,
+    };
+    const discount = { date, method, amount: remainder, isCashDiscount: true };
     await dispatch(
-      addBillPayment(bill, {
-        ...values,
-        amount: isRefund ? amount.neg() : amount,
-      }),
+      addBillPayments(bill, hasCashDiscount ? [payment, discount] : [payment]),
     );
     showToast(isRefund ? 'Refund recorded' : 'Payment recorded');
     onClose();
@@ -50,7 +61,13 @@ export const BillPaymentSheet = ({ bill, onClose }) => {
       onClose={onClose}
     >
       <TransferFields dateLabel="Paid on">
-        {remainder.gt(0) && (
+        {isShortPayment && (
+          <FormSwitchField
+            name="isCashDiscount"
+            label={`The other ${formatMoney(remainder)} is cash discount`}
+          />
+        )}
+        {remainder.gt(0) && !hasCashDiscount && (
           <Notice message={`${formatMoney(remainder)} will still be open.`} />
         )}
         {remainder.lt(0) && (

@@ -5,7 +5,10 @@ import { useDialog } from '../../../context/DialogContext';
 import { useFormat } from '../../../context/FormatContext';
 import { useToast } from '../../../context/ToastContext';
 import { reverseBillPayment } from '../../../features/bills/billsThunks';
-import { PAYMENT_METHOD_LABELS } from '../../../features/payments/paymentRules';
+import {
+  getPaymentMethodLabel,
+  WRITE_OFF_LABELS,
+} from '../../../features/payments/paymentRules';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { joinDetails } from '../../../utils/text';
 
@@ -40,7 +43,11 @@ export const BillPayments = ({ bill }) => {
             key={payment.id}
             icon="payments"
             tone="success"
-            title={PAYMENT_METHOD_LABELS[payment.method]}
+            title={
+              payment.isCashDiscount
+                ? WRITE_OFF_LABELS.cashDiscount
+                : getPaymentMethodLabel(payment.method)
+            }
             subtitle={joinDetails([formatDate(payment.date), payment.note])}
             amount={formatMoney(payment.amount)}
             trailing={
