@@ -1,11 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { documentRoutes } from '../../navigation/routes/documentRoutes';
 import { sampleRoutes } from '../../navigation/routes/sampleRoutes';
 import { DocumentsScreen } from '../../screens/Documents/DocumentsScreen';
 import { CUSTOMER } from './documentFixtures';
 import { renderWithApp } from './renderWithApp';
+
+export * from './interactions';
 
 const Stack = createStackNavigator();
 const SCREENS = {
@@ -39,14 +40,3 @@ export const renderDocument = (document, records) =>
     { name: 'Document', params: { documentId: document.id } },
     { document: [document], ...records },
   );
-
-export const pressButton = async name => {
-  const button = await screen.findByRole('button', { name });
-  // The handler's promise is not awaited, because it may be waiting for a dialog.
-  await act(async () => {
-    fireEvent.press(button);
-  });
-};
-
-export const fillField = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

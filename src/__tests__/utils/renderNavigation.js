@@ -1,23 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RootNavigator } from '../../navigation/RootNavigator';
+import { pressByRole } from './interactions';
 import { renderWithApp } from './renderWithApp';
 
-/** Presses the control and completes the storage writes that it starts. */
-export const pressByRole = async (role, name) => {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(control);
-  });
-};
-
-export const pressButton = name => pressByRole('button', name);
-
-export const fillField = async (label, text) => {
-  const field = await screen.findByLabelText(label);
-  await act(async () => {
-    fireEvent.changeText(field, text);
-  });
-};
+export * from './interactions';
 
 /** Renders every screen in the real navigators and opens `tab`. Other options are those of `renderWithApp`. */
 export const renderNavigation = async ({ tab, ...options } = {}) => {
