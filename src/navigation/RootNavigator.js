@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { CatalogPreloader } from '../components/catalog/CatalogPreloader';
+import { Preloader } from '../components/providers/Preloader';
 import { selectAuthStatus } from '../features/auth/authSelectors';
 import { useSignInLink } from '../features/auth/useSignInLink';
 import { LaunchScreen } from '../screens/Auth/LaunchScreen';
@@ -16,7 +16,7 @@ export const RootNavigator = ({ navigatorOptions }) => {
       return (
         <>
           <MainNavigator navigatorOptions={navigatorOptions} />
-          <CatalogPreloader />
+          <Preloader />
         </>
       );
     case 'signedOut':

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import {
   indexProducts,
@@ -8,9 +8,6 @@ import { selectProductsWithImages } from '../../features/catalog/catalogSelector
 import { useRecords } from '../../features/records/recordsHooks';
 import { useIsOnline } from '../../features/sync/syncHooks';
 
-// Lets Home read its own collections first.
-const START_DELAY_MS = 1500;
-
 /** Calls `task` with a signal, and returns the function that aborts it. */
 const startAbortableTask = task => {
   const controller = new AbortController();
@@ -18,7 +15,8 @@ const startAbortableTask = task => {
   return () => controller.abort();
 };
 
-const ActiveCatalogPreloader = () => {
+/** Keeps the catalog's search index and the showroom's images ready, whichever screen is open. */
+export const CatalogPreloader = () => {
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
   const products = useRecords('product');
@@ -44,16 +42,4 @@ const ActiveCatalogPreloader = () => {
   );
 
   return null;
-};
-
-/** Keeps the catalog's search index and the showroom's images ready, whichever screen is open. */
-export const CatalogPreloader = () => {
-  const [isStarted, setIsStarted] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsStarted(true), START_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return isStarted ? <ActiveCatalogPreloader /> : null;
 };

@@ -90,9 +90,13 @@ export const promoteVariant =
     await dispatch(saveTemplate(templateId, { isVariant: false }));
   };
 
-/** Copies header, footer and page size to all templates but that of `target`, and creates the missing defaults. */
+/**
+ * Copies header, footer and page size to all templates but that of `target`, and creates
+ * the missing defaults. `onProgress` receives the saved fraction, up to 1.
+ */
 export const applyLetterhead =
-  (target, design, typeDescriptions) => async (dispatch, getState) => {
+  ({ target, design, typeDescriptions, onProgress }) =>
+  async (dispatch, getState) => {
     const templates = selectRecords(getState(), 'template');
     const source = selectTargetTemplate(getState(), target);
     // New IDs cannot collide with those in the body of another template.
@@ -101,21 +105,23 @@ export const applyLetterhead =
       header: design.header.map(cloneBlock),
       footer: design.footer.map(cloneBlock),
     };
-    for (const { id } of templates.filter(template => template !== source)) {
-      await dispatch(saveTemplate(id, letterhead));
-    }
-    for (const { docType, blocks } of typeDescriptions) {
-      if (!findDefaultTemplate(templates, docType)) {
-        const name = getTargetLabel({ docType });
-        await dispatch(
-          saveTemplate(createId(), {
-            ...letterhead,
-            blocks,
-            docType,
-            name,
-            isVariant: false,
-          }),
-        );
-      }
+    const updates = templates
+      .filter(template => template !== source)
+      .map(({ id }) => saveTemplate(id, letterhead));
+    const creations = typeDescriptions
+      .filter(({ docType }) => !findDefaultTemplate(templates, docType))
+      .map(({ docType, blocks }) =>
+        saveTemplate(createId(), {
+          ...letterhead,
+          blocks,
+          docType,
+          name: getTargetLabel({ docType }),
+          isVariant: false,
+        }),
+      );
+    const saves = [...updates, ...creations];
+    for (const [index, save] of saves.entries()) {
+      await dispatch(save);
+      onProgress((index + 1) / saves.length);
     }
   };

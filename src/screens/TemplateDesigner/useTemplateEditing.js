@@ -53,6 +53,7 @@ export const useTemplateEditing = (target, typeDescriptions) => {
   const [savedDesign, setSavedDesign] = useState(() =>
     extractDesign(template ?? fallback),
   );
+  const [letterheadProgress, setLetterheadProgress] = useState(null);
   const editor = useDesignEditor(savedDesign);
   const isDirty = !isEqual(editor.design, savedDesign);
   useUnsavedChangesGuard(isDirty);
@@ -82,7 +83,14 @@ export const useTemplateEditing = (target, typeDescriptions) => {
       if (isDirty) {
         await storeDesign();
       }
-      await dispatch(applyLetterhead(target, editor.design, typeDescriptions));
+      await dispatch(
+        applyLetterhead({
+          target,
+          design: editor.design,
+          typeDescriptions,
+          onProgress: setLetterheadProgress,
+        }),
+      ).finally(() => setLetterheadProgress(null));
       showToast('Letterhead applied to all layouts');
     }
   });
@@ -95,5 +103,6 @@ export const useTemplateEditing = (target, typeDescriptions) => {
     saveTemplate,
     resetTemplate,
     shareLetterhead,
+    letterheadProgress,
   };
 };

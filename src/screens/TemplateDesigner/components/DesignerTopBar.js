@@ -1,4 +1,9 @@
-import { Button, IconButton, TopBar } from '../../../components/common';
+import {
+  Button,
+  IconButton,
+  ProgressBar,
+  TopBar,
+} from '../../../components/common';
 import { ActionMenu, PickerSheet } from '../../../components/modals';
 import {
   PAGE_SIZE_OPTIONS,
@@ -7,8 +12,9 @@ import {
 import { useDisclosure } from '../../../hooks/useDisclosure';
 
 export const DesignerTopBar = ({ title, subtitle, target, editing }) => {
-  const { editor } = editing;
+  const { editor, letterheadProgress } = editing;
   const { design } = editor;
+  const isApplyingLetterhead = letterheadProgress !== null;
   const menu = useDisclosure();
   const pageSizePicker = useDisclosure();
 
@@ -16,7 +22,7 @@ export const DesignerTopBar = ({ title, subtitle, target, editing }) => {
     <>
       <TopBar
         title={title}
-        subtitle={subtitle}
+        subtitle={isApplyingLetterhead ? 'Applying letterhead…' : subtitle}
         actions={
           <>
             <IconButton
@@ -39,7 +45,15 @@ export const DesignerTopBar = ({ title, subtitle, target, editing }) => {
             />
           </>
         }
-      />
+      >
+        {isApplyingLetterhead && (
+          <ProgressBar
+            onBrand
+            label="Applying the letterhead"
+            progress={letterheadProgress}
+          />
+        )}
+      </TopBar>
       <ActionMenu
         visible={menu.visible}
         title={title}
