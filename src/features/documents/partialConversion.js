@@ -5,6 +5,7 @@ import { isBillable } from '../positions/positionKinds';
 import { clonePositions } from '../positions/positionTree';
 import { buildLinkedDraft, scaleFixedPrice } from './conversion';
 import { calculateUncreditedTotal, getUncreditedBreakdown } from './deductions';
+import { addLaborShares } from './laborShare';
 import { calculateTotals } from './totals';
 
 /**
@@ -26,14 +27,17 @@ const buildRateLines = (breakdown, text) =>
       buildItem({ text, sort, vatRate, unitPrice: net }),
     );
 
-/** Splits `amount` over the VAT rates of `breakdown` as a fixed price would be split. */
-const buildAmountFields = (breakdown, { amount, priceMode, text }) => {
+/** Splits `amount` over the VAT rates of `source` as a fixed price would be split. */
+const buildAmountFields = (source, { amount, priceMode, text }, documents) => {
   const allocation = calculateTotals({
-    positions: buildRateLines(breakdown, text),
+    positions: buildRateLines(getUncreditedBreakdown(source, documents), text),
     priceMode,
     fixedPrice: amount,
   });
-  const positions = buildRateLines(allocation.vatBreakdown, text);
+  const positions = addLaborShares(
+    buildRateLines(allocation.vatBreakdown, text),
+    source,
+  );
   // Some gross amounts result from no net amount, and need a fixed price.
   const isExact =
     calculateTotals({ positions }).grossTotal === allocation.grossTotal;
@@ -77,15 +81,15 @@ const buildQuantityFields = (source, { quantities }) => {
 };
 
 const buildPortionFields = (source, portion, documents) => {
-  const breakdown = getUncreditedBreakdown(source, documents);
   switch (portion.mode) {
     case 'percentage':
       return buildAmountFields(
-        breakdown,
+        source,
         convertPercentToAmount(source, portion),
+        documents,
       );
     case 'amount':
-      return buildAmountFields(breakdown, portion);
+      return buildAmountFields(source, portion, documents);
     case 'quantities':
       return buildQuantityFields(source, portion);
     default:

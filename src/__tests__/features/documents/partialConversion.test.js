@@ -55,6 +55,25 @@ describe('buildPartialConversion', () => {
     expect(invoice.grossTotal).toBe('300.00');
   });
 
+  it('gives a percentage its proportion of the labor', () => {
+    const positions = [
+      buildLine({ unitPrice: '400', productKind: 'labor' }),
+      buildLine({ unitPrice: '600', unitLaborPrice: '200' }),
+    ];
+
+    const invoice = convertPortion(
+      buildOrder({ positions, fixedPrice: '900' }),
+      {
+        mode: 'percentage',
+        percent: '50',
+      },
+    );
+
+    expect(invoice.positions).toMatchObject([
+      { unitPrice: '450.00', unitLaborPrice: '270.00' },
+    ]);
+  });
+
   it('keeps a gross amount that no net amount results in', () => {
     const portion = { mode: 'amount', amount: '100.05', priceMode: 'gross' };
 
