@@ -1,18 +1,19 @@
 import { useDispatch } from 'react-redux';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
-import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
+import { useHasPurchaseLines } from '../../features/documents/documentsHooks';
 import {
   findSampleByName,
   saveSample,
 } from '../../features/samples/samplesThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
-/** Returns the "Save as sample" menu entry, or null for a purchase order or a document without lines. */
+/** Returns the "Save as sample" menu entry, or null for a document without sales lines. */
 export const useSaveAsSample = document => {
   const dispatch = useDispatch();
   const { confirm, prompt } = useDialog();
   const { showToast } = useToast();
+  const hasPurchaseLines = useHasPurchaseLines(document);
 
   const confirmReplacement = ({ name }) =>
     confirm({
@@ -41,10 +42,7 @@ export const useSaveAsSample = document => {
     }
   });
 
-  if (
-    document.itemCount === 0 ||
-    DOCUMENT_TYPES[document.type].priceSide === 'buy'
-  ) {
+  if (document.itemCount === 0 || hasPurchaseLines) {
     return null;
   }
   return {

@@ -63,3 +63,25 @@ export const deriveChanges = (document, facts) => {
     status: deriveStatus(updated),
   };
 };
+
+const clampToZero = amount => (amount.lt(0) ? new Big(0) : amount);
+
+/**
+ * Returns what a credit note over `amount` changes on `invoice`. It reverses
+ * write-offs first; the last credit cancels the invoice and waives its unpaid fees.
+ */
+export const deriveCreditChanges = (invoice, { amount, creditedAt }) => {
+  const creditedTotal = new Big(invoice.creditedTotal).plus(amount);
+  const writtenOffTotal = new Big(invoice.writtenOffTotal).minus(amount);
+  const paidFees = new Big(invoice.feeTotal).minus(
+    clampToZero(new Big(invoice.balance)),
+  );
+  return deriveChanges(invoice, {
+    creditedTotal: creditedTotal.toFixed(2),
+    writtenOffTotal: clampToZero(writtenOffTotal).toFixed(2),
+    ...(creditedTotal.gte(invoice.grossTotal) && {
+      cancelledAt: creditedAt,
+      feeTotal: clampToZero(paidFees).toFixed(2),
+    }),
+  });
+};

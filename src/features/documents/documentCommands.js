@@ -1,4 +1,4 @@
-import { deriveChanges } from './balance';
+import { deriveChanges, deriveCreditChanges } from './balance';
 import { matchesSignedContent } from './signedContent';
 
 const DECISION_LABELS = {
@@ -21,13 +21,19 @@ export const documentCommands = {
     describe: () => 'Finalize',
     buildRequest: ({ record, payload }) =>
       buildActionRequest(record, 'finalize', {
-        ...payload,
+        expectedGrossTotal: payload.expectedGrossTotal,
         version: record.version,
       }),
-    getEffects: ({ recordId }) =>
-      buildEffects(recordId, document => ({
+    getEffects: ({ recordId, payload: { credit } }) => [
+      ...buildEffects(recordId, document => ({
         isNumberPending: !document.finalizedAt,
       })),
+      ...(credit
+        ? buildEffects(credit.invoiceId, invoice =>
+            deriveCreditChanges(invoice, credit),
+          )
+        : []),
+    ],
     needsReview: ({ record }) => !record.finalizedAt,
   },
   decideOffer: {

@@ -1,11 +1,17 @@
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useRecords } from '../records/recordsHooks';
-import { selectJobDocuments } from './documentsSelectors';
+import {
+  selectHasPurchaseLines,
+  selectJobDocuments,
+} from './documentsSelectors';
 
 /** The documents linked to a document by conversions, itself included. */
 export const useJobDocuments = documentId =>
   useSelector(state => selectJobDocuments(state, documentId), shallowEqual);
+
+export const useHasPurchaseLines = document =>
+  useSelector(state => selectHasPurchaseLines(state, document));
 
 /** Newest first. */
 export const useSignatures = documentId => {

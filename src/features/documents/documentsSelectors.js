@@ -47,6 +47,15 @@ export const selectJobDocuments = createSelector(
     document ? listJobDocuments(document, documents) : [],
 );
 
+/** Whether `document` is the delivery note of a purchase order, which is addressed to the supplier. */
+export const selectIsSupplierDelivery = (state, { sourceDocId }) =>
+  selectStoredDocument(state, sourceDocId)?.type === 'purchaseOrder';
+
+/** Whether the lines of `document` hold purchase prices and units, which no customer may see. */
+export const selectHasPurchaseLines = (state, document) =>
+  document.type === 'purchaseOrder' ||
+  selectIsSupplierDelivery(state, document);
+
 const selectDraftWithDeductions = createSelector(
   [selectDocuments, selectStoredDocument],
   (documents, draft) => ({

@@ -17,6 +17,7 @@ import {
   calculateSummaryFields,
   getContactDefaults,
 } from './documentBuilders';
+import { selectIsSupplierDelivery } from './documentsSelectors';
 import { getDocumentTitle } from './documentTypes';
 import { extractSignedContent } from './signedContent';
 
@@ -104,18 +105,36 @@ export const revertDraftEdit =
   };
 
 /** Resolves to the ID of the new draft. */
-export const copyDocument = documentId => async dispatch => {
+export const copyDocument = documentId => async (dispatch, getState) => {
   const source = await dispatch(loadDocument(documentId));
-  return dispatch(insertDraft(buildCopy(source, { date: getToday() })));
+  const copy = buildCopy(source, { date: getToday() });
+  // Only the link to its purchase order marks these lines as holding purchase prices.
+  if (selectIsSupplierDelivery(getState(), source)) {
+    copy.sourceDocId = source.sourceDocId;
+    copy.orderId = source.orderId;
+  }
+  return dispatch(insertDraft(copy));
 };
 
 /** Where other documents affect the total, the server checks it against the one that the user saw. */
+const buildFinalizePayload = ({ type, sourceDocId, grossTotal }) => ({
+  expectedGrossTotal: grossTotal,
+  ...(type === 'creditNote' &&
+    sourceDocId && {
+      credit: {
+        invoiceId: sourceDocId,
+        amount: grossTotal,
+        creditedAt: new Date().toISOString(),
+      },
+    }),
+});
+
 export const finalizeDocument = documentId => async (dispatch, getState) => {
   const getDraft = () => selectRecord(getState(), 'document', documentId);
-  const payload = {};
+  let payload = {};
   if (hasVariableDeductions(getDraft())) {
     await dispatch(updateDraft({ documentId, changes: {} }));
-    payload.expectedGrossTotal = getDraft().grossTotal;
+    payload = buildFinalizePayload(getDraft());
   }
   await dispatch(
     enqueueCommand({ name: 'finalizeDocument', recordId: documentId, payload }),

@@ -66,7 +66,7 @@ export const DocumentDetailScreen = ({ document }) => {
     useDetailActions(document, { documents, receivable, openSheet });
   const ActiveSheet = DETAIL_SHEETS[sheet?.name];
   const { priceSide, hasRepairDetails } = DOCUMENT_TYPES[document.type];
-  const copyRows = useCopyRows(positions, priceSide);
+  const copyRows = useCopyRows(document, positions);
   const hasLines = document.itemCount > 0 || rows.length > 0;
   const title = getDocumentTitle(document);
 

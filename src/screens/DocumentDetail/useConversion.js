@@ -1,25 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   convertDocument,
   invoiceSupplierDelivery,
 } from '../../features/documents/conversionThunks';
+import { selectIsSupplierDelivery } from '../../features/documents/documentsSelectors';
 import { isOptionalItem } from '../../features/positions/positionKinds';
-import {
-  useDocumentPositions,
-  useRecord,
-} from '../../features/records/recordsHooks';
+import { useDocumentPositions } from '../../features/records/recordsHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 export const useConversion = document => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const positions = useDocumentPositions(document.id);
-  const source = useRecord('document', document.sourceDocId);
   const optionalItems =
     document.type === 'inquiry' ? [] : (positions ?? []).filter(isOptionalItem);
-  // The delivery note of a purchase order is addressed to the supplier.
-  const needsCustomer = source?.type === 'purchaseOrder';
+  const needsCustomer = useSelector(state =>
+    selectIsSupplierDelivery(state, document),
+  );
 
   const openConversion = useAsyncAction(async options => {
     const convert = needsCustomer ? invoiceSupplierDelivery : convertDocument;

@@ -3,6 +3,7 @@ import { ListSkeleton, Screen, Stack } from '../../components/common';
 import { PositionList } from '../../components/positions/PositionList';
 import { useCollapsedGroups } from '../../components/positions/useCollapsedGroups';
 import { RejectionNotice } from '../../components/sync/RejectionNotice';
+import { useHasPurchaseLines } from '../../features/documents/documentsHooks';
 import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
 import { useDraftEditor } from '../../features/documents/useDraftEditor';
 import { calculateCosts } from '../../features/positions/costs';
@@ -22,6 +23,7 @@ const MAX_SHORT_LIST_LENGTH = 7;
 
 export const DocumentEditorScreen = ({ document }) => {
   const behavior = DOCUMENT_TYPES[document.type];
+  const hasPurchaseLines = useHasPurchaseLines(document);
   const draftEditor = useDraftEditor(document.id);
   const { positions } = draftEditor;
   const rows = useMemo(() => buildOutline(positions ?? []), [positions]);
@@ -57,6 +59,7 @@ export const DocumentEditorScreen = ({ document }) => {
   const editor = {
     document,
     behavior,
+    hasPurchaseLines,
     showsPrices: behavior.priceSide !== null,
     rows,
     isLongList: rows.length > MAX_SHORT_LIST_LENGTH,

@@ -3,10 +3,10 @@ import { usePricingContext } from '../../features/catalog/usePricingContext';
 import { buildPurchaseContext } from '../../features/positions/itemPricing';
 
 /** Returns the pricing context for the draft's contact and type. */
-export const useLinePricing = ({ document, behavior: { priceSide } }) => {
+export const useLinePricing = ({ document, hasPurchaseLines }) => {
   const context = usePricingContext(document.contactId);
   return useMemo(
-    () => (priceSide === 'buy' ? buildPurchaseContext(context) : context),
-    [priceSide, context],
+    () => (hasPurchaseLines ? buildPurchaseContext(context) : context),
+    [hasPurchaseLines, context],
   );
 };

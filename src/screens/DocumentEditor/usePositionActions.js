@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useCopyRows } from '../../components/positions/useCopyRows';
 import { useToast } from '../../context/ToastContext';
-import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
+import { useHasPurchaseLines } from '../../features/documents/documentsHooks';
 import { selectClipboard } from '../../features/positions/clipboardSlice';
 import {
   insertCopies,
@@ -28,9 +28,9 @@ export const usePositionActions = (
 ) => {
   const dispatch = useDispatch();
   const { showToast } = useToast();
-  const { priceSide } = DOCUMENT_TYPES[document.type];
+  const isPurchase = useHasPurchaseLines(document);
   const clipboard = useSelector(selectClipboard);
-  const copyPosition = useCopyRows(positions, priceSide);
+  const copyPosition = useCopyRows(document, positions);
   const undoEdit = useAsyncAction(revertEdit);
   const [scrollRequest, setScrollRequest] = useState(null);
 
@@ -76,10 +76,7 @@ export const usePositionActions = (
 
   const pastePositions = useAsyncAction(async destination => {
     const source = await dispatch(
-      readClipboard({
-        contactId: document.contactId,
-        isPurchase: priceSide === 'buy',
-      }),
+      readClipboard({ contactId: document.contactId, isPurchase }),
     );
     await insertTree(source, destination);
   });

@@ -1,35 +1,37 @@
-import { signDocument } from '../../../features/documents/documentsThunks';
+import {
+  finalizeDocument,
+  signDocument,
+} from '../../../features/documents/documentsThunks';
 import { retryMutation } from '../../../features/records/recordsThunks';
 import { pullChanges } from '../../../features/sync/pullThunks';
 import {
   buildFinalOffer,
   buildLine,
+  buildStoredDraft,
   CUSTOMER,
+  TIMESTAMP,
 } from '../../utils/documentFixtures';
 import { createClient } from '../sync/syncHelpers';
 
 const item = buildLine({ unitPrice: '1000.00' });
 const offer = buildFinalOffer({ positions: [item] });
 
-let client;
-beforeEach(async () => {
-  client = await createClient({
-    records: { contact: [CUSTOMER], document: [offer] },
-  });
-  client.server.on(`post /documents/${offer.id}/signatures`, ({ data }) => ({
-    status: 200,
-    data,
-  }));
-  await client.dispatch(
-    signDocument({
-      document: offer,
-      signerName: 'Helen Marsh',
-      strokes: [[[0, 0]]],
-    }),
-  );
-});
+const signOffer = document =>
+  signDocument({ document, signerName: 'Helen Marsh', strokes: [[[0, 0]]] });
 
 describe('a pending signature', () => {
+  let client;
+  beforeEach(async () => {
+    client = await createClient({
+      records: { contact: [CUSTOMER], document: [offer] },
+    });
+    client.server.on(`post /documents/${offer.id}/signatures`, ({ data }) => ({
+      status: 200,
+      data,
+    }));
+    await client.dispatch(signOffer(offer));
+  });
+
   it('accepts its offer at once', () => {
     expect(client.getRecord('document', offer.id).acceptedAt).toEqual(
       expect.any(String),
@@ -63,5 +65,28 @@ describe('a pending signature', () => {
     expect(client.getOutbox()).toMatchObject([
       { rejection: { code: 'signed_content_changed' } },
     ]);
+  });
+});
+
+describe('a signature behind a pending finalize', () => {
+  it('is rejected if another device finalized other content first', async () => {
+    const draft = buildStoredDraft();
+    const client = await createClient({ records: { document: [draft] } });
+    await client.dispatch(finalizeDocument(draft.id));
+    await client.dispatch(signOffer(draft));
+    const data = client.server.updateRecord('document', draft.id, {
+      subject: 'Other work',
+      finalizedAt: TIMESTAMP,
+    });
+    client.server.on(`post /documents/${draft.id}/finalize`, () => ({
+      status: 200,
+      data,
+    }));
+
+    await client.synchronize();
+
+    expect(client.getOutbox().at(-1).rejection.code).toBe(
+      'signed_content_changed',
+    );
   });
 });

@@ -25,7 +25,7 @@ const describeTotals = (
 ) => ({
   caption:
     taxTreatment === 'standard'
-      ? `Net ${formatMoney(netTotal)} + VAT ${formatMoney(vatTotal)}`
+      ? `Net ${formatMoney(netTotal)} +\u00a0VAT\u00a0${formatMoney(vatTotal)}`
       : getTaxTreatmentLabel(taxTreatment),
   figure: formatMoney(grossTotal),
 });

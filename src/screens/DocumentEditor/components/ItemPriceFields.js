@@ -66,7 +66,7 @@ const PriceChangeNotice = ({
 };
 
 export const ItemPriceFields = ({
-  editor: { document, behavior },
+  editor: { document, hasPurchaseLines },
   itemForm,
 }) => {
   const { form, product, pricedItem } = itemForm;
@@ -104,10 +104,7 @@ export const ItemPriceFields = ({
       </Row>
       {product && <PriceChangeNotice itemForm={itemForm} />}
       {product && (
-        <PriceSource
-          itemForm={itemForm}
-          isPurchase={behavior.priceSide === 'buy'}
-        />
+        <PriceSource itemForm={itemForm} isPurchase={hasPurchaseLines} />
       )}
     </>
   );

@@ -32,7 +32,7 @@ const listSources = (editor, { parentId, treeParentId }) => {
       label: 'Time',
       onPress: () => openSheet('time', { parentId }),
     },
-    behavior.priceSide !== 'buy' && {
+    !editor.hasPurchaseLines && {
       icon: 'bookmark-border',
       label: 'Sample',
       onPress: () => openSheet('sample', { parentId: treeParentId }),

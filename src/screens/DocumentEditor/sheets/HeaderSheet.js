@@ -1,10 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { FormSheet, FormTextField } from '../../../components/forms';
 import { useCurrentPricesPrompt } from '../../../components/positions/useCurrentPricesPrompt';
-import {
-  DOCUMENT_TYPES,
-  getDocumentTitle,
-} from '../../../features/documents/documentTypes';
+import { DOCUMENT_TYPES } from '../../../features/documents/documentTypes';
 import { pickChangedFields } from '../../../utils/recordFields';
 import {
   DateFields,
@@ -41,7 +38,7 @@ export const HeaderSheet = ({
   });
   const type = useWatch({ control: form.control, name: 'type' });
   const offerCurrentPrices = useCurrentPricesPrompt();
-  const { priceSide } = DOCUMENT_TYPES[type];
+  const { label, priceSide } = DOCUMENT_TYPES[type];
   const isCreditingInvoice =
     type === 'creditNote' && Boolean(document.sourceDocId);
 
@@ -63,10 +60,11 @@ export const HeaderSheet = ({
   return (
     <FormSheet
       form={form}
-      title={`${getDocumentTitle(document)} details`}
+      title={`${label} details`}
       onSubmit={saveHeader}
       onClose={onClose}
     >
+      <TypeField document={document} />
       <PartyFields type={type} isContactLocked={isCreditingInvoice} />
       <FormTextField
         name="subject"
@@ -74,7 +72,6 @@ export const HeaderSheet = ({
         placeholder="Such as Repainting the stairwell"
       />
       <DateFields type={type} />
-      <TypeField document={document} />
       <TextFields />
       {priceSide !== null && (
         <PriceFields

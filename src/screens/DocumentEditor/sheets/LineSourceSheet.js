@@ -52,7 +52,7 @@ export const LineSourceSheet = ({ editor, parentId, measurement, onClose }) => {
         `${formatQuantity(measurement.qty, measurement.unit)} of what?`
       }
       contactId={editor.document.contactId}
-      isPurchase={editor.behavior.priceSide === 'buy'}
+      isPurchase={editor.hasPurchaseLines}
       onSelect={addProducts}
       onFreeText={addFreeText}
       onClose={onClose}
