@@ -1,6 +1,23 @@
+import { memoizeByObject } from '../../utils/memoize';
 import { getTargetIds } from './mutationEffects';
 
-const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const UUID_LENGTH = 36;
+
+/**
+ * Lists the ends of the strings in `object`, at any depth, that are as long as an ID.
+ * Memoized, so that an edit of a long document reads only its changed positions.
+ */
+const listPossibleIds = memoizeByObject(object => {
+  const ids = [];
+  for (const value of Object.values(object)) {
+    if (typeof value === 'string' && value.length >= UUID_LENGTH) {
+      ids.push(value.slice(-UUID_LENGTH));
+    } else if (typeof value === 'object' && value !== null) {
+      listPossibleIds(value).forEach(id => ids.push(id));
+    }
+  }
+  return ids;
+});
 
 export const isBlocking = mutation =>
   Boolean(mutation.rejection) && mutation.kind !== 'notice';
@@ -14,7 +31,7 @@ export const findReferencedIds = (outbox, { recordId, changes, payload }) => {
   if (pendingIds.size === 0) {
     return [];
   }
-  const namedIds = JSON.stringify([changes, payload]).match(UUID_PATTERN) ?? [];
+  const namedIds = listPossibleIds({ ...changes, ...payload });
   return [...new Set(namedIds.filter(id => pendingIds.has(id)))];
 };
 

@@ -1,4 +1,5 @@
 import { AppError } from '../api/errors';
+import { decodeMutation, encodeMutation } from './mutationEncoding';
 
 export const FORMAT_VERSION = 1;
 
@@ -45,7 +46,8 @@ export const createAccountStorage = (openDatabase, companyId) => {
 
     async readOutbox() {
       const [mutationIds = []] = await account.readValues(['outbox']);
-      return account.readValues(mutationIds.map(buildMutationKey));
+      const rows = await account.readValues(mutationIds.map(buildMutationKey));
+      return rows.map(decodeMutation);
     },
 
     /** Writes the order and the mutations that are not in `previousOutbox`, atomically. */
@@ -54,7 +56,10 @@ export const createAccountStorage = (openDatabase, companyId) => {
       const mutationIds = new Set(outbox.map(({ id }) => id));
       const changedRows = outbox
         .filter(mutation => !storedMutations.has(mutation))
-        .map(mutation => [buildMutationKey(mutation.id), mutation]);
+        .map(mutation => [
+          buildMutationKey(mutation.id),
+          encodeMutation(mutation),
+        ]);
       await account.writeValues({
         ...Object.fromEntries(changedRows),
         outbox: [...mutationIds],
