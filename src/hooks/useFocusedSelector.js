@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 /**
  * Like `useSelector`, but reads a frozen state while the screen is covered, so
@@ -8,7 +8,7 @@ import { useSelector, useStore } from 'react-redux';
  */
 export const useFocusedSelector = selector => {
   const store = useStore();
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const frozenState = useMemo(
     () => (isFocused ? null : store.getState()),
     [isFocused, store],

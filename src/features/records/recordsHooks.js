@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectToken } from '../auth/authSelectors';
 import { storageFailed } from '../sync/syncSlice';
 import { loadCollection, loadDocumentPositions } from './confirmedRecordThunks';
@@ -28,9 +29,10 @@ export const useRecord = (entityType, id) => {
   return useSelector(state => selectRecord(state, entityType, id));
 };
 
+/** A covered screen keeps the list that it had, so it derives nothing from edits made elsewhere. */
 export const useRecords = entityType => {
   useLoad(loadCollection, entityType);
-  return useSelector(state => selectRecords(state, entityType));
+  return useFocusedSelector(state => selectRecords(state, entityType));
 };
 
 export const useIsCollectionLoading = entityType => {

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { CardList } from '../../components/cards';
 import {
   Button,
@@ -22,6 +22,7 @@ import {
 } from '../../features/contacts/contactsSelectors';
 import { useIsCollectionLoading } from '../../features/records/recordsHooks';
 import { synchronize } from '../../features/sync/syncThunks';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
 const ACTIVE_FILTERS = [
   { value: 'all', label: 'All' },
@@ -42,8 +43,8 @@ export const ContactsScreen = ({ navigation }) => {
   const [selectedFilter, setSelectedFilter] = useState('all');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const activeContacts = useSelector(selectActiveContacts);
-  const archivedContacts = useSelector(selectArchivedContacts);
+  const activeContacts = useFocusedSelector(selectActiveContacts);
+  const archivedContacts = useFocusedSelector(selectArchivedContacts);
   const isLoading = useIsCollectionLoading('contact');
 
   const hasArchived = archivedContacts.length > 0;

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { CardList } from '../../components/cards';
 import {
   EmptyState,
@@ -16,6 +16,7 @@ import {
   selectSortedSites,
 } from '../../features/sites/sitesSelectors';
 import { synchronize } from '../../features/sync/syncThunks';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 
 const renderSite = site => <SiteRow site={site} />;
 
@@ -23,7 +24,7 @@ export const SitesScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const sites = useSelector(selectSortedSites);
+  const sites = useFocusedSelector(selectSortedSites);
   const isLoading = useIsCollectionLoading('site');
   const matches = useMemo(
     () => searchSites(sites, deferredQuery),
