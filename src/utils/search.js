@@ -54,16 +54,19 @@ const filterByTerms = (items, texts, terms) => {
 };
 
 /**
- * Returns `(items, query) => items` that keeps the items containing every word
- * of `query`. Normalized texts are cached, so items and their array must be immutable.
- * The function's `indexItems` fills that cache ahead of the first query.
+ * Returns a function from an immutable item to the cached, normalized text of its fields.
  *
  * @param {(item: object) => Array<string | null | undefined>} getFields
  */
-export const createSearchFilter = getFields => {
-  const getSearchText = memoizeByObject(item =>
-    normalizeSearchText(getFields(item).join(' ')),
-  );
+export const memoizeSearchText = getFields =>
+  memoizeByObject(item => normalizeSearchText(getFields(item).join(' ')));
+
+/**
+ * Returns `(items, query) => items` that keeps the items whose `getSearchText` contains every
+ * word of `query`. The texts are cached for each array, which must be immutable.
+ * The function's `indexItems` fills that cache ahead of the first query.
+ */
+export const createTextFilter = getSearchText => {
   const indexItems = memoizeByObject(items => items.map(getSearchText));
 
   const filterItems = (items, query) => {
@@ -74,3 +77,6 @@ export const createSearchFilter = getFields => {
   };
   return Object.assign(filterItems, { indexItems });
 };
+
+export const createSearchFilter = getFields =>
+  createTextFilter(memoizeSearchText(getFields));

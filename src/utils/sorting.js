@@ -3,7 +3,9 @@ import { normalizeSearchText } from './search';
 
 const KEY_SEPARATOR = '\0';
 
-const getSortKey = memoizeByObject(record => normalizeSearchText(record.name));
+export const getNormalizedName = memoizeByObject(record =>
+  normalizeSearchText(record.name),
+);
 
 /**
  * Sorts immutable records by `name`, ignoring letter case and accents. It sorts strings that
@@ -11,21 +13,19 @@ const getSortKey = memoizeByObject(record => normalizeSearchText(record.name));
  */
 export const sortByName = records =>
   records
-    .map((record, index) => [getSortKey(record), index].join(KEY_SEPARATOR))
+    .map((record, index) =>
+      [getNormalizedName(record), index].join(KEY_SEPARATOR),
+    )
     .sort()
     .map(key => records[key.slice(key.lastIndexOf(KEY_SEPARATOR) + 1)]);
 
-/** Caches the sort keys of `records` ahead of the first sort. */
-export const indexSortKeys = records => records.forEach(getSortKey);
-
-const MAX_INSERTION_COUNT = 2000;
-
 const findInsertionIndex = (sortedRecords, record) => {
-  const key = getSortKey(record);
-  let [lowIndex, highIndex] = [0, sortedRecords.length];
+  const name = getNormalizedName(record);
+  let lowIndex = 0;
+  let highIndex = sortedRecords.length;
   while (lowIndex < highIndex) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (getSortKey(sortedRecords[middleIndex]) > key) {
+    if (getNormalizedName(sortedRecords[middleIndex]) > name) {
       highIndex = middleIndex;
     } else {
       lowIndex = middleIndex + 1;
@@ -34,23 +34,16 @@ const findInsertionIndex = (sortedRecords, record) => {
   return lowIndex;
 };
 
-/** Returns a `sortByName` for one large collection, which inserts changed records into its previous result. */
-export const createIncrementalNameSort = () => {
-  let sortedRecords = [];
-  return records => {
-    const addedRecords = new Set(records);
-    sortedRecords = sortedRecords.filter(record => addedRecords.delete(record));
-    if (addedRecords.size > MAX_INSERTION_COUNT) {
-      sortedRecords = sortByName(records);
-    } else {
-      addedRecords.forEach(record =>
-        sortedRecords.splice(
-          findInsertionIndex(sortedRecords, record),
-          0,
-          record,
-        ),
-      );
+/** Returns `sortedRecords` and `addedRecords` together, in the order of `sortByName`. */
+export const mergeByName = (sortedRecords, addedRecords) => {
+  const mergedRecords = [];
+  let copiedCount = 0;
+  for (const record of sortByName(addedRecords)) {
+    const insertionIndex = findInsertionIndex(sortedRecords, record);
+    while (copiedCount < insertionIndex) {
+      mergedRecords.push(sortedRecords[copiedCount++]);
     }
-    return sortedRecords;
-  };
+    mergedRecords.push(record);
+  }
+  return mergedRecords.concat(sortedRecords.slice(copiedCount));
 };

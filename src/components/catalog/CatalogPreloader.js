@@ -1,45 +1,47 @@
-import { useEffect } from 'react';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import {
-  indexProducts,
-  prefetchProductImages,
-} from '../../features/catalog/catalogPreload';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { prefetchProductImages } from '../../features/catalog/catalogPreload';
 import { selectProductsWithImages } from '../../features/catalog/catalogSelectors';
-import { useRecords } from '../../features/records/recordsHooks';
+import { preloadSearch } from '../../features/home/searchPreload';
 import { useIsOnline } from '../../features/sync/syncHooks';
+import { selectFeed } from '../../features/sync/syncSelectors';
+import { storageFailed } from '../../features/sync/syncSlice';
 
-/** Calls `task` with a signal, and returns the function that aborts it. */
-const startAbortableTask = task => {
-  const controller = new AbortController();
-  task(controller.signal);
-  return () => controller.abort();
-};
+// Lets Home read its own collections first, and joins the pages of a sync into one preload.
+const IDLE_DELAY_MS = 1500;
 
-/** Keeps the catalog's search index and the showroom's images ready, whichever screen is open. */
+/**
+ * Keeps the search indexes and the showroom's images ready, whichever screen is open.
+ * It follows the feed's cursor instead of the collections, so it adds no work to an edit.
+ */
 export const CatalogPreloader = () => {
   const dispatch = useDispatch();
+  const store = useStore();
   const isOnline = useIsOnline();
-  const products = useRecords('product');
-  const productsWithImages = useSelector(
-    selectProductsWithImages,
-    shallowEqual,
-  );
+  const cursor = useSelector(state => selectFeed(state).cursor);
+  const [productsWithImages, setProductsWithImages] = useState([]);
 
-  useEffect(
-    () =>
-      startAbortableTask(signal => dispatch(indexProducts(products, signal))),
-    [dispatch, products],
-  );
+  useEffect(() => {
+    const controller = new AbortController();
+    const preload = () =>
+      dispatch(preloadSearch(controller.signal)).then(
+        () => setProductsWithImages(selectProductsWithImages(store.getState())),
+        error => dispatch(storageFailed(error)),
+      );
+    const timer = setTimeout(preload, IDLE_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [cursor, dispatch, store]);
 
-  useEffect(
-    () =>
-      isOnline
-        ? startAbortableTask(signal =>
-            dispatch(prefetchProductImages(productsWithImages, signal)),
-          )
-        : undefined,
-    [dispatch, isOnline, productsWithImages],
-  );
+  useEffect(() => {
+    const controller = new AbortController();
+    if (isOnline) {
+      dispatch(prefetchProductImages(productsWithImages, controller.signal));
+    }
+    return () => controller.abort();
+  }, [dispatch, isOnline, productsWithImages]);
 
   return null;
 };

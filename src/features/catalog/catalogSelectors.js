@@ -1,13 +1,24 @@
 import { createSelector } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
+import { createNameIndex } from '../../utils/nameIndex';
 import { createSearchFilter } from '../../utils/search';
-import { createIncrementalNameSort, sortByName } from '../../utils/sorting';
+import { sortByName } from '../../utils/sorting';
 import { selectRecords } from '../records/recordsSelectors';
+
+export const searchProducts = createSearchFilter(product => [
+  product.number,
+  product.name,
+  ...Object.keys(product.techData),
+  ...Object.values(product.techData),
+]);
+
+export const productIndex = createNameIndex(searchProducts);
 
 const selectProducts = state => selectRecords(state, 'product');
 
 const selectSortedProducts = createSelector(
   [selectProducts],
-  createIncrementalNameSort(),
+  productIndex.sortRecords,
 );
 
 export const selectActiveProducts = createSelector(
@@ -28,6 +39,7 @@ export const selectProductsWithImages = createSelector(
         product => product.imageUrls.length > 0 && !product.archivedAt,
       ),
     ),
+  { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
 const SHOWROOM_KIND_ORDER = ['bundle', 'service', 'material', 'labor'];
@@ -40,10 +52,3 @@ export const selectShowroomProducts = createSelector(
       productsWithImages.filter(product => product.kind === kind),
     ).concat(products.filter(product => product.imageUrls.length === 0)),
 );
-
-export const searchProducts = createSearchFilter(product => [
-  product.number,
-  product.name,
-  ...Object.keys(product.techData),
-  ...Object.values(product.techData),
-]);

@@ -1,12 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import {
-  AMOUNT_DECIMALS,
-  countDecimals,
-  roundAmount,
-  roundQuantity,
-  toDecimal,
-  toDecimalString,
-} from '../../utils/decimal';
+import { roundAmount, roundQuantity, toDecimal } from '../../utils/decimal';
 
 const indexPrices = weakMapMemoize(
   entries => new Map(entries.map(entry => [entry.productId, entry.price])),
@@ -31,14 +24,25 @@ export const setEntryPrice = (entries, productId, price) => {
   return price ? [...otherEntries, { productId, price }] : otherEntries;
 };
 
-/** Rounds to cents, or to 4 decimals if `price` has fractions of a cent. `percent` may be negative. */
-export const raisePrice = (price, percent) => {
-  const roundPrice =
-    countDecimals(price) > AMOUNT_DECIMALS ? roundQuantity : roundAmount;
-  return toDecimalString(
-    roundPrice(toDecimal(percent).plus(100).times(price).div(100)),
-  );
+const toRaiseFactor = percent => toDecimal(percent).plus(100).div(100);
+
+/** Rounds to cents, or to 4 decimals if `price` has fractions of a cent. */
+const multiplyPrice = (price, factor) => {
+  const decimalPrice = toDecimal(price);
+  const roundPrice = roundAmount(decimalPrice).eq(decimalPrice)
+    ? roundAmount
+    : roundQuantity;
+  return roundPrice(decimalPrice.times(factor)).toFixed();
 };
 
-export const raiseEntryPrices = (entries, percent) =>
-  entries.map(entry => ({ ...entry, price: raisePrice(entry.price, percent) }));
+/** `percent` may be negative. */
+export const raisePrice = (price, percent) =>
+  multiplyPrice(price, toRaiseFactor(percent));
+
+export const raiseEntryPrices = (entries, percent) => {
+  const factor = toRaiseFactor(percent);
+  return entries.map(({ productId, price }) => ({
+    productId,
+    price: multiplyPrice(price, factor),
+  }));
+};

@@ -1,23 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { createNameIndex } from '../../utils/nameIndex';
 import { createSearchFilter } from '../../utils/search';
-import { sortByName } from '../../utils/sorting';
 import { selectOpenItems } from '../documents/documentsSelectors';
 import { selectRecords } from '../records/recordsSelectors';
-
-const selectSortedContacts = createSelector(
-  [state => selectRecords(state, 'contact')],
-  sortByName,
-);
-
-export const selectActiveContacts = createSelector(
-  [selectSortedContacts],
-  contacts => contacts.filter(contact => !contact.archivedAt),
-);
-
-export const selectArchivedContacts = createSelector(
-  [selectSortedContacts],
-  contacts => contacts.filter(contact => contact.archivedAt),
-);
 
 const listPersonFields = ({ name, email, phone }) => [
   name,
@@ -31,6 +16,23 @@ export const searchContacts = createSearchFilter(contact => [
   ...contact.addresses.flatMap(({ street, zip, city }) => [street, zip, city]),
   ...Object.values(contact.attributes),
 ]);
+
+export const contactIndex = createNameIndex(searchContacts);
+
+const selectSortedContacts = createSelector(
+  [state => selectRecords(state, 'contact')],
+  contactIndex.sortRecords,
+);
+
+export const selectActiveContacts = createSelector(
+  [selectSortedContacts],
+  contacts => contacts.filter(contact => !contact.archivedAt),
+);
+
+export const selectArchivedContacts = createSelector(
+  [selectSortedContacts],
+  contacts => contacts.filter(contact => contact.archivedAt),
+);
 
 export const selectContactOpenItems = createSelector(
   [state => selectOpenItems(state), (_state, contactId) => contactId],

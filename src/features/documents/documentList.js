@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getPeriodEnd, getPeriodStart } from '../../utils/dates';
-import { createSearchFilter } from '../../utils/search';
+import { createTextFilter, memoizeSearchText } from '../../utils/search';
+import { getNormalizedName } from '../../utils/sorting';
 import { selectRecords } from '../records/recordsSelectors';
 import {
   selectOpenItems,
@@ -66,23 +67,31 @@ export const selectFilteredDocuments = createSelector(
   },
 );
 
+export const getDocumentText = memoizeSearchText(document => [
+  getDocumentTitle(document),
+  document.subject,
+]);
+
+const createNamesSelector = entityType =>
+  createSelector([state => selectRecords(state, entityType)], records => {
+    const namesById = new Map();
+    records.forEach(record =>
+      namesById.set(record.id, getNormalizedName(record)),
+    );
+    return namesById;
+  });
+
 /** Returns `(documents, query) => documents`, matching type, number, subject, contact and site. */
 export const selectDocumentSearch = createSelector(
-  [
-    state => selectRecords(state, 'contact'),
-    state => selectRecords(state, 'site'),
-  ],
-  (contacts, sites) => {
-    const namesById = new Map(
-      [...contacts, ...sites].map(({ id, name }) => [id, name]),
-    );
-    return createSearchFilter(document => [
-      getDocumentTitle(document),
-      document.subject,
-      namesById.get(document.contactId),
-      namesById.get(document.siteId),
-    ]);
-  },
+  [createNamesSelector('contact'), createNamesSelector('site')],
+  (contactNames, siteNames) =>
+    createTextFilter(document =>
+      [
+        getDocumentText(document),
+        contactNames.get(document.contactId),
+        siteNames.get(document.siteId),
+      ].join(' '),
+    ),
 );
 
 /** Splits date-sorted `documents` into the current week and calendar months. */

@@ -12,7 +12,10 @@ import { selectDocumentSearch } from '../documents/documentList';
 import { selectSortedDocuments } from '../documents/documentsSelectors';
 import { searchSites, selectSortedSites } from '../sites/sitesSelectors';
 
-/** Returns `query => matches` by entity type. Each type matches the fields that its own list searches. */
+/**
+ * Returns `query => matches` by entity type. Each type matches the fields that its own list
+ * searches. The selector indexes the records, so that a keystroke only compares texts.
+ */
 export const selectGlobalSearch = createSelector(
   [
     selectActiveContacts,
@@ -29,11 +32,17 @@ export const selectGlobalSearch = createSelector(
     documents,
     searchDocuments,
     products,
-  ) =>
-    query => ({
-      contact: searchContacts(activeContacts.concat(archivedContacts), query),
+  ) => {
+    const contacts = activeContacts.concat(archivedContacts);
+    searchContacts.indexItems(contacts);
+    searchSites.indexItems(sites);
+    searchDocuments.indexItems(documents);
+    searchProducts.indexItems(products);
+    return query => ({
+      contact: searchContacts(contacts, query),
       site: searchSites(sites, query),
       document: searchDocuments(documents, query),
       product: searchProducts(products, query),
-    }),
+    });
+  },
 );

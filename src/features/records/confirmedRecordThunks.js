@@ -1,5 +1,6 @@
 import { splitIntoBatches } from '../../services/storage/jsonDatabase';
 import { getAccountStorage, runSharedTask } from '../../store/accountThunks';
+import { nameIndexes } from '../../store/nameIndexes';
 import { selectCompanyId } from '../auth/authSelectors';
 import { sortByBucket } from './buckets';
 import { attachPositions, detachPositions, ENTITIES } from './entities';
@@ -8,6 +9,7 @@ import {
   selectConfirmedRecord,
   selectDocumentPositions,
   selectIsCollectionLoaded,
+  selectLoadedRecords,
 } from './recordsSelectors';
 import {
   positionsLoaded,
@@ -19,7 +21,7 @@ import {
 // Each batch awaits the device, which lets touches and rendering run in between.
 const LOAD_BATCH_SIZE = 2000;
 
-/** Reads a collection from storage, once for each session. */
+/** Reads a collection from storage and fills its name index, once for each session. */
 export const loadCollection = entityType => async (dispatch, getState) => {
   if (selectIsCollectionLoaded(getState(), entityType)) {
     return;
@@ -42,6 +44,9 @@ export const loadCollection = entityType => async (dispatch, getState) => {
           false,
         );
       }
+      await nameIndexes[entityType]?.prepareRecords(
+        selectLoadedRecords(getState(), entityType),
+      );
       addEntries([], true);
     }),
   );

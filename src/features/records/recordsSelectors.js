@@ -38,7 +38,8 @@ export const selectRecord = (state, entityType, id) => {
 
 const buildEntry = weakMapMemoize((record, id) => ({ id, record }));
 
-const selectLoadedRecords = createSelector(
+/** Like `selectRecords`, but also lists a collection that is still loading. */
+export const selectLoadedRecords = createSelector(
   [selectBuckets, selectEffectsById],
   (buckets, effectsById = {}) => {
     const entries = Object.entries(effectsById).map(([id, effects]) =>

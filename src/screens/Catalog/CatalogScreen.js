@@ -29,26 +29,15 @@ export const CatalogScreen = ({ navigation }) => {
   const deferredQuery = useDeferredValue(query);
   const products = useFocusedSelector(selectActiveProducts);
   const isLoading = useIsCollectionLoading('product');
-  const kindProducts = useMemo(
-    () => products.filter(product => product.kind === kind),
-    [products, kind],
-  );
-  const otherProducts = useMemo(
-    () => products.filter(product => product.kind !== kind),
-    [products, kind],
+  const matches = useMemo(
+    () => searchProducts(products, deferredQuery),
+    [products, deferredQuery],
   );
   const visibleProducts = useMemo(
-    () => searchProducts(kindProducts, deferredQuery),
-    [kindProducts, deferredQuery],
+    () => matches.filter(product => product.kind === kind),
+    [matches, kind],
   );
   const hasMatches = visibleProducts.length > 0;
-  const matchingKind = useMemo(
-    () =>
-      hasMatches
-        ? undefined
-        : searchProducts(otherProducts, deferredQuery)[0]?.kind,
-    [hasMatches, otherProducts, deferredQuery],
-  );
 
   const addLabel = `Add ${PRODUCT_KINDS[kind].label.toLowerCase()}`;
   const addProduct = () => navigation.navigate('ProductEdit', { kind });
@@ -87,7 +76,7 @@ export const CatalogScreen = ({ navigation }) => {
           <CatalogEmptyState
             kind={kind}
             query={deferredQuery}
-            matchingKind={matchingKind}
+            matchingKind={matches[0]?.kind}
             addLabel={addLabel}
             onAdd={addProduct}
             onSelectKind={setKind}

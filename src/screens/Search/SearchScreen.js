@@ -1,10 +1,13 @@
 import { useDeferredValue, useState } from 'react';
 import { EmptyState, Screen, TopBar } from '../../components/common';
+import { selectGlobalSearch } from '../../features/home/searchSelectors';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { SearchResults } from './components/SearchResults';
 
 export const SearchScreen = ({ navigation }) => {
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
+  const searchAll = useFocusedSelector(selectGlobalSearch);
 
   return (
     <Screen
@@ -21,7 +24,7 @@ export const SearchScreen = ({ navigation }) => {
       }
     >
       {query ? (
-        <SearchResults query={query} />
+        <SearchResults query={query} searchAll={searchAll} />
       ) : (
         <EmptyState
           compact

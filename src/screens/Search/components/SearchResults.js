@@ -12,9 +12,7 @@ import { BottomPaddingContext } from '../../../components/common/Screen';
 import { ContactRow } from '../../../components/contacts/ContactRow';
 import { DocumentRow } from '../../../components/documents/DocumentRow';
 import { SiteRow } from '../../../components/sites/SiteRow';
-import { selectGlobalSearch } from '../../../features/home/searchSelectors';
 import { useIsCollectionLoading } from '../../../features/records/recordsHooks';
-import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 
 const PREVIEW_ROW_COUNT = 4;
 
@@ -58,7 +56,7 @@ const PreviewSection = ({ entityType, records, onShowAll }) => {
 };
 
 /** Shows each type's matches as soon as its collection is loaded. */
-export const SearchResults = ({ query }) => {
+export const SearchResults = ({ query, searchAll }) => {
   const paddingBottom = useContext(BottomPaddingContext);
   const isLoading = [
     useIsCollectionLoading('contact'),
@@ -66,7 +64,6 @@ export const SearchResults = ({ query }) => {
     useIsCollectionLoading('document'),
     useIsCollectionLoading('product'),
   ].some(Boolean);
-  const searchAll = useFocusedSelector(selectGlobalSearch);
   const matchesByType = useMemo(() => searchAll(query), [searchAll, query]);
   const [selectedType, setSelectedType] = useState(null);
 
