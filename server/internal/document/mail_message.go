@@ -7,8 +7,10 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"corbel/server/internal/company"
+	"corbel/server/internal/doctype"
 	"corbel/server/internal/fields"
 	"corbel/server/internal/locale"
 	"corbel/server/internal/mail"
@@ -39,10 +41,21 @@ func (s *Service) GetMailText(ctx context.Context, companyID, id uuid.UUID) (Mai
 	if err != nil {
 		return MailText{}, err
 	}
-	return buildStandardText(document, sender), nil
+	return loadStandardText(s.deps.Feed.DB(ctx), document, sender)
 }
 
-func buildStandardText(document *Document, sender *company.Company) MailText {
+func loadStandardText(db *gorm.DB, document *Document, sender *company.Company) (MailText, error) {
+	if document.Type != doctype.Reminder {
+		return buildDocumentText(document, sender), nil
+	}
+	snapshot, err := findSnapshot(db, document)
+	if err != nil {
+		return MailText{}, err
+	}
+	return buildReminderText(snapshot), nil
+}
+
+func buildDocumentText(document *Document, sender *company.Company) MailText {
 	language := locale.New(sender.Locale, sender.Currency)
 	title := fields.GetTitle(string(document.Type), language) + " " + document.GetNumber()
 	return MailText{
@@ -51,8 +64,7 @@ func buildStandardText(document *Document, sender *company.Company) MailText {
 	}
 }
 
-func buildMail(document *Document, sender *company.Company, options SendOptions, attachments []mail.Attachment) mail.Message {
-	standardText := buildStandardText(document, sender)
+func buildMail(document *Document, sender *company.Company, standardText MailText, options SendOptions, attachments []mail.Attachment) mail.Message {
 	message := mail.Message{
 		Topic:       mailTopic,
 		ReferenceID: document.ID,

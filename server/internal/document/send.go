@@ -93,7 +93,11 @@ func (s *Service) enqueueDelivery(tx *changefeed.Tx, id uuid.UUID, options SendO
 	if err != nil {
 		return err
 	}
-	mailID, err := s.deps.Mailer.Enqueue(tx, buildMail(document, sender, options, attachments))
+	standardText, err := loadStandardText(tx.DB, document, sender)
+	if err != nil {
+		return err
+	}
+	mailID, err := s.deps.Mailer.Enqueue(tx, buildMail(document, sender, standardText, options, attachments))
 	if err != nil {
 		return err
 	}

@@ -140,6 +140,15 @@ func TestReminderMailNamesInvoiceAndBalance(t *testing.T) {
 	assert.Len(t, received.Attachments, 1)
 }
 
+func TestReminderSentLaterKeepsItsMailText(t *testing.T) {
+	workspace := startWorkspace(t)
+	reminder := workspace.CreateReminder(createLateInvoice(workspace, 20), nil)
+
+	workspace.Post(testrecords.GetDocumentPath(reminder)+"/send", fields{"recipients": []string{recipient}}).RequireStatus(http.StatusAccepted)
+
+	assert.Contains(t, workspace.Server.Inbox.WaitForMail(recipient).Text, "1,195.00")
+}
+
 func TestInvalidRecipientIssuesNoReminder(t *testing.T) {
 	workspace := startWorkspace(t)
 	invoice := createLateInvoice(workspace, 20)

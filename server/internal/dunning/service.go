@@ -70,7 +70,7 @@ func (s *Service) CreateReminder(ctx context.Context, companyID uuid.UUID, reque
 	if err != nil || len(request.Recipients) == 0 {
 		return reminder, err
 	}
-	if err := s.sendReminder(ctx, reminder, request.Recipients); err != nil {
+	if err := s.documents.SendOnce(ctx, reminder, document.SendOptions{Recipients: request.Recipients}); err != nil {
 		return nil, fmt.Errorf("send reminder %s: %w", reminder.ID, err)
 	}
 	return s.documents.Get(ctx, companyID, reminder.ID)
