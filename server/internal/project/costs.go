@@ -121,7 +121,7 @@ func (a *Accounting) addMaterialAndBills(source *project) {
 	}
 	for _, supplierBill := range source.bills {
 		a.BillIDs = append(a.BillIDs, supplierBill.ID)
-		for _, line := range supplierBill.Lines {
+		for _, line := range supplierBill.ListCostLines() {
 			if source.isMaterialAccount(line.AccountID) {
 				a.MaterialBillTotal = a.MaterialBillTotal.Add(line.Net)
 			} else {
