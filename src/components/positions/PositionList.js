@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useContext, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/spacing';
@@ -9,6 +8,7 @@ import {
 } from '../../features/positions/outline';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { BottomPaddingContext } from '../common/Screen';
+import { VirtualList } from '../common/VirtualList';
 import { DragPreview } from '../reorder/DragPreview';
 import { isRowInViewport } from '../reorder/listGeometry';
 import { PositionRow } from './PositionRow';
@@ -94,7 +94,7 @@ export const PositionList = ({
 
   return (
     <View style={styles.viewport}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={visibleRows}
         renderItem={renderRow}
