@@ -81,6 +81,20 @@ func TestSearchMatchesEveryWord(t *testing.T) {
 	}
 }
 
+func TestSearchPagesThroughDenseAndSparseMatches(t *testing.T) {
+	server := testserver.Start(t)
+	client := server.SignIn()
+	insertContacts(t, server, client.CompanyID, 200, func(index int) string {
+		if index < 4 || index%90 == 0 {
+			return fmt.Sprintf("%03d Roofing", index)
+		}
+		return fmt.Sprintf("%03d Painting", index)
+	})
+
+	expected := []string{"000 Roofing", "001 Roofing", "002 Roofing", "003 Roofing", "090 Roofing", "180 Roofing"}
+	assert.Equal(t, expected, listNames(client, "roofing"))
+}
+
 func BenchmarkSearch50000Records(b *testing.B) {
 	server := testserver.Start(b)
 	client := server.SignIn()

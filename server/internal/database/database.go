@@ -9,7 +9,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -28,7 +27,7 @@ func Open(ctx context.Context, databaseURL string, poolSize int) (*gorm.DB, erro
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(maxIdleTime)
@@ -107,13 +106,4 @@ func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
 		connConfig.ConnectTimeout = connectTimeout
 	}
 	return connConfig, nil
-}
-
-func scanTimestampsInUTC(_ context.Context, conn *pgx.Conn) error {
-	conn.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }
