@@ -108,7 +108,7 @@ export const signOut =
   async (
     dispatch,
     getState,
-    { apiClient, device, storage, runExclusive, syncRunner },
+    { device, storage, runExclusive, syncRunner },
   ) => {
     const companyId = selectCompanyId(getState());
     const token = selectToken(getState());

@@ -126,7 +126,7 @@ export const isFailed = mutation =>
 export const canDiscard = mutation => !isSent(mutation) || isStalled(mutation);
 
 export const isEditOfDeletedRecord = mutation =>
-  isSave(mutation) && mutation.rejection?.code === 'not_found';
+  isSave(mutation) && Boolean(mutation.rejection?.isRecordDeleted);
 
 /** Reports whether it is a command, such as finalize, that confirms what the user saw. */
 export const isContentConfirmation = mutation =>

@@ -14,6 +14,7 @@ const REVIEW_REQUIRED = {
 const RECORD_DELETED = {
   code: 'not_found',
   message: 'It was deleted on another device.',
+  isRecordDeleted: true,
 };
 const CONFLICT = {
   code: 'conflict',

@@ -43,12 +43,14 @@ const MutationRow = ({ mutation, ...rowProps }) => {
 export const PendingMutationRow = ({ mutation }) => {
   const { icon, openRecord } = useRecordLink(mutation);
   const discardMutation = useDiscardMutation();
+  // Without its upload, a record would refer to an image that doesn't exist.
+  const isDiscardable = canDiscard(mutation) && mutation.kind !== 'upload';
   return (
     <MutationRow
       mutation={mutation}
       icon={icon}
       trailing={
-        canDiscard(mutation) && (
+        isDiscardable && (
           <IconButton
             icon="delete-outline"
             label="Discard this change"
