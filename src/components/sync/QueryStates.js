@@ -1,9 +1,4 @@
-import {
-  ErrorState,
-  ListSkeleton,
-  Notice,
-  OfflineState,
-} from '../common';
+import { ErrorState, ListSkeleton, Notice, OfflineState } from '../common';
 import { useFormat } from '../../context/FormatContext';
 
 /** Says when a stored result was fetched, if the server could not be reached. */

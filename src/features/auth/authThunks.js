@@ -105,11 +105,7 @@ export const expireSession =
 /** Deletes the account's records, outbox and files, and revokes the session. */
 export const signOut =
   () =>
-  async (
-    dispatch,
-    getState,
-    { device, storage, runExclusive, syncRunner },
-  ) => {
+  async (dispatch, getState, { device, storage, runExclusive, syncRunner }) => {
     const companyId = selectCompanyId(getState());
     const token = selectToken(getState());
 

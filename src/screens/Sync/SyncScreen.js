@@ -10,6 +10,7 @@ import {
 } from '../../components/common';
 import { isFailed } from '../../features/outbox/mutations';
 import { selectMutationGroups } from '../../features/outbox/outboxSelectors';
+import { useRecords } from '../../features/records/recordsHooks';
 import { useSyncSummary } from '../../features/sync/syncHooks';
 import { synchronize } from '../../features/sync/syncThunks';
 import {
@@ -28,6 +29,8 @@ const renderMutation = mutation =>
 export const SyncScreen = () => {
   const dispatch = useDispatch();
   const { isSyncing } = useSyncSummary();
+  // A draft's label is the name of its contact.
+  useRecords('contact');
   const groups = useSelector(selectMutationGroups);
   const sections = useMemo(
     () => [
