@@ -157,6 +157,7 @@ export const TimeScreen = ({ route }) => {
             <NoMatchesState compact onClear={showAllEntries} />
           ) : (
             <EmptyState
+              compact
               illustration="time"
               title="No hours yet"
               message="Start the timer when you get to the site, or type the times in afterwards."
