@@ -87,15 +87,48 @@ func TestDeleteProductRejectsBundleComponent(t *testing.T) {
 	workspace.DeleteRecord(getProductPath(component)).RequireProblem(http.StatusConflict, "record_in_use")
 }
 
-func TestReferenceRestoresDeletedProductUnderAvailableNumber(t *testing.T) {
+func TestBundleRestoresDeletedComponentUnderAvailableNumber(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 	deleted := workspace.CreateProduct(fields{"number": "A1"})
 	workspace.DeleteRecord(getProductPath(deleted)).RequireStatus(http.StatusNoContent)
 	workspace.CreateProduct(fields{"number": "A1"})
 
-	workspace.CreateDraft(fields{"positions": []fields{testrecords.BuildItem(fields{"productId": deleted.ID})}})
+	workspace.CreateProduct(buildBundle(deleted))
 
 	assert.Equal(t, "P-0001", testserver.Decode[api.Product](workspace.Get(getProductPath(deleted))).Number)
+}
+
+func TestDraftDoesNotRestoreDeletedProduct(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	deleted := workspace.CreateProduct(nil)
+	workspace.DeleteRecord(getProductPath(deleted)).RequireStatus(http.StatusNoContent)
+
+	workspace.CreateDraft(fields{"positions": []fields{testrecords.BuildItem(fields{"productId": deleted.ID})}})
+
+	workspace.Get(getProductPath(deleted)).RequireStatus(http.StatusNotFound)
+}
+
+func TestInvoicePostsToRevenueAccountOfDeletedProduct(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	account := workspace.CreateAccount(nil)
+	deleted := workspace.CreateProduct(fields{"revenueAccountId": account.ID})
+	workspace.DeleteRecord(getProductPath(deleted)).RequireStatus(http.StatusNoContent)
+
+	workspace.CreateFinalDocument(fields{"positions": []fields{testrecords.BuildItem(fields{"productId": deleted.ID})}})
+
+	assert.Len(t, workspace.QueryJournal("accountId="+account.ID.String()), 1)
+}
+
+func TestPutProductDoesNotRestoreDeletedSupplier(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	supplier := workspace.CreateContact(nil)
+	supplierPath := "/contacts/" + supplier.ID.String()
+	product := workspace.CreateProduct(fields{"supplierId": supplier.ID})
+	workspace.DeleteRecord(supplierPath).RequireStatus(http.StatusNoContent)
+
+	workspace.Update(getProductPath(product), fields{"sellPrice": "11"}).RequireStatus(http.StatusOK)
+
+	workspace.Get(supplierPath).RequireStatus(http.StatusNotFound)
 }
 
 func TestPutProductKeepsArchivedAt(t *testing.T) {

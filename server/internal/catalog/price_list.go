@@ -2,7 +2,6 @@ package catalog
 
 import (
 	"fmt"
-	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -63,26 +62,13 @@ func (s *Service) buildPriceLists(feed *changefeed.Feed) *collection.Collection[
 	})
 }
 
-// preparePriceList checks only added references, so that an edit does not restore
-// the deleted contacts and products that the list already names.
-func (s *Service) preparePriceList(tx *changefeed.Tx, list, stored *PriceList) error {
+func (s *Service) preparePriceList(tx *changefeed.Tx, list, _ *PriceList) error {
 	list.Name = strings.TrimSpace(list.Name)
 	if err := list.validate(); err != nil {
 		return err
 	}
-	if stored == nil {
-		stored = &PriceList{}
-	}
-	if err := s.contacts.RequireReferences(tx, "contactIds", listAddedIDs(stored.ContactIDs, list.ContactIDs)...); err != nil {
+	if err := s.contacts.CheckReferences(tx, "contactIds", list.ContactIDs...); err != nil {
 		return err
 	}
-	return s.RequireReferences(tx, "entries", listAddedIDs(stored.listProductIDs(), list.listProductIDs())...)
-}
-
-func listAddedIDs(storedIDs, ids []uuid.UUID) []uuid.UUID {
-	isStored := make(map[uuid.UUID]bool, len(storedIDs))
-	for _, id := range storedIDs {
-		isStored[id] = true
-	}
-	return slices.DeleteFunc(slices.Clone(ids), func(id uuid.UUID) bool { return isStored[id] })
+	return s.CheckReferences(tx, "entries", list.listProductIDs()...)
 }

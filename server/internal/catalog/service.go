@@ -58,14 +58,15 @@ func (s *Service) SetArchived(ctx context.Context, companyID, id uuid.UUID, isAr
 }
 
 // FindRevenueAccountIDs maps each of productIDs that has its own revenue account to that account.
+// It includes deleted products, since documents keep their lines.
 func (s *Service) FindRevenueAccountIDs(tx *changefeed.Tx, productIDs []uuid.UUID) (map[uuid.UUID]uuid.UUID, error) {
 	accountIDs := map[uuid.UUID]uuid.UUID{}
 	if len(productIDs) == 0 {
 		return accountIDs, nil
 	}
 	var products []*Product
-	err := s.Select(tx).Select("id", "revenue_account_id").
-		Where("id = ANY(?) AND revenue_account_id IS NOT NULL", database.UUIDArray(productIDs)).
+	err := tx.DB.Select("id", "revenue_account_id").
+		Where("company_id = ? AND id = ANY(?) AND revenue_account_id IS NOT NULL", tx.CompanyID, database.UUIDArray(productIDs)).
 		Find(&products).Error
 	if err != nil {
 		return nil, fmt.Errorf("load revenue accounts of %d products: %w", len(productIDs), err)
@@ -117,7 +118,7 @@ func (s *Service) prepareRestore(tx *changefeed.Tx, product *Product) error {
 
 func (s *Service) checkReferences(tx *changefeed.Tx, product *Product) error {
 	if product.SupplierID != nil {
-		if err := s.contacts.RequireReferences(tx, "supplierId", *product.SupplierID); err != nil {
+		if err := s.contacts.CheckReferences(tx, "supplierId", *product.SupplierID); err != nil {
 			return err
 		}
 	}

@@ -42,7 +42,7 @@ func (s *Service) prepareDraft(tx *changefeed.Tx, draft, stored *Document) error
 	if err := draft.computeDraft(related, tx.Now); err != nil {
 		return err
 	}
-	if err := s.deps.TimeEntries.CheckReferences(tx, "positions", draft.TimeEntryIDs); err != nil {
+	if err := s.deps.TimeEntries.CheckReferences(tx, "positions", draft.TimeEntryIDs...); err != nil {
 		return err
 	}
 

@@ -24,8 +24,7 @@ type relations struct {
 	billingDocuments []*Document
 }
 
-// requireRelations loads the relations of draft, and restores its contact, site and products if they
-// were deleted.
+// requireRelations loads the relations of draft, and restores its contact and site if they were deleted.
 func (s *Service) requireRelations(tx *changefeed.Tx, draft *Document) (relations, error) {
 	related, err := loadRelations(tx.DB, draft)
 	if err != nil {
@@ -41,7 +40,7 @@ func (s *Service) requireRelations(tx *changefeed.Tx, draft *Document) (relation
 			return related, err
 		}
 	}
-	return related, s.deps.Products.RequireReferences(tx, "positions", draft.listProductIDs()...)
+	return related, s.deps.Products.CheckReferences(tx, "positions", draft.listProductIDs()...)
 }
 
 // loadRelations reads through db, so it serves both a transaction and a preview without a lock.

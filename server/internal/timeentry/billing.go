@@ -13,26 +13,6 @@ import (
 	"corbel/server/internal/printable"
 )
 
-// CheckReferences returns an error on field unless each of ids names an entry that the company has
-// or had. Unlike RequireReferences it restores none, since a deleted entry must stay out of payroll.
-func (s *Service) CheckReferences(tx *changefeed.Tx, field string, ids []uuid.UUID) error {
-	if len(ids) == 0 {
-		return nil
-	}
-	distinctIDs := make(map[uuid.UUID]bool, len(ids))
-	for _, id := range ids {
-		distinctIDs[id] = true
-	}
-	var rowCount int64
-	if err := filterByIDs(tx.DB.Model(&TimeEntry{}).Where("company_id = ?", tx.CompanyID), ids).Count(&rowCount).Error; err != nil {
-		return fmt.Errorf("count %d time entries: %w", len(ids), err)
-	}
-	if rowCount < int64(len(distinctIDs)) {
-		return apperror.NewInvalidField(field, "A line refers to a time entry that doesn't exist.")
-	}
-	return nil
-}
-
 // Claim locks the entries with ids as billed by the invoice with documentID. It skips deleted entries
 // and those that one of allowedDocumentIDs has claimed, and fails if another invoice has claimed one.
 func (s *Service) Claim(tx *changefeed.Tx, documentID uuid.UUID, ids []uuid.UUID, allowedDocumentIDs ...uuid.UUID) error {
