@@ -78,7 +78,7 @@ test('bills an order offline in two parts, a credit and a final invoice', async 
   await finalizeDraft(page, 'final invoice');
   await device.setOffline(false);
 
-  await page.getByRole('heading', { name: 'Final invoice FIN-0001' }).waitFor();
+  await page.getByText('FIN-0001 · Birch Court Flats').waitFor();
   // 11,900.00 − 3,570.00 − 2,000.00 + 333.33
   expect(await listDocuments(api, 'finalInvoice')).toMatchObject([
     { balance: '6663.33' },

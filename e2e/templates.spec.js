@@ -27,10 +27,14 @@ const listTemplates = async api => (await api.get('/templates')).items;
 
 const getFirstPage = page => page.getByRole('img', { name: /^Page 1 of/ });
 
-const openDesigner = async (page, label) => {
+const selectTemplate = async (page, label) => {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await pressButton(page, /^Templates/);
   await pressButton(page, new RegExp(`^${label},`));
+};
+
+const openDesigner = async (page, label) => {
+  await selectTemplate(page, label);
   await expect(getFirstPage(page)).toBeVisible();
 };
 
@@ -160,6 +164,25 @@ test('an offline edit keeps the last preview, marked as out of date, and is sent
     .toMatchObject([
       { version: 2, blocks: [{ text: 'First' }, { text: 'Second' }] },
     ]);
+});
+
+test('the designer opens offline on its first use', async ({
+  page,
+  device,
+}) => {
+  const preload = page.waitForEvent('requestfinished', {
+    predicate: request => request.url().endsWith('/template-types'),
+    timeout: 90_000,
+  });
+  await device.signIn();
+  await preload;
+  await device.setOffline(true);
+
+  await selectTemplate(page, 'Invoice');
+
+  await expect(
+    page.getByRole('button', { name: /^Address and details/ }),
+  ).toBeVisible();
 });
 
 test('reset restores the built-in template', async ({ page, device, api }) => {

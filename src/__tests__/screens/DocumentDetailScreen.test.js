@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { buildProduct } from '../../features/catalog/productRules';
 import {
   buildFinalInvoice,
   buildFinalOffer,
   buildFollowUp,
+  buildLine,
   TIMESTAMP,
 } from '../utils/documentFixtures';
 import {
@@ -10,6 +12,14 @@ import {
   pressButton,
   renderDocument,
 } from '../utils/renderDocumentScreens';
+
+const failedDelivery = {
+  id: 'delivery',
+  status: 'failed',
+  recipients: ['nobody@example.com'],
+  queuedAt: TIMESTAMP,
+  failureMessage: 'The address doesn’t exist.',
+};
 
 describe('DocumentDetailScreen', () => {
   it('applies a payment before it has synchronized', async () => {
@@ -34,17 +44,34 @@ describe('DocumentDetailScreen', () => {
   });
 
   it('shows why a delivery failed', async () => {
-    const delivery = {
-      id: 'delivery',
-      status: 'failed',
-      recipients: ['nobody@example.com'],
-      queuedAt: TIMESTAMP,
-      failureMessage: 'The address doesn’t exist.',
-    };
-
-    await renderDocument(buildFinalInvoice({ deliveries: [delivery] }));
+    await renderDocument(buildFinalInvoice({ deliveries: [failedDelivery] }));
 
     expect(screen.getByText('The address doesn’t exist.')).toBeOnTheScreen();
+  });
+
+  it('still suggests sending an offer whose delivery failed', async () => {
+    await renderDocument(buildFinalOffer({ deliveries: [failedDelivery] }));
+
+    expect(screen.getByText('Send offer')).toBeOnTheScreen();
+  });
+
+  it('asks for a supplier if that of a material was deleted', async () => {
+    const paint = buildProduct({
+      id: 'paint',
+      version: 1,
+      kind: 'material',
+      name: 'Paint',
+      supplierId: 'deleted',
+    });
+    const order = buildFinalOffer({
+      type: 'order',
+      positions: [buildLine({ productId: paint.id })],
+    });
+    await renderDocument(order, { product: [paint] });
+
+    await pressButton('Materials');
+
+    expect(await screen.findByText('Choose supplier')).toBeOnTheScreen();
   });
 
   it('names an invalid recipient', async () => {

@@ -1,5 +1,7 @@
 import Big from 'big.js';
+import { formatCount } from '../../utils/text';
 import { getBillingAddress } from '../contacts/contactRules';
+import { isBillable, isOptionalItem } from '../positions/positionKinds';
 import { DOCUMENT_TYPES } from './documentTypes';
 import { calculateTotals } from './totals';
 
@@ -40,6 +42,31 @@ export const findContentError = draft => {
     return 'The total is below zero. Lower the rebate or add a line.';
   }
   return null;
+};
+
+/**
+ * Warns of lines that add nothing to the total. They arrive unnoticed from a
+ * document without prices, or from an offer by pasting or switching the type.
+ *
+ * @returns {string[]} Messages for the user.
+ */
+export const listUnchargedLineWarnings = ({ type, positions, fixedPrice }) => {
+  const { priceSide, hasOptionalItems } = DOCUMENT_TYPES[type];
+  if (priceSide !== 'sell' || fixedPrice !== null) {
+    return [];
+  }
+  const unpricedCount = positions.filter(
+    position => isBillable(position) && Number(position.unitPrice ?? 0) === 0,
+  ).length;
+  const optionalCount = hasOptionalItems
+    ? 0
+    : positions.filter(isOptionalItem).length;
+  return [
+    unpricedCount > 0 &&
+      `${formatCount(unpricedCount, 'line has', 'lines have')} no price.`,
+    optionalCount > 0 &&
+      `${formatCount(optionalCount, 'line is', 'lines are')} optional and not in the total.`,
+  ].filter(Boolean);
 };
 
 const isAddressComplete = address => Boolean(address?.street && address.city);

@@ -38,7 +38,9 @@ export const findNextStep = (document, documents, today) => {
       : null;
   }
   const hasReachedContact =
-    document.deliveries.length > 0 || document.signedAt || document.acceptedAt;
+    document.deliveries.some(({ status }) => status !== 'failed') ||
+    document.signedAt ||
+    document.acceptedAt;
   if (hasReachedContact || type === 'inquiry') {
     return conversionTargets.length > 0 && !isInvoice ? 'convert' : null;
   }

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { usePricingContext } from '../../features/catalog/usePricingContext';
 import { buildBillOfMaterials } from '../../features/documents/billOfMaterials';
 import { useJobDocuments } from '../../features/documents/documentsHooks';
-import { useRecord } from '../../features/records/recordsHooks';
+import { useRecord, useRecords } from '../../features/records/recordsHooks';
 
 /**
  * The bill of materials of `source` with the user's choices: each row's supplier and `isSelected`.
@@ -11,6 +11,11 @@ import { useRecord } from '../../features/records/recordsHooks';
 export const useMaterialRows = source => {
   const { getProduct, isLoading } = usePricingContext();
   const contact = useRecord('contact', source.contactId);
+  const contacts = useRecords('contact');
+  const contactIds = useMemo(
+    () => new Set(contacts.map(({ id }) => id)),
+    [contacts],
+  );
   const [choicesById, setChoicesById] = useState({});
   const materialRows = useMemo(
     () => (isLoading ? [] : buildBillOfMaterials(source.positions, getProduct)),
@@ -24,7 +29,11 @@ export const useMaterialRows = source => {
     source.type === 'inquiry' && Boolean(contact?.roles.includes('supplier'));
 
   const rows = materialRows.map(row => {
-    const supplierId = isSupplierInquiry ? source.contactId : row.supplierId;
+    // A product keeps the ID of a supplier that was deleted.
+    const catalogSupplierId = contactIds.has(row.supplierId)
+      ? row.supplierId
+      : null;
+    const supplierId = isSupplierInquiry ? source.contactId : catalogSupplierId;
     const mayBeOrdered = purchaseOrders.some(
       ({ contactId }) => !supplierId || contactId === supplierId,
     );

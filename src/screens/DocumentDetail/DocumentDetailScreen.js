@@ -32,6 +32,7 @@ import {
   useRecord,
 } from '../../features/records/recordsHooks';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { joinDetails } from '../../utils/text';
 import { ConvertMenu } from './components/ConvertMenu';
 import { ConvertSheet } from './components/ConvertSheet';
 import { DetailsCard } from './components/DetailsCard';
@@ -50,6 +51,19 @@ const DETAIL_SHEETS = {
   conversionQuestions: ConvertSheet,
   convert: ConvertMenu,
   send: SendSheet,
+};
+
+// A longer title wraps beside the actions of the top bar, often inside the number.
+const MAX_TITLE_LENGTH = 18;
+
+const buildHeading = (document, contact) => {
+  const title = getDocumentTitle(document);
+  return title.length <= MAX_TITLE_LENGTH
+    ? { title, subtitle: contact?.name }
+    : {
+        title: DOCUMENT_TYPES[document.type].label,
+        subtitle: joinDetails([document.number, contact?.name]),
+      };
 };
 
 export const DocumentDetailScreen = ({ document }) => {
@@ -75,8 +89,7 @@ export const DocumentDetailScreen = ({ document }) => {
       scroll={false}
       topBar={
         <TopBar
-          title={title}
-          subtitle={contact?.name}
+          {...buildHeading(document, contact)}
           actions={
             <>
               {shareAction && <IconButton {...shareAction} />}

@@ -1,6 +1,7 @@
 import {
   findContentError,
   listMissingLegalDetails,
+  listUnchargedLineWarnings,
 } from '../../../features/documents/finalizeChecks';
 import {
   buildLine,
@@ -68,5 +69,30 @@ describe('listMissingLegalDetails', () => {
         document: buildStoredDraft({ taxTreatment: 'reverseCharge' }),
       }),
     ).toEqual(['vatId']);
+  });
+});
+
+describe('listUnchargedLineWarnings', () => {
+  const unpriced = [buildLine({ unitPrice: '0' })];
+  const optional = [buildLine({ isOptional: true })];
+
+  it.each([
+    ['a line without a price', unpriced, '1 line has no price.'],
+    ['an optional line', optional, '1 line is optional and not in the total.'],
+  ])('warns of %s on an invoice', (_name, positions, expected) => {
+    const draft = buildStoredDraft({ type: 'invoice', positions });
+
+    expect(listUnchargedLineWarnings(draft)).toEqual([expected]);
+  });
+
+  it.each([
+    ['an optional line on an offer', { positions: optional }],
+    [
+      'no price on a delivery note',
+      { type: 'deliveryNote', positions: unpriced },
+    ],
+    ['no price under a fixed price', { fixedPrice: '9', positions: unpriced }],
+  ])('accepts %s', (_name, fields) => {
+    expect(listUnchargedLineWarnings(buildStoredDraft(fields))).toEqual([]);
   });
 });

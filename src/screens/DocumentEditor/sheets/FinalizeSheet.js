@@ -14,7 +14,10 @@ import {
   DOCUMENT_TYPES,
   getTypeNoun,
 } from '../../../features/documents/documentTypes';
-import { findContentError } from '../../../features/documents/finalizeChecks';
+import {
+  findContentError,
+  listUnchargedLineWarnings,
+} from '../../../features/documents/finalizeChecks';
 import { useRecord } from '../../../features/records/recordsHooks';
 import { useIsOnline } from '../../../features/sync/syncHooks';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -48,7 +51,10 @@ export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
     );
   }
 
-  const warning = findBillingWarning(document, documents, format);
+  const warnings = [
+    findBillingWarning(document, documents, format),
+    ...listUnchargedLineWarnings({ ...document, positions }),
+  ].filter(Boolean);
   return (
     <Sheet
       title={`Finalize this ${typeNoun}?`}
@@ -67,7 +73,9 @@ export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
           ? 'It gets its number and can’t be changed afterwards.'
           : 'It can’t be changed afterwards, and gets its number when you’re back online.'}
       </Text>
-      {warning && <Notice tone="warning" message={warning} />}
+      {warnings.map(message => (
+        <Notice key={message} tone="warning" message={message} />
+      ))}
       <MissingDetails document={document} contact={contact} />
       {DOCUMENT_TYPES[document.type].priceSide && (
         <View>
