@@ -15,6 +15,7 @@ import (
 const (
 	maxRowCount    = 200_000
 	maxColumnCount = 2000
+	maxLineBytes   = 2 << 20
 	// The header is searched within these limits.
 	headerSearchRows  = 50
 	headerSearchBytes = 1 << 20
@@ -49,6 +50,11 @@ func Read(content []byte, options Options) (*Table, error) {
 	text, err := decodeText(content)
 	if err != nil {
 		return nil, err
+	}
+	for line := range strings.Lines(text) {
+		if len(line) > maxLineBytes {
+			return nil, apperror.NewTooLarge("A row of this file is too long. The limit is 2 MB.")
+		}
 	}
 	header := findHeader(text[:min(len(text), headerSearchBytes)], options.IsKnownHeader)
 	table := &Table{Headers: header.row.Cells, text: text, delimiter: header.delimiter, firstDataRow: header.row.Number + 1}

@@ -79,11 +79,12 @@ func TestRowWithSurplusCellsHasAProblem(t *testing.T) {
 
 func TestReadRejectsUnusableFiles(t *testing.T) {
 	for content, expected := range map[string]string{
-		"\n,,\n":                "empty",
-		"PK\x03\x04\x14\x00":    "isn't a CSV file",
-		"%PDF-1.7\n":            "isn't a CSV file",
-		`[{"Name": "Smith"}]`:   "isn't a CSV file",
-		"<?xml version='1.0'?>": "isn't a CSV file",
+		"\n,,\n":                    "empty",
+		"PK\x03\x04\x14\x00":        "isn't a CSV file",
+		strings.Repeat("a,", 2<<20): "2 MB",
+		"%PDF-1.7\n":                "isn't a CSV file",
+		`[{"Name": "Smith"}]`:       "isn't a CSV file",
+		"<?xml version='1.0'?>":     "isn't a CSV file",
 		"Name,Zip\n" + strings.Repeat("a,1\n", 200_001): "200,000",
 	} {
 		_, err := csvtable.Read([]byte(content), options)

@@ -94,6 +94,8 @@ func TestExportListsEveryDocumentOfThePeriod(t *testing.T) {
 
 func FuzzImportDocuments(f *testing.F) {
 	f.Add([]byte(partlyValidFile))
+	// The first server migrates the database, which can exceed the time limit of one input.
+	testserver.Start(f)
 	f.Fuzz(func(t *testing.T, content []byte) {
 		response := testserver.Start(t).SignIn().Upload("/imports/documents", content, nil)
 

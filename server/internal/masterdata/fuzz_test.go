@@ -11,6 +11,8 @@ import (
 // fuzzImport relies on the test server, which checks the stored records against the contract.
 func fuzzImport(f *testing.F, target string, seed string) {
 	f.Add([]byte(seed))
+	// The first server migrates the database, which can exceed the time limit of one input.
+	testserver.Start(f)
 	f.Fuzz(func(t *testing.T, content []byte) {
 		client := testserver.Start(t).SignIn()
 		for range 2 {

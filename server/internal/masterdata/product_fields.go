@@ -49,7 +49,7 @@ type productRow struct {
 }
 
 func buildProductSchema([]string) *schema[*productRow] {
-	return newSchema(productFields, []string{"name", "number"}, suggestOtherProductField)
+	return newSchema(productFields, []string{"name", "number", "description"}, suggestOtherProductField)
 }
 
 var productFields = []field[*productRow]{
@@ -77,7 +77,8 @@ var productFields = []field[*productRow]{
 	buildTextField("description", "Description", "salesdescription productdescription itemdescription longdescription beschreibung artikelbeschreibung langtext shortdescription",
 		maxLongTextLength, func(row *productRow) *string { return &row.Description }),
 	buildDecimalField("sellPrice", "Sales price", "sellprice sellingprice salespricerate salesunitprice regularprice netprice pricenet priceexvat priceexclvat unitprice price "+
-		"verkaufspreis verkaufspreisnetto vknetto vkpreis vk nettopreis preisnetto einzelpreis preis listprice listenpreis retailprice saleprice rate netto",
+		"verkaufspreis verkaufspreisnetto vknetto vkpreis vk nettopreis preisnetto einzelpreis preis listprice listenpreis retailprice saleprice "+
+		"priceperunit priceeach stuckpreis preisproeinheit rate netto",
 		func(row *productRow) *decimal.Decimal { return &row.SellPrice }),
 	buildTextField("sellUnit", "Sales unit", "sellunit unit uom unitofmeasure verkaufseinheit einheit mengeneinheit me",
 		maxUnitLength, func(row *productRow) *string { return &row.SellUnit }),
@@ -188,9 +189,5 @@ func refineProductSuggestion(columns []*column) {
 		if findColumn(columns, "sellUnit") == nil {
 			priceQuantity.Field = "sellUnit"
 		}
-	}
-	// Price lists often call the name "Description".
-	if description := findColumn(columns, "description"); description != nil && findColumn(columns, "name") == nil {
-		description.Field = "name"
 	}
 }

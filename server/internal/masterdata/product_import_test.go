@@ -1,7 +1,9 @@
 package masterdata_test
 
 import (
+	"fmt"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -140,6 +142,33 @@ func TestImportProductsKeepsColumnsWithTheSameHeader(t *testing.T) {
 	importProducts(client, "SKU,Name,Color,Color\nA,Brush,red,blue\n", nil)
 
 	assert.Equal(t, api.TextMap{"Color": "red", "Color (2)": "blue"}, listProducts(client)[0].TechData)
+}
+
+func TestDescriptionNamesOnlyNewProducts(t *testing.T) {
+	client := testserver.Start(t).SignIn()
+	importProducts(client, "SKU,Name\nA,Brush\n", nil)
+
+	importProducts(client, "SKU,Description\nA,Natural bristle\nB,Tape\n", updateExisting)
+
+	products := listProducts(client)
+	assert.Equal(t, []string{"Brush", "Natural bristle", "Tape"}, []string{products[0].Name, products[0].Description, products[1].Name})
+}
+
+func TestImportProductsWritesSeveralBatches(t *testing.T) {
+	const rowCount = 4001
+	client := testserver.Start(t).SignIn()
+	buildFile := func(price int) string {
+		rows := []string{"SKU,Name,Price,Supplier"}
+		for index := range rowCount {
+			rows = append(rows, fmt.Sprintf("A%d,Brush,%d,Supplier %d", index, price, index/1500))
+		}
+		return strings.Join(rows, "\n")
+	}
+	importProducts(client, buildFile(2), nil)
+
+	importProducts(client, buildFile(3), updateExisting)
+
+	assert.Equal(t, rowCount, strings.Count(string(client.Get("/exports/products").Body), ",material,,3,"))
 }
 
 func TestDryRunReportsWithoutWriting(t *testing.T) {

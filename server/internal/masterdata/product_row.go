@@ -2,6 +2,7 @@ package masterdata
 
 import (
 	"cmp"
+	"unicode/utf8"
 
 	"github.com/shopspring/decimal"
 
@@ -20,6 +21,10 @@ func (p *productImport) parseProduct(row csvtable.Row, product *productRow) erro
 			return newRowError("A price must be for one unit or more.")
 		}
 		p.convertToUnitPrices(row, product)
+	}
+	// Price lists often call the name "Description". An update must not rename a product by it.
+	if product.Name == "" && findColumn(p.columns, "name") == nil && utf8.RuneCountInString(product.Description) <= maxNameLength {
+		product.Name, product.Description = product.Description, ""
 	}
 	if len(product.components) > 0 {
 		product.Kind = cmp.Or(product.Kind, catalog.KindBundle)
