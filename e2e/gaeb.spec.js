@@ -5,7 +5,7 @@ const TENDER_PATH = 'testdata/tender.x83';
 
 const importFile = async ({ page, device }, file) => {
   await device.signIn();
-  await pressButton(page, 'Settings');
+  await page.getByRole('tab', { name: 'Settings' }).click();
   await pressButton(page, /^Integration/);
   await pressButton(page, /^GAEB tenders/);
   await device.pickFiles(

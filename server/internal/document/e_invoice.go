@@ -2,11 +2,13 @@ package document
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"mime"
 	"strings"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"corbel/server/api"
 	"corbel/server/internal/apperror"
@@ -66,13 +68,16 @@ func (s *Service) getStoredEInvoice(document *Document, snapshot *Snapshot) (EIn
 	return EInvoice{FileName: document.BuildFileName(".xml"), Content: content}, err
 }
 
-// embedEInvoice returns content, the PDF of document, as ZUGFeRD if document has an e-invoice.
-func (s *Service) embedEInvoice(ctx context.Context, document *Document, snapshot *Snapshot, content []byte) ([]byte, error) {
-	if !document.IsFinal() || !einvoice.IsAvailable(&snapshot.Data) {
-		return content, nil
-	}
-	invoice, err := s.getStoredEInvoice(document, snapshot)
-	if err != nil {
+// renderZUGFeRD writes and stores the XML while it renders the pages, and then embeds it.
+func (s *Service) renderZUGFeRD(ctx context.Context, document *Document, snapshot *Snapshot) ([]byte, error) {
+	var invoice EInvoice
+	var group errgroup.Group
+	group.Go(func() (err error) {
+		invoice, err = s.getStoredEInvoice(document, snapshot)
+		return err
+	})
+	content, err := s.deps.Renderer.RenderDocumentPDF(ctx, document.CompanyID, snapshot.Template, &snapshot.Data)
+	if err := cmp.Or(err, group.Wait()); err != nil {
 		return nil, err
 	}
 	return pdf.EmbedInvoice(ctx, content, invoice.Content, *document.FinalizedAt)

@@ -15,6 +15,7 @@ import (
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/design"
 	"corbel/server/internal/drawing"
+	"corbel/server/internal/einvoice"
 	"corbel/server/internal/template"
 )
 
@@ -136,9 +137,8 @@ func (s *Service) renderPDF(ctx context.Context, document *Document) ([]byte, er
 	if err != nil {
 		return nil, err
 	}
-	content, err := s.deps.Renderer.RenderDocumentPDF(ctx, document.CompanyID, snapshot.Template, &snapshot.Data)
-	if err != nil {
-		return nil, err
+	if document.IsFinal() && einvoice.IsAvailable(&snapshot.Data) {
+		return s.renderZUGFeRD(ctx, document, snapshot)
 	}
-	return s.embedEInvoice(ctx, document, snapshot, content)
+	return s.deps.Renderer.RenderDocumentPDF(ctx, document.CompanyID, snapshot.Template, &snapshot.Data)
 }

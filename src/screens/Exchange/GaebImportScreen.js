@@ -20,6 +20,7 @@ const TenderReport = ({ report }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [isOpening, setIsOpening] = useState(false);
+  const tenderName = report.subject ? `“${report.subject}”` : 'The tender';
 
   const openOffer = useAsyncAction(async () => {
     setIsOpening(true);
@@ -33,7 +34,7 @@ const TenderReport = ({ report }) => {
     <ReportFrame
       title={TITLE}
       hasImported
-      message={`${report.subject || 'The tender'} is now a draft offer with ${formatCount(report.itemCount, 'item')}.`}
+      message={`${tenderName} is now a draft offer with ${formatCount(report.itemCount, 'item')}.`}
       action={{ title: 'Open offer', loading: isOpening, onPress: openOffer }}
       items={report.notices}
       getKey={({ title }) => title}
