@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
@@ -37,11 +38,33 @@ func checkAcyclic(tx *changefeed.Tx, bundle *Product) error {
 	return nil
 }
 
+func (s *Service) selectParentBundles(tx *changefeed.Tx, componentID uuid.UUID) *gorm.DB {
+	// The literal kind lets a prepared statement use the partial index products_bundle_items.
+	return s.Select(tx).Where("kind = 'bundle' AND bundle_items @> ?", fmt.Sprintf(`[{"productId":%q}]`, componentID))
+}
+
+// findEnclosingBundles returns the bundles that contain productID, directly or through other bundles.
+func (s *Service) findEnclosingBundles(tx *changefeed.Tx, productID uuid.UUID) ([]*Product, error) {
+	var bundles []*Product
+	isVisited := map[uuid.UUID]bool{}
+	for queue := []uuid.UUID{productID}; len(queue) > 0; queue = queue[1:] {
+		var parents []*Product
+		if err := s.selectParentBundles(tx, queue[0]).Find(&parents).Error; err != nil {
+			return nil, fmt.Errorf("load bundles with product %s: %w", queue[0], err)
+		}
+		for _, parent := range parents {
+			if !isVisited[parent.ID] {
+				isVisited[parent.ID] = true
+				bundles, queue = append(bundles, parent), append(queue, parent.ID)
+			}
+		}
+	}
+	return bundles, nil
+}
+
 func (s *Service) checkDeletable(tx *changefeed.Tx, product *Product) error {
 	var bundleNames []string
-	err := s.Select(tx).
-		Where("kind = ? AND bundle_items @> ?", KindBundle, fmt.Sprintf(`[{"productId":%q}]`, product.ID)).
-		Limit(1).Pluck("name", &bundleNames).Error
+	err := s.selectParentBundles(tx, product.ID).Limit(1).Pluck("name", &bundleNames).Error
 	if err != nil {
 		return fmt.Errorf("find bundles with product %s: %w", product.ID, err)
 	}

@@ -2,30 +2,31 @@ package catalog
 
 import (
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
+	"corbel/server/internal/database"
 )
 
-const (
-	unitPriceDecimals  = 4
-	componentBatchSize = 5000
-)
+const unitPriceDecimals = 4
 
 // priceLimit is the first value that the contract's Decimal cannot represent.
 var priceLimit = decimal.New(1, 12)
 
-// RepriceBundles updates every bundle whose components changed price. Put calls it;
-// code that writes prices through Insert or Update must call it afterwards.
+// RepriceBundles updates every bundle whose components changed price. Code that writes prices
+// without Put must call it afterwards.
 func (s *Service) RepriceBundles(tx *changefeed.Tx) error {
 	var bundles []*Product
 	if err := s.Select(tx).Where("kind = ?", KindBundle).Find(&bundles).Error; err != nil {
 		return fmt.Errorf("load bundles: %w", err)
 	}
+	return s.updateBundlePrices(tx, bundles)
+}
+
+func (s *Service) updateBundlePrices(tx *changefeed.Tx, bundles []*Product) error {
 	productByID, err := s.loadComponents(tx, bundles...)
 	if err != nil {
 		return err
@@ -57,27 +58,32 @@ func (s *Service) propagatePriceChange(tx *changefeed.Tx, product, stored *Produ
 	if stored == nil || product.hasSamePrices(stored) {
 		return nil
 	}
-	return s.RepriceBundles(tx)
+	bundles, err := s.findEnclosingBundles(tx, product.ID)
+	if err != nil {
+		return err
+	}
+	return s.updateBundlePrices(tx, bundles)
 }
 
 // loadComponents returns bundles themselves and the prices of their direct components.
 func (s *Service) loadComponents(tx *changefeed.Tx, bundles ...*Product) (map[uuid.UUID]*Product, error) {
 	productByID := map[uuid.UUID]*Product{}
-	var componentIDs []uuid.UUID
+	var componentIDs database.UUIDArray
 	for _, bundle := range bundles {
 		productByID[bundle.ID] = bundle
 		componentIDs = append(componentIDs, bundle.listComponentIDs()...)
 	}
-	for batch := range slices.Chunk(componentIDs, componentBatchSize) {
-		var components []*Product
-		err := s.Select(tx).Select("id", "sell_price", "buy_price", "unit_factor").Where("id IN ?", batch).Find(&components).Error
-		if err != nil {
-			return nil, fmt.Errorf("load prices of %d components: %w", len(batch), err)
-		}
-		for _, component := range components {
-			if productByID[component.ID] == nil {
-				productByID[component.ID] = component
-			}
+	if len(componentIDs) == 0 {
+		return productByID, nil
+	}
+	var components []*Product
+	err := s.Select(tx).Select("id", "sell_price", "buy_price", "unit_factor").Where("id = ANY(?)", componentIDs).Find(&components).Error
+	if err != nil {
+		return nil, fmt.Errorf("load prices of %d components: %w", len(componentIDs), err)
+	}
+	for _, component := range components {
+		if productByID[component.ID] == nil {
+			productByID[component.ID] = component
 		}
 	}
 	return productByID, nil

@@ -82,7 +82,7 @@ func (s *Service) GetSnapshot(db *gorm.DB, document *Document) (*Snapshot, error
 		return findSnapshot(db, document)
 	}
 	if document.Positions == nil {
-		if err := loadPositions(db, []*Document{document}); err != nil {
+		if err := LoadPositions(db, []*Document{document}); err != nil {
 			return nil, err
 		}
 	}

@@ -67,7 +67,7 @@ func NewService(deps Dependencies) *Service {
 		BeforePut:       service.prepareDraft,
 		AfterPut:        storePositions,
 		BeforeDelete:    service.checkDeletable,
-		LoadChildren:    loadPositions,
+		LoadChildren:    LoadPositions,
 	})
 	deps.Contacts.AddDeleteHook(service.checkContactDeletable)
 	deps.Sites.AddDeleteHook(service.checkSiteDeletable)

@@ -50,7 +50,8 @@ func findHeader(db *gorm.DB, companyID, id uuid.UUID) (*Document, error) {
 	return &document, nil
 }
 
-func loadPositions(db *gorm.DB, documents []*Document) error {
+// LoadPositions sets the Positions of documents, which are at least one and of one company.
+func LoadPositions(db *gorm.DB, documents []*Document) error {
 	ids := make(database.UUIDArray, len(documents))
 	documentsByID := make(map[uuid.UUID]*Document, len(documents))
 	for index, document := range documents {

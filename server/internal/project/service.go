@@ -3,6 +3,7 @@ package project
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -20,6 +21,9 @@ import (
 	"corbel/server/internal/template"
 	"corbel/server/internal/timeentry"
 )
+
+// costDocumentBatchSize bounds the documents whose positions are in memory at once.
+const costDocumentBatchSize = 50
 
 // Dependencies are the services whose records a project's accounting reads.
 type Dependencies struct {
@@ -61,12 +65,14 @@ func (s *Service) Calculate(ctx context.Context, companyID uuid.UUID, selector S
 		return nil, err
 	}
 	// The positions of a finalized document never change, so they need not be read in the snapshot.
-	for _, header := range selectCostDocuments(source.documents) {
-		costDocument, err := s.deps.Documents.Get(ctx, companyID, header.ID)
-		if err != nil {
+	for batch := range slices.Chunk(selectCostDocuments(source.documents), costDocumentBatchSize) {
+		if err := document.LoadPositions(s.deps.Feed.DB(ctx), batch); err != nil {
 			return nil, err
 		}
-		source.costItems = append(source.costItems, listCostItems(costDocument.Positions)...)
+		for _, costDocument := range batch {
+			source.costItems = append(source.costItems, listCostItems(costDocument.Positions)...)
+			costDocument.Positions = nil
+		}
 	}
 	return calculateAccounting(source), nil
 }
