@@ -177,6 +177,7 @@ func (s *simulation) remind() *testserver.Response { return s.PostReminder(s.pic
 func (s *simulation) drawBill() fields {
 	net, vatRate := s.drawAmount().Mul(decimal.NewFromInt(pickOne[int64](s, 1, 1, 1, -1))), s.drawVatRate()
 	payment := fields{"id": uuid.New(), "date": s.drawDate(), "amount": net, "method": pickOne(s, "bank", "cash")}
+	payment["isCashDiscount"] = pickOne(s, false, true)
 	return fields{
 		"date":             s.drawDate(),
 		"description":      "Paint",

@@ -1,6 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text, VirtualList } from '../../components/common';
 
+jest.useFakeTimers();
+
 const renderItem = ({ item }) => <Text>{item}</Text>;
 
 const findLayoutHandler = element =>

@@ -5,6 +5,7 @@ import {
   listReminderRecipients,
 } from '../../features/dunning/dunningRules';
 import { groupByAge } from '../../features/payments/aging';
+import { paymentCommands } from '../../features/payments/paymentCommands';
 import {
   calculatePaymentOutcome,
   splitBalance,
@@ -65,6 +66,24 @@ describe('payments', () => {
     ]);
 
     expect(String(balance)).toBe(expectedBalance);
+  });
+
+  it('restore a recovered bad debt when they are reversed', () => {
+    const invoice = buildFinalInvoice({
+      paidTotal: '119',
+      writtenOffTotal: '1071',
+    });
+    const payload = { amount: '119', recoveredAmount: '119', writeOffs: [] };
+
+    const { writtenOffTotal } = paymentCommands.reversePayment
+      .getEffects({ recordId: invoice.id, payload })
+      .filter(({ entityType }) => entityType === 'document')
+      .reduce(
+        (record, { update }) => ({ ...record, ...update(record) }),
+        invoice,
+      );
+
+    expect(writtenOffTotal).toBe('1190.00');
   });
 });
 
