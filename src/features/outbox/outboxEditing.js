@@ -83,6 +83,17 @@ const addCommand = (outbox, command) => {
   return supersedeMutations(outbox, superseded, command);
 };
 
+/** A pending save hides what another device has written to its fields since, so a delete confirms only the save's version. */
+const limitToSeenVersion = (outbox, deletion) => {
+  const versions = outbox
+    .filter(other => other.recordId === deletion.recordId && isSave(other))
+    .map(save => save.base.version);
+  return {
+    ...deletion,
+    baseVersion: Math.min(deletion.baseVersion, ...versions),
+  };
+};
+
 /** A delete cancels the record's unsent mutations, unless another record relies on them. */
 const addDelete = (outbox, deletion) => {
   if (
@@ -108,7 +119,7 @@ export const addMutation = (outbox, mutation) => {
     case 'command':
       return addCommand(outbox, mutation);
     case 'delete':
-      return addDelete(outbox, mutation);
+      return addDelete(outbox, limitToSeenVersion(outbox, mutation));
     default:
       return appendMutation(outbox, mutation);
   }

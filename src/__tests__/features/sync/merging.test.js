@@ -4,6 +4,7 @@ import {
   retryMutation,
 } from '../../../features/outbox/outboxThunks';
 import { storeConfirmedRecords } from '../../../features/records/confirmedRecordThunks';
+import { deleteRecord } from '../../../features/records/recordsThunks';
 import { formatFieldValue } from '../../../features/sync/fieldDescriptions';
 import { createId } from '../../../utils/ids';
 import { CONTACT, createClient } from './syncHelpers';
@@ -125,6 +126,17 @@ it.each([
     expect(server.getRecord(MEASUREMENT.id)).toMatchObject(expected);
   },
 );
+
+it("asks before deleting a record whose local edit hid another device's", async () => {
+  await client.saveRecord('note', NOTE.id, { text: 'Knock' });
+  server.updateRecord('note', NOTE.id, { text: 'Gate code 4711' });
+  await client.synchronize();
+
+  await client.dispatch(deleteRecord({ entityType: 'note', id: NOTE.id }));
+  await client.synchronize();
+
+  expect(client.getOutbox()[0].rejection.code).toBe('review_required');
+});
 
 describe('work on a record that another device deleted', () => {
   const restoreAfterEdit = async (entityType, { id }, changes) => {
