@@ -23,10 +23,12 @@ export const Preloader = () => {
     return () => clearTimeout(timer);
   }, []);
 
-  return isStarted ? (
+  return (
     <>
       <CatalogPreloader />
-      {isOnline && company?.isSetupComplete && <TemplatePreloader />}
+      {isStarted && isOnline && company?.isSetupComplete && (
+        <TemplatePreloader />
+      )}
     </>
-  ) : null;
+  );
 };

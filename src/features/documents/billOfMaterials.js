@@ -81,13 +81,17 @@ export const buildBillOfMaterials = (positions, getProduct) =>
     });
 
 /** @returns {{supplierId: string | null, rows: MaterialRow[]}[]} Rows without a supplier come last. */
-export const groupBySupplier = rows =>
-  [...new Set(rows.map(row => row.supplierId).filter(Boolean)), null]
-    .map(supplierId => ({
-      supplierId,
-      rows: rows.filter(row => row.supplierId === supplierId),
-    }))
-    .filter(group => group.rows.length > 0);
+export const groupBySupplier = rows => {
+  const supplierIds = [
+    ...rows.map(row => row.supplierId).filter(Boolean),
+    null,
+  ];
+  const groupsById = new Map(
+    supplierIds.map(supplierId => [supplierId, { supplierId, rows: [] }]),
+  );
+  rows.forEach(row => groupsById.get(row.supplierId).rows.push(row));
+  return [...groupsById.values()].filter(group => group.rows.length > 0);
+};
 
 /** Builds one draft for each supplier of `rows`. The customer's terms do not carry over. */
 export const buildPurchaseOrders = (source, { rows, date }) =>

@@ -1,19 +1,26 @@
-import { useSelector } from 'react-redux';
 import { ListCard, ListRow } from '../../../components/cards';
-import { Notice, SectionHeader } from '../../../components/common';
+import { Button, Notice, SectionHeader } from '../../../components/common';
 import { getTimeEntryRowProps } from '../../../components/time/TimeEntryRow';
 import { useFormat } from '../../../context/FormatContext';
 import { useIsCollectionLoading } from '../../../features/records/recordsHooks';
 import { formatHours, sumMinutes } from '../../../features/time/timeEntryRules';
 import { selectSortedEntries } from '../../../features/time/timeSelectors';
+import { useExpandableList } from '../../../hooks/useExpandableList';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
+
+const COLLAPSED_ROW_COUNT = 20;
 
 export const TimeEntriesSection = ({ document }) => {
   const { formatDate } = useFormat();
   const isLoading = useIsCollectionLoading('timeEntry');
   const entryIds = new Set(document.timeEntryIds);
-  const entries = useSelector(selectSortedEntries)
+  const entries = useFocusedSelector(selectSortedEntries)
     .filter(({ id }) => entryIds.has(id))
     .reverse();
+  const { visibleItems, moreButtonProps } = useExpandableList(
+    entries,
+    COLLAPSED_ROW_COUNT,
+  );
 
   if (isLoading || entryIds.size === 0) {
     return null;
@@ -35,7 +42,7 @@ export const TimeEntriesSection = ({ document }) => {
         />
       )}
       <ListCard>
-        {entries.map(entry => (
+        {visibleItems.map(entry => (
           <ListRow
             key={entry.id}
             icon="schedule"
@@ -43,6 +50,7 @@ export const TimeEntriesSection = ({ document }) => {
             {...getTimeEntryRowProps(entry)}
           />
         ))}
+        {moreButtonProps && <Button {...moreButtonProps} />}
       </ListCard>
     </>
   );
