@@ -29,7 +29,7 @@ const diffLists = (previousItems, items) => {
   );
   const addedItems = items
     .slice(startCount, endIndex)
-    .filter(item => !removedItems.delete(item));
+    .filter(item => removedItems.size === 0 || !removedItems.delete(item));
   return { removedItems, addedItems };
 };
 

@@ -54,6 +54,29 @@ const filterByTerms = (items, texts, terms) => {
 };
 
 /**
+ * Returns `items => items.map(getText)`. After an edit, a list differs from the previous one in
+ * single items, and walking along that list is much faster than a cache lookup for each item.
+ */
+const createTextMapper = getText => {
+  let previousItems = [];
+  let previousTexts = [];
+  return items => {
+    let previousIndex = 0;
+    const texts = items.map(item => {
+      if (previousItems[previousIndex + 1] === item) {
+        previousIndex++;
+      }
+      return previousItems[previousIndex] === item
+        ? previousTexts[previousIndex++]
+        : getText(item);
+    });
+    previousItems = items;
+    previousTexts = texts;
+    return texts;
+  };
+};
+
+/**
  * Returns a function from an immutable item to the cached, normalized text of its fields.
  *
  * @param {(item: object) => Array<string | null | undefined>} getFields
@@ -67,7 +90,7 @@ export const memoizeSearchText = getFields =>
  * The function's `indexItems` fills that cache ahead of the first query.
  */
 export const createTextFilter = getSearchText => {
-  const indexItems = memoizeByObject(items => items.map(getSearchText));
+  const indexItems = memoizeByObject(createTextMapper(getSearchText));
 
   const filterItems = (items, query) => {
     const terms = splitSearchTerms(query);

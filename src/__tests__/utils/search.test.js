@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { createSearchFilter } from '../../utils/search';
 
 const CONTACTS = [
@@ -20,4 +21,17 @@ it.each([
 
 it('requires every word of the query', () => {
   expect(filterContacts(CONTACTS, 'cafe lane')).toEqual([]);
+});
+
+it('finds the same items whichever lists were searched before', () => {
+  const items = ['ab', 'b', 'a', 'c', 'ca', 'bc'].map(name => ({ name }));
+  const filterItems = createSearchFilter(({ name }) => [name]);
+
+  fc.assert(
+    fc.property(fc.shuffledSubarray(items), list => {
+      expect(filterItems(list, 'a')).toEqual(
+        list.filter(({ name }) => name.includes('a')),
+      );
+    }),
+  );
 });
