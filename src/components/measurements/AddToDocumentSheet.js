@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../context/FormatContext';
+import { useContactNames } from '../../features/contacts/useContactNames';
 import { selectDocumentSearch } from '../../features/documents/documentList';
 import { isEditable } from '../../features/documents/documentStatus';
 import { selectSortedDocuments } from '../../features/documents/documentsSelectors';
 import { DOCUMENT_TYPES } from '../../features/documents/documentTypes';
-import {
-  useIsCollectionLoading,
-  useRecords,
-} from '../../features/records/recordsHooks';
+import { useIsCollectionLoading } from '../../features/records/recordsHooks';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { joinDetails } from '../../utils/text';
 import { ListSkeleton } from '../common';
@@ -25,7 +23,7 @@ const DraftPickerSheet = ({ site, ...props }) => {
   const isLoading = useIsCollectionLoading('document');
   const documents = useSelector(selectSortedDocuments);
   const searchDocuments = useSelector(selectDocumentSearch);
-  const contacts = useRecords('contact');
+  const contactNames = useContactNames();
   const drafts = useMemo(
     () =>
       documents
@@ -42,9 +40,7 @@ const DraftPickerSheet = ({ site, ...props }) => {
       searchPlaceholder="Search your drafts"
       filterOptions={searchDocuments}
       getValue={draft => draft.id}
-      getLabel={draft =>
-        contacts.find(({ id }) => id === draft.contactId)?.name ?? 'No contact'
-      }
+      getLabel={draft => contactNames.get(draft.contactId) ?? 'No contact'}
       getRowProps={({ type, date, subject }) => ({
         icon: DOCUMENT_TYPES[type].icon,
         subtitle: joinDetails([

@@ -16,12 +16,12 @@ import { ContactPickerSheet } from '../../components/contacts/ContactPickerSheet
 import { DocumentLoader } from '../../components/documents/DocumentLoader';
 import { useFormat } from '../../context/FormatContext';
 import { useToast } from '../../context/ToastContext';
+import { useContactNames } from '../../features/contacts/useContactNames';
 import { groupBySupplier } from '../../features/documents/billOfMaterials';
 import { createPurchaseOrders } from '../../features/documents/conversionThunks';
 import { shareBillOfMaterials } from '../../features/documents/documentsThunks';
 import { getDocumentTitle } from '../../features/documents/documentTypes';
 import { calculateTotals } from '../../features/documents/totals';
-import { useRecords } from '../../features/records/recordsHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatCount } from '../../utils/text';
 import { MaterialRow } from './components/MaterialRow';
@@ -62,7 +62,7 @@ const BillOfMaterials = ({ source }) => {
   const navigation = useNavigation();
   const { formatMoney } = useFormat();
   const { showToast } = useToast();
-  const contacts = useRecords('contact');
+  const contactNames = useContactNames();
   const { rows, purchaseOrders, isLoading, updateRows } =
     useMaterialRows(source);
   const [pickerRows, setPickerRows] = useState(null);
@@ -71,8 +71,7 @@ const BillOfMaterials = ({ source }) => {
   const { netTotal } = calculateTotals({
     positions: selectedRows.map(row => row.purchaseItem),
   });
-  const getSupplierName = supplierId =>
-    contacts.find(({ id }) => id === supplierId)?.name;
+  const getSupplierName = supplierId => contactNames.get(supplierId);
 
   const createOrders = useAsyncAction(async () => {
     const ids = await dispatch(

@@ -16,6 +16,7 @@ import {
   sortBills,
   sumBillBalances,
 } from '../../features/bills/billRules';
+import { useContactNames } from '../../features/contacts/useContactNames';
 import {
   useIsCollectionLoading,
   useRecord,
@@ -36,16 +37,17 @@ const renderBill = bill => <BillRow bill={bill} />;
 /** Returns the bills of a site, or all of them, newest first and each with its `supplierName`. */
 const useSortedBills = siteId => {
   const bills = useRecords('bill');
-  const contacts = useRecords('contact');
-  return useMemo(() => {
-    const namesById = new Map(contacts.map(({ id, name }) => [id, name]));
-    return sortBills(
-      bills.filter(bill => !siteId || bill.siteId === siteId),
-    ).map(bill => ({
-      ...bill,
-      supplierName: namesById.get(bill.contactId),
-    }));
-  }, [bills, contacts, siteId]);
+  const contactNames = useContactNames();
+  return useMemo(
+    () =>
+      sortBills(bills.filter(bill => !siteId || bill.siteId === siteId)).map(
+        bill => ({
+          ...bill,
+          supplierName: contactNames.get(bill.contactId),
+        }),
+      ),
+    [bills, contactNames, siteId],
+  );
 };
 
 export const BillsScreen = ({ navigation, route }) => {

@@ -1,23 +1,24 @@
 import { useMemo } from 'react';
 import { PickerSheet } from '../../../components/modals';
 import { useFormat } from '../../../context/FormatContext';
-import { useRecords } from '../../../features/records/recordsHooks';
+import { useContactNames } from '../../../features/contacts/useContactNames';
 import { joinDetails } from '../../../utils/text';
 
 export const PreviewDocumentSheet = ({ previewSource, onClose }) => {
   const { documents, document, setDocumentId } = previewSource;
   const { formatMoney, formatDate } = useFormat();
-  const contacts = useRecords('contact');
-  const options = useMemo(() => {
-    const contactNames = new Map(contacts.map(({ id, name }) => [id, name]));
-    return documents.map(({ id, number, contactId, date, grossTotal }) => ({
-      value: id,
-      label: number ?? 'Draft',
-      subtitle: contactNames.get(contactId),
-      date,
-      grossTotal,
-    }));
-  }, [contacts, documents]);
+  const contactNames = useContactNames();
+  const options = useMemo(
+    () =>
+      documents.map(({ id, number, contactId, date, grossTotal }) => ({
+        value: id,
+        label: number ?? 'Draft',
+        subtitle: contactNames.get(contactId),
+        date,
+        grossTotal,
+      })),
+    [contactNames, documents],
+  );
 
   return (
     <PickerSheet
