@@ -49,7 +49,7 @@ type Options[R Record] struct {
 	ListSearchTerms func(record R) []string
 	// EstimateSize returns the approximate bytes of the record's JSON. Set it for types that can be large.
 	EstimateSize func(record R) int
-	// LoadChildren reads rows of other tables into records. List does not call it.
+	// LoadChildren reads rows of other tables into records. List and Put do not call it.
 	LoadChildren func(db *gorm.DB, records []R) error
 
 	// CheckWritable rejects Put and Delete on a locked record, whatever version they name.

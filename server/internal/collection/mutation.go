@@ -37,7 +37,8 @@ func (c *Collection[R]) Put(ctx context.Context, companyID uuid.UUID, record R) 
 // PutIn is Put inside a transaction.
 func (c *Collection[R]) PutIn(tx *changefeed.Tx, record R) error {
 	base := record.GetBase()
-	rows, err := c.loadRecords(c.selectWithDeleted(tx.DB, tx.CompanyID).Where("id = ?", base.ID))
+	var rows []R
+	err := c.selectWithDeleted(tx.DB, tx.CompanyID).Where("id = ?", base.ID).Find(&rows).Error
 	if err != nil {
 		return err
 	}

@@ -39,6 +39,9 @@ func (s *Service) prepareDraft(tx *changefeed.Tx, draft, stored *Document) error
 	if err != nil {
 		return err
 	}
+	if err := s.deps.Products.CheckReferences(tx, "positions", draft.listProductIDs()...); err != nil {
+		return err
+	}
 	if err := draft.computeDraft(related, tx.Now); err != nil {
 		return err
 	}

@@ -40,7 +40,7 @@ func (s *Service) requireRelations(tx *changefeed.Tx, draft *Document) (relation
 			return related, err
 		}
 	}
-	return related, s.deps.Products.CheckReferences(tx, "positions", draft.listProductIDs()...)
+	return related, nil
 }
 
 // loadRelations reads through db, so it serves both a transaction and a preview without a lock.
