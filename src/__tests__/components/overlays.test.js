@@ -6,7 +6,7 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { Button, Text } from '../../components/common';
 import { ActionMenu, PickerSheet, Sheet } from '../../components/modals';
 import { useDialog } from '../../context/DialogContext';
@@ -54,6 +54,16 @@ describe('Sheet', () => {
     );
 
     expect(screen.queryByText('Content')).toBeNull();
+  });
+
+  it('moves the focus of a screen reader to its title', () => {
+    renderScreen(<Sheet title="Line" />);
+
+    fireEvent(screen.getByRole('heading'), 'layout');
+
+    const [target, eventType] =
+      AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+    expect([target.props.children, eventType]).toEqual(['Line', 'focus']);
   });
 
   it('exposes only the top of two stacked sheets', () => {

@@ -5,7 +5,7 @@ import { colors } from '../../constants/colors';
 import { sizes, spacing } from '../../constants/spacing';
 import { IconButton, Row, Text } from '../common';
 import { IconColorContext } from '../common/IconButton';
-import { Overlay } from '../modals';
+import { Overlay, OverlayTitle } from '../modals';
 import { ImagePager } from './ImagePager';
 
 const ViewerPanel = ({ urls, initialIndex = 0, title, onDelete, onClose }) => {
@@ -27,15 +27,9 @@ const ViewerPanel = ({ urls, initialIndex = 0, title, onDelete, onClose }) => {
       <IconColorContext value="onBrand">
         <Row gap="sm" style={styles.header}>
           <IconButton icon="close" label="Close" onPress={() => onClose()} />
-          <Text
-            role="heading"
-            variant="barTitle"
-            color="onBrand"
-            numberOfLines={1}
-            style={styles.title}
-          >
+          <OverlayTitle color="onBrand" numberOfLines={1} style={styles.title}>
             {title}
-          </Text>
+          </OverlayTitle>
           {onDelete && (
             <IconButton
               icon="delete"

@@ -11,6 +11,7 @@ import {
   Text,
 } from '../common';
 import { TextField } from '../forms/TextField';
+import { OverlayTitle } from './OverlayTitle';
 import { Scrim } from './Scrim';
 import { useEnterTransition } from './useEnterTransition';
 
@@ -50,9 +51,7 @@ export const Dialog = ({
         onAccessibilityEscape={onCancel}
       >
         <ScrollBody alwaysBounceVertical={false} contentStyle={styles.content}>
-          <Text role="heading" variant="barTitle">
-            {title}
-          </Text>
+          <OverlayTitle>{title}</OverlayTitle>
           {Boolean(message) && <Text color="textSecondary">{message}</Text>}
           {inputProps && (
             <TextField

@@ -11,6 +11,7 @@ import {
 } from '../common';
 import { Overlay } from './Overlay';
 import { useOverlayRegistry } from './OverlayHost';
+import { OverlayTitle } from './OverlayTitle';
 import { Scrim } from './Scrim';
 import { useDragToClose } from './useDragToClose';
 import { useEnterTransition } from './useEnterTransition';
@@ -89,9 +90,7 @@ const SheetPanel = ({
           <View style={styles.header}>
             <View style={styles.titles}>
               {Boolean(title) && (
-                <Text role="heading" variant="barTitle" numberOfLines={2}>
-                  {title}
-                </Text>
+                <OverlayTitle numberOfLines={2}>{title}</OverlayTitle>
               )}
               {Boolean(subtitle) && (
                 <Text variant="caption" color="textSecondary" numberOfLines={2}>
