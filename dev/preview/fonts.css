@@ -38,3 +38,8 @@
   font-family: 'MaterialIcons-Regular';
   src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
 }
+
+/* SvgText sets a bold weight on files that are already bold. */
+svg {
+  font-synthesis: none;
+}

@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { CardList, ListRow } from '../../components/cards';
 import {
   ErrorBoundary,
   KeyboardAvoidingContainer,
   PermissionState,
+  SvgText,
   Text,
   TopBar,
 } from '../../components/common';
@@ -60,7 +61,44 @@ describe('TopBar', () => {
   });
 });
 
+describe('Text', () => {
+  it('has no fixed line height when it shrinks to fit', () => {
+    render(<Text adjustsFontSizeToFit>1,234,567.89</Text>);
+
+    expect(screen.getByText('1,234,567.89')).toHaveStyle({ lineHeight: null });
+  });
+});
+
+describe('SvgText', () => {
+  it.each([
+    ['Manrope-Bold', 'bold'],
+    ['Manrope-Regular', 'normal'],
+  ])('draws %s with the weight %s', (fontFamily, fontWeight) => {
+    render(<SvgText fontFamily={fontFamily}>Total</SvgText>);
+
+    expect(screen.root.props.font).toEqual({ fontFamily, fontWeight });
+  });
+});
+
 describe('CardList', () => {
+  const findClippingView = element =>
+    StyleSheet.flatten(element.props.style)?.overflow === 'hidden'
+      ? element
+      : findClippingView(element.parent);
+
+  it('sets a border width of zero on a row that is not the last', () => {
+    render(
+      <CardList
+        items={[{ id: 'first' }, { id: 'last' }]}
+        renderItem={item => <Text>{item.id}</Text>}
+      />,
+    );
+
+    expect(findClippingView(screen.getByText('first'))).toHaveStyle({
+      borderBottomWidth: 0,
+    });
+  });
+
   it('omits the header of an empty section', () => {
     const sections = [
       { title: 'Today', items: [] },

@@ -110,7 +110,12 @@ const styles = StyleSheet.create({
   empty: { paddingTop: spacing.xl * 2 },
   sectionHeader: { paddingBottom: spacing.md },
   laterSectionHeader: { paddingTop: spacing.md },
-  item: { overflow: 'hidden', backgroundColor: colors.card },
+  // Android draws a rounded, clipping view empty once its border width is unset.
+  item: {
+    overflow: 'hidden',
+    borderBottomWidth: 0,
+    backgroundColor: colors.card,
+  },
   separateItem: { marginTop: spacing.md },
   firstItem: {
     borderTopLeftRadius: radius.card,

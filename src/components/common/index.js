@@ -28,6 +28,7 @@ export { SearchInput } from './SearchInput';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { ListSkeleton, Skeleton } from './Skeleton';
+export { SvgText } from './SvgText';
 export { Tabs } from './Tabs';
 export { Text } from './Text';
 export { TextInput } from './TextInput';

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
-import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../constants/colors';
 import { fonts } from '../../constants/fonts';
 import { useFormat } from '../../context/FormatContext';
 import { DOOR } from '../../features/measurements/deductions';
 import { SHAPES, getResultType } from '../../features/measurements/shapes';
 import { toDecimalOrZero } from '../../utils/decimal';
+import { SvgText } from '../common';
 import { CANVAS, buildFigure, placeOpenings } from './shapeGeometry';
 
 const MAX_OPENING_COUNT = 4;

@@ -1,5 +1,6 @@
-import { Image, Path, Rect, Text } from 'react-native-svg';
+import { Image, Path, Rect } from 'react-native-svg';
 import { useMediaUri } from '../../features/media/mediaHooks';
+import { SvgText } from '../common';
 import { buildPathData, preserveSpaces } from './pageShapes';
 
 const PageImage = ({ imageUrl, ...bounds }) => {
@@ -15,7 +16,7 @@ export const PageElement = ({ element }) => {
   switch (element.kind) {
     case 'text':
       return (
-        <Text
+        <SvgText
           x={x}
           y={y + element.baseline}
           fill={fill}
@@ -23,7 +24,7 @@ export const PageElement = ({ element }) => {
           fontSize={element.fontSize}
         >
           {preserveSpaces(element.text)}
-        </Text>
+        </SvgText>
       );
     case 'rect':
       return <Rect {...bounds} {...paint} rx={element.cornerRadius} />;

@@ -129,6 +129,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
   },
   last: {
+    // Android draws a rounded, clipping view empty once its border width is unset.
+    borderBottomWidth: 0,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
