@@ -2930,6 +2930,8 @@ components:
       allOf:
         - $ref: '#/components/schemas/SiteInput'
         - properties:
+            archivedAt:
+              $ref: '#/components/schemas/NullableTimestamp'
             createdAt:
               $ref: '#/components/schemas/Timestamp'
             id:
@@ -2944,10 +2946,10 @@ components:
             - lat
             - lng
             - photoUrls
-            - isArchived
             - id
             - createdAt
             - updatedAt
+            - archivedAt
           type: object
     SiteInput:
       properties:
@@ -2955,8 +2957,6 @@ components:
           $ref: '#/components/schemas/Address'
         contactId:
           $ref: '#/components/schemas/NullableUuid'
-        isArchived:
-          type: boolean
         lat:
           format: double
           maximum: 90
@@ -5923,6 +5923,25 @@ paths:
       summary: Create or replace one site
       tags:
         - sites
+  /sites/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: archiveSite
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: The stored site
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Archive one site
+      tags:
+        - sites
   /sites/{id}/measurement-sheet:
     get:
       operationId: getMeasurementSheet
@@ -5965,6 +5984,25 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: Add and remove photos
+      tags:
+        - sites
+  /sites/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: restoreSite
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Site'
+          description: The stored site
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Take one site out of the archive
       tags:
         - sites
   /sync/changes:

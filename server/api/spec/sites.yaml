@@ -61,6 +61,38 @@ paths:
         '204':
           description: Deleted
         default: { $ref: '#/components/responses/Problem' }
+  /sites/{id}/archive:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: archiveSite
+      tags: [sites]
+      summary: Archive one site
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored site
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Site' }
+        default: { $ref: '#/components/responses/Problem' }
+  /sites/{id}/restore:
+    parameters:
+      - $ref: '#/components/parameters/RecordId'
+    post:
+      operationId: restoreSite
+      tags: [sites]
+      summary: Take one site out of the archive
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      responses:
+        '200':
+          description: The stored site
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Site' }
+        default: { $ref: '#/components/responses/Problem' }
   /sites/{id}/photos:
     parameters:
       - $ref: '#/components/parameters/RecordId'
@@ -117,7 +149,6 @@ components:
           minimum: -180
           maximum: 180
         photoUrls: { $ref: '#/components/schemas/SitePhotoUrls' }
-        isArchived: { type: boolean }
     Site:
       allOf:
         - $ref: '#/components/schemas/SiteInput'
@@ -131,15 +162,16 @@ components:
               lat,
               lng,
               photoUrls,
-              isArchived,
               id,
               createdAt,
               updatedAt,
+              archivedAt,
             ]
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
             createdAt: { $ref: '#/components/schemas/Timestamp' }
             updatedAt: { $ref: '#/components/schemas/Timestamp' }
+            archivedAt: { $ref: '#/components/schemas/NullableTimestamp' }
     SitePage:
       type: object
       required: [items, nextCursor]

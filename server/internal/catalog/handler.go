@@ -60,7 +60,7 @@ func (h *Handler) DeleteProduct(ctx context.Context, request api.DeleteProductRe
 
 // ArchiveProduct implements POST /products/{id}/archive.
 func (h *Handler) ArchiveProduct(ctx context.Context, request api.ArchiveProductRequestObject) (api.ArchiveProductResponseObject, error) {
-	product, err := h.service.SetArchived(ctx, httpapi.GetCompanyID(ctx), request.ID, true)
+	product, err := collection.SetArchived(ctx, h.service.Collection, httpapi.GetCompanyID(ctx), request.ID, true)
 	if err != nil {
 		return nil, err
 	}
@@ -69,7 +69,7 @@ func (h *Handler) ArchiveProduct(ctx context.Context, request api.ArchiveProduct
 
 // RestoreProduct implements POST /products/{id}/restore.
 func (h *Handler) RestoreProduct(ctx context.Context, request api.RestoreProductRequestObject) (api.RestoreProductResponseObject, error) {
-	product, err := h.service.SetArchived(ctx, httpapi.GetCompanyID(ctx), request.ID, false)
+	product, err := collection.SetArchived(ctx, h.service.Collection, httpapi.GetCompanyID(ctx), request.ID, false)
 	if err != nil {
 		return nil, err
 	}

@@ -2,8 +2,6 @@
 package catalog
 
 import (
-	"time"
-
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
@@ -24,6 +22,7 @@ const (
 // Product is one catalog item.
 type Product struct {
 	collection.Base
+	collection.ArchiveState
 	Number string `gorm:"not null"`
 	// NumberKey is Number in lower case, and unique among a company's products that are not deleted.
 	NumberKey        string            `gorm:"not null"`
@@ -46,7 +45,6 @@ type Product struct {
 	ImageURLs        []string          `gorm:"column:image_urls;type:jsonb;serializer:json"`
 	DiscountTiers    []DiscountTier    `gorm:"type:jsonb;serializer:json"`
 	BundleItems      []BundleItem      `gorm:"type:jsonb;serializer:json"`
-	ArchivedAt       *time.Time
 }
 
 // DiscountTier is the discount that applies from a quantity on.

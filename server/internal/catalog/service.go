@@ -1,7 +1,6 @@
 package catalog
 
 import (
-	"context"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -40,21 +39,6 @@ func NewService(feed *changefeed.Feed, contacts *contact.Service, accounts *ledg
 	service.PriceLists = service.buildPriceLists(feed)
 	accounts.AddUsageCheck(service.isRevenueAccountUsed)
 	return service
-}
-
-// SetArchived moves a product into or out of the archive.
-func (s *Service) SetArchived(ctx context.Context, companyID, id uuid.UUID, isArchived bool) (*Product, error) {
-	return s.Write(ctx, companyID, func(tx *changefeed.Tx) (*Product, error) {
-		product, err := s.Find(tx, id)
-		if err != nil || isArchived == (product.ArchivedAt != nil) {
-			return product, err
-		}
-		product.ArchivedAt = nil
-		if isArchived {
-			product.ArchivedAt = &tx.Now
-		}
-		return product, s.Update(tx, product, "archived_at")
-	})
 }
 
 // FindRevenueAccountIDs maps each of productIDs that has its own revenue account to that account.

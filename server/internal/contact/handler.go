@@ -58,7 +58,7 @@ func (h *Handler) DeleteContact(ctx context.Context, request api.DeleteContactRe
 
 // ArchiveContact implements POST /contacts/{id}/archive.
 func (h *Handler) ArchiveContact(ctx context.Context, request api.ArchiveContactRequestObject) (api.ArchiveContactResponseObject, error) {
-	contact, err := h.service.SetArchived(ctx, httpapi.GetCompanyID(ctx), request.ID, true)
+	contact, err := collection.SetArchived(ctx, h.service.Collection, httpapi.GetCompanyID(ctx), request.ID, true)
 	if err != nil {
 		return nil, err
 	}
@@ -67,7 +67,7 @@ func (h *Handler) ArchiveContact(ctx context.Context, request api.ArchiveContact
 
 // RestoreContact implements POST /contacts/{id}/restore.
 func (h *Handler) RestoreContact(ctx context.Context, request api.RestoreContactRequestObject) (api.RestoreContactResponseObject, error) {
-	contact, err := h.service.SetArchived(ctx, httpapi.GetCompanyID(ctx), request.ID, false)
+	contact, err := collection.SetArchived(ctx, h.service.Collection, httpapi.GetCompanyID(ctx), request.ID, false)
 	if err != nil {
 		return nil, err
 	}

@@ -9,8 +9,8 @@ import (
 	"corbel/server/internal/collection"
 )
 
-// maxNamesakeCount bounds the comparisons for one contact. Beyond it only equal identities match.
-const maxNamesakeCount = 100
+// maxSameNameCount bounds the comparisons for one contact. Beyond it only equal identities match.
+const maxSameNameCount = 100
 
 // Identity holds the normalized values that tell contacts apart.
 type Identity struct {
@@ -28,7 +28,7 @@ func (c *Contact) GetIdentity() Identity {
 	}
 }
 
-// isCompatible compares namesakes by email address if both have one, else by address, else by phone.
+// isCompatible compares contacts of one name by email address if both have one, else by address, else by phone.
 func (i Identity) isCompatible(other Identity) bool {
 	isConflict := func(a, b string) bool { return a != "" && b != "" && a != b }
 	if i.email != "" && other.email != "" {
@@ -63,8 +63,8 @@ func (s *Service) LoadMatcher(tx *changefeed.Tx) (*Matcher, error) {
 func (m *Matcher) AddContact(contact *Contact) {
 	identity := contact.GetIdentity()
 	m.contactByIdentity[identity] = contact
-	if namesakes := m.identitiesByName[identity.name]; len(namesakes) < maxNamesakeCount {
-		m.identitiesByName[identity.name] = append(namesakes, identity)
+	if identities := m.identitiesByName[identity.name]; len(identities) < maxSameNameCount {
+		m.identitiesByName[identity.name] = append(identities, identity)
 	}
 }
 

@@ -1,8 +1,6 @@
 package contact
 
 import (
-	"time"
-
 	"corbel/server/internal/collection"
 )
 
@@ -23,6 +21,7 @@ const AddressTypeBilling = "billing"
 // company's default.
 type Contact struct {
 	collection.Base
+	collection.ArchiveState
 	Name            string
 	Roles           []Role `gorm:"type:jsonb;serializer:json"`
 	Email           string
@@ -34,7 +33,6 @@ type Contact struct {
 	BuyerReference  string
 	PaymentTermDays *int
 	TaxTreatment    *string
-	ArchivedAt      *time.Time
 }
 
 // Person is someone to talk to at a contact.

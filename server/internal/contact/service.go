@@ -38,21 +38,6 @@ func (s *Service) ListByRole(ctx context.Context, companyID uuid.UUID, role Role
 	return s.List(ctx, companyID, query)
 }
 
-// SetArchived archives or restores a contact. Repeating it changes nothing.
-func (s *Service) SetArchived(ctx context.Context, companyID, id uuid.UUID, isArchived bool) (*Contact, error) {
-	return s.Write(ctx, companyID, func(tx *changefeed.Tx) (*Contact, error) {
-		contact, err := s.Find(tx, id)
-		if err != nil || isArchived == (contact.ArchivedAt != nil) {
-			return contact, err
-		}
-		contact.ArchivedAt = nil
-		if isArchived {
-			contact.ArchivedAt = &tx.Now
-		}
-		return contact, s.Update(tx, contact, "archived_at")
-	})
-}
-
 func prepareContact(_ *changefeed.Tx, contact, stored *Contact) error {
 	if stored != nil {
 		contact.ArchivedAt = stored.ArchivedAt

@@ -18,16 +18,9 @@ const (
 	sqlStateInvalidByteSequence  = "22021"
 	sqlStateUnsupportedEscape    = "22P05"
 	sqlStateForeignKeyViolation  = "23503"
-	sqlStateUniqueViolation      = "23505"
 	sqlStateUnknownDatabase      = "3D000"
 	sqlStateProgramLimitExceeded = "54000"
 )
-
-// IsUniqueViolation reports whether err is a violation of the named unique constraint or index.
-func IsUniqueViolation(err error, constraintName string) bool {
-	pgError, isPgError := errors.AsType[*pgconn.PgError](err)
-	return isPgError && pgError.Code == sqlStateUniqueViolation && pgError.ConstraintName == constraintName
-}
 
 // IsForeignKeyViolation reports whether err is a violation of any foreign key.
 func IsForeignKeyViolation(err error) bool {

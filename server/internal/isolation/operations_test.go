@@ -144,6 +144,8 @@ var recordRequests = []request{
 	{"DELETE /sites/${site}?version=1", ""},
 	{"GET /sites?contactId=${contact}", ""},
 	{"GET /sites/${site}/measurement-sheet", ""},
+	{"POST /sites/${site}/archive", ""},
+	{"POST /sites/${site}/restore", ""},
 	{"POST /sites/${site}/photos", `{"added": ["/media/${media}"]}`},
 	{"GET /templates/${template}", ""},
 	{"PUT /templates/${template}", `{"version": 1, "docType": "reminder", "isVariant": true, "name": "Changed"}`},

@@ -39,10 +39,10 @@ func TestImportContactsKeepsASecondPhoneAsAttribute(t *testing.T) {
 
 func TestImportContactsTwiceCreatesNoDuplicates(t *testing.T) {
 	client := testserver.Start(t).SignIn()
-	namesakes := "Name,City\nJohn Smith,Leeds\nJohn Smith,York\n"
-	importContacts(client, namesakes, nil)
+	sameNameRows := "Name,City\nJohn Smith,Leeds\nJohn Smith,York\n"
+	importContacts(client, sameNameRows, nil)
 
-	report := importContacts(client, namesakes, nil)
+	report := importContacts(client, sameNameRows, nil)
 
 	assert.Equal(t, 2, report.SkippedCount)
 	assert.Len(t, listContacts(client), 2)

@@ -10,14 +10,13 @@ import (
 
 func decodeSite(id uuid.UUID, input *api.SiteInput) *Site {
 	return &Site{
-		Base:       collection.Base{ID: id, Version: input.Version},
-		ContactID:  input.ContactID,
-		Name:       input.Name,
-		Address:    Address(input.Address),
-		Lat:        input.Lat,
-		Lng:        input.Lng,
-		PhotoURLs:  input.PhotoUrls,
-		IsArchived: input.IsArchived,
+		Base:      collection.Base{ID: id, Version: input.Version},
+		ContactID: input.ContactID,
+		Name:      input.Name,
+		Address:   Address(input.Address),
+		Lat:       input.Lat,
+		Lng:       input.Lng,
+		PhotoURLs: input.PhotoUrls,
 	}
 }
 
@@ -33,6 +32,6 @@ func encodeSite(site *Site) api.Site {
 		Lat:        site.Lat,
 		Lng:        site.Lng,
 		PhotoUrls:  httpapi.EnsureSlice(site.PhotoURLs),
-		IsArchived: site.IsArchived,
+		ArchivedAt: site.ArchivedAt,
 	}
 }

@@ -61,6 +61,24 @@ func (h *Handler) DeleteSite(ctx context.Context, request api.DeleteSiteRequestO
 	return api.DeleteSite204Response{}, nil
 }
 
+// ArchiveSite implements POST /sites/{id}/archive.
+func (h *Handler) ArchiveSite(ctx context.Context, request api.ArchiveSiteRequestObject) (api.ArchiveSiteResponseObject, error) {
+	site, err := collection.SetArchived(ctx, h.service.Collection, httpapi.GetCompanyID(ctx), request.ID, true)
+	if err != nil {
+		return nil, err
+	}
+	return api.ArchiveSite200JSONResponse(encodeSite(site)), nil
+}
+
+// RestoreSite implements POST /sites/{id}/restore.
+func (h *Handler) RestoreSite(ctx context.Context, request api.RestoreSiteRequestObject) (api.RestoreSiteResponseObject, error) {
+	site, err := collection.SetArchived(ctx, h.service.Collection, httpapi.GetCompanyID(ctx), request.ID, false)
+	if err != nil {
+		return nil, err
+	}
+	return api.RestoreSite200JSONResponse(encodeSite(site)), nil
+}
+
 // ChangeSitePhotos implements POST /sites/{id}/photos.
 func (h *Handler) ChangeSitePhotos(ctx context.Context, request api.ChangeSitePhotosRequestObject) (api.ChangeSitePhotosResponseObject, error) {
 	site, err := h.service.ChangePhotos(ctx, httpapi.GetCompanyID(ctx), request.ID, request.Body.Added, request.Body.Removed)

@@ -9,13 +9,13 @@ import (
 // Site is a place of work. Lat and Lng are both set or both nil.
 type Site struct {
 	collection.Base
-	ContactID  *uuid.UUID `gorm:"type:uuid"`
-	Name       string     `gorm:"not null"`
-	Address    Address    `gorm:"type:jsonb;serializer:json"`
-	Lat        *float64   `gorm:"type:double precision"`
-	Lng        *float64   `gorm:"type:double precision"`
-	PhotoURLs  []string   `gorm:"column:photo_urls;type:jsonb;serializer:json"`
-	IsArchived bool       `gorm:"not null"`
+	collection.ArchiveState
+	ContactID *uuid.UUID `gorm:"type:uuid"`
+	Name      string     `gorm:"not null"`
+	Address   Address    `gorm:"type:jsonb;serializer:json"`
+	Lat       *float64   `gorm:"type:double precision"`
+	Lng       *float64   `gorm:"type:double precision"`
+	PhotoURLs []string   `gorm:"column:photo_urls;type:jsonb;serializer:json"`
 }
 
 // Address is a postal address. Country is an ISO 3166-1 alpha-2 code.

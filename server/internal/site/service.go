@@ -65,7 +65,10 @@ func (s *Service) ChangePhotos(ctx context.Context, companyID, id uuid.UUID, add
 	})
 }
 
-func (s *Service) prepareSite(tx *changefeed.Tx, site, _ *Site) error {
+func (s *Service) prepareSite(tx *changefeed.Tx, site, stored *Site) error {
+	if stored != nil {
+		site.ArchivedAt = stored.ArchivedAt
+	}
 	site.Name = strings.TrimSpace(site.Name)
 	switch {
 	case site.Name == "":

@@ -22,13 +22,33 @@ const (
 func TestPutSiteStoresEveryField(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 	input := fields{
-		"name": "Observatory", "lat": 51.477928, "lng": 0.0, "photoUrls": []any{firstPhoto}, "isArchived": true,
+		"name": "Observatory", "lat": 51.477928, "lng": 0.0, "photoUrls": []any{firstPhoto},
 		"address": fields{"street": "Park Row 1", "zip": "SE10", "city": "London", "country": "GB"},
 	}
 
 	site := workspace.CreateSite(input)
 
 	assert.Subset(t, testserver.Decode[fields](workspace.Get(testrecords.GetSitePath(site))), input)
+}
+
+func TestPutSiteKeepsArchivedAt(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	path := testrecords.GetSitePath(workspace.CreateSite(fields{}))
+	archived := testserver.Decode[api.Site](workspace.Post(path+"/archive", nil))
+
+	updated := testserver.Decode[api.Site](workspace.Put(path, fields{"version": archived.Version, "name": "Observatory"}))
+
+	assert.NotNil(t, updated.ArchivedAt)
+}
+
+func TestRestoreSiteClearsArchivedAt(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	path := testrecords.GetSitePath(workspace.CreateSite(fields{}))
+	testserver.Decode[api.Site](workspace.Post(path+"/archive", nil))
+
+	restored := testserver.Decode[api.Site](workspace.Post(path+"/restore", nil))
+
+	assert.Nil(t, restored.ArchivedAt)
 }
 
 func TestPutSiteRejectsInvalidFields(t *testing.T) {

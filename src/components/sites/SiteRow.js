@@ -27,7 +27,7 @@ export const SiteRow = memo(({ site, showsContact = true }) => {
         showsContact && contact?.name !== site.name && contact?.name,
         rowProps.subtitle,
       ])}
-      badge={site.isArchived && ARCHIVED_BADGE}
+      badge={Boolean(site.archivedAt) && ARCHIVED_BADGE}
       syncState={syncState}
       chevron
       onPress={() => navigation.navigate('Site', { siteId: site.id })}

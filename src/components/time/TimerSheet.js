@@ -21,7 +21,7 @@ export const TimerSheet = ({ onClose }) => {
   const { timer, status } = useTimer();
   const site = useRecord('site', timer.details.siteId);
   const isIdle = status === 'idle';
-  const keepsSite = site && !(isIdle && site.isArchived);
+  const keepsSite = site && !(isIdle && site.archivedAt);
   const form = useForm({
     defaultValues: { ...timer.details, siteId: keepsSite ? site.id : null },
   });

@@ -3,6 +3,7 @@ import { createId } from '../../utils/ids';
 import { selectCompany } from '../company/companySelectors';
 import { shareServerFile } from '../media/mediaThunks';
 import { revertPositions } from '../positions/positionTree';
+import { archiveRecord, restoreRecord } from '../records/archiveThunks';
 import { selectRecord, selectRecords } from '../records/recordsSelectors';
 import {
   enqueueCommand,
@@ -166,14 +167,10 @@ export const signDocument = ({ document, signerName, strokes }) =>
   });
 
 export const archiveDocument = documentId =>
-  enqueueCommand({
-    name: 'archiveDocument',
-    recordId: documentId,
-    payload: { archivedAt: new Date().toISOString() },
-  });
+  archiveRecord('archiveDocument', documentId);
 
 export const restoreDocument = documentId =>
-  enqueueCommand({ name: 'restoreDocument', recordId: documentId });
+  restoreRecord('restoreDocument', documentId);
 
 const sharePdf = ({ title, ...options }) =>
   shareServerFile({

@@ -1,5 +1,9 @@
-/** The payload is `{added, removed}`, two lists of media URLs. */
+import { defineArchiveCommand } from '../records/archiveCommands';
+
 export const siteCommands = {
+  archiveSite: defineArchiveCommand('site', 'archive'),
+  restoreSite: defineArchiveCommand('site', 'restore'),
+  // The payload is `{added, removed}`, two lists of media URLs.
   changeSitePhotos: {
     entityType: 'site',
     restoresRecord: true,

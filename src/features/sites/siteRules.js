@@ -7,7 +7,6 @@ export const buildSite = fields => ({
   lat: null,
   lng: null,
   photoUrls: [],
-  isArchived: false,
   ...fields,
   address: { street: '', zip: '', city: '', country: '', ...fields?.address },
 });

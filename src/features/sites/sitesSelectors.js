@@ -9,12 +9,12 @@ export const selectSortedSites = createSelector(
   [state => selectRecords(state, 'site')],
   sites =>
     sortByName(sites).sort(
-      (first, second) => first.isArchived - second.isArchived,
+      (first, second) => Boolean(first.archivedAt) - Boolean(second.archivedAt),
     ),
 );
 
-export const selectActiveSites = createSelector([selectSortedSites], sites =>
-  sites.filter(site => !site.isArchived),
+const selectActiveSites = createSelector([selectSortedSites], sites =>
+  sites.filter(site => !site.archivedAt),
 );
 
 export const selectContactSites = createSelector(

@@ -4,11 +4,12 @@ import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { findEnclosingBundles } from '../../features/catalog/bundleRules';
 import { PRODUCT_KINDS } from '../../features/catalog/productRules';
-import { useRecords } from '../../features/records/recordsHooks';
 import {
-  deleteRecord,
-  enqueueCommand,
-} from '../../features/records/recordsThunks';
+  archiveRecord,
+  restoreRecord,
+} from '../../features/records/archiveThunks';
+import { useRecords } from '../../features/records/recordsHooks';
+import { deleteRecord } from '../../features/records/recordsThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 export const useProductActions = (product, form) => {
@@ -21,18 +22,13 @@ export const useProductActions = (product, form) => {
   const showResult = (participle, options) =>
     showToast(`${PRODUCT_KINDS[product.kind].label} ${participle}`, options);
 
-  const setArchivedAt = (name, archivedAt) =>
-    dispatch(
-      enqueueCommand({ name, recordId: product.id, payload: { archivedAt } }),
-    );
-
   const restoreProduct = useAsyncAction(async () => {
-    await setArchivedAt('restoreProduct', null);
+    await dispatch(restoreRecord('restoreProduct', product.id));
     showResult('restored');
   });
 
   const archiveProduct = useAsyncAction(async () => {
-    await setArchivedAt('archiveProduct', new Date().toISOString());
+    await dispatch(archiveRecord('archiveProduct', product.id));
     showResult('archived', { onUndo: restoreProduct });
   });
 

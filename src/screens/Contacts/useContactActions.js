@@ -3,11 +3,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { selectContactDocuments } from '../../features/documents/documentsSelectors';
-import { useRecords } from '../../features/records/recordsHooks';
 import {
-  deleteRecord,
-  enqueueCommand,
-} from '../../features/records/recordsThunks';
+  archiveRecord,
+  restoreRecord,
+} from '../../features/records/archiveThunks';
+import { useRecords } from '../../features/records/recordsHooks';
+import { deleteRecord } from '../../features/records/recordsThunks';
 import { selectContactSites } from '../../features/sites/sitesSelectors';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatCount } from '../../utils/text';
@@ -31,18 +32,13 @@ export const useContactActions = contact => {
     bill => bill.contactId === contact.id,
   );
 
-  const runCommand = (name, payload) =>
-    dispatch(enqueueCommand({ name, recordId: contact.id, payload }));
-
   const restoreContact = useAsyncAction(async () => {
-    await runCommand('restoreContact', { archivedAt: null });
+    await dispatch(restoreRecord('restoreContact', contact.id));
     showToast('Contact restored');
   });
 
   const archiveContact = useAsyncAction(async () => {
-    await runCommand('archiveContact', {
-      archivedAt: new Date().toISOString(),
-    });
+    await dispatch(archiveRecord('archiveContact', contact.id));
     showToast('Contact archived', { onUndo: restoreContact });
   });
 

@@ -93,7 +93,7 @@ const SiteOverview = ({ site }) => {
       onRefresh={() => dispatch(synchronize())}
     >
       <RejectionNotice recordId={siteId} />
-      {site.isArchived && (
+      {Boolean(site.archivedAt) && (
         <Notice
           tone="neutral"
           icon="archive"
@@ -125,7 +125,7 @@ const SiteOverview = ({ site }) => {
             label: 'New document',
             onPress: newDocumentSheet.open,
           },
-          !site.isArchived && {
+          !site.archivedAt && {
             icon: 'archive',
             label: 'Archive',
             onPress: archiveSite,

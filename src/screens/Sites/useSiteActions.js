@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
-import { deleteRecord, saveRecord } from '../../features/records/recordsThunks';
+import {
+  archiveRecord,
+  restoreRecord,
+} from '../../features/records/archiveThunks';
+import { deleteRecord } from '../../features/records/recordsThunks';
 import { findSiteUsage } from '../../features/sites/sitesThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
@@ -11,22 +15,21 @@ export const useSiteActions = site => {
   const navigation = useNavigation();
   const dialog = useDialog();
   const { showToast } = useToast();
-  const target = { entityType: 'site', id: site.id };
 
   const restoreSite = useAsyncAction(async () => {
-    await dispatch(saveRecord({ ...target, changes: { isArchived: false } }));
+    await dispatch(restoreRecord('restoreSite', site.id));
     showToast('Site restored');
   });
 
   const archiveSite = useAsyncAction(async () => {
-    await dispatch(saveRecord({ ...target, changes: { isArchived: true } }));
+    await dispatch(archiveRecord('archiveSite', site.id));
     showToast('Site archived', { onUndo: restoreSite });
   });
 
   const explainUsage = async usage => {
     const title = 'This site can’t be deleted';
     const message = `It has ${usage}.`;
-    if (site.isArchived) {
+    if (site.archivedAt) {
       await dialog.alert({ title, message });
     } else if (
       await dialog.confirm({
@@ -48,7 +51,7 @@ export const useSiteActions = site => {
       destructive: true,
     });
     if (isConfirmed) {
-      await dispatch(deleteRecord(target));
+      await dispatch(deleteRecord({ entityType: 'site', id: site.id }));
       showToast('Site deleted');
       navigation.goBack();
     }
