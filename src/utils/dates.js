@@ -12,6 +12,8 @@ export const getToday = () => moment().format(ISO_DATE_FORMAT);
 export const toLocalDate = timestamp =>
   moment(timestamp).format(ISO_DATE_FORMAT);
 
+export const toLocalTime = timestamp => moment(timestamp).format('HH:mm');
+
 export const isValidDate = date =>
   moment.utc(date, ISO_DATE_FORMAT, true).isValid();
 

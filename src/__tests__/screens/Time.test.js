@@ -4,7 +4,8 @@ import { selectRecords } from '../../features/records/recordsSelectors';
 import { buildSite } from '../../features/sites/siteRules';
 import { createId } from '../../utils/ids';
 import { CUSTOMER } from '../utils/documentFixtures';
-import { pressButton, renderNavigation } from '../utils/renderNavigation';
+import { fillField, pressButton } from '../utils/interactions';
+import { renderNavigation } from '../utils/renderNavigation';
 import { buildStoredEntry } from '../utils/timeFixtures';
 
 jest.useFakeTimers();
@@ -39,6 +40,29 @@ describe('the timer', () => {
     await pressButton('Stop timer');
 
     expect(getEntries(store)).toMatchObject([{ breakMin: 30, minutes: 480 }]);
+  });
+
+  const stopAfterThreeDays = async endTime => {
+    const result = await startTimerAt('07:30');
+    jest.setSystemTime(new Date('2027-01-07T08:00'));
+    await pressButton('Stop timer');
+    await fillField('End', endTime);
+    await pressButton('Save');
+    return result;
+  };
+
+  it('saves only up to the entered end after running for days', async () => {
+    const { store } = await stopAfterThreeDays('16:00');
+
+    expect(getEntries(store)).toMatchObject([
+      { date: '2027-01-04', start: '07:30', end: '16:00' },
+    ]);
+  });
+
+  it('rejects an end before the start after running for days', async () => {
+    await stopAfterThreeDays('07:00');
+
+    expect(screen.getByText(/^Enter an end after/)).toBeOnTheScreen();
   });
 });
 

@@ -15,6 +15,7 @@ import { buildTimeEntry, EMPTY_WORK_DETAILS } from './timeEntryRules';
 
 const MINUTE_MS = 60_000;
 const MINUTES_PER_DAY = 1440;
+const MAX_PLAUSIBLE_INTERVAL_MS = 12 * 60 * MINUTE_MS;
 
 /** @type {Timer} */
 export const IDLE_TIMER = {
@@ -22,6 +23,8 @@ export const IDLE_TIMER = {
   details: EMPTY_WORK_DETAILS,
   intervals: [],
 };
+
+const getDurationMs = ({ startedAt, endedAt }) => endedAt - startedAt;
 
 /** @returns {'idle' | 'running' | 'paused'} */
 export const getTimerStatus = ({ intervals }) => {
@@ -52,11 +55,27 @@ export const closeInterval = (timer, now) => ({
   })),
 });
 
+/** Returns the longest interval, closed at `now`, if it suggests that the timer was left running. */
+export const findOverlongInterval = (timer, now) =>
+  closeInterval(timer, now)
+    .intervals.filter(
+      interval => getDurationMs(interval) > MAX_PLAUSIBLE_INTERVAL_MS,
+    )
+    .sort((left, right) => getDurationMs(right) - getDurationMs(left))[0];
+
+/** Replaces the interval that starts at `replacement.startedAt`. */
+export const replaceInterval = (timer, replacement) => ({
+  ...timer,
+  intervals: timer.intervals.map(interval =>
+    interval.startedAt === replacement.startedAt ? replacement : interval,
+  ),
+});
+
 export const resetTimer = ({ details }) => ({ ...IDLE_TIMER, details });
 
 export const calculateElapsedMs = (timer, now) =>
   closeInterval(timer, now).intervals.reduce(
-    (total, { startedAt, endedAt }) => total + endedAt - startedAt,
+    (total, interval) => total + getDurationMs(interval),
     0,
   );
 

@@ -5,6 +5,7 @@ import {
   closeInterval,
   IDLE_TIMER,
   openInterval,
+  replaceInterval,
   resetTimer,
 } from './timer';
 import { selectTimer, timerStored } from './timerSlice';
@@ -38,6 +39,9 @@ export const resumeTimer = () =>
 
 export const setTimerDetails = details =>
   updateTimer(timer => ({ ...timer, details }));
+
+export const correctTimerInterval = interval =>
+  updateTimer(timer => replaceInterval(timer, interval));
 
 export const discardTimer = () => updateTimer(resetTimer);
 

@@ -8,7 +8,7 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 export const HomeActions = ({ onNewDocument }) => {
   const navigation = useNavigation();
   const { status } = useTimer();
-  const { stop } = useTimerActions();
+  const { stop, endSheet } = useTimerActions();
   const timerSheet = useDisclosure();
 
   return (
@@ -36,6 +36,7 @@ export const HomeActions = ({ onNewDocument }) => {
         ]}
       />
       {timerSheet.visible && <TimerSheet onClose={timerSheet.close} />}
+      {endSheet}
     </>
   );
 };

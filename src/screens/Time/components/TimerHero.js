@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { StyleSheet } from 'react-native';
 import { Button, Icon, Row, Text, Touchable } from '../../../components/common';
 import { ElapsedTime } from '../../../components/time/ElapsedTime';
@@ -9,12 +8,12 @@ import { useRecord } from '../../../features/records/recordsHooks';
 import { useTimer } from '../../../features/time/timeHooks';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useToday } from '../../../hooks/useToday';
-import { toLocalDate } from '../../../utils/dates';
+import { toLocalDate, toLocalTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
 const formatStart = (startedAt, today, { formatRelativeDate }) => {
   const date = toLocalDate(startedAt);
-  const time = moment(startedAt).format('HH:mm');
+  const time = toLocalTime(startedAt);
   return date === today
     ? `Since ${time}`
     : `Since ${formatRelativeDate(date, today)}, ${time}`;
@@ -24,7 +23,7 @@ export const TimerHero = () => {
   const today = useToday();
   const format = useFormat();
   const { timer, status } = useTimer();
-  const { toggle, stop } = useTimerActions();
+  const { toggle, stop, endSheet } = useTimerActions();
   const site = useRecord('site', timer.details.siteId);
   const timerSheet = useDisclosure();
   const isIdle = status === 'idle';
@@ -88,6 +87,7 @@ export const TimerHero = () => {
         </Row>
       )}
       {timerSheet.visible && <TimerSheet onClose={timerSheet.close} />}
+      {endSheet}
     </>
   );
 };
