@@ -1,9 +1,11 @@
 import { createBill } from '../dev/api/ledgerBuilders';
-import { createFinalDocument, expect, test } from './support';
-import { pressButton } from './support/documentSteps';
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
+import {
+  createFinalDocument,
+  expect,
+  getButton,
+  pressButton,
+  test,
+} from './support';
 
 test('an invoice posts a balanced entry, and its net counts as revenue', async ({
   page,

@@ -1,6 +1,5 @@
 import { createBill, getAccountIds } from '../dev/api/ledgerBuilders';
-import { expect, test } from './support';
-import { pressButton } from './support/documentSteps';
+import { expect, pressButton, test } from './support';
 
 test('an expense entered offline is posted with its receipt after reconnecting', async ({
   page,

@@ -3,13 +3,11 @@ import {
   createFinalDocument,
   createSession,
   expect,
+  fillField,
   test,
 } from './support';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
-
-const fillField = (page, name, text) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
 
 const continueToStep = async (page, title) => {
   await clickButton(page, 'Continue');

@@ -1,7 +1,10 @@
-import { createContact, createFinalDocument, expect, test } from './support';
-
-const clickButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true }).click();
+import {
+  createContact,
+  createFinalDocument,
+  expect,
+  pressButton,
+  test,
+} from './support';
 
 const openContacts = async ({ page, device }) => {
   await device.signIn();
@@ -20,9 +23,9 @@ test('a new account adds its first contact from the empty state', async ({
   await openContacts({ page, device });
   await expect(page.getByText('No contacts yet')).toBeVisible();
 
-  await clickButton(page, 'Add contact');
+  await pressButton(page, 'Add contact');
   await page.getByLabel('Name', { exact: true }).fill('Sample Roofing Ltd');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: ', Customer' })).toHaveText([
     /Sample Roofing Ltd/,
@@ -37,15 +40,15 @@ test('persons, attributes and payment terms reach the server', async ({
   const contact = await createContact(api);
   await openContact({ page, device }, contact);
 
-  await clickButton(page, 'Edit contact');
-  await clickButton(page, 'Add person');
+  await pressButton(page, 'Edit contact');
+  await pressButton(page, 'Add person');
   await page.getByLabel('Person’s name').fill('Petra Lang');
-  await clickButton(page, 'Add attribute');
+  await pressButton(page, 'Add attribute');
   await page.getByLabel('Attribute 1').fill('Gate code');
   await page.getByLabel('Value 1').fill('4711');
-  await clickButton(page, 'Invoicing');
+  await pressButton(page, 'Invoicing');
   await page.getByLabel('Payment terms').fill('0');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect
     .poll(() => api.get(`/contacts/${contact.id}`))
@@ -63,9 +66,9 @@ test('a contact without documents can be deleted', async ({
 }) => {
   await openContact({ page, device }, await createContact(api));
 
-  await clickButton(page, 'More actions');
-  await clickButton(page, 'Delete');
-  await clickButton(page.getByRole('dialog', { name: /^Delete/ }), 'Delete');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
+  await pressButton(page.getByRole('dialog', { name: /^Delete/ }), 'Delete');
 
   await expect(page.getByText('No contacts yet')).toBeVisible();
   await expect.poll(() => api.get('/contacts')).toMatchObject({ items: [] });
@@ -80,9 +83,9 @@ test('a contact with a finalized document is archived instead of deleted', async
   await createFinalDocument(api, { contactId: contact.id });
   await openContact({ page, device }, contact);
 
-  await clickButton(page, 'More actions');
-  await clickButton(page, 'Delete');
-  await clickButton(
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete');
+  await pressButton(
     page.getByRole('dialog', { name: 'This contact can’t be deleted' }),
     'Archive',
   );
@@ -99,7 +102,7 @@ test('an archived contact can be restored', async ({ page, device, api }) => {
 
   await page.getByRole('radio', { name: 'Archived' }).click();
   await page.getByRole('button', { name: contact.name }).click();
-  await clickButton(page, 'Restore contact');
+  await pressButton(page, 'Restore contact');
 
   await expect
     .poll(() => api.get(`/contacts/${contact.id}`))

@@ -5,13 +5,13 @@ import {
   createFinalDocument,
   createProduct,
   expect,
+  pressButton,
   test,
 } from './support';
 import {
   convertDocument,
   finalizeDraft,
   openDocument,
-  pressButton,
 } from './support/documentSteps';
 
 const listDocuments = async (api, type) =>

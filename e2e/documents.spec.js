@@ -5,6 +5,7 @@ import {
   createFinalDocument,
   createProduct,
   expect,
+  pressButton,
   test,
 } from './support';
 import {
@@ -12,7 +13,6 @@ import {
   finalizeDraft,
   openDocument,
   openDocumentsTab,
-  pressButton,
 } from './support/documentSteps';
 
 const addGroup = async (page, name) => {

@@ -4,10 +4,10 @@ import {
   createPayment,
   expect,
   getRelativeDate,
+  pressButton,
   test,
   updateRecord,
 } from './support';
-import { pressButton } from './support/documentSteps';
 
 const createLateInvoice = (api, overrides) =>
   createFinalDocument(api, {

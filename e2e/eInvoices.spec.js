@@ -1,9 +1,11 @@
-import { createDocument, createFinalDocument, expect, test } from './support';
 import {
-  openDocument,
-  openDocumentsTab,
+  createDocument,
+  createFinalDocument,
+  expect,
   pressButton,
-} from './support/documentSteps';
+  test,
+} from './support';
+import { openDocument, openDocumentsTab } from './support/documentSteps';
 
 test('completes the XRechnung details from the finalize confirmation', async ({
   page,

@@ -5,19 +5,14 @@ import {
   createDocument,
   createProduct,
   expect,
+  getField,
+  pressButton,
   test,
   updateRecord,
 } from './support';
-import {
-  openDocument,
-  openDocumentsTab,
-  pressButton,
-} from './support/documentSteps';
+import { openDocument, openDocumentsTab } from './support/documentSteps';
 
 const getRow = (page, name) => page.getByRole('button', { name });
-
-const getField = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
 
 const openOffer = async ({ page, device, api }, positions) => {
   const offer = await createDocument(api, { type: 'offer', positions });

@@ -1,5 +1,4 @@
-import { expect, test } from './support';
-import { pressButton } from './support/documentSteps';
+import { expect, pressButton, test } from './support';
 
 const TENDER_PATH = 'testdata/tender.x83';
 

@@ -4,10 +4,12 @@ import {
   createDocument,
   createProduct,
   expect,
+  fillField,
+  pressButton,
   test,
 } from './support';
-import { openDocumentsTab, pressButton } from './support/documentSteps';
-import { fillField, openSite } from './support/siteSteps';
+import { openDocumentsTab } from './support/documentSteps';
+import { openSite } from './support/siteSteps';
 
 const openCalculatorOfLine = async ({ page, device, api }, site) => {
   const contact = await createContact(api, { name: 'Harbour Dental' });

@@ -3,9 +3,10 @@ import {
   createFinalDocument,
   createPayment,
   expect,
+  pressButton,
   test,
 } from './support';
-import { openDocument, pressButton } from './support/documentSteps';
+import { openDocument } from './support/documentSteps';
 
 test('a payment of 500 on 1,190 leaves 690 to pay', async ({
   page,

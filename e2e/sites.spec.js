@@ -1,9 +1,15 @@
 import path from 'node:path';
 import { createSite } from '../dev/api/siteBuilders';
 import { PROJECT_DIRECTORY } from '../dev/paths';
-import { createContact, expect, test, uploadImage } from './support';
-import { pressButton } from './support/documentSteps';
-import { fillField, openSite } from './support/siteSteps';
+import {
+  createContact,
+  expect,
+  fillField,
+  pressButton,
+  test,
+  uploadImage,
+} from './support';
+import { openSite } from './support/siteSteps';
 
 const PHOTO_PATH = path.join(
   PROJECT_DIRECTORY,

@@ -5,17 +5,15 @@ import {
   expect,
   getRelativeDate,
   parseSignInCode,
+  pressButton,
   test,
   updateRecord,
 } from './support';
 
-const clickButton = (scope, name) =>
-  scope.getByRole('button', { name, exact: true }).click();
-
 const openContactForm = async (page, { name }) => {
   await page.getByRole('tab', { name: 'Contacts' }).click();
   await page.getByRole('button', { name }).click();
-  await clickButton(page, 'Edit contact');
+  await pressButton(page, 'Edit contact');
 };
 
 const editContactOffline = async ({ page, device }, contact, valuesByLabel) => {
@@ -24,7 +22,7 @@ const editContactOffline = async ({ page, device }, contact, valuesByLabel) => {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     await page.getByRole('textbox', { name: label, exact: true }).fill(value);
   }
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 };
 
 const revokeOtherSessions = async api => {
@@ -45,10 +43,10 @@ test('a pending change can be discarded from the banner', async ({
     Name: 'Birch Court Ltd',
   });
 
-  await clickButton(page, 'View');
+  await pressButton(page, 'View');
   await expect(page.getByText('Contact · Birch Court Ltd')).toBeVisible();
-  await clickButton(page, 'Discard this change');
-  await clickButton(page, 'Discard change');
+  await pressButton(page, 'Discard this change');
+  await pressButton(page, 'Discard change');
 
   await expect(page.getByText('Nothing is waiting')).toBeVisible();
 });
@@ -65,15 +63,15 @@ test('a conflict is resolved field by field', async ({ api, device, page }) => {
     name: 'Birch Court GmbH',
     phone: '030 222',
   });
-  await clickButton(page, 'View');
+  await pressButton(page, 'View');
   await device.setOffline(false);
 
-  await clickButton(page, 'Compare versions');
+  await pressButton(page, 'Compare versions');
   await page
     .getByRole('radio', { name: 'This phone: Birch Court Ltd' })
     .click();
   await page.getByRole('radio', { name: 'Other device: 030 222' }).click();
-  await clickButton(page, 'Keep chosen');
+  await pressButton(page, 'Keep chosen');
 
   await expect
     .poll(() => api.get(contactPath))
@@ -100,9 +98,9 @@ test('a rejected finalize shows the reason and leads back to the draft', async (
   await device.restartApp();
   await device.setOffline(false);
 
-  await clickButton(page, 'Sync: 1 change needs your attention');
+  await pressButton(page, 'Sync: 1 change needs your attention');
   await expect(page.getByText(/locked|closed/)).toBeVisible();
-  await clickButton(page, 'Edit');
+  await pressButton(page, 'Edit');
 
   await expect(
     page.getByRole('button', { name: 'Finalize', exact: true }),
@@ -144,7 +142,7 @@ test('a failed storage write is shown and keeps the input', async ({
     };
   });
 
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('alert')).toContainText('Free up some storage');
   await expect(phoneField).toHaveValue('030 111');
@@ -183,8 +181,8 @@ test('Settings signs out another device', async ({ api, device, page }) => {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Signed-in devices' }).click();
 
-  await clickButton(page, 'Sign out');
-  await clickButton(page, 'Sign out device');
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Sign out device');
 
   await expect(page.getByText('No other device is signed in.')).toBeVisible();
   expect((await api.sendRequest('GET', '/company')).status).toBe(401);
@@ -205,7 +203,7 @@ test('a revoked session keeps its work until the next sign-in', async ({
   await expect(page.getByText('You were signed out.')).toBeVisible();
 
   const earlierIds = (await inbox.listMails(account.email)).map(({ id }) => id);
-  await clickButton(page, 'Send code');
+  await pressButton(page, 'Send code');
   const mail = await inbox.waitForMail(
     account.email,
     ({ id }) => !earlierIds.includes(id),

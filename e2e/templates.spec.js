@@ -3,9 +3,9 @@ import {
   createFinalDocument,
   createRecord,
   expect,
+  pressButton,
   test,
 } from './support';
-import { pressButton } from './support/documentSteps';
 
 const buildTextBlock = text => ({
   id: text,

@@ -5,11 +5,9 @@ import {
   createProduct,
   expect,
   finalizeDocument,
+  getButton,
   test,
 } from './support';
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 const openTimeScreen = page => getButton(page, /^Hours today/).click();
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import moment from 'moment';
 
 /** The zone of this machine, so that "today" is the same day for builders, browser and server. */
-export const LOCAL_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+const LOCAL_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Returns today plus dayOffset days as YYYY-MM-DD. */
 export const getRelativeDate = dayOffset =>

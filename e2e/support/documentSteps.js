@@ -1,5 +1,4 @@
-export const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { pressButton } from './controls';
 
 export const openDocumentsTab = page =>
   page.getByRole('tab', { name: 'Documents' }).click();

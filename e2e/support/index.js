@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
 export * from '../../dev/api/builders';
 export * from '../../dev/api/signIn';
+export * from './controls';
 export * from './fixtures';

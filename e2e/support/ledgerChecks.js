@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import Big from 'big.js';
 
-export const sumAmounts = amounts =>
+const sumAmounts = amounts =>
   amounts.reduce((sum, amount) => sum.plus(amount), new Big(0)).toFixed(2);
 
 export const listAllItems = async (api, path) => {

@@ -1,7 +1,4 @@
-import { pressButton } from './documentSteps';
-
-export const fillField = (page, name, text) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
+import { pressButton } from './controls';
 
 export const openSite = async (page, site) => {
   await page.getByRole('tab', { name: 'Contacts' }).click();

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
-
-const MAX_UNDO_STEPS = 100;
+import { MAX_UNDO_STEPS } from '../constants/limits';
 
 const createHistory = value => ({ past: [], value, future: [] });
 

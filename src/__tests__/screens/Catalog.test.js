@@ -3,12 +3,8 @@ import { ProductPickerSheet } from '../../components/catalog/ProductPickerSheet'
 import { buildProduct } from '../../features/catalog/productRules';
 import { createId } from '../../utils/ids';
 import { renderWithApp } from '../utils';
-import {
-  fillField,
-  pressButton,
-  pressByRole,
-  renderNavigation,
-} from '../utils/renderNavigation';
+import { fillField, pressButton, pressByRole } from '../utils/interactions';
+import { renderNavigation } from '../utils/renderNavigation';
 
 jest.useFakeTimers();
 

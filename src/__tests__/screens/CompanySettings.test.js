@@ -3,11 +3,8 @@ import { selectCompany } from '../../features/company/companySelectors';
 import { saveSetupStep } from '../../features/company/companyThunks';
 import { synchronize } from '../../features/sync/syncThunks';
 import { createTestStore, TEST_COMPANY } from '../utils';
-import {
-  fillField,
-  pressButton,
-  renderNavigation,
-} from '../utils/renderNavigation';
+import { fillField, pressButton } from '../utils/interactions';
+import { renderNavigation } from '../utils/renderNavigation';
 
 jest.useFakeTimers();
 

@@ -5,12 +5,8 @@ import { buildContact } from '../../features/contacts/contactRules';
 import { selectRecords } from '../../features/records/recordsSelectors';
 import { createId } from '../../utils/ids';
 import { renderWithApp } from '../utils';
-import {
-  fillField,
-  pressButton,
-  pressByRole,
-  renderNavigation,
-} from '../utils/renderNavigation';
+import { fillField, pressButton, pressByRole } from '../utils/interactions';
+import { renderNavigation } from '../utils/renderNavigation';
 
 jest.useFakeTimers();
 

@@ -7,11 +7,8 @@ import {
   buildLine,
   TIMESTAMP,
 } from '../utils/documentFixtures';
-import {
-  fillField,
-  pressButton,
-  renderDocument,
-} from '../utils/renderDocumentScreens';
+import { fillField, pressButton } from '../utils/interactions';
+import { renderDocument } from '../utils/renderDocumentScreens';
 
 const failedDelivery = {
   id: 'delivery',

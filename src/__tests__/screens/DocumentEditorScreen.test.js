@@ -4,11 +4,8 @@ import { buildGroup } from '../../features/positions/positionBuilders';
 import { synchronize } from '../../features/sync/syncThunks';
 import { buildProblem } from '../utils';
 import { buildLine, buildStoredDraft } from '../utils/documentFixtures';
-import {
-  fillField,
-  pressButton,
-  renderDocument,
-} from '../utils/renderDocumentScreens';
+import { fillField, pressButton } from '../utils/interactions';
+import { renderDocument } from '../utils/renderDocumentScreens';
 
 const painting = buildGroup({ text: 'Painting' });
 const plastering = buildGroup({ text: 'Plastering', sort: 1 });

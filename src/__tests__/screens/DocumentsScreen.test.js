@@ -4,10 +4,8 @@ import {
   buildFinalOffer,
   TIMESTAMP,
 } from '../utils/documentFixtures';
-import {
-  pressButton,
-  renderDocumentList,
-} from '../utils/renderDocumentScreens';
+import { pressButton } from '../utils/interactions';
+import { renderDocumentList } from '../utils/renderDocumentScreens';
 
 const documents = [
   buildFinalOffer({ date: '2026-11-02', subject: 'Stairwell' }),

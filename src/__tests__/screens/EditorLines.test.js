@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildProduct } from '../../features/catalog/productRules';
 import { buildLine, buildStoredDraft } from '../utils/documentFixtures';
-import {
-  fillField,
-  pressButton,
-  renderDocument,
-} from '../utils/renderDocumentScreens';
+import { fillField, pressButton } from '../utils/interactions';
+import { renderDocument } from '../utils/renderDocumentScreens';
 import { buildStoredEntry } from '../utils/timeFixtures';
 
 const primer = buildProduct({

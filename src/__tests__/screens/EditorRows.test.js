@@ -3,8 +3,9 @@ import { buildOutline } from '../../features/positions/outline';
 import { copySubtree } from '../../features/positions/positionsThunks';
 import { selectDocumentPositions } from '../../features/records/recordsSelectors';
 import { buildLine, buildStoredDraft } from '../utils/documentFixtures';
+import { pressButton } from '../utils/interactions';
 import { TREE } from '../utils/positionFixtures';
-import { pressButton, renderDocument } from '../utils/renderDocumentScreens';
+import { renderDocument } from '../utils/renderDocumentScreens';
 
 const draft = buildStoredDraft({ positions: TREE });
 

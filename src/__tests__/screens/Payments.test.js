@@ -4,12 +4,8 @@ import { selectRecord } from '../../features/records/recordsSelectors';
 import { addDays, getToday } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 import { buildFinalInvoice, CUSTOMER } from '../utils/documentFixtures';
-import {
-  fillField,
-  pressButton,
-  pressByRole,
-  renderNavigation,
-} from '../utils/renderNavigation';
+import { fillField, pressButton, pressByRole } from '../utils/interactions';
+import { renderNavigation } from '../utils/renderNavigation';
 
 const DUNNING_LEVELS = [
   { level: 1, days: 14, fee: '5', templateId: createId() },

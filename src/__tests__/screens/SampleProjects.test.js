@@ -3,13 +3,9 @@ import { selectSamples } from '../../features/samples/samplesSelectors';
 import { cloneSamplePositions } from '../../features/samples/samplesThunks';
 import { createTestStore } from '../utils';
 import { buildLine, buildStoredDraft } from '../utils/documentFixtures';
+import { fillField, pressButton } from '../utils/interactions';
 import { TREE } from '../utils/positionFixtures';
-import {
-  fillField,
-  pressButton,
-  renderDocument,
-  renderRoute,
-} from '../utils/renderDocumentScreens';
+import { renderDocument, renderRoute } from '../utils/renderDocumentScreens';
 
 const sample = { id: 'flat', version: 1, name: 'Small flat', positions: TREE };
 const records = { sampleProject: [sample] };

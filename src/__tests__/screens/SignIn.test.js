@@ -2,11 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { selectAuthStatus } from '../../features/auth/authSelectors';
 import { expireSession } from '../../features/auth/authThunks';
 import { buildProblem, TEST_EMAIL } from '../utils';
-import {
-  fillField,
-  pressButton,
-  renderNavigation,
-} from '../utils/renderNavigation';
+import { fillField, pressButton } from '../utils/interactions';
+import { renderNavigation } from '../utils/renderNavigation';
 
 jest.useFakeTimers();
 

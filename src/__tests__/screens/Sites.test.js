@@ -4,11 +4,8 @@ import { buildSite } from '../../features/sites/siteRules';
 import { PermissionDeniedError } from '../../services/device/PermissionDeniedError';
 import { createId } from '../../utils/ids';
 import { createFakeDevice } from '../utils';
-import {
-  fillField,
-  pressButton,
-  renderNavigation,
-} from '../utils/renderNavigation';
+import { fillField, pressButton } from '../utils/interactions';
+import { renderNavigation } from '../utils/renderNavigation';
 
 jest.useFakeTimers();
 

@@ -8,7 +8,8 @@ import {
   buildStoredDraft,
   CUSTOMER,
 } from '../utils/documentFixtures';
-import { pressButton, renderDocument } from '../utils/renderDocumentScreens';
+import { pressButton } from '../utils/interactions';
+import { renderDocument } from '../utils/renderDocumentScreens';
 
 const paint = buildProduct({
   id: 'paint',

@@ -6,8 +6,6 @@ import { DocumentsScreen } from '../../screens/Documents/DocumentsScreen';
 import { CUSTOMER } from './documentFixtures';
 import { renderWithApp } from './renderWithApp';
 
-export * from './interactions';
-
 const Stack = createStackNavigator();
 const SCREENS = {
   Documents: DocumentsScreen,

@@ -6,9 +6,6 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { Divider, ListSkeleton, SectionHeader, VirtualList } from '../common';
 import { BottomPaddingContext } from '../common/Screen';
 
-// By default FlashList anchors the visible rows, which hides a row inserted at the top.
-const SCROLL_ANCHORING = { disabled: true };
-
 const getItemId = item => item.id;
 
 /** Returns the headers and items of the non-empty `sections` in one array, and the set of headers. */
@@ -95,7 +92,6 @@ export const CardList = ({
       ListEmptyComponent={
         isLoading ? <ListSkeleton /> : <View style={styles.empty}>{empty}</View>
       }
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={{ padding: spacing.lg, paddingBottom }}

@@ -2,6 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { createContext, useContext, useRef } from 'react';
 import { View } from 'react-native';
 
+// By default FlashList anchors the visible rows, which hides a row inserted at the top.
+const SCROLL_ANCHORING = { disabled: true };
+
 const ListRefContext = createContext(null);
 
 /** A layout event can arrive after the data shrank, and FlashList throws on its index (Shopify/flash-list#2291). */
@@ -23,7 +26,12 @@ export const VirtualList = ({ ref, ...props }) => {
   const listRef = ref ?? fallbackRef;
   return (
     <ListRefContext value={listRef}>
-      <FlashList ref={listRef} CellRendererComponent={Cell} {...props} />
+      <FlashList
+        ref={listRef}
+        CellRendererComponent={Cell}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        {...props}
+      />
     </ListRefContext>
   );
 };

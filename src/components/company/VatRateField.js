@@ -4,15 +4,10 @@ import { useCompany } from '../../features/company/companyHooks';
 import { SelectField } from '../forms';
 
 /** Picks one of the company's VAT rates. With `nullable`, null follows the company's default rate. */
-export const VatRateField = ({
-  control,
-  name,
-  label = 'VAT',
-  nullable = false,
-}) => {
+export const VatRateField = ({ name, label = 'VAT', nullable = false }) => {
   const { defaultVat } = useCompany();
   const { formatPercent } = useFormat();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ name });
   const defaultLabel = `Usual rate (${formatPercent(defaultVat[0] ?? '0')})`;
   const options = [...new Set([...defaultVat, field.value])]
     .filter(Boolean)

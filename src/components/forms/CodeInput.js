@@ -15,7 +15,6 @@ export const CodeInput = ({
   onChange,
   onComplete,
   error,
-  hint,
   disabled,
   autoFocus = true,
 }) => {
@@ -37,7 +36,7 @@ export const CodeInput = ({
   };
 
   return (
-    <FieldFrame ref={frameRef} error={error} hint={hint}>
+    <FieldFrame ref={frameRef} error={error}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length }, (_, index) => (

@@ -15,7 +15,6 @@ export const FormScreen = ({
   banner,
   caption,
   figure,
-  onBack,
   scroll,
   children,
 }) => {
@@ -34,14 +33,7 @@ export const FormScreen = ({
   return (
     <Form form={form} onSubmit={submit}>
       <Screen
-        topBar={
-          <TopBar
-            title={title}
-            subtitle={subtitle}
-            actions={actions}
-            onBack={onBack}
-          />
-        }
+        topBar={<TopBar title={title} subtitle={subtitle} actions={actions} />}
         scroll={scroll}
         banner={banner}
         bottomBar={

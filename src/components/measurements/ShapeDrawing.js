@@ -7,7 +7,7 @@ import { DOOR } from '../../features/measurements/deductions';
 import { SHAPES, getResultType } from '../../features/measurements/shapes';
 import { toDecimalOrZero } from '../../utils/decimal';
 import { SvgText } from '../common';
-import { CANVAS, buildFigure, placeOpenings } from './shapeGeometry';
+import { VIEW_BOX, buildFigure, placeOpenings } from './shapeGeometry';
 
 const MAX_OPENING_COUNT = 4;
 const OPENING_CHARACTER_WIDTH = 6.4;
@@ -103,8 +103,8 @@ export const ShapeDrawing = ({ input, deductionRows }) => {
     >
       <Svg
         width="100%"
-        height={CANVAS.height}
-        viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}
+        height={VIEW_BOX.height}
+        viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}
       >
         {figure.paths.map(({ d, style }, index) => (
           <Path

@@ -7,10 +7,10 @@ import { clampValue } from '../pages/pageGeometry';
  * @property {Record<string, {x: number, y: number, anchor: string}>} labels By dimension.
  * @property {{left: number, bottom: number, width: number, height: number}} wall
  *   The part of the figure that can hold openings.
- * @property {number} scale Canvas units per metre.
+ * @property {number} scale View box units per metre.
  */
 
-export const CANVAS = { width: 326, height: 168 };
+export const VIEW_BOX = { width: 326, height: 168 };
 const FRAME = { centerX: 154, centerY: 74, width: 204, height: 138 };
 const MIN_EXTENT = 28;
 const DEPTH_PROJECTION = { x: 0.42, y: 0.3 };

@@ -14,7 +14,6 @@ import {
 import { Sheet } from './Sheet';
 
 const MAX_SHORT_LIST_LENGTH = 12;
-const SCROLL_ANCHORING = { disabled: true };
 
 export const getOptionValue = option => option.value;
 export const getOptionLabel = option => option.label;
@@ -177,7 +176,6 @@ const OpenPickerSheet = ({
           keyExtractor={option => String(getValue(option))}
           ListHeaderComponent={actionRows}
           ListEmptyComponent={emptyState}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
           keyboardShouldPersistTaps="handled"
         />
       ) : (

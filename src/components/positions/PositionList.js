@@ -14,8 +14,6 @@ import { isRowInViewport } from '../reorder/listGeometry';
 import { PositionRow } from './PositionRow';
 import { usePositionDrag } from './usePositionDrag';
 
-const SCROLL_ANCHORING = { disabled: true };
-
 const getRowKey = row => row.position.id;
 const getRowType = row => row.position.kind;
 
@@ -100,7 +98,6 @@ export const PositionList = ({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={footer}

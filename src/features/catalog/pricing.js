@@ -139,7 +139,7 @@ export const calculateUnitPricing = (
 };
 
 /** Returns the tier with the highest `minQty` that `qty` reaches. */
-export const findDiscountTier = (discountTiers, qty) =>
+const findDiscountTier = (discountTiers, qty) =>
   discountTiers
     .filter(tier => toDecimal(tier.minQty).lte(qty))
     .sort((first, second) => toDecimal(second.minQty).cmp(first.minQty))[0];

@@ -11,7 +11,7 @@ import {
 // `documents` must include the other documents of the same job. One whose
 // number is pending counts as final, because it reaches the server first.
 
-export const listCreditNotes = (invoice, documents) =>
+const listCreditNotes = (invoice, documents) =>
   documents.filter(
     document =>
       document.sourceDocId === invoice.id &&

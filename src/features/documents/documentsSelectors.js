@@ -96,12 +96,12 @@ export const sumBalances = documents =>
 export const selectReceivablesSummary = createSelector(
   [selectOpenItems, selectOverdueInvoices],
   (openItems, overdueInvoices) => {
-    const waitingTotal = sumBalances(openItems);
+    const openTotal = sumBalances(openItems);
     const overdueTotal = sumBalances(overdueInvoices);
     return {
-      waitingTotal: waitingTotal.toFixed(2),
+      openTotal: openTotal.toFixed(2),
       overdueTotal: overdueTotal.toFixed(2),
-      onTimeTotal: waitingTotal.minus(overdueTotal).toFixed(2),
+      onTimeTotal: openTotal.minus(overdueTotal).toFixed(2),
       openCount: openItems.length,
       overdueCount: overdueInvoices.length,
     };

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { MAX_UNDO_STEPS } from '../../constants/limits';
 import { AppError } from '../../services/api/errors';
 import { useDocumentPositions } from '../records/recordsHooks';
 import { revertDraftEdit, updateDraft } from './documentsThunks';
 
-const MAX_UNDO_STEPS = 100;
 const MAX_POSITION_COUNT = 20000;
 
 /**

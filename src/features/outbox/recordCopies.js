@@ -1,4 +1,5 @@
 import { createId } from '../../utils/ids';
+import { clonePositions } from '../positions/positionTree';
 import { ENTITIES } from '../records/entities';
 import {
   buildMutation,
@@ -9,15 +10,6 @@ import {
   resetMutation,
 } from './mutations';
 import { addMutation, replaceMutation } from './outboxEditing';
-
-const assignNewIds = positions => {
-  const newIds = new Map(positions.map(({ id }) => [id, createId()]));
-  return positions.map(position => ({
-    ...position,
-    id: newIds.get(position.id),
-    parentId: newIds.get(position.parentId) ?? null,
-  }));
-};
 
 /** Replaces all saves of a record with one that creates the edited record as `copyId`. */
 const moveEditsToCopy = (outbox, { entityType, recordId }, copyId) => {
@@ -33,7 +25,7 @@ const moveEditsToCopy = (outbox, { entityType, recordId }, copyId) => {
       recordId: copyId,
       changes: {
         ...copy,
-        positions: copy.positions && assignNewIds(copy.positions),
+        positions: copy.positions && clonePositions(copy.positions),
       },
     }),
   );

@@ -8,7 +8,7 @@ export const isChildOf = (position, parentId) =>
   (position.parentId ?? null) === (parentId ?? null);
 
 /** Adds `position` as the last child of `position.parentId`. */
-export const appendPosition = (positions, position) => {
+const appendPosition = (positions, position) => {
   const lastSort = positions
     .filter(sibling => isChildOf(sibling, position.parentId))
     .reduce((maximum, sibling) => Math.max(maximum, sibling.sort ?? 0), -1);

@@ -8,7 +8,6 @@ import {
   selectDocumentPositions,
   selectIsCollectionLoading,
   selectRecord,
-  selectRecordMutations,
   selectRecords,
   selectSyncState,
 } from './recordsSelectors';
@@ -48,6 +47,3 @@ export const useDocumentPositions = id => {
 /** @returns {'synced' | 'pending' | 'rejected'} */
 export const useSyncState = id =>
   useSelector(state => selectSyncState(state, id));
-
-export const useRecordMutations = id =>
-  useSelector(state => selectRecordMutations(state, id));

@@ -4,10 +4,7 @@ import { selectOutbox, selectRecordMutations } from '../outbox/outboxSelectors';
 import { getFromBuckets, listBuckets } from './buckets';
 import { isRecordLocked } from './entities';
 
-export {
-  selectRecordMutations,
-  selectSyncState,
-} from '../outbox/outboxSelectors';
+export { selectSyncState } from '../outbox/outboxSelectors';
 
 const NO_RECORDS = [];
 

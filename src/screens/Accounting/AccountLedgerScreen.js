@@ -132,7 +132,7 @@ const AccountLedger = ({ account, initialPeriod }) => {
         empty={
           <EmptyState
             compact
-            illustration="books"
+            illustration="ledger"
             title="No entries in this period"
             message="Choose another period to see earlier ones."
           />
@@ -150,7 +150,7 @@ export const AccountLedgerScreen = ({ route }) => {
   ) : (
     <MissingRecordScreen
       title="Account"
-      illustration="books"
+      illustration="ledger"
       isLoading={isLoading}
     />
   );

@@ -85,7 +85,7 @@ export const DatevExportScreen = ({ navigation }) => {
     <Screen topBar={<TopBar title={TITLE} />}>
       {isInEuros ? (
         <EmptyState
-          illustration="books"
+          illustration="ledger"
           title="DATEV needs a German chart"
           message="Ask your tax adviser whether they use SKR 03 or SKR 04. Your entries stay as they are when you switch."
           actionLabel="Choose chart of accounts"
@@ -93,7 +93,7 @@ export const DatevExportScreen = ({ navigation }) => {
         />
       ) : (
         <EmptyState
-          illustration="books"
+          illustration="ledger"
           title="DATEV needs books in euros"
           message="Share the journal with your accountant as CSV instead."
           actionLabel="Open journal"

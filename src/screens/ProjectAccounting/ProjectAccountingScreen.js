@@ -51,7 +51,7 @@ const ProjectReport = ({ report, site }) =>
     </>
   ) : (
     <EmptyState
-      illustration="books"
+      illustration="ledger"
       title="No figures yet"
       message="Offers, invoices, hours and supplier bills for this site add up here."
     />

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { ImageField } from '../../../components/media/ImageField';
 import { PermissionDeniedError } from '../../../services/device/PermissionDeniedError';
 import { renderWithApp } from '../../utils';
+import { pressButton } from '../../utils/interactions';
 
 const PHOTO = {
   uri: 'file:///cache/photo.jpg',
@@ -10,18 +11,15 @@ const PHOTO = {
   mimeType: 'image/jpeg',
 };
 
-const PicturesField = ({ initialUrls = [] }) => {
+const ControlledImageField = ({ initialUrls = [] }) => {
   const [urls, setUrls] = useState(initialUrls);
   return (
     <ImageField label="Pictures" maxCount={2} value={urls} onChange={setUrls} />
   );
 };
 
-const pressButton = name =>
-  userEvent.press(screen.getByRole('button', { name }));
-
 it('shows a photo that was taken', async () => {
-  const { device } = await renderWithApp(<PicturesField />);
+  const { device } = await renderWithApp(<ControlledImageField />);
   device.images.capturePhoto.mockResolvedValue(PHOTO);
 
   await pressButton('Take photo');
@@ -32,7 +30,7 @@ it('shows a photo that was taken', async () => {
 });
 
 it('offers no more pictures at the maximum', async () => {
-  const { device } = await renderWithApp(<PicturesField />);
+  const { device } = await renderWithApp(<ControlledImageField />);
   device.images.pickImages.mockResolvedValue([PHOTO, PHOTO]);
 
   await pressButton('Choose from library');
@@ -42,7 +40,7 @@ it('offers no more pictures at the maximum', async () => {
 });
 
 it('removes a picture', async () => {
-  await renderWithApp(<PicturesField initialUrls={['/media/a']} />);
+  await renderWithApp(<ControlledImageField initialUrls={['/media/a']} />);
 
   await pressButton('Remove picture 1');
 
@@ -50,7 +48,7 @@ it('removes a picture', async () => {
 });
 
 it('leads to the system settings when the camera is denied', async () => {
-  const { device } = await renderWithApp(<PicturesField />);
+  const { device } = await renderWithApp(<ControlledImageField />);
   device.images.capturePhoto.mockRejectedValue(
     new PermissionDeniedError('camera'),
   );
@@ -63,7 +61,7 @@ it('leads to the system settings when the camera is denied', async () => {
 });
 
 it('says when a photo cannot be stored', async () => {
-  const { device } = await renderWithApp(<PicturesField />);
+  const { device } = await renderWithApp(<ControlledImageField />);
   device.images.capturePhoto.mockResolvedValue(PHOTO);
   device.files.storeFile.mockRejectedValue(new Error('disk full'));
 

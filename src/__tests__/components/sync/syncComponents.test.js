@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner';
 import { RejectionNotice } from '../../../components/sync/RejectionNotice';
 import {
@@ -14,6 +14,7 @@ import {
   rejectAsInvalid,
 } from '../../features/sync/syncHelpers';
 import { renderWithApp } from '../../utils';
+import { pressButton } from '../../utils/interactions';
 
 const renderWithEdit = async element => {
   const app = await renderWithApp(element, {
@@ -38,8 +39,6 @@ const renderWithRejection = async element => {
   return app;
 };
 
-const pressButton = async name =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const getPhone = store =>
   selectRecord(store.getState(), 'contact', CONTACT.id).phone;
 

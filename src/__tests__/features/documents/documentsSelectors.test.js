@@ -33,7 +33,7 @@ describe('selectReceivablesSummary', () => {
     ]);
 
     expect(selectReceivablesSummary(state, TODAY)).toEqual({
-      waitingTotal: '1880.00',
+      openTotal: '1880.00',
       overdueTotal: '690.00',
       onTimeTotal: '1190.00',
       openCount: 2,

@@ -105,7 +105,7 @@ export const recordDrawings = {
       <Rect x={97} y={82} width={38} height={10} rx={5} fill={accent} />
     </>
   ),
-  books: (
+  ledger: (
     <>
       <Rect x={22} y={42} width={116} height={68} rx={6} fill={brandMid} />
       <Path

@@ -11,7 +11,7 @@ import {
 
 const NO_ENTRIES = (
   <EmptyState
-    illustration="books"
+    illustration="ledger"
     title="No entries"
     message="Invoices, payments and bills appear here as soon as they’re booked."
   />

@@ -46,7 +46,7 @@ const ProfitReport = ({ report }) => {
   if (sections.every(({ rows }) => rows.length === 0)) {
     return (
       <EmptyState
-        illustration="books"
+        illustration="ledger"
         title="Nothing booked in this period"
         message="Finalize an invoice or add an expense, and your profit shows here."
       />

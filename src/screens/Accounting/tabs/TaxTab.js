@@ -61,7 +61,7 @@ const TaxReport = ({ report: summary }) => {
   if (summary.rows.length === 0 && !hasManualEntries) {
     return (
       <EmptyState
-        illustration="books"
+        illustration="ledger"
         title="No VAT in this period"
         message="The VAT of your invoices and bills adds up here, ready for your return."
       />

@@ -13,15 +13,15 @@ export const ReceivablesHero = () => {
   const today = useToday();
   const { formatMoney } = useFormat();
   const navigation = useNavigation();
-  const { waitingTotal, overdueTotal, onTimeTotal } = useFocusedSelector(
-    state => selectReceivablesSummary(state, today),
+  const { openTotal, overdueTotal, onTimeTotal } = useFocusedSelector(state =>
+    selectReceivablesSummary(state, today),
   );
-  const hasReceivables = toDecimal(waitingTotal).gt(0);
+  const hasReceivables = toDecimal(openTotal).gt(0);
 
   return (
     <HeroFigure
       label="Waiting to be paid"
-      value={formatMoney(waitingTotal)}
+      value={formatMoney(openTotal)}
       caption={hasReceivables ? undefined : 'No unpaid invoices'}
       onPress={() => navigation.navigate('Payments', { tab: 'open' })}
     >
@@ -30,7 +30,7 @@ export const ReceivablesHero = () => {
           <ProgressBar
             onBrand
             label="Overdue share"
-            progress={toDecimal(overdueTotal).div(waitingTotal).toNumber()}
+            progress={toDecimal(overdueTotal).div(openTotal).toNumber()}
           />
           <View style={styles.legend}>
             <Text variant="caption" color="onBrandMuted">

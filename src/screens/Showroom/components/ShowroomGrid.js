@@ -12,7 +12,6 @@ import {
 import { usePricingContext } from '../../../features/catalog/usePricingContext';
 import { ProductImage } from './ProductImage';
 
-const SCROLL_ANCHORING = { disabled: true };
 const TILE_PADDING = spacing.md / 2;
 const TYPICAL_TILE_WIDTH = 170;
 
@@ -73,7 +72,6 @@ export const ShowroomGrid = ({ products, isCustomerView, onSelect }) => {
           onPress={() => onSelect(item)}
         />
       )}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         padding: spacing.lg - TILE_PADDING,

@@ -13,8 +13,6 @@ import {
 import { findDropTarget } from '../../../features/templates/blockOutline';
 import { BlockRow, DepthGuides, SlotRow, getIndent } from './BlockRow';
 
-const SCROLL_ANCHORING = { disabled: true };
-
 /** `preview` is undefined while it does not match the design. */
 export const BlockList = ({ editor, fields, preview, onOpenSheet }) => {
   const { design, rows, selection } = editor;
@@ -84,7 +82,6 @@ export const BlockList = ({ editor, fields, preview, onOpenSheet }) => {
         renderItem={renderRow}
         keyExtractor={row => row.key}
         getItemType={row => (row.block ? 'block' : 'slot')}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
       />
       {draggedRow && (
         <DragPreview

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { CollapsibleSection } from '../../components/common';
+import { CollapsibleSection } from '../../../components/common';
 import {
   FormDateField,
   FormDecimalField,
@@ -13,8 +13,9 @@ import {
   FormTextField,
   FormTimeField,
   CodeInput,
-} from '../../components/forms';
-import { changeText, pressButton, renderScreen } from './renderScreen';
+} from '../../../components/forms';
+import { fillField, pressButton } from '../../utils/interactions';
+import { renderScreen } from '../../utils/renderScreen';
 
 jest.useFakeTimers();
 
@@ -48,7 +49,7 @@ const renderForm = (field, { locale, onSubmit = jest.fn(), ...props } = {}) => {
 };
 
 const submitText = async text => {
-  changeText('Field', text);
+  await fillField('Field', text);
   await pressButton('Save');
 };
 
@@ -112,17 +113,17 @@ describe('form fields', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Fill this in.');
   });
 
-  it('shows how an ambiguous number is parsed', () => {
+  it('shows how an ambiguous number is parsed', async () => {
     renderForm(<FormMoneyField name="field" label="Field" />);
 
-    changeText('Field', '1,190');
+    await fillField('Field', '1,190');
 
     expect(screen.getByText('Read as 1190.00')).toBeOnTheScreen();
   });
 
-  it('shows the parsed number after blur', () => {
+  it('shows the parsed number after blur', async () => {
     renderForm(<FormMoneyField name="field" label="Field" />);
-    changeText('Field', '8,4');
+    await fillField('Field', '8,4');
 
     fireEvent(screen.getByLabelText('Field'), 'blur');
 
@@ -164,11 +165,11 @@ describe('form fields', () => {
     );
   });
 
-  it('completes a code that is pasted with spaces', () => {
+  it('completes a code that is pasted with spaces', async () => {
     const onComplete = jest.fn();
     renderScreen(<CodeInput onChange={jest.fn()} onComplete={onComplete} />);
 
-    changeText('Code', ' 481 726');
+    await fillField('Code', ' 481 726');
 
     expect(onComplete).toHaveBeenCalledWith('481726');
   });
@@ -224,7 +225,7 @@ describe('FormScreen', () => {
     ['Discard', 'Previous'],
   ])('after Back and %s, the route is %s', async (buttonName, expected) => {
     const { navigation } = renderForm(TEXT_FIELD);
-    changeText('Field', 'Mill Lane');
+    await fillField('Field', 'Mill Lane');
 
     await pressButton('Back');
     await pressButton(buttonName);
@@ -255,7 +256,7 @@ describe('FormScreen', () => {
 describe('FormSheet', () => {
   it('asks before discarding changes', async () => {
     renderForm(TEXT_FIELD, { as: FormSheet, onClose: jest.fn() });
-    changeText('Field', 'Primer');
+    await fillField('Field', 'Primer');
 
     await pressButton('Close');
 

@@ -1,21 +1,21 @@
-import { dunningCommands } from '../../features/dunning/dunningCommands';
+import { dunningCommands } from '../../../features/dunning/dunningCommands';
 import {
   buildDunningItems,
   groupByLevel,
   listReminderRecipients,
-} from '../../features/dunning/dunningRules';
-import { groupByAge } from '../../features/payments/aging';
-import { paymentCommands } from '../../features/payments/paymentCommands';
+} from '../../../features/dunning/dunningRules';
+import { groupByAge } from '../../../features/payments/aging';
+import { paymentCommands } from '../../../features/payments/paymentCommands';
 import {
   calculatePaymentOutcome,
   splitBalance,
-} from '../../features/payments/paymentRules';
-import { addDays } from '../../utils/dates';
+} from '../../../features/payments/paymentRules';
+import { addDays } from '../../../utils/dates';
 import {
   buildFinalInvoice,
   CUSTOMER,
   TIMESTAMP,
-} from '../utils/documentFixtures';
+} from '../../utils/documentFixtures';
 
 const TODAY = '2027-03-15';
 const LEVELS = [

@@ -1,8 +1,8 @@
 import {
-  CANVAS,
+  VIEW_BOX,
   buildFigure,
-} from '../../components/measurements/shapeGeometry';
-import { SHAPES } from '../../features/measurements/shapes';
+} from '../../../components/measurements/shapeGeometry';
+import { SHAPES } from '../../../features/measurements/shapes';
 
 const EXTREME_LENGTHS = [0.0001, 3, 1000, undefined];
 
@@ -13,8 +13,8 @@ const listCombinations = ([name, ...otherNames]) =>
       )
     : [{}];
 
-const isOnCanvas = ({ x, y }) =>
-  x >= 0 && x <= CANVAS.width && y >= 0 && y <= CANVAS.height;
+const isInViewBox = ({ x, y }) =>
+  x >= 0 && x <= VIEW_BOX.width && y >= 0 && y <= VIEW_BOX.height;
 
 it('draws a rectangle to scale', () => {
   const { wall } = buildFigure('rectangle', 'area', { width: 6, height: 2 });
@@ -23,7 +23,7 @@ it('draws a rectangle to scale', () => {
 });
 
 it.each(Object.keys(SHAPES))(
-  'keeps the labels of a %s on the canvas at extreme proportions',
+  'keeps the labels of a %s in the view box at extreme proportions',
   shape => {
     const labels = Object.entries(SHAPES[shape].resultTypes).flatMap(
       ([resultType, { fields }]) =>
@@ -32,6 +32,6 @@ it.each(Object.keys(SHAPES))(
         ),
     );
 
-    expect(labels.filter(label => !isOnCanvas(label))).toEqual([]);
+    expect(labels.filter(label => !isInViewBox(label))).toEqual([]);
   },
 );

@@ -1,4 +1,4 @@
-import { parseSignInLink } from '../../features/auth/useSignInLink';
+import { parseSignInLink } from '../../../features/auth/useSignInLink';
 
 it('decodes the e-mail address and the code', () => {
   expect(

@@ -1,7 +1,7 @@
 import {
   findRepeatedNumber,
   formatNextNumber,
-} from '../../features/numberRanges/numberRangeRules';
+} from '../../../features/numberRanges/numberRangeRules';
 
 const TODAY = '2027-01-09';
 

@@ -2,7 +2,7 @@ import {
   BIC_RULES,
   formatIban,
   isValidIban,
-} from '../../features/company/bankAccount';
+} from '../../../features/company/bankAccount';
 
 describe('isValidIban', () => {
   it.each([

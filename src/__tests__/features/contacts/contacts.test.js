@@ -3,9 +3,9 @@ import {
   formatAddress,
   getBillingAddress,
   listEmailAddresses,
-} from '../../features/contacts/contactRules';
-import { searchContacts } from '../../features/contacts/contactsSelectors';
-import { sortByName } from '../../utils/sorting';
+} from '../../../features/contacts/contactRules';
+import { searchContacts } from '../../../features/contacts/contactsSelectors';
+import { sortByName } from '../../../utils/sorting';
 
 const ADDRESS = {
   type: 'billing',

@@ -3,7 +3,7 @@ import {
   createNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Text } from '../../components/common';
 import { FormatProvider } from '../../context/FormatContext';
 import { UiProvider } from '../../context/UiProvider';
@@ -34,14 +34,3 @@ export const renderScreen = (element, { locale } = {}) => {
   );
   return navigation;
 };
-
-/** Presses the button `name` and flushes the promises that its handler starts. */
-export const pressButton = name => {
-  const button = screen.getByRole('button', { name });
-  return act(async () => {
-    fireEvent.press(button);
-  });
-};
-
-export const changeText = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Text, VirtualList } from '../../components/common';
+import { Text, VirtualList } from '../../../components/common';
 
 jest.useFakeTimers();
 

@@ -7,12 +7,13 @@ import {
 } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
-import { Button, Text } from '../../components/common';
-import { ActionMenu, PickerSheet, Sheet } from '../../components/modals';
-import { useDialog } from '../../context/DialogContext';
-import { useToast } from '../../context/ToastContext';
-import { UiProvider } from '../../context/UiProvider';
-import { changeText, pressButton, renderScreen } from './renderScreen';
+import { Button, Text } from '../../../components/common';
+import { ActionMenu, PickerSheet, Sheet } from '../../../components/modals';
+import { useDialog } from '../../../context/DialogContext';
+import { useToast } from '../../../context/ToastContext';
+import { UiProvider } from '../../../context/UiProvider';
+import { fillField, pressButton } from '../../utils/interactions';
+import { renderScreen } from '../../utils/renderScreen';
 
 jest.useFakeTimers();
 
@@ -176,10 +177,10 @@ describe('PickerSheet', () => {
     expect(onChange).toHaveBeenCalledWith(['cafe', 'school'], OPTIONS[1]);
   });
 
-  it('lists only the options that match the query', () => {
+  it('lists only the options that match the query', async () => {
     renderPicker({ multiple: true, searchable: true });
 
-    changeText('Search', 'cafe river');
+    await fillField('Search', 'cafe river');
 
     expect(screen.getByRole('checkbox')).toHaveAccessibleName('Riverside Café');
   });
@@ -187,7 +188,7 @@ describe('PickerSheet', () => {
   it('passes the query to onCreate', async () => {
     const onCreate = jest.fn();
     renderPicker({ onCreate });
-    changeText('Search', 'Mill Lane ');
+    await fillField('Search', 'Mill Lane ');
 
     await pressButton(/Add new/);
 
@@ -221,7 +222,7 @@ describe('useDialog', () => {
 
   it('resolves prompt with the trimmed text', async () => {
     const answer = openDialog('prompt', { title: 'New unit', label: 'Unit' });
-    changeText('Unit', ' roll ');
+    await fillField('Unit', ' roll ');
 
     await pressButton('Save');
 

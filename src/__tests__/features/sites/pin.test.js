@@ -1,4 +1,4 @@
-import { formatPin, parsePin } from '../../features/sites/pin';
+import { formatPin, parsePin } from '../../../features/sites/pin';
 
 it.each([
   ['52.520, 13.405', 52.52, 13.405],

@@ -1,9 +1,9 @@
 import {
   pickLeadingItems,
   selectAttentionSections,
-} from '../../features/home/attentionSelectors';
-import { createTestStore } from '../utils';
-import { buildFinalOffer, TIMESTAMP } from '../utils/documentFixtures';
+} from '../../../features/home/attentionSelectors';
+import { createTestStore } from '../../utils';
+import { buildFinalOffer, TIMESTAMP } from '../../utils/documentFixtures';
 
 const TODAY = '2027-01-20';
 

@@ -1,12 +1,12 @@
 import {
   CURRENCY_OPTIONS,
   LOCALE_OPTIONS,
-} from '../../features/company/companyOptions';
+} from '../../../features/company/companyOptions';
 import {
   COUNTRY_OPTIONS,
   detectCountry,
   getCountryDefaults,
-} from '../../features/company/countries';
+} from '../../../features/company/countries';
 
 describe('getCountryDefaults', () => {
   it.each([

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
-import { CardList, ListRow } from '../../components/cards';
+import { CardList, ListRow } from '../../../components/cards';
 import {
   ErrorBoundary,
   KeyboardAvoidingContainer,
@@ -8,9 +8,10 @@ import {
   SvgText,
   Text,
   TopBar,
-} from '../../components/common';
-import { DeviceProvider } from '../../context/DeviceContext';
-import { pressButton, renderScreen } from './renderScreen';
+} from '../../../components/common';
+import { DeviceProvider } from '../../../context/DeviceContext';
+import { pressButton } from '../../utils/interactions';
+import { renderScreen } from '../../utils/renderScreen';
 
 jest.useFakeTimers();
 

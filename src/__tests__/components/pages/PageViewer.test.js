@@ -5,10 +5,10 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import Svg from 'react-native-svg';
-import { calculateZoomedOffset } from '../../components/pages/pageGeometry';
-import { mergeRectangles } from '../../components/pages/pageShapes';
-import { PageViewer } from '../../components/pages/PageViewer';
-import { renderWithApp } from '../utils';
+import { calculateZoomedOffset } from '../../../components/pages/pageGeometry';
+import { mergeRectangles } from '../../../components/pages/pageShapes';
+import { PageViewer } from '../../../components/pages/PageViewer';
+import { renderWithApp } from '../../utils';
 
 // With the 12-point margins, this viewport shows the 400-point page at scale 1.
 const VIEWPORT = { width: 424, height: 600 };
