@@ -3,7 +3,7 @@ import {
   createNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { Text } from '../../components/common';
 import { FormatProvider } from '../../context/FormatContext';
 import { UiProvider } from '../../context/UiProvider';
