@@ -5,6 +5,7 @@ import (
 
 	"corbel/server/internal/ledger"
 	"corbel/server/internal/locale"
+	"corbel/server/internal/plaintext"
 )
 
 // buildPostings returns the posting of the bill, followed by one for each payment. A nil bill has none.
@@ -26,7 +27,7 @@ func (b *Bill) buildPostings(language locale.Locale) []ledger.Posting {
 func (b *Bill) newPosting() ledger.Posting {
 	return ledger.Posting{
 		Date:        b.Date,
-		Description: ledger.JoinDescription(b.Reference, b.ContactName, b.Description),
+		Description: plaintext.JoinDetails(b.Reference, b.ContactName, b.Description),
 		BillID:      &b.ID,
 		ContactID:   b.ContactID,
 		Reference:   b.Reference,
@@ -48,7 +49,7 @@ func (b *Bill) buildBillPosting() ledger.Posting {
 func (b *Bill) buildCashDiscountPosting(discount Payment, language locale.Locale) ledger.Posting {
 	posting := b.buildCostPosting(b.splitByLine(discount.Amount.Neg()), discount.Amount.Neg())
 	posting.Date, posting.BillPaymentID = discount.Date, &discount.ID
-	posting.Description = ledger.JoinDescription(language.Translate("Cash discount", "Skonto"), posting.Description)
+	posting.Description = plaintext.JoinDetails(language.Translate("Cash discount", "Skonto"), posting.Description)
 	return posting
 }
 
@@ -82,7 +83,7 @@ func (b *Bill) buildPostingLines(line Line) []ledger.PostingLine {
 func (b *Bill) buildPaymentPosting(payment Payment, language locale.Locale) ledger.Posting {
 	posting := b.newPosting()
 	posting.Date, posting.BillPaymentID = payment.Date, &payment.ID
-	posting.Description = ledger.JoinDescription(language.Translate("Payment", "Zahlung"), posting.Description)
+	posting.Description = plaintext.JoinDetails(language.Translate("Payment", "Zahlung"), posting.Description)
 	posting.Lines = []ledger.PostingLine{
 		{Role: ledger.RolePayables, Amount: payment.Amount},
 		{Role: ledger.GetMoneyRole(payment.Method), Amount: payment.Amount.Neg()},

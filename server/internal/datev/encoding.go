@@ -9,6 +9,7 @@ import (
 	"golang.org/x/text/encoding/charmap"
 	"golang.org/x/text/unicode/norm"
 
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/spreadsheet"
 )
 
@@ -116,7 +117,7 @@ func quoteText(text string) string { return `"` + strings.ReplaceAll(text, `"`, 
 
 // formatVoucherNumber also drops a leading sign, with which a spreadsheet would start a formula.
 func formatVoucherNumber(number string) string {
-	return truncateText(strings.TrimLeft(voucherNumberExclusions.ReplaceAllString(number, "-"), "+-"), maxVoucherNumberLength)
+	return plaintext.Truncate(strings.TrimLeft(voucherNumberExclusions.ReplaceAllString(number, "-"), "+-"), maxVoucherNumberLength)
 }
 
 // formatText replaces control characters with a space, and those that Windows-1252 lacks with "?".
@@ -130,10 +131,5 @@ func formatText(text string) string {
 		}
 		return character
 	}, norm.NFC.String(text))
-	return truncateText(spreadsheet.EscapeText(encodable), maxTextLength)
-}
-
-func truncateText(text string, maxLength int) string {
-	characters := []rune(text)
-	return string(characters[:min(len(characters), maxLength)])
+	return plaintext.Truncate(spreadsheet.EscapeText(encodable), maxTextLength)
 }

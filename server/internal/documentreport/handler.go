@@ -4,7 +4,6 @@ package documentreport
 import (
 	"bytes"
 	"context"
-	"slices"
 	"strings"
 
 	"github.com/google/uuid"
@@ -15,6 +14,7 @@ import (
 	"corbel/server/internal/fields"
 	"corbel/server/internal/httpapi"
 	"corbel/server/internal/locale"
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/printable"
 	"corbel/server/internal/template"
 )
@@ -73,8 +73,7 @@ func (h *Handler) renderReport(ctx context.Context, id uuid.UUID, reportType str
 }
 
 func formatSubtitle(data *printable.Document, language locale.Locale) string {
-	parts := []string{strings.TrimSpace(fields.GetTitle(data.Type, language) + " " + data.Number), data.Subject, data.Site.Name}
-	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), " · ")
+	return plaintext.JoinDetails(strings.TrimSpace(fields.GetTitle(data.Type, language)+" "+data.Number), data.Subject, data.Site.Name)
 }
 
 func decodeMaterial(row api.MaterialRow) material {

@@ -3,6 +3,7 @@ package fields
 import (
 	"cmp"
 
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/printable"
 )
 
@@ -17,7 +18,7 @@ func (s *Scope) buildDocumentGroup() Group {
 	}
 	return Group{"Document", []Field{
 		{"title", "Title", printable.Text(s.Title)},
-		{"runningTitle", "Title and number", printable.Text(joinNonEmpty(" ", s.Title, document.Number))},
+		{"runningTitle", "Title and number", printable.Text(plaintext.JoinNonEmpty(" ", s.Title, document.Number))},
 		{"number", "Number", printable.Text(cmp.Or(document.Number, s.Locale.Translate("Draft", "Entwurf")))},
 		{"date", "Date", printable.Date(document.Date)},
 		{"dueDate", "Due date", printable.Date(document.DueDate)},

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"slices"
 
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/printable"
 )
 
@@ -12,7 +13,7 @@ var cityFirstCountries = []string{"AU", "CA", "GB", "IE", "IN", "NZ", "US", "ZA"
 
 func (s *Scope) buildCompanyGroup() Group {
 	company := s.Company
-	senderLine := joinNonEmpty(" · ", company.Name, s.formatAddress(company.Address, " · "))
+	senderLine := plaintext.JoinNonEmpty(" · ", company.Name, s.formatAddress(company.Address, " · "))
 	return Group{"Your company", []Field{
 		{"company.name", "Company name", printable.Text(company.Name)},
 		{"company.tagline", "Tagline", printable.Text(company.Tagline)},
@@ -57,13 +58,13 @@ func (s *Scope) buildContactGroup() Group {
 func (s *Scope) formatAddress(address printable.Address, separator string) string {
 	companyCountry := s.Company.Address.Country
 	country := cmp.Or(address.Country, companyCountry)
-	cityLine := joinNonEmpty(" ", address.Zip, address.City)
+	cityLine := plaintext.JoinNonEmpty(" ", address.Zip, address.City)
 	if slices.Contains(cityFirstCountries, country) {
-		cityLine = joinNonEmpty(" ", address.City, address.Zip)
+		cityLine = plaintext.JoinNonEmpty(" ", address.City, address.Zip)
 	}
 	countryName := ""
 	if country != companyCountry {
 		countryName = s.Locale.FormatCountry(country)
 	}
-	return joinNonEmpty(separator, address.Street, cityLine, countryName)
+	return plaintext.JoinNonEmpty(separator, address.Street, cityLine, countryName)
 }

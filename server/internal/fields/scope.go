@@ -4,10 +4,10 @@ package fields
 
 import (
 	"cmp"
-	"slices"
 	"strings"
 
 	"corbel/server/internal/locale"
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/printable"
 )
 
@@ -106,7 +106,7 @@ func (s *Scope) buildReportGroup() Group {
 	period := s.Locale.FormatPeriod(report.StartDate, report.EndDate)
 	fields := []Field{
 		{"title", "Title", printable.Text(s.Title)},
-		{"runningTitle", "Title and period", printable.Text(joinNonEmpty(" · ", s.Title, period))},
+		{"runningTitle", "Title and period", printable.Text(plaintext.JoinNonEmpty(" · ", s.Title, period))},
 		{"subtitle", "Subtitle", printable.Text(report.Subtitle)},
 		{"period", "Period", printable.Text(period)},
 		{"startDate", "First day", printable.Date(report.StartDate)},
@@ -123,8 +123,4 @@ func buildPageGroup(pageNumber, pageCount int) Group {
 		{"page.number", "Page number", printable.Integer(pageNumber)},
 		{"page.count", "Number of pages", printable.Integer(pageCount)},
 	}}
-}
-
-func joinNonEmpty(separator string, parts ...string) string {
-	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), separator)
 }

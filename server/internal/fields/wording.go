@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"corbel/server/internal/locale"
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/printable"
 )
 
@@ -100,7 +101,7 @@ func (s *Scope) formatReferences() string {
 	var references []string
 	if document.IsCreditNote() && document.SourceNumber != "" {
 		references = append(references, translate("For invoice ", "Zur Rechnung ")+
-			joinNonEmpty(translate(" of ", " vom "), document.SourceNumber, s.Locale.FormatDate(document.SourceDate)))
+			plaintext.JoinNonEmpty(translate(" of ", " vom "), document.SourceNumber, s.Locale.FormatDate(document.SourceDate)))
 	}
 	if site := cmp.Or(document.Site.Name, s.formatAddress(document.Site.Address, ", ")); site != "" {
 		references = append(references, translate("Site: ", "Baustelle: ")+site)

@@ -9,6 +9,7 @@ import (
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/company"
 	"corbel/server/internal/document"
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/position"
 	"corbel/server/internal/totals"
 	"corbel/server/internal/xmltree"
@@ -136,7 +137,7 @@ func buildInfo(tender *Tender) *xmltree.Node {
 
 // buildRequiredText returns an element even for empty text, cut to the schema's maxLength.
 func buildRequiredText(name, text string, maxLength int) *xmltree.Node {
-	return xmltree.NewElement(name, &xmltree.Node{Data: truncateText(collapseSpaces(text), maxLength)})
+	return xmltree.NewElement(name, &xmltree.Node{Data: plaintext.Truncate(collapseSpaces(text), maxLength)})
 }
 
 func buildAmount(name string, amount decimal.Decimal) *xmltree.Node {

@@ -14,6 +14,7 @@ import (
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/company"
 	"corbel/server/internal/locale"
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/position"
 	"corbel/server/internal/xmltree"
 )
@@ -63,7 +64,7 @@ func parseTender(content []byte, bidder *company.Company) (*parsedTender, error)
 		return nil, err
 	}
 	subject := cmp.Or(info.GetText("LblBoQ"), root.GetText("PrjInfo", "LblPrj"), reader.tender.ProjectName, reader.tender.Name)
-	reader.subject = truncateText(collapseSpaces(subject), maxShortTextLength)
+	reader.subject = plaintext.Truncate(collapseSpaces(subject), maxShortTextLength)
 
 	scope := bodyScope{group: &reader.tender.Root}
 	for _, body := range []*xmltree.Node{root.Find("PrjInfo"), award, award.Find("BoQ", "BoQBody"), root} {

@@ -9,6 +9,7 @@ import (
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/locale"
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/position"
 	"corbel/server/internal/xmltree"
 )
@@ -112,7 +113,7 @@ func (r *bodyReader) addPosition(row position.Position, scope bodyScope, source 
 	if source.hasImage {
 		r.notices.add(noticeImage, row.ItemNumber)
 	}
-	text, description := truncateText(row.Text, maxTextLength), truncateText(row.Description, maxTextLength)
+	text, description := plaintext.Truncate(row.Text, maxTextLength), plaintext.Truncate(row.Description, maxTextLength)
 	if text != row.Text || description != row.Description {
 		r.notices.add(noticeShortened, row.ItemNumber)
 	}

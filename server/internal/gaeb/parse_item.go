@@ -6,6 +6,7 @@ import (
 
 	"github.com/shopspring/decimal"
 
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/position"
 	"corbel/server/internal/xmltree"
 )
@@ -37,7 +38,7 @@ func (r *bodyReader) readItem(node *xmltree.Node, scope bodyScope) (err error) {
 	if err := cmp.Or(r.readMarkup(node, item), readQuantity(node, item), r.reportItem(node, item)); err != nil {
 		return err
 	}
-	unit := truncateText(node.GetText("QU"), maxUnitLength)
+	unit := plaintext.Truncate(node.GetText("QU"), maxUnitLength)
 	row.Qty, row.Unit = item.Qty, cmp.Or(unitsBySpelling[unit], unit)
 	row.Description = joinLines(r.describeKind(node, scope), r.describeReference(node), row.Description, text.readSubDescriptions(node))
 	r.addPosition(row, scope, &text)

@@ -1,9 +1,9 @@
 package gaeb
 
 import (
-	"slices"
 	"strings"
 
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/xmltree"
 )
 
@@ -82,18 +82,7 @@ func collapseSpaces(text string) string { return strings.Join(strings.Fields(tex
 
 // joinLines skips empty lines.
 func joinLines(lines ...string) string {
-	return strings.Join(slices.DeleteFunc(lines, func(line string) bool { return line == "" }), "\n")
-}
-
-func truncateText(text string, maxLength int) string {
-	characterCount := 0
-	for offset := range text {
-		if characterCount == maxLength {
-			return text[:offset]
-		}
-		characterCount++
-	}
-	return text
+	return plaintext.JoinNonEmpty("\n", lines...)
 }
 
 // readDescription returns the short and the long text of a Description element. The long text is

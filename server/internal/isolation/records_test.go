@@ -89,7 +89,7 @@ func (c *company) newRecordSet(t *testing.T) *recordSet {
 	return &recordSet{t: t, company: c, byName: map[string]record{}}
 }
 
-func (c *company) nextSequence() int {
+func (c *company) incrementSequence() int {
 	c.sequence++
 	return c.sequence
 }

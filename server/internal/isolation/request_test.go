@@ -24,13 +24,13 @@ type request struct {
 }
 
 var generators = map[string]func(*company) string{
-	"accountNumber": func(c *company) string { return strconv.Itoa(8000 + c.nextSequence()) },
+	"accountNumber": func(c *company) string { return strconv.Itoa(8000 + c.incrementSequence()) },
 	"marker":        func(c *company) string { return c.marker },
 	"newID":         func(*company) string { return uuid.NewString() },
 	"pastDate":      func(c *company) string { return c.Server.Clock.Now().AddDate(0, -2, 0).Format(time.DateOnly) },
-	"sequence":      func(c *company) string { return strconv.Itoa(c.nextSequence()) },
+	"sequence":      func(c *company) string { return strconv.Itoa(c.incrementSequence()) },
 	"today":         func(c *company) string { return c.Server.Clock.Now().Format(time.DateOnly) },
-	"uniqueRate":    func(c *company) string { return fmt.Sprintf("%.2f", float64(c.nextSequence())/100) },
+	"uniqueRate":    func(c *company) string { return fmt.Sprintf("%.2f", float64(c.incrementSequence())/100) },
 }
 
 // listRecordNames returns the records whose IDs the request contains.

@@ -12,6 +12,7 @@ import (
 	"corbel/server/internal/civil"
 	"corbel/server/internal/collection"
 	"corbel/server/internal/database"
+	"corbel/server/internal/plaintext"
 )
 
 // ManualEntry is the editable source of a journal entry that a user writes.
@@ -99,7 +100,7 @@ func (e *ManualEntry) buildPostings() []Posting {
 	if e == nil {
 		return nil
 	}
-	posting := Posting{Date: e.Date, Description: JoinDescription(e.Reference, e.Description), Reference: e.Reference, ManualEntryID: &e.ID}
+	posting := Posting{Date: e.Date, Description: plaintext.JoinDetails(e.Reference, e.Description), Reference: e.Reference, ManualEntryID: &e.ID}
 	difference := decimal.Zero
 	for _, line := range e.Lines {
 		amount := line.Debit.Sub(line.Credit)

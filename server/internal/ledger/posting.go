@@ -2,8 +2,6 @@ package ledger
 
 import (
 	"fmt"
-	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -46,11 +44,6 @@ type PostingLine struct {
 	VatRate *decimal.Decimal
 	// OpenItemID is required for RoleReceivables.
 	OpenItemID *uuid.UUID
-}
-
-// JoinDescription joins the parts of a description that are not empty.
-func JoinDescription(parts ...string) string {
-	return strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), " · ")
 }
 
 // GetFirstOpenDate returns date, or the day after the lock date of owner if date is locked.

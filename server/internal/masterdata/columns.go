@@ -35,8 +35,8 @@ func sampleColumns(table *csvtable.Table) []*column {
 	for row := range table.IterateRows() {
 		for index, text := range row.Cells[:min(len(row.Cells), len(columns))] {
 			samples := &columns[index].Samples
-			if len(*samples) < sampleCount && text != "" && !slices.Contains(*samples, truncateText(text)) {
-				*samples = append(*samples, truncateText(text))
+			if len(*samples) < sampleCount && text != "" && !slices.Contains(*samples, formatExcerpt(text)) {
+				*samples = append(*samples, formatExcerpt(text))
 			}
 		}
 	}

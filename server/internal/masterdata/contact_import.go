@@ -14,6 +14,7 @@ import (
 	"corbel/server/internal/collection"
 	"corbel/server/internal/contact"
 	"corbel/server/internal/csvtable"
+	"corbel/server/internal/plaintext"
 )
 
 // contactImport is the state of one import of contacts.
@@ -126,12 +127,12 @@ func (c *contactImport) parseContact(row csvtable.Row, record *contact.Contact) 
 func (r *contactRow) resolveName() (err error) {
 	personName := r.lastName
 	if !strings.HasPrefix(r.lastName, r.firstName+" ") {
-		personName = strings.Join(removeEmpty(r.firstName, r.lastName), " ")
+		personName = plaintext.JoinNonEmpty(" ", r.firstName, r.lastName)
 	}
-	names := slices.Compact(removeEmpty(r.companyName, r.fullName, personName))
+	names := slices.Compact(plaintext.RemoveEmpty(r.companyName, r.fullName, personName))
 	r.Persons = slices.DeleteFunc(r.Persons, func(person contact.Person) bool { return person == contact.Person{} })
 	if len(names) == 0 && len(r.Persons) > 0 {
-		names = removeEmpty(r.Persons[0].Name)
+		names = plaintext.RemoveEmpty(r.Persons[0].Name)
 	}
 	if len(names) == 0 {
 		return errNameMissing
@@ -164,6 +165,6 @@ func buildContactPreview(row csvtable.Row, record *contact.Contact) api.ImportPr
 	address := record.GetBillingAddress()
 	return api.ImportPreviewRow{
 		RowNumber: row.Number, IsUpdate: record.Version > 0, Name: record.Name,
-		Details: removeEmpty(address.Street, strings.TrimSpace(address.Zip+" "+address.City), record.Email, record.Phone),
+		Details: plaintext.RemoveEmpty(address.Street, strings.TrimSpace(address.Zip+" "+address.City), record.Email, record.Phone),
 	}
 }

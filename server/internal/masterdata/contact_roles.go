@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"corbel/server/internal/contact"
+	"corbel/server/internal/plaintext"
 )
 
 // noRolesWord marks a contact without roles, since an empty cell selects the default role.
@@ -29,7 +30,7 @@ func (r *contactRow) addRole(role contact.Role) {
 
 func parseRoles(row *contactRow, input cell) error {
 	row.Roles = []contact.Role{}
-	for _, word := range removeEmpty(roleSeparatorPattern.Split(input.text, -1)...) {
+	for _, word := range plaintext.RemoveEmpty(roleSeparatorPattern.Split(input.text, -1)...) {
 		role, err := parseChoice(cell{text: word, header: input.header}, roleByWord, "customer, supplier or prospect")
 		if err != nil {
 			return err

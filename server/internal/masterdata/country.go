@@ -6,6 +6,8 @@ import (
 
 	"golang.org/x/text/language"
 	"golang.org/x/text/language/display"
+
+	"corbel/server/internal/plaintext"
 )
 
 // getCountryByWord maps ISO codes and English and German names to ISO 3166-1 alpha-2 codes.
@@ -25,7 +27,7 @@ var getCountryByWord = sync.OnceValue(func() map[string]string {
 			if err != nil || !region.IsCountry() || region.Canonicalize() != region || countryByWord[strings.ToLower(code)] != "" {
 				continue
 			}
-			for _, name := range removeEmpty(code, region.ISO3(), display.English.Regions().Name(region), display.German.Regions().Name(region)) {
+			for _, name := range plaintext.RemoveEmpty(code, region.ISO3(), display.English.Regions().Name(region), display.German.Regions().Name(region)) {
 				countryByWord[normalizeWord(name)] = code
 			}
 		}

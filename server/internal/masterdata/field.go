@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"fmt"
 	"regexp"
-	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -70,7 +69,7 @@ func newRowError(format string, arguments ...any) error {
 }
 
 func (c cell) buildError(problem string) error {
-	return newRowError("“%s” in the column “%s” %s", truncateText(c.text), truncateText(c.header), problem)
+	return newRowError("“%s” in the column “%s” %s", formatExcerpt(c.text), formatExcerpt(c.header), problem)
 }
 
 func (c cell) parseText(maxLength int) (string, error) {
@@ -125,7 +124,7 @@ func parseChoice[V any](input cell, valueByWord map[string]V, expectedWords stri
 // setMapEntry stores the cell under key in a contact's attributes or a product's technical data.
 func setMapEntry(entries *map[string]string, key string, input cell) (err error) {
 	if utf8.RuneCountInString(key) > maxShortTextLength {
-		return newRowError("The name “%s” has more than %d characters.", truncateText(key), maxShortTextLength)
+		return newRowError("The name “%s” has more than %d characters.", formatExcerpt(key), maxShortTextLength)
 	}
 	if *entries == nil {
 		*entries = map[string]string{}
@@ -190,15 +189,11 @@ func indexWords[V comparable](wordsByValue map[V]string) map[string]V {
 	return valueByWord
 }
 
-func truncateText(text string) string {
+func formatExcerpt(text string) string {
 	if utf8.RuneCountInString(text) <= maxExcerptLength {
 		return text
 	}
 	return fmt.Sprintf("%.*s…", maxExcerptLength, text)
-}
-
-func removeEmpty(texts ...string) []string {
-	return slices.DeleteFunc(texts, func(text string) bool { return text == "" })
 }
 
 // trimKeyPrefix returns the map key of a column that an export headed with prefix.

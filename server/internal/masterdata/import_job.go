@@ -79,7 +79,7 @@ func (j *importJob[R]) resolveFields() error {
 		switch {
 		case current.Field == ignoredFieldKey:
 		case target == nil:
-			return apperror.NewInvalidField("mapping", fmt.Sprintf("There is no field “%s”.", truncateText(current.Field)))
+			return apperror.NewInvalidField("mapping", fmt.Sprintf("There is no field “%s”.", formatExcerpt(current.Field)))
 		case !target.isRepeatable && slices.Contains(j.fields, target):
 			return apperror.NewInvalidField("mapping", fmt.Sprintf("Only one column can be imported as “%s”.", target.label))
 		case target.isNumeric:

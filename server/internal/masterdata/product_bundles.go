@@ -59,7 +59,7 @@ func (p *productImport) resolveComponents(bundle *productRow) error {
 			productID, isFound = p.importedIDByNumber[numberKey]
 		}
 		if !isFound {
-			return newRowError("The component “%s” isn't in your catalog, and this file doesn't add it.", truncateText(item.number))
+			return newRowError("The component “%s” isn't in your catalog, and this file doesn't add it.", formatExcerpt(item.number))
 		}
 		bundle.BundleItems = append(bundle.BundleItems, catalog.BundleItem{ProductID: productID, QtyPerUnit: item.qtyPerUnit})
 	}

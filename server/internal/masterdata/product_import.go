@@ -15,6 +15,7 @@ import (
 	"corbel/server/internal/collection"
 	"corbel/server/internal/contact"
 	"corbel/server/internal/csvtable"
+	"corbel/server/internal/plaintext"
 )
 
 // productImport is the state of one import of products.
@@ -225,6 +226,6 @@ func (p *productImport) matchRow(row csvtable.Row, storedByID map[uuid.UUID]*cat
 
 func (p parsedProduct) buildPreview() api.ImportPreviewRow {
 	return api.ImportPreviewRow{
-		RowNumber: p.rowNumber, IsUpdate: p.isUpdate, Name: p.Name, Details: removeEmpty(p.Number, p.SellUnit), SellPrice: p.SellPrice.String(),
+		RowNumber: p.rowNumber, IsUpdate: p.isUpdate, Name: p.Name, Details: plaintext.RemoveEmpty(p.Number, p.SellUnit), SellPrice: p.SellPrice.String(),
 	}
 }

@@ -54,7 +54,7 @@ func (p *productImport) resolveReferences(product *productRow) error {
 	if product.accountNumber != "" {
 		accountID, isFound := p.accountIDByNumber[normalizeName(product.accountNumber)]
 		if !isFound {
-			return newRowError("You have no revenue account with the number “%s”.", truncateText(product.accountNumber))
+			return newRowError("You have no revenue account with the number “%s”.", formatExcerpt(product.accountNumber))
 		}
 		product.RevenueAccountID = &accountID
 	}

@@ -13,6 +13,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/locale"
+	"corbel/server/internal/plaintext"
 	"corbel/server/internal/printable"
 	"corbel/server/internal/site"
 )
@@ -88,7 +89,7 @@ func describeSite(measuredSite *site.Site) string {
 
 // joinParts omits empty parts and repetitions: a site is often named after its street.
 func joinParts(parts ...string) string {
-	return strings.Join(slices.Compact(slices.DeleteFunc(parts, func(part string) bool { return part == "" })), ", ")
+	return strings.Join(slices.Compact(plaintext.RemoveEmpty(parts...)), ", ")
 }
 
 type sheetBuilder struct{ locale.Locale }

@@ -4,6 +4,8 @@ import (
 	"strings"
 
 	"github.com/shopspring/decimal"
+
+	"corbel/server/internal/plaintext"
 )
 
 // The limits of EPC069-12.
@@ -63,6 +65,5 @@ func compactIdentifier(text string) string {
 
 // truncateLine also removes line breaks, which would shift the following fields of the payload.
 func truncateLine(text string, maxLength int) string {
-	characters := []rune(strings.Join(strings.Fields(text), " "))
-	return string(characters[:min(len(characters), maxLength)])
+	return plaintext.Truncate(strings.Join(strings.Fields(text), " "), maxLength)
 }

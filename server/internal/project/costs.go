@@ -90,16 +90,16 @@ func (a *Accounting) addLabor(source *project) {
 		}
 	}
 	a.Minutes, a.HourlyCostSource = source.minutes, SourceNone
-	if cost := averageHourlyCost(source.costItems); cost.IsPositive() {
+	if cost := calculateHourlyCost(source.costItems); cost.IsPositive() {
 		a.HourlyCost, a.HourlyCostSource = cost, SourcePositions
-	} else if cost := averageHourlyCost(catalogItems); cost.IsPositive() {
+	} else if cost := calculateHourlyCost(catalogItems); cost.IsPositive() {
 		a.HourlyCost, a.HourlyCostSource = cost, SourceCatalog
 	}
 	a.LaborCost = timeentry.CalculateAmount(a.Minutes, a.HourlyCost)
 }
 
-// averageHourlyCost weights the hourly labor items that have a cost by quantity. Without any it is zero.
-func averageHourlyCost(items []costItem) decimal.Decimal {
+// calculateHourlyCost weights the hourly labor items that have a cost by quantity. Without any it is zero.
+func calculateHourlyCost(items []costItem) decimal.Decimal {
 	var hours, cost decimal.Decimal
 	for _, item := range items {
 		if item.kind == catalog.KindLabor && item.qty.IsPositive() && item.unitCost.IsPositive() && hourUnitPattern.MatchString(item.unit) {
