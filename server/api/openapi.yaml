@@ -764,6 +764,8 @@ components:
         - properties:
             archivedAt:
               $ref: '#/components/schemas/NullableTimestamp'
+            companyId:
+              $ref: '#/components/schemas/Uuid'
             createdAt:
               $ref: '#/components/schemas/Timestamp'
             id:
@@ -784,6 +786,7 @@ components:
             - paymentTermDays
             - taxTreatment
             - id
+            - companyId
             - createdAt
             - updatedAt
             - archivedAt
@@ -927,6 +930,9 @@ components:
           items:
             $ref: '#/components/schemas/SkippedRow'
           type: array
+        unpricedCount:
+          description: New products whose sales price is 0.
+          type: integer
         updatedCount:
           type: integer
       required:
@@ -935,6 +941,7 @@ components:
         - skippedCount
         - skippedRows
         - createdSupplierCount
+        - unpricedCount
         - columns
         - fields
         - previewRows
@@ -1283,7 +1290,6 @@ components:
         workDone:
           $ref: '#/components/schemas/LongText'
       required:
-        - version
         - type
       type: object
     DocumentPage:
@@ -1706,7 +1712,10 @@ components:
         label:
           $ref: '#/components/schemas/ShortText'
         result:
-          $ref: '#/components/schemas/Decimal'
+          allOf:
+            - $ref: '#/components/schemas/Decimal'
+          description: Without a calculation, the server computes a plain area or volume itself. Any other result is required.
+          x-go-type-skip-optional-pointer: false
         resultType:
           description: Which of the shape's results the app calculated, such as area, walls or perimeter.
           maxLength: 40
@@ -1723,7 +1732,6 @@ components:
         - version
         - shape
         - dims
-        - result
       type: object
     MeasurementPage:
       properties:

@@ -167,12 +167,14 @@ components:
               paymentTermDays,
               taxTreatment,
               id,
+              companyId,
               createdAt,
               updatedAt,
               archivedAt,
             ]
           properties:
             id: { $ref: '#/components/schemas/Uuid' }
+            companyId: { $ref: '#/components/schemas/Uuid' }
             createdAt: { $ref: '#/components/schemas/Timestamp' }
             updatedAt: { $ref: '#/components/schemas/Timestamp' }
             archivedAt: { $ref: '#/components/schemas/NullableTimestamp' }

@@ -412,7 +412,7 @@ components:
         completedAt: { $ref: '#/components/schemas/NullableTimestamp' }
     DocumentInput:
       type: object
-      required: [version, type]
+      required: [type]
       properties:
         version: { $ref: '#/components/schemas/Version' }
         type: { $ref: '#/components/schemas/DocumentType' }

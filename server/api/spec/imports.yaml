@@ -154,6 +154,7 @@ components:
           skippedCount,
           skippedRows,
           createdSupplierCount,
+          unpricedCount,
           columns,
           fields,
           previewRows,
@@ -167,6 +168,9 @@ components:
           type: array
           items: { $ref: '#/components/schemas/SkippedRow' }
         createdSupplierCount: { type: integer }
+        unpricedCount:
+          description: New products whose sales price is 0.
+          type: integer
         mappingProblem:
           description: In a dry run, why an import with this mapping would be rejected.
           type: string

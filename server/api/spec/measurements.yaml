@@ -111,7 +111,7 @@ components:
       maximum: 9999
     MeasurementInput:
       type: object
-      required: [version, shape, dims, result]
+      required: [version, shape, dims]
       properties:
         version: { $ref: '#/components/schemas/Version' }
         siteId: { $ref: '#/components/schemas/NullableUuid' }
@@ -134,7 +134,10 @@ components:
         deductions:
           description: Replaced by the sum of deductionRows, if there are any.
           allOf: [{ $ref: '#/components/schemas/Decimal' }]
-        result: { $ref: '#/components/schemas/Decimal' }
+        result:
+          description: Without a calculation, the server computes a plain area or volume itself. Any other result is required.
+          x-go-type-skip-optional-pointer: false
+          allOf: [{ $ref: '#/components/schemas/Decimal' }]
         unit: { $ref: '#/components/schemas/MeasurementUnit' }
     Measurement:
       allOf:

@@ -32,6 +32,7 @@ func DecodeContact(id uuid.UUID, input *api.ContactInput) *Contact {
 func EncodeContact(contact *Contact) api.Contact {
 	return api.Contact{
 		ID:              contact.ID,
+		CompanyID:       contact.CompanyID,
 		Version:         contact.Version,
 		CreatedAt:       contact.CreatedAt,
 		UpdatedAt:       contact.UpdatedAt,

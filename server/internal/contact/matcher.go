@@ -42,8 +42,8 @@ func (i Identity) isCompatible(other Identity) bool {
 
 // Matcher finds the stored contact that an imported one duplicates.
 type Matcher struct {
-	contactByIdentity map[Identity]*Contact
-	identitiesByName  map[string][]Identity
+	contactsByIdentity map[Identity][]*Contact
+	identitiesByName   map[string][]Identity
 }
 
 // LoadMatcher returns a matcher of all the company's contacts.
@@ -52,7 +52,7 @@ func (s *Service) LoadMatcher(tx *changefeed.Tx) (*Matcher, error) {
 	if err := s.Select(tx).Order("created_at, id").Find(&contacts).Error; err != nil {
 		return nil, fmt.Errorf("load contacts to match: %w", err)
 	}
-	matcher := &Matcher{contactByIdentity: map[Identity]*Contact{}, identitiesByName: map[string][]Identity{}}
+	matcher := &Matcher{contactsByIdentity: map[Identity][]*Contact{}, identitiesByName: map[string][]Identity{}}
 	for _, contact := range contacts {
 		matcher.AddContact(contact)
 	}
@@ -62,21 +62,23 @@ func (s *Service) LoadMatcher(tx *changefeed.Tx) (*Matcher, error) {
 // AddContact makes contact a candidate of later matches.
 func (m *Matcher) AddContact(contact *Contact) {
 	identity := contact.GetIdentity()
-	m.contactByIdentity[identity] = contact
+	if contacts := m.contactsByIdentity[identity]; len(contacts) < maxSameNameCount {
+		m.contactsByIdentity[identity] = append(contacts, contact)
+	}
 	if identities := m.identitiesByName[identity.name]; len(identities) < maxSameNameCount {
 		m.identitiesByName[identity.name] = append(identities, identity)
 	}
 }
 
-// FindMatch returns the contact with the identity of imported, else the oldest compatible one, else nil.
-func (m *Matcher) FindMatch(imported *Contact) *Contact {
+// FindMatches returns the contacts with the identity of imported, else with the oldest compatible identity, oldest first.
+func (m *Matcher) FindMatches(imported *Contact) []*Contact {
 	identity := imported.GetIdentity()
-	if match := m.contactByIdentity[identity]; match != nil {
-		return match
+	if matches := m.contactsByIdentity[identity]; matches != nil {
+		return matches
 	}
 	for _, candidate := range m.identitiesByName[identity.name] {
 		if identity.isCompatible(candidate) {
-			return m.contactByIdentity[candidate]
+			return m.contactsByIdentity[candidate]
 		}
 	}
 	return nil

@@ -7,7 +7,6 @@ import (
 	"iter"
 	"slices"
 	"strings"
-	"unicode"
 	"unicode/utf8"
 
 	"corbel/server/internal/spreadsheet"
@@ -107,9 +106,7 @@ func buildRow(number int, cells []string, syntaxError error) Row {
 
 // normalizeCell removes padding and the two ways to mark a cell as text: ="007" and a leading apostrophe.
 func normalizeCell(cell string) string {
-	cell = strings.TrimFunc(cell, func(character rune) bool {
-		return unicode.IsSpace(character) || character == '\u200b' || character == '\ufeff'
-	})
+	cell = trimPadding(cell)
 	if literal, isFormula := strings.CutPrefix(cell, `="`); isFormula {
 		if text, rest, isClosed := strings.Cut(literal, `"`); isClosed && rest == "" {
 			return text
@@ -119,7 +116,7 @@ func normalizeCell(cell string) string {
 		return digits
 	}
 	if strings.HasPrefix(cell, "'") {
-		return spreadsheet.UnescapeText(cell)
+		return unescapePadding(spreadsheet.UnescapeText(cell))
 	}
 	return cell
 }

@@ -9,7 +9,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
@@ -80,10 +79,7 @@ func (d *Document) applyDefaults(related relations, now time.Time) {
 	d.PriceMode = cmp.Or(d.PriceMode, defaultPriceMode)
 	d.TaxTreatment = cmp.Or(d.TaxTreatment, related.getDefaultTaxTreatment())
 
-	defaultRate := decimal.Zero
-	if rates := related.company.DefaultVAT; len(rates) > 0 {
-		defaultRate = rates[0]
-	}
+	defaultRate := related.company.GetDefaultVatRate()
 	for index := range d.Positions {
 		if item := &d.Positions[index]; item.Kind == position.KindItem && item.VatRate == nil {
 			item.VatRate = &defaultRate

@@ -70,8 +70,8 @@ func (r *referenceResolver) resolveContact(draft *document.Document, input *api.
 		return false, nil
 	}
 	imported := contact.DecodeContact(uuid.New(), input)
-	if match := r.matcher.FindMatch(imported); match != nil {
-		draft.ContactID = &match.ID
+	if matches := r.matcher.FindMatches(imported); len(matches) > 0 {
+		draft.ContactID = &matches[0].ID
 		return false, nil
 	}
 	imported.Version, draft.ContactID = 0, &imported.ID

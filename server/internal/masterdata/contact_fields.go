@@ -6,6 +6,7 @@ import (
 	"strconv"
 	"strings"
 
+	"corbel/server/internal/apperror"
 	"corbel/server/internal/contact"
 	"corbel/server/internal/spreadsheet"
 )
@@ -177,7 +178,7 @@ func suggestOtherContactField(header string) string {
 	return attributeKey
 }
 
-func refineContactSuggestion(columns []*column) {
+func refineContactSuggestion(columns []*column) *apperror.Error {
 	remapUnknownChoices(columns, "roles", roleByWord, attributeKey)
 	// A column "Customer" holds either flags or the names themselves.
 	for _, flagKey := range []string{"isCustomer", "isSupplier"} {
@@ -192,4 +193,5 @@ func refineContactSuggestion(columns []*column) {
 	if name != nil && findColumn(columns, "firstName") != nil && findColumn(columns, "lastName") == nil && normalizeWord(name.Header) == "name" {
 		name.Field = "lastName"
 	}
+	return nil
 }

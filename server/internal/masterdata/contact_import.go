@@ -3,7 +3,6 @@ package masterdata
 import (
 	"cmp"
 	"context"
-	"maps"
 	"slices"
 	"strings"
 
@@ -72,12 +71,12 @@ func (c *contactImport) importRow(row csvtable.Row) error {
 	if err := c.parseContact(row, record); err != nil {
 		return err
 	}
-	identity, stored := record.GetIdentity(), c.matcher.FindMatch(record)
-	if earlierRowNumber, isRepeated := c.rowNumberByIdentity[identity]; isRepeated {
+	identity, matches := record.GetIdentity(), c.matcher.FindMatches(record)
+	if earlierRowNumber, isRepeated := c.rowNumberByIdentity[identity]; isRepeated && !c.isOwnExport() {
 		return newRowError("This contact is already in row %d.", earlierRowNumber)
 	}
-	if stored != nil {
-		return c.updateContact(row, stored)
+	if len(matches) > 0 {
+		return c.updateContact(row, matches)
 	}
 	if record.Roles == nil {
 		record.Roles = []contact.Role{contact.RoleCustomer}
@@ -88,30 +87,9 @@ func (c *contactImport) importRow(row csvtable.Row) error {
 	return nil
 }
 
-func (c *contactImport) updateContact(row csvtable.Row, stored *contact.Contact) error {
-	if !c.UpdateExisting {
-		return newRowError("“%s” is already in your contacts.", stored.Name)
-	}
-	if earlierRowNumber, isRepeated := c.rowNumberByID[stored.ID]; isRepeated {
-		return newRowError("Row %d already updates this contact.", earlierRowNumber)
-	}
-	record := *stored
-	record.Roles, record.Attributes = slices.Clone(stored.Roles), maps.Clone(stored.Attributes)
-	record.Addresses, record.Persons = slices.Clone(stored.Addresses), slices.Clone(stored.Persons)
-	// A file without address types means the billing address by its first one.
-	if index := slices.Index(record.Addresses, record.GetBillingAddress()); index > 0 && findColumn(c.columns, "addresses.0.type") == nil {
-		record.Addresses[0], record.Addresses[index] = record.Addresses[index], record.Addresses[0]
-	}
-	isChanged, err := detectChange(&record, func() error { return c.parseContact(row, &record) })
-	if err != nil {
-		return err
-	}
-	if isChanged {
-		c.pendingContacts = append(c.pendingContacts, &record)
-	}
-	c.rowNumberByID[stored.ID] = row.Number
-	c.recordSuccess(buildContactPreview(row, &record))
-	return nil
+// isOwnExport reports whether Corbel wrote the file, in which case equal rows are separate contacts.
+func (c *contactImport) isOwnExport() bool {
+	return slices.Contains(c.table.Headers, c.schema.findField("addresses.0.type").label)
 }
 
 func (c *contactImport) parseContact(row csvtable.Row, record *contact.Contact) error {
@@ -134,7 +112,7 @@ func (r *contactRow) resolveName() (err error) {
 	if len(names) == 0 && len(r.Persons) > 0 {
 		names = plaintext.RemoveEmpty(r.Persons[0].Name)
 	}
-	if len(names) == 0 {
+	if len(names) == 0 || strings.TrimSpace(names[0]) == "" {
 		return errNameMissing
 	}
 	for _, name := range names[1:] {

@@ -1,11 +1,13 @@
 package masterdata_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 
 	"corbel/server/api"
+	"corbel/server/internal/testrecords"
 	"corbel/server/internal/testserver"
 )
 
@@ -79,4 +81,25 @@ func TestImportContactsReadsTheFirstRowOfAHeaderlessFile(t *testing.T) {
 	report := importContacts(testserver.Start(t).SignIn(), "Ann,011\nBen,012\n", options)
 
 	assert.Equal(t, 2, report.CreatedCount)
+}
+
+func TestImportContactsSkipsARepeatedRow(t *testing.T) {
+	report := importContacts(testserver.Start(t).SignIn(), "Name,City\nAnn,York\nANN,York\n", nil)
+
+	assert.Equal(t, []api.SkippedRow{{RowNumber: 3, Message: "This contact is already in row 2."}}, report.SkippedRows)
+}
+
+func TestImportContactsSkipsAnUpdateThatMatchesTwoContacts(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	createSameNameContacts(workspace)
+
+	report := importContacts(workspace.Client, "Name,VAT ID\nJohn Smith,GB123\n", updateExisting)
+
+	assert.Equal(t, []int{0, 1}, []int{report.UpdatedCount, report.SkippedCount})
+}
+
+func TestImportContactsRejectsATextWithoutATable(t *testing.T) {
+	response := testserver.Start(t).SignIn().Upload("/imports/contacts", []byte("Dear Ann, thank you\n"), nil)
+
+	response.RequireProblem(http.StatusUnprocessableEntity, "name_column_missing")
 }

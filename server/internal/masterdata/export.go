@@ -12,6 +12,7 @@ import (
 
 	"corbel/server/internal/catalog"
 	"corbel/server/internal/contact"
+	"corbel/server/internal/csvtable"
 	"corbel/server/internal/database"
 	"corbel/server/internal/httpapi"
 	"corbel/server/internal/locale"
@@ -33,7 +34,7 @@ func loadMapColumns(query *gorm.DB, column, headerPrefix string) (mapColumns, er
 		return mapColumns{}, fmt.Errorf("list keys of %s: %w", column, err)
 	}
 	slices.Sort(keys)
-	return mapColumns{keys: keys, headers: httpapi.ConvertSlice(keys, func(key string) string { return headerPrefix + key })}, nil
+	return mapColumns{keys: keys, headers: httpapi.ConvertSlice(keys, func(key string) string { return csvtable.EscapePadding(headerPrefix + key) })}, nil
 }
 
 func loadTechDataPairs(query *gorm.DB) (columns mapColumns, err error) {
@@ -48,11 +49,11 @@ func loadTechDataPairs(query *gorm.DB) (columns mapColumns, err error) {
 func (m mapColumns) formatEntries(entries map[string]string) []spreadsheet.Cell {
 	cells := make([]spreadsheet.Cell, len(m.headers))
 	for index, key := range m.keys {
-		cells[index] = spreadsheet.Text(entries[key])
+		cells[index] = formatText(entries[key])
 	}
 	if m.keys == nil {
 		for index, key := range slices.Sorted(maps.Keys(entries)) {
-			cells[2*index], cells[2*index+1] = spreadsheet.Text(key), spreadsheet.Text(entries[key])
+			cells[2*index], cells[2*index+1] = formatText(key), formatText(entries[key])
 		}
 	}
 	return cells

@@ -83,7 +83,7 @@ func TestContactExportImportsIntoAnotherCompanyUnchanged(t *testing.T) {
 	importContacts(target, exportCSV(source, "contacts"), nil)
 
 	actual := listContacts(target)[0]
-	actual.ID, actual.CreatedAt, actual.UpdatedAt = expected.ID, expected.CreatedAt, expected.UpdatedAt
+	actual.ID, actual.CompanyID, actual.CreatedAt, actual.UpdatedAt = expected.ID, expected.CompanyID, expected.CreatedAt, expected.UpdatedAt
 	assert.Equal(t, expected, actual)
 }
 
@@ -92,4 +92,41 @@ func TestExportEscapesFormulas(t *testing.T) {
 	workspace.CreateContact(fields{"name": "=1+1"})
 
 	assert.Contains(t, exportCSV(workspace, "contacts"), "\n'=1+1")
+}
+
+func TestExportKeepsTheSpacesAroundAText(t *testing.T) {
+	source := testrecords.StartWorkspace(t)
+	expected := source.CreateProduct(fields{"description": "  - two coats\n", "techData": fields{"Color ": " red", "Note": "' quoted '"}})
+	target := source.Server.SignIn()
+
+	importProducts(target, exportCSV(source, "products"), nil)
+
+	actual := listProducts(target)[0]
+	assert.Equal(t, []any{expected.Description, expected.TechData}, []any{actual.Description, actual.TechData})
+}
+
+func createSameNameContacts(workspace *testrecords.Workspace) {
+	for _, flat := range []string{"Ground floor", "Attic"} {
+		workspace.CreateContact(fields{"name": "John Smith", "attributes": fields{"Flat": flat}})
+	}
+}
+
+func TestContactExportImportsEachOfTwoSameNameContacts(t *testing.T) {
+	source := testrecords.StartWorkspace(t)
+	createSameNameContacts(source)
+
+	report := importContacts(source.Server.SignIn(), exportCSV(source, "contacts"), nil)
+
+	assert.Len(t, listContacts(source.Client), report.CreatedCount)
+}
+
+func TestUpdatingFromAnExportChangesNoSameNameContact(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	createSameNameContacts(workspace)
+	expected := listContacts(workspace.Client)
+
+	report := importContacts(workspace.Client, exportCSV(workspace, "contacts"), updateExisting)
+
+	require.Empty(t, report.SkippedRows)
+	assert.Equal(t, expected, listContacts(workspace.Client))
 }

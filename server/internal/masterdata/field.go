@@ -136,6 +136,8 @@ func setMapEntry(entries *map[string]string, key string, input cell) (err error)
 	return err
 }
 
+func formatText(text string) spreadsheet.Cell { return spreadsheet.Text(csvtable.EscapePadding(text)) }
+
 func buildTextField[R any](key, label, aliases string, maxLength int, getTarget func(R) *string) field[R] {
 	return field[R]{
 		key: key, label: label, aliases: aliases,
@@ -143,7 +145,7 @@ func buildTextField[R any](key, label, aliases string, maxLength int, getTarget 
 			*getTarget(record), err = input.parseText(maxLength)
 			return err
 		},
-		format: func(record R) spreadsheet.Cell { return spreadsheet.Text(*getTarget(record)) },
+		format: func(record R) spreadsheet.Cell { return formatText(*getTarget(record)) },
 	}
 }
 

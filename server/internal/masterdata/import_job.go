@@ -50,11 +50,13 @@ type importJob[R any] struct {
 	columns []*column
 	// fields has the field of each column, or nil if it is ignored.
 	fields []*field[R]
-	report api.CsvImportReport
+	// suggestionProblem is set if the suggested mapping needs the user's decision.
+	suggestionProblem *apperror.Error
+	report            api.CsvImportReport
 }
 
 // newImportJob reads the file and settles its mapping. refineSuggestion sees the samples.
-func newImportJob[R any](request ImportRequest, buildSchema func(headers []string) *schema[R], refineSuggestion func([]*column)) (*importJob[R], error) {
+func newImportJob[R any](request ImportRequest, buildSchema func(headers []string) *schema[R], refineSuggestion func([]*column) *apperror.Error) (*importJob[R], error) {
 	table, err := csvtable.Read(request.Content, csvtable.Options{IsKnownHeader: buildSchema(nil).isKnownHeader, IsHeaderless: request.IsHeaderless})
 	if err != nil {
 		return nil, err
@@ -62,7 +64,7 @@ func newImportJob[R any](request ImportRequest, buildSchema func(headers []strin
 	job := &importJob[R]{ImportRequest: request, table: table, schema: buildSchema(table.Headers), columns: sampleColumns(table)}
 	if request.Mapping == nil {
 		job.schema.suggestFields(job.columns)
-		refineSuggestion(job.columns)
+		job.suggestionProblem = refineSuggestion(job.columns)
 	} else if len(request.Mapping) != len(job.columns) {
 		return nil, apperror.NewInvalidField("mapping", fmt.Sprintf("The mapping has %d entries, but the file has %d columns.", len(request.Mapping), len(job.columns)))
 	}
@@ -94,7 +96,8 @@ func (j *importJob[R]) resolveFields() error {
 // checkMapping returns the question that the user must answer before the import.
 func (j *importJob[R]) checkMapping() *apperror.Error {
 	hasValues := slices.ContainsFunc(j.columns, func(current *column) bool { return len(current.Samples) > 0 })
-	if hasValues && findColumn(j.columns, j.schema.nameKeys...) == nil {
+	isEmptyTable := !hasValues && slices.ContainsFunc(j.table.Headers, j.schema.isKnownHeader)
+	if !isEmptyTable && findColumn(j.columns, j.schema.nameKeys...) == nil {
 		return &apperror.Error{Kind: apperror.KindInvalid, Code: "name_column_missing", Detail: "Choose the column that holds the name."}
 	}
 	for _, current := range j.columns {
@@ -104,7 +107,7 @@ func (j *importJob[R]) checkMapping() *apperror.Error {
 			return &apperror.Error{Kind: apperror.KindInvalid, Code: "ambiguous_column", Detail: detail}
 		}
 	}
-	return nil
+	return j.suggestionProblem
 }
 
 // parseRow stores the mapped cells of row in record. An empty cell changes nothing.

@@ -46,7 +46,7 @@ func (p *productImport) importBundle(bundle parsedProduct) error {
 		}
 	}
 	p.importedIDByNumber[bundle.NumberKey] = bundle.ID
-	p.recordSuccess(bundle.buildPreview())
+	p.recordProduct(bundle)
 	return nil
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"github.com/shopspring/decimal"
 
+	"corbel/server/internal/apperror"
 	"corbel/server/internal/catalog"
 	"corbel/server/internal/spreadsheet"
 )
@@ -42,6 +43,8 @@ type productRow struct {
 	accountNumber string
 	components    []component
 	isArchived    bool
+	// grossSellPrice and grossBuyPrice include VAT.
+	grossSellPrice, grossBuyPrice decimal.Decimal
 	// priceQuantity is the number of units for which the row states its prices, such as 100 screws.
 	priceQuantity decimal.Decimal
 	// techDataName is the key for the next "techDataValue" cell.
@@ -78,14 +81,23 @@ var productFields = []field[*productRow]{
 		maxLongTextLength, func(row *productRow) *string { return &row.Description }),
 	buildDecimalField("sellPrice", "Sales price", "sellprice sellingprice salespricerate salesunitprice regularprice netprice pricenet priceexvat priceexclvat unitprice price "+
 		"verkaufspreis verkaufspreisnetto vknetto vkpreis vk nettopreis preisnetto einzelpreis preis listprice listenpreis retailprice saleprice "+
-		"priceperunit priceeach stuckpreis preisproeinheit rate netto",
+		"preisvk priceperunit priceeach stuckpreis preisproeinheit rate netto",
 		func(row *productRow) *decimal.Decimal { return &row.SellPrice }),
+	// "Bruttopreis" is no alias: wholesalers also use it for the net price before their discount.
+	buildInputOnlyDecimalField("grossSellPrice", "Sales price incl. VAT", "grosssellprice salespricegross grosssalesprice priceinclvat priceincvat priceincludingvat "+
+		"pricewithvat pricevatincluded priceincltax unitpriceinclvat grossprice pricegross "+
+		"verkaufspreisbrutto bruttoverkaufspreis vkbrutto vkinklmwst verkaufspreisinklmwst preisinklmwst preisinklust",
+		func(row *productRow) *decimal.Decimal { return &row.grossSellPrice }),
 	buildTextField("sellUnit", "Sales unit", "sellunit unit uom unitofmeasure verkaufseinheit einheit mengeneinheit me",
 		maxUnitLength, func(row *productRow) *string { return &row.SellUnit }),
-	buildDecimalField("buyPrice", "Purchase price", "buyprice buyingprice purchasecost purchasesunitprice costprice unitcost cost einkaufspreis einkaufspreisnetto eknetto ekpreis ek",
+	buildDecimalField("buyPrice", "Purchase price", "buyprice buyingprice purchasecost purchasesunitprice costprice unitcost cost supplierprice "+
+		"lieferantenpreis preisek einkaufspreis einkaufspreisnetto eknetto ekpreis ek",
 		func(row *productRow) *decimal.Decimal { return &row.BuyPrice }),
+	buildInputOnlyDecimalField("grossBuyPrice", "Purchase price incl. VAT", "grossbuyprice purchasepricegross costinclvat costincvat einkaufspreisbrutto ekbrutto ekinklmwst",
+		func(row *productRow) *decimal.Decimal { return &row.grossBuyPrice }),
 	buildTextField("buyUnit", "Purchase unit", "buyunit einkaufseinheit", maxUnitLength, func(row *productRow) *string { return &row.BuyUnit }),
-	buildPriceQuantityField(),
+	buildInputOnlyDecimalField("priceQuantity", "Units per price", "priceunit priceper pricequantity per preiseinheit preisper preisje pe",
+		func(row *productRow) *decimal.Decimal { return &row.priceQuantity }),
 	buildDecimalField("unitFactor", "Sales units per purchase unit", "unitfactor umrechnungsfaktor",
 		func(row *productRow) *decimal.Decimal { return &row.UnitFactor }),
 	buildDecimalField("sellMin", "Sales minimum", "sellmin mindestmenge", func(row *productRow) *decimal.Decimal { return &row.SellMin }),
@@ -135,13 +147,6 @@ func buildDecimalField(key, label, aliases string, getTarget func(*productRow) *
 	}
 }
 
-func buildPriceQuantityField() field[*productRow] {
-	priceQuantity := buildDecimalField("priceQuantity", "Units per price", "priceunit priceper pricequantity per preiseinheit preisper preisje pe",
-		func(row *productRow) *decimal.Decimal { return &row.priceQuantity })
-	priceQuantity.format = nil
-	return priceQuantity
-}
-
 // isFraction reports whether rate could be a spreadsheet's unformatted percentage, such as 0.19.
 func isFraction(rate decimal.Decimal) bool { return rate.IsPositive() && rate.IntPart() == 0 }
 
@@ -181,7 +186,7 @@ func suggestOtherProductField(header string) string {
 	}
 }
 
-func refineProductSuggestion(columns []*column) {
+func refineProductSuggestion(columns []*column) *apperror.Error {
 	remapUnknownChoices(columns, "kind", kindByWord, techDataKey)
 	// A column "Price unit" holds either quantities or the units themselves.
 	if priceQuantity := findColumn(columns, "priceQuantity"); priceQuantity != nil && !unicode.IsDigit(rune(priceQuantity.Samples[0][0])) {
@@ -190,4 +195,5 @@ func refineProductSuggestion(columns []*column) {
 			priceQuantity.Field = "sellUnit"
 		}
 	}
+	return checkPriceSuggestion(columns)
 }

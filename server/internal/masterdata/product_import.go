@@ -13,6 +13,7 @@ import (
 	"corbel/server/internal/catalog"
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/collection"
+	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
 	"corbel/server/internal/csvtable"
 	"corbel/server/internal/plaintext"
@@ -23,6 +24,7 @@ type productImport struct {
 	*importJob[*productRow]
 	*Service
 	tx     *changefeed.Tx
+	owner  *company.Company
 	writer *collection.BulkWriter[*catalog.Product]
 
 	storedIDByNumber map[string]uuid.UUID
@@ -59,7 +61,10 @@ func (s *Service) ImportProducts(ctx context.Context, companyID uuid.UUID, reque
 	})
 }
 
-func (p *productImport) importRows() error {
+func (p *productImport) importRows() (err error) {
+	if p.owner, err = p.Companies.Find(p.tx, p.tx.CompanyID); err != nil {
+		return err
+	}
 	if err := p.loadIndexes(); err != nil {
 		return err
 	}
@@ -194,7 +199,7 @@ func (p *productImport) importRow(row csvtable.Row, storedByID map[uuid.UUID]*ca
 	if parsed.isChanged {
 		p.pendingProducts = append(p.pendingProducts, parsed.Product)
 	}
-	p.recordSuccess(parsed.buildPreview())
+	p.recordProduct(parsed)
 	return nil
 }
 
@@ -224,8 +229,12 @@ func (p *productImport) matchRow(row csvtable.Row, storedByID map[uuid.UUID]*cat
 	return parsed, err
 }
 
-func (p parsedProduct) buildPreview() api.ImportPreviewRow {
-	return api.ImportPreviewRow{
-		RowNumber: p.rowNumber, IsUpdate: p.isUpdate, Name: p.Name, Details: plaintext.RemoveEmpty(p.Number, p.SellUnit), SellPrice: p.SellPrice.String(),
+func (p *productImport) recordProduct(product parsedProduct) {
+	if !product.isUpdate && product.SellPrice.IsZero() && len(product.components) == 0 {
+		p.report.UnpricedCount++
 	}
+	p.recordSuccess(api.ImportPreviewRow{
+		RowNumber: product.rowNumber, IsUpdate: product.isUpdate, Name: product.Name,
+		Details: plaintext.RemoveEmpty(product.Number, product.SellUnit), SellPrice: product.SellPrice.String(),
+	})
 }

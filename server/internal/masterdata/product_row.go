@@ -2,9 +2,8 @@ package masterdata
 
 import (
 	"cmp"
+	"strings"
 	"unicode/utf8"
-
-	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/catalog"
 	"corbel/server/internal/collection"
@@ -16,11 +15,8 @@ func (p *productImport) parseProduct(row csvtable.Row, product *productRow) erro
 	if err := p.parseRow(row, product); err != nil {
 		return err
 	}
-	if !product.priceQuantity.IsZero() {
-		if product.priceQuantity.IntPart() < 1 {
-			return newRowError("A price must be for one unit or more.")
-		}
-		p.convertToUnitPrices(row, product)
+	if err := p.resolvePrices(row, product); err != nil {
+		return err
 	}
 	// Price lists often call the name "Description". An update must not rename a product by it.
 	if product.Name == "" && findColumn(p.columns, "name") == nil && utf8.RuneCountInString(product.Description) <= maxNameLength {
@@ -40,15 +36,6 @@ func (p *productImport) parseProduct(row csvtable.Row, product *productRow) erro
 	return p.resolveReferences(product)
 }
 
-// convertToUnitPrices divides the prices that row states by its price quantity.
-func (p *productImport) convertToUnitPrices(row csvtable.Row, product *productRow) {
-	for fieldKey, price := range map[string]*decimal.Decimal{"sellPrice": &product.SellPrice, "buyPrice": &product.BuyPrice} {
-		if p.getCell(row, fieldKey) != "" {
-			*price = price.DivRound(product.priceQuantity, maxDecimals)
-		}
-	}
-}
-
 // resolveReferences sets the revenue account and the supplier, which it creates if necessary.
 func (p *productImport) resolveReferences(product *productRow) error {
 	if product.accountNumber != "" {
@@ -58,6 +45,7 @@ func (p *productImport) resolveReferences(product *productRow) error {
 		}
 		product.RevenueAccountID = &accountID
 	}
+	product.supplierName = strings.TrimSpace(product.supplierName)
 	isSupplierUnchanged := product.SupplierID != nil && p.contactNameByID[*product.SupplierID] == product.supplierName
 	if product.supplierName == "" || isSupplierUnchanged {
 		return nil

@@ -11,8 +11,9 @@ const ignoredFieldKey = "ignore"
 // headerNotePattern matches what follows a field's name in "Price (EUR)", "Price in €" or "Name (s.nom)".
 var headerNotePattern = regexp.MustCompile(`(?i)\s*[(\[].*$|(\s+in)?[\s_]*([€$£]|\b(eur|usd|gbp|chf))$`)
 
-// grossPattern matches the header of a price that includes VAT, which must not be read as a net price.
-var grossPattern = regexp.MustCompile(`(?i)gross|brutto|\bin[ck]l?\b|including`)
+// neutralNotePattern matches a normalized note that leaves a number's meaning as it is, unlike "gross" or "per 100".
+var neutralNotePattern = regexp.MustCompile(`^(in|euro?|usd|gbp|chf|net|netto|(ex|ex[ck]l|excluding|without|plus|zzgl|ohne)(vat|tax|mwst|ust)|` +
+	`per|pro|je|each|unit|piece|pcs|einheit|stuck|stk|m|m2|qm|m3|l|kg|h)*$`)
 
 // schema lists the fields of records of type R and recognizes their headers.
 type schema[R any] struct {
@@ -52,9 +53,13 @@ func (s *schema[R]) findField(key string) *field[R] {
 
 func (s *schema[R]) findAlias(header string) (alias, bool) {
 	header = strings.ReplaceAll(header, "#", " no")
-	match, isFound := s.aliasByWord[normalizeWord(header)]
-	if !isFound && !grossPattern.MatchString(header) {
-		match, isFound = s.aliasByWord[normalizeWord(headerNotePattern.ReplaceAllString(header, ""))]
+	if match, isFound := s.aliasByWord[normalizeWord(header)]; isFound {
+		return match, true
+	}
+	note := headerNotePattern.FindString(header)
+	match, isFound := s.aliasByWord[normalizeWord(strings.TrimSuffix(header, note))]
+	if isFound && s.findField(match.fieldKey).isNumeric {
+		return match, neutralNotePattern.MatchString(normalizeWord(note))
 	}
 	return match, isFound
 }

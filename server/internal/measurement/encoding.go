@@ -1,15 +1,18 @@
 package measurement
 
 import (
+	"cmp"
+
 	"github.com/google/uuid"
 
 	"corbel/server/api"
+	"corbel/server/internal/apperror"
 	"corbel/server/internal/collection"
 	"corbel/server/internal/httpapi"
 )
 
-func decodeMeasurement(id uuid.UUID, input *api.MeasurementInput) *Measurement {
-	return &Measurement{
+func decodeMeasurement(id uuid.UUID, input *api.MeasurementInput) (*Measurement, error) {
+	measurement := &Measurement{
 		Base:          collection.Base{ID: id, Version: input.Version},
 		SiteID:        input.SiteID,
 		Label:         input.Label,
@@ -21,9 +24,17 @@ func decodeMeasurement(id uuid.UUID, input *api.MeasurementInput) *Measurement {
 		GrossResult:   input.GrossResult,
 		DeductionRows: httpapi.ConvertSlice(input.DeductionRows, decodeDeductionRow),
 		Deductions:    input.Deductions,
-		Result:        input.Result,
-		Unit:          Unit(input.Unit),
 	}
+	if input.Result != nil {
+		measurement.Result, measurement.Unit = *input.Result, cmp.Or(Unit(input.Unit), UnitArea)
+		return measurement, nil
+	}
+	_, formulaUnit, _ := measurement.describeFormula()
+	measurement.Unit = cmp.Or(Unit(input.Unit), formulaUnit)
+	if _, isCalculated := measurement.calculateGrossResult(); !isCalculated {
+		return nil, apperror.NewInvalidField("result", "The server has no formula for this shape with these dimensions and this unit. Send the result too.")
+	}
+	return measurement, nil
 }
 
 func encodeMeasurement(measurement *Measurement) api.Measurement {

@@ -47,7 +47,11 @@ func (h *Handler) GetMeasurement(ctx context.Context, request api.GetMeasurement
 
 // PutMeasurement implements PUT /measurements/{id}.
 func (h *Handler) PutMeasurement(ctx context.Context, request api.PutMeasurementRequestObject) (api.PutMeasurementResponseObject, error) {
-	measurement, err := h.service.Put(ctx, httpapi.GetCompanyID(ctx), decodeMeasurement(request.ID, request.Body))
+	input, err := decodeMeasurement(request.ID, request.Body)
+	if err != nil {
+		return nil, err
+	}
+	measurement, err := h.service.Put(ctx, httpapi.GetCompanyID(ctx), input)
 	if err != nil {
 		return nil, err
 	}

@@ -17,7 +17,7 @@ const (
 	UnitVolume Unit = "m3"
 )
 
-// Measurement is a shape with its dimensions and the result that the client calculated.
+// Measurement is a shape with its dimensions and its result.
 type Measurement struct {
 	collection.Base
 	SiteID        *uuid.UUID                 `gorm:"type:uuid"`

@@ -1,4 +1,5 @@
-// Package measurement stores measurements and prints them. Clients calculate the geometry.
+// Package measurement stores measurements and prints them. It calculates plain areas and volumes;
+// clients calculate the other results.
 package measurement
 
 import (

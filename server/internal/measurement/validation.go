@@ -17,6 +17,9 @@ const (
 	negativeDeductionMessage = "A deduction can't be negative."
 )
 
+// resultLimit is the smallest value that the contract's Decimal can't hold.
+var resultLimit = decimal.New(1, 12)
+
 func (m *Measurement) validate() error {
 	if m.Deductions.IsNegative() {
 		return apperror.NewInvalidField("deductions", negativeDeductionMessage)
@@ -29,6 +32,9 @@ func (m *Measurement) validate() error {
 		if err := validateDims(field+".dims", row.Dims); err != nil {
 			return err
 		}
+	}
+	if grossResult, _ := m.calculateGrossResult(); grossResult.GreaterThanOrEqual(resultLimit) {
+		return apperror.NewInvalidField("dims", "These dimensions are too large. Enter them in metres.")
 	}
 	return validateDims("dims", m.Dims)
 }
@@ -49,7 +55,6 @@ func validateDims(field string, dims map[string]decimal.Decimal) error {
 func (m *Measurement) normalize() {
 	m.Label = strings.TrimSpace(m.Label)
 	m.Count = cmp.Or(m.Count, 1)
-	m.Unit = cmp.Or(m.Unit, UnitArea)
 	if len(m.DeductionRows) > 0 {
 		m.Deductions = decimal.Zero
 	}
@@ -62,7 +67,10 @@ func (m *Measurement) normalize() {
 		m.Deductions = m.Deductions.Add(row.Amount)
 	}
 	if m.Calculation == "" || !m.GrossResult.IsPositive() {
-		m.GrossResult = decimal.Max(m.Result.Add(m.Deductions), decimal.Zero)
+		var isCalculated bool
+		if m.GrossResult, isCalculated = m.calculateGrossResult(); !isCalculated {
+			m.GrossResult = decimal.Max(m.Result.Add(m.Deductions), decimal.Zero)
+		}
 	}
 	// A merge can combine the dimensions of one device with the deductions of another.
 	m.Result = decimal.Max(m.GrossResult.Sub(m.Deductions), decimal.Zero)

@@ -6,6 +6,7 @@ import (
 	"bytes"
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
@@ -15,6 +16,7 @@ import (
 	"github.com/google/uuid"
 
 	"corbel/server/api"
+	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/document"
 	"corbel/server/internal/documentfile"
@@ -43,7 +45,7 @@ type archiveWriter struct {
 
 func writeArchive(ctx context.Context, deps Dependencies, companyID uuid.UUID, output io.Writer) error {
 	archive := &archiveWriter{Dependencies: deps, companyID: companyID, zipWriter: zip.NewWriter(output), isNameUsed: map[string]bool{}}
-	steps := []func(context.Context) error{archive.addImportableFiles, archive.addRecords, archive.addPDFs, archive.addSignedPDFs, archive.addImages}
+	steps := []func(context.Context) error{archive.addImportableFiles, archive.addRecords, archive.addFinalDocuments, archive.addSignedPDFs, archive.addImages}
 	for _, addFiles := range steps {
 		if err := addFiles(ctx); err != nil {
 			return fmt.Errorf("write archive of company %s: %w", companyID, err)
@@ -96,7 +98,7 @@ func addRecordFile[T any](archive *archiveWriter, entityType string, forEach fun
 	return jsonstream.WriteArray(file, forEach)
 }
 
-func (a *archiveWriter) addPDFs(ctx context.Context) error {
+func (a *archiveWriter) addFinalDocuments(ctx context.Context) error {
 	var ids []uuid.UUID
 	err := a.Documents.SelectIn(a.Feed.DB(ctx), a.companyID).Where("finalized_at IS NOT NULL AND NOT is_opening").Order("sort_key").Pluck("id", &ids).Error
 	if err != nil {
@@ -110,8 +112,23 @@ func (a *archiveWriter) addPDFs(ctx context.Context) error {
 		if err := a.addFile("pdf/"+pdf.FileName, zip.Store, pdf.Content); err != nil {
 			return err
 		}
+		if err := a.addEInvoice(ctx, id); err != nil {
+			return err
+		}
 	}
 	return nil
+}
+
+// addEInvoice adds nothing if GetEInvoice rejects the document for its type or for incomplete data.
+func (a *archiveWriter) addEInvoice(ctx context.Context, documentID uuid.UUID) error {
+	invoice, err := a.Documents.GetEInvoice(ctx, a.companyID, documentID)
+	if _, isRejection := errors.AsType[*apperror.Error](err); isRejection {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	return a.addFile("e-invoices/"+invoice.FileName, zip.Deflate, invoice.Content)
 }
 
 func (a *archiveWriter) addSignedPDFs(ctx context.Context) error {

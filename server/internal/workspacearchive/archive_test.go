@@ -55,6 +55,19 @@ func TestArchiveHoldsTheIssuedAndTheSignedPDF(t *testing.T) {
 	assert.Contains(t, readFile(t, archive, "pdf/"+*offer.Number+"-signed.pdf"), "%PDF")
 }
 
+func TestArchiveHoldsTheEInvoice(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	address := testrecords.Fields{"street": "Werkstraße 1", "city": "Berlin", "country": "DE"}
+	workspace.UpdateCompany(testrecords.Fields{"taxId": "DE123456789", "address": address})
+	workspace.Customer = workspace.CreateContact(testrecords.Fields{"addresses": []testrecords.Fields{address}})
+	invoice := workspace.CreateFinalDocument(nil)
+
+	archive := downloadArchive(t, workspace.Client)
+
+	expected := workspace.Get(testrecords.GetDocumentPath(invoice) + "/e-invoice").Body
+	assert.Equal(t, string(expected), readFile(t, archive, "e-invoices/"+*invoice.Number+".xml"))
+}
+
 func TestArchiveHoldsImagesUnderTheirURLs(t *testing.T) {
 	client := testserver.Start(t).SignIn()
 	var content bytes.Buffer

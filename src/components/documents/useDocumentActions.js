@@ -5,6 +5,7 @@ import {
   archiveDocument,
   copyDocument,
   restoreDocument,
+  shareDocumentJson,
   shareDocumentPdf,
 } from '../../features/documents/documentsThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -35,6 +36,8 @@ export const useDocumentActions = (document, signatureId) => {
     dispatch(shareDocumentPdf(document, signatureId)),
   );
 
+  const shareJson = useAsyncAction(() => dispatch(shareDocumentJson(document)));
+
   return {
     preview: {
       icon: 'picture-as-pdf',
@@ -44,6 +47,11 @@ export const useDocumentActions = (document, signatureId) => {
     },
     share: { icon: 'ios-share', label: 'Share PDF', onPress: sharePdf },
     copy: { icon: 'content-copy', label: 'Copy', onPress: openCopy },
+    exportJson: {
+      icon: 'data-object',
+      label: 'Export as JSON',
+      onPress: shareJson,
+    },
     archive: document.archivedAt
       ? { icon: 'unarchive', label: 'Restore', onPress: toggleArchived }
       : { icon: 'archive', label: 'Archive', onPress: toggleArchived },

@@ -1,6 +1,7 @@
 import { getToday } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 import { selectCompany } from '../company/companySelectors';
+import { shareExport } from '../exchange/exchangeThunks';
 import { shareServerFile } from '../media/mediaThunks';
 import { revertPositions } from '../positions/positionTree';
 import { archiveRecord, restoreRecord } from '../records/archiveThunks';
@@ -172,9 +173,11 @@ export const archiveDocument = documentId =>
 export const restoreDocument = documentId =>
   restoreRecord('restoreDocument', documentId);
 
+const toFileName = title => title.replace(FILE_NAME_RESERVED_PATTERN, '-');
+
 const sharePdf = ({ title, ...options }) =>
   shareServerFile({
-    name: `${title.replace(FILE_NAME_RESERVED_PATTERN, '-')}.pdf`,
+    name: `${toFileName(title)}.pdf`,
     mimeType: 'application/pdf',
     ...options,
   });
@@ -189,10 +192,16 @@ export const shareDocumentPdf = (document, signatureId) =>
     isImmutable: Boolean(document.finalizedAt),
   });
 
+export const shareDocumentJson = document =>
+  shareExport('documents', {
+    queryString: `?documentId=${document.id}`,
+    title: toFileName(getDocumentTitle(document)),
+  });
+
 export const shareEInvoice = document =>
   shareServerFile({
     path: `/documents/${document.id}/e-invoice`,
-    name: `${getDocumentTitle(document)}.xml`,
+    name: `${toFileName(getDocumentTitle(document))}.xml`,
     mimeType: 'application/xml',
     isImmutable: true,
   });

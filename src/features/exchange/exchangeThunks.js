@@ -58,14 +58,14 @@ export const runImport =
 
 /** Shares the export `kind`, a key of EXPORT_FORMATS, after sending pending changes. */
 export const shareExport =
-  (kind, queryString = '') =>
+  (kind, { queryString = '', title = `corbel-${kind}-${getToday()}` } = {}) =>
   async dispatch => {
     const { extension, mimeType } = EXPORT_FORMATS[kind];
     await dispatch(synchronize());
     await dispatch(
       shareServerFile({
         path: `/exports/${kind}${queryString}`,
-        name: `corbel-${kind}-${getToday()}.${extension}`,
+        name: `${title}.${extension}`,
         mimeType,
       }),
     );

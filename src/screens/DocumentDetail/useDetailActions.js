@@ -21,7 +21,7 @@ export const useDetailActions = (
   document,
   { documents, receivable, openSheet },
 ) => {
-  const { preview, share, copy, archive, openContact } =
+  const { preview, share, copy, exportJson, archive, openContact } =
     useDocumentActions(document);
   const flow = useFlowActions(document, { documents, openSheet });
   const fileActions = useFileActions(document, openSheet);
@@ -80,6 +80,7 @@ export const useDetailActions = (
       openContact,
       copyAction,
       saveAsSample,
+      type !== 'reminder' && exportJson,
       archive,
     ],
   };

@@ -101,6 +101,7 @@ export const useEditorMenu = editor => {
       },
     actions.openContact,
     actions.copy,
+    actions.exportJson,
     actions.archive,
     {
       icon: 'delete',

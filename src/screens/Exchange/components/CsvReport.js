@@ -4,6 +4,7 @@ import { IMPORT_TARGETS } from '../importTargets';
 import {
   ImportCounts,
   SkippedRow,
+  UnpricedNotice,
   buildRowSection,
   getRowKey,
 } from './ImportSummary';
@@ -27,6 +28,10 @@ export const CsvReport = ({ target, report }) => (
     renderItem={renderRow}
   >
     <ImportCounts report={report} />
+    <UnpricedNotice
+      count={report.unpricedCount}
+      message="Enter prices in the catalog, or import them as an update."
+    />
     {report.createdSupplierCount > 0 && (
       <Notice
         message={`Added ${formatCount(report.createdSupplierCount, 'supplier')} to your contacts.`}

@@ -16,7 +16,7 @@ const useExport = kind => {
 
   const startExport = useAsyncAction(queryString => {
     setIsExporting(true);
-    return dispatch(shareExport(kind, queryString)).finally(() =>
+    return dispatch(shareExport(kind, { queryString })).finally(() =>
       setIsExporting(false),
     );
   });

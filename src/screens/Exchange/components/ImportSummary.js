@@ -1,6 +1,7 @@
 import { CountCard, ListRow } from '../../../components/cards';
-import { Row } from '../../../components/common';
+import { Notice, Row } from '../../../components/common';
 import { useFormat } from '../../../context/FormatContext';
+import { formatCount } from '../../../utils/text';
 
 const COUNTS = [
   { name: 'createdCount', label: 'New', icon: 'add', tone: 'success' },
@@ -24,6 +25,15 @@ export const ImportCounts = ({ report }) => {
     </Row>
   );
 };
+
+export const UnpricedNotice = ({ count, message }) =>
+  count > 0 && (
+    <Notice
+      tone="warning"
+      title={`${formatCount(count, 'new item has', 'new items have')} no sales price`}
+      message={message}
+    />
+  );
 
 export const SkippedRow = ({ row }) => (
   <ListRow dense title={`Row ${row.rowNumber}`} subtitle={row.message} />

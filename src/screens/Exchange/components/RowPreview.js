@@ -7,6 +7,7 @@ import { IMPORT_TARGETS } from '../importTargets';
 import {
   ImportCounts,
   SkippedRow,
+  UnpricedNotice,
   buildRowSection,
   getRowKey,
 } from './ImportSummary';
@@ -49,6 +50,10 @@ export const RowPreview = ({ settings, preview, onChangeSettings }) => {
       header={
         <Stack gap="md">
           <ImportCounts report={preview} />
+          <UnpricedNotice
+            count={preview.unpricedCount}
+            message="If the file has one, choose it under Columns."
+          />
           <SwitchField
             label={updateLabel}
             hint={updateHint}
