@@ -5,6 +5,7 @@ import { DEMO_EMAIL } from '../demo/demoAccount.js';
 import { browserDevice } from './device/browserDevice.js';
 import { clearAllDatabases } from './device/storage.js';
 import { API_URL, inbox } from './endpoints.js';
+import { applyFontScale } from './fontScale.js';
 import { interceptNetwork } from './network.js';
 import { setSwitch } from './switches.js';
 
@@ -30,6 +31,7 @@ const requestDemoLink = async () =>
 export const launchApp = async (rootTag, parameters) => {
   document.body.classList.toggle('framed', parameters.has('framed'));
   window.preview = {
+    applyFontScale,
     setSwitch,
     openLink: url => Linking.emit('url', { url }),
   };

@@ -25,3 +25,9 @@ textarea {
 body.framed > div[style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
+
+/* fontScale.js sets these properties. */
+[data-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

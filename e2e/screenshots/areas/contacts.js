@@ -1,0 +1,14 @@
+import { test } from '../support/fixtures';
+
+test('contacts', async ({ tour }) => {
+  await tour.selectTab('Contacts');
+  await tour.captureScreen('list');
+  await tour.pressButtons('Add contact', 'Save');
+  await tour.captureScreen('new-with-error');
+
+  await tour.pressButtons('Back', /^Mill Lane Estates/);
+  await tour.captureScreen('contact');
+  await tour.visitScreen('Edit contact', 'edit');
+  await tour.scrollDown();
+  await tour.captureScreen('contact-scrolled');
+});

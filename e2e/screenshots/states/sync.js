@@ -1,0 +1,32 @@
+import { createContact, createDocument, updateRecord } from '../../support';
+import { SIGNED_OUT, test } from '../support/fixtures';
+
+test.use(SIGNED_OUT);
+
+test('pending changes and a conflict', async ({ tour, device, api }) => {
+  const contact = await createContact(api);
+  await createDocument(api, { contactId: contact.id });
+  await device.signIn();
+  await tour.selectTab('Documents');
+  await tour.pressButtons(/^Birch Court Flats/);
+  await device.setOffline(true);
+
+  await tour.pressButtons('Finalize');
+  await tour.captureScreen('offline-finalize');
+  await tour.pressButtons(/^Finalize/);
+  await tour.captureScreen('pending-invoice');
+  await tour.pressButtons('Back');
+  await tour.captureScreen('pending-documents');
+  await tour.selectTab('Contacts');
+  await tour.pressButtons(/^Birch Court Flats/, 'Edit contact');
+  await tour.fillFields({ Name: 'Birch Court Ltd' });
+  await tour.pressButtons('Save', 'View');
+  await tour.captureScreen('pending-changes');
+
+  await updateRecord(api, `/contacts/${contact.id}`, {
+    name: 'Birch Court GmbH',
+  });
+  await device.setOffline(false);
+  await tour.visitScreen('Compare versions', 'conflict');
+  await tour.captureScreen('rejected-change');
+});
