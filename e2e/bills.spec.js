@@ -46,7 +46,7 @@ test('a paid bill that is corrected upwards is reversed and open again', async (
   await pressButton(page, 'Bills');
   await pressButton(page, /^Wall paint/);
   await pressButton(page, 'Record payment');
-  await pressButton(page, 'Save');
+  await pressButton(page, 'Save payment');
 
   await pressButton(page, 'Correct bill');
   await page.getByRole('textbox', { name: 'Amount incl. VAT' }).fill('357');
@@ -72,7 +72,7 @@ test('a short payment with cash discount settles a bill', async ({
   await pressButton(page, 'Record payment');
   await page.getByRole('textbox', { name: 'Amount' }).fill('233.24');
   await page.getByRole('switch', { name: /4\.76 is cash discount/ }).click();
-  await pressButton(page, 'Save');
+  await pressButton(page, 'Save payment');
 
   await expect
     .poll(() => api.get('/reports/tax-summary'))

@@ -115,7 +115,7 @@ export const buildDemoJobs = ({ contacts, products, sites }) => ({
   stairwell: {
     contact: contacts.millLane,
     siteId: sites.millLane.id,
-    subject: 'Stairwell, Mill Lane 14',
+    subject: 'Stairwell',
     positions: [
       buildGroup({ kind: 'trade', text: 'Painting' }, [
         buildProductItem(products.walls, '120'),

@@ -66,7 +66,6 @@ const CONTACTS = {
   },
   stationHotel: {
     name: 'Old Station Hotel',
-    roles: ['prospect'],
     email: 'manager@old-station.example',
     phone: '+49 30 23125 270',
     addresses: [buildAddress('Station Approach 1')],

@@ -21,7 +21,7 @@ export default async function seedDunning(api, { contacts }) {
   });
 
   await createOpeningReceivable(api, {
-    contactId: contacts.okafor.id,
+    contactId: contacts.riversideCafe.id,
     number: 'R-1191',
     daysAgo: 89,
     amount: '464.10',

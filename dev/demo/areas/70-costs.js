@@ -20,6 +20,7 @@ const BILLS = {
   classroomPaint: {
     description: 'Paint for the classrooms',
     supplier: 'paintSupplier',
+    site: 'oakwoodSchool',
     reference: 'HT-20418',
     daysAgo: 72,
     account: '5000',
@@ -78,12 +79,13 @@ const BILLS = {
 
 const seedBill = async (
   api,
-  { supplier, daysAgo, account, net, method, ...fields },
-  { contacts, accountIds },
+  { supplier, site, daysAgo, account, net, method, ...fields },
+  { contacts, sites, accountIds },
 ) => {
   const bill = await createBill(api, {
     ...fields,
     contactId: contacts[supplier]?.id,
+    siteId: sites[site]?.id,
     date: getRelativeDate(-daysAgo),
     dueDate: supplier && getRelativeDate(TERM_DAYS - daysAgo),
     lines: [
@@ -98,7 +100,7 @@ const seedBill = async (
   return method ? payBill(api, bill, { method }) : bill;
 };
 
-export default async function seedCosts(api, { contacts }) {
+export default async function seedCosts(api, { contacts, sites }) {
   const accountIds = await getAccountIds(api);
   const buildLine = ({ account, debit = '0', credit = '0' }) => ({
     accountId: accountIds[account],
@@ -122,7 +124,7 @@ export default async function seedCosts(api, { contacts }) {
   });
   return {
     bills: await createByKey(BILLS, fields =>
-      seedBill(api, fields, { contacts, accountIds }),
+      seedBill(api, fields, { contacts, sites, accountIds }),
     ),
   };
 }

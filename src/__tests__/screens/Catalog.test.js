@@ -139,7 +139,7 @@ describe('ProductPickerSheet', () => {
     const { onFreeText } = await renderPicker();
 
     await fillField('Search name or number', 'Move furniture');
-    await pressButton(/^Use as free text/);
+    await pressButton(/^Free text line/);
 
     expect(onFreeText).toHaveBeenCalledWith('Move furniture');
   });

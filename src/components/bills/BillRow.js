@@ -12,6 +12,7 @@ export const BillRow = ({ bill }) => {
   const supplier = useRecord('contact', bill.contactId);
   return (
     <ListRow
+      icon="receipt-long"
       title={bill.description}
       subtitle={joinDetails([supplier?.name, formatShortDate(bill.date)])}
       amount={formatMoney(bill.grossTotal)}

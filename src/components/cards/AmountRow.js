@@ -25,9 +25,12 @@ export const AmountRow = ({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingVertical: 3,
   },
-  label: { flex: 1 },
+  // The amount wraps below a label that would get less than this width.
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
 });

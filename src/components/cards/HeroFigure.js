@@ -20,13 +20,14 @@ export const HeroFigure = ({
       <Text variant="caption" color={mutedColor}>
         {label}
       </Text>
-      <View style={styles.valueRow}>
+      <View style={[styles.valueRow, Boolean(badge) && styles.wrapping]}>
         <Text
           variant="figure"
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
+          style={styles.value}
         >
           {value}
         </Text>
@@ -59,9 +60,10 @@ const styles = StyleSheet.create({
   spaced: { gap: spacing.sm },
   valueRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  wrapping: { flexWrap: 'wrap' },
+  value: { flexShrink: 1 },
 });

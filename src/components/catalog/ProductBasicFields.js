@@ -8,9 +8,9 @@ import {
 import { useCompany } from '../../features/company/companyHooks';
 import { useRecords } from '../../features/records/recordsHooks';
 import { QUANTITY_DECIMALS } from '../../utils/decimal';
-import { Row, SegmentedControl } from '../common';
+import { SegmentedControl } from '../common';
 import { UnitField } from '../company/UnitField';
-import { FormMoneyField, FormTextField } from '../forms';
+import { FieldRow, FormMoneyField, FormTextField } from '../forms';
 
 /** The number and unit of a new product follow its kind until they are edited. */
 export const ProductBasicFields = ({
@@ -54,7 +54,7 @@ export const ProductBasicFields = ({
         maxLength={NAME_MAX_LENGTH}
         required="Enter a name."
       />
-      <Row gap="md" align="flex-start" fill>
+      <FieldRow>
         {!isPriceComputed && (
           <FormMoneyField
             name="sellPrice"
@@ -66,7 +66,7 @@ export const ProductBasicFields = ({
           />
         )}
         <UnitField name="sellUnit" />
-      </Row>
+      </FieldRow>
     </>
   );
 };

@@ -69,7 +69,7 @@ const OpenProductPickerSheet = ({
           onFreeText && [
             {
               icon: 'edit',
-              label: 'Use as free text',
+              label: 'Free text line',
               onPress: submitFreeText,
             },
           ]

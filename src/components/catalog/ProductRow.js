@@ -5,6 +5,7 @@ import { radius, sizes } from '../../constants/spacing';
 import { useFormat } from '../../context/FormatContext';
 import { calculateUnitPricing } from '../../features/catalog/pricing';
 import { getBuyUnit, PRODUCT_KINDS } from '../../features/catalog/productRules';
+import { formatPerUnit } from '../../features/catalog/productTexts';
 import { usePricingContext } from '../../features/catalog/usePricingContext';
 import { useSyncState } from '../../features/records/recordsHooks';
 import { joinDetails } from '../../utils/text';
@@ -26,7 +27,7 @@ export const ProductThumbnail = ({ product }) =>
 const buildRowProps = (product, amount, unit, note) => ({
   thumbnail: <ProductThumbnail product={product} />,
   title: product.name,
-  subtitle: joinDetails([product.number, unit && `per ${unit}`, note]),
+  subtitle: joinDetails([product.number, formatPerUnit(unit), note]),
   amount,
 });
 

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, sizes, spacing } from '../../constants/spacing';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,6 +17,7 @@ const VARIANTS = {
   accentText: { color: colors.accent },
 };
 
+/** With large text, the title takes the width of the `icon`. */
 export const Button = ({
   title,
   label = title,
@@ -29,6 +31,7 @@ export const Button = ({
 }) => {
   const { color, backgroundColor } = VARIANTS[variant];
   const isSmall = size === 'small';
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Touchable
@@ -46,7 +49,7 @@ export const Button = ({
       {...props}
     >
       {loading && <ActivityIndicator aria-hidden color={color} />}
-      {!loading && Boolean(icon) && (
+      {!loading && !isTextLarge && Boolean(icon) && (
         <Icon name={icon} size={20} color={color} />
       )}
       <Text

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, sizes, spacing } from '../../constants/spacing';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -10,32 +11,39 @@ export const SegmentedControl = ({
   value,
   onChange,
   disabled,
-}) => (
-  <View role="radiogroup" aria-label={label} style={styles.track}>
-    {options.map(option => {
-      const isSelected = option.value === value;
-      return (
-        <Touchable
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          aria-checked={isSelected}
-          disabled={disabled}
-          style={[styles.segment, isSelected && styles.selected]}
-          onPress={() => onChange(option.value)}
-        >
-          <Text
-            variant="chip"
-            color={isSelected ? 'onBrand' : 'brand'}
-            align="center"
+}) => {
+  const isTextLarge = useIsTextLarge();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isTextLarge && styles.wrapping]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            aria-checked={isSelected}
+            disabled={disabled}
+            style={[styles.segment, isSelected && styles.selected]}
+            onPress={() => onChange(option.value)}
           >
-            {option.label}
-          </Text>
-        </Touchable>
-      );
-    })}
-  </View>
-);
+            <Text
+              variant="chip"
+              color={isSelected ? 'onBrand' : 'brand'}
+              align="center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   track: {
@@ -43,12 +51,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.brandTint,
   },
+  wrapping: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderWidth: 3,
     borderColor: colors.brandTint,
     borderRadius: radius.card,

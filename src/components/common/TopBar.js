@@ -28,14 +28,16 @@ const useStackBack = () => {
 
 const Title = ({ text, large }) => {
   const isLong = text?.length > MAX_FULL_SIZE_TITLE_LENGTH;
+  const isOneWord = !text?.includes(' ');
   const fullSizeVariant = large ? 'title' : 'barTitle';
   return (
     <Text
       role="heading"
       variant={isLong ? 'section' : fullSizeVariant}
       color="onBrand"
-      numberOfLines={4}
-      maxFontSizeMultiplier={1.3}
+      numberOfLines={isOneWord ? 1 : 4}
+      adjustsFontSizeToFit={isOneWord}
+      maxFontSizeMultiplier={isLong ? 1 : 1.3}
     >
       {text}
     </Text>

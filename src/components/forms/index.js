@@ -8,6 +8,7 @@ export {
   PercentField,
 } from './DecimalField';
 export { FieldFrame } from './FieldFrame';
+export { FieldRow } from './FieldRow';
 export { Form } from './Form';
 export {
   FormDateField,

@@ -4,6 +4,7 @@ import {
   MAX_COUNT,
   getDimensionLimit,
 } from '../../features/measurements/calculation';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { Row } from '../common';
 import { FormDecimalField, FormIntegerField } from '../forms';
 
@@ -23,7 +24,9 @@ export const DimensionField = ({ dimension, label, ...props }) => (
 
 /** Lays out DimensionField `children` and the field for `count` in even rows. */
 export const DimensionFields = ({ children }) => {
-  const cellStyle = Children.count(children) === 3 ? styles.half : styles.third;
+  const isTextLarge = useIsTextLarge();
+  const cellStyle =
+    isTextLarge || Children.count(children) === 3 ? styles.half : styles.third;
   return (
     <Row wrap align="flex-start">
       {Children.map(children, child => (

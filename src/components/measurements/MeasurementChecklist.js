@@ -32,10 +32,9 @@ export const MeasurementChecklist = ({ selection }) => {
             disabled={
               Boolean(total) && !isSelected && total.unit !== measurement.unit
             }
-            thumbnail={
+            accessory={
               <Icon
                 name={isSelected ? 'check-box' : 'check-box-outline-blank'}
-                size={28}
                 color={isSelected ? 'brand' : 'textSecondary'}
               />
             }

@@ -1,7 +1,8 @@
 import { PAYMENT_METHOD_LABELS } from '../../features/payments/paymentRules';
 import { getToday } from '../../utils/dates';
-import { ChoiceChips, Row } from '../common';
+import { ChoiceChips } from '../common';
 import {
+  FieldRow,
   FormDateField,
   FormField,
   FormMoneyField,
@@ -22,7 +23,7 @@ export const buildTransferValues = amount => ({
 /** The fields of a payment in either direction. `children` follow the amount. */
 export const TransferFields = ({ dateLabel, maxAmount, children }) => (
   <>
-    <Row gap="md" align="flex-start" fill>
+    <FieldRow>
       <FormMoneyField
         name="amount"
         label="Amount"
@@ -36,7 +37,7 @@ export const TransferFields = ({ dateLabel, maxAmount, children }) => (
         maxDate={getToday()}
         required="Enter a date."
       />
-    </Row>
+    </FieldRow>
     {children}
     <FormField
       as={ChoiceChips}

@@ -12,8 +12,9 @@ import { useDocumentPayments } from '../../features/payments/paymentsHooks';
 import { settleRemainder } from '../../features/payments/paymentsThunks';
 import { getToday } from '../../utils/dates';
 import { toDecimal, ZERO } from '../../utils/decimal';
-import { Row, SegmentedControl, Text } from '../common';
+import { SegmentedControl, Text } from '../common';
 import {
+  FieldRow,
   FormDateField,
   FormField,
   FormMoneyField,
@@ -76,7 +77,7 @@ export const WriteOffSheet = ({ document, onClose }) => {
       <Text color="textSecondary">
         {`${KIND_EXPLANATIONS[form.watch('kind')]} It lowers ${correctedFigures}.`}
       </Text>
-      <Row gap="md" align="flex-start" fill>
+      <FieldRow>
         <FormMoneyField
           name="amount"
           label="Amount"
@@ -90,7 +91,7 @@ export const WriteOffSheet = ({ document, onClose }) => {
           required="Enter a date."
           minDate={document.date}
         />
-      </Row>
+      </FieldRow>
       {fees.gt(0) && (
         <FormSwitchField
           name="waivesFees"

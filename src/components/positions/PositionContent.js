@@ -3,6 +3,7 @@ import { spacing } from '../../constants/spacing';
 import { useFormat } from '../../context/FormatContext';
 import { formatLevel } from '../../features/positions/outline';
 import { GROUP_KIND_LABELS } from '../../features/positions/positionKinds';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { joinDetails } from '../../utils/text';
 import { Badge, Icon, Text } from '../common';
 
@@ -33,6 +34,7 @@ export const GroupContent = ({ group, number, depth, net, isCollapsed }) => {
 export const ItemContent = ({ item, number, depth, net }) => {
   const { formatMoney, formatPercent, formatQuantity, formatUnitPrice } =
     useFormat();
+  const isTextLarge = useIsTextLarge();
   const { qty = '0', unit, unitPrice = '0', discountPct, isOptional } = item;
   const quantity = formatQuantity(qty, unit);
   const priceDetails = net
@@ -42,8 +44,8 @@ export const ItemContent = ({ item, number, depth, net }) => {
       ]
     : [item.productNumber];
   return (
-    <>
-      <View style={styles.label}>
+    <View style={isTextLarge ? styles.itemColumn : styles.itemRow}>
+      <View style={!isTextLarge && styles.label}>
         <Text variant="bodyMedium" numberOfLines={6}>
           {item.text}
         </Text>
@@ -57,7 +59,7 @@ export const ItemContent = ({ item, number, depth, net }) => {
         </Text>
         {isOptional && <Badge label="Optional" tone="neutral" />}
       </View>
-    </>
+    </View>
   );
 };
 
@@ -69,6 +71,13 @@ export const TextContent = ({ text }) => (
 
 const styles = StyleSheet.create({
   chevron: { marginHorizontal: -spacing.xs },
+  itemRow: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  itemColumn: { flex: 1 },
   label: { flex: 1 },
   amount: { alignItems: 'flex-end' },
 });

@@ -25,8 +25,9 @@ import { getToday, isValidTime } from '../../utils/dates';
 import { trimFields } from '../../utils/recordFields';
 import { formatCount } from '../../utils/text';
 import { AmountRow } from '../cards';
-import { IconButton, Notice, Row } from '../common';
+import { IconButton, Notice } from '../common';
 import {
+  FieldRow,
   FormDateField,
   FormIntegerField,
   FormSheet,
@@ -151,7 +152,7 @@ export const TimeEntryFormSheet = ({ entry, defaults, onSaved, onClose }) => {
       onSubmit={saveEntry}
       onClose={onClose}
     >
-      <Row align="flex-start" fill>
+      <FieldRow>
         <FormTimeField
           name="start"
           label="Start"
@@ -164,8 +165,8 @@ export const TimeEntryFormSheet = ({ entry, defaults, onSaved, onClose }) => {
           required="Enter the end."
           rules={{ validate: createTimeValidator('end'), deps: ['breakMin'] }}
         />
-      </Row>
-      <Row align="flex-start" fill>
+      </FieldRow>
+      <FieldRow>
         <FormIntegerField
           name="breakMin"
           label="Break"
@@ -174,7 +175,7 @@ export const TimeEntryFormSheet = ({ entry, defaults, onSaved, onClose }) => {
           rules={{ validate: createTimeValidator('breakMin') }}
         />
         <FormDateField name="date" label="Date" required="Enter a date." />
-      </Row>
+      </FieldRow>
       <OverlapNotice />
       <DocumentNotice entryId={initialEntry?.id} />
       <WorkDetailFields />

@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useFormat } from '../../context/FormatContext';
 import { formatHours } from '../../features/time/timeEntryRules';
 import { toLocalDate, toLocalTime } from '../../utils/dates';
-import { Notice, Row } from '../common';
-import { FormDateField, FormSheet, FormTimeField } from '../forms';
+import { Notice } from '../common';
+import { FieldRow, FormDateField, FormSheet, FormTimeField } from '../forms';
 
 const toTimestamp = ({ date, time }) =>
   moment(`${date} ${time}`, 'YYYY-MM-DD HH:mm', true).valueOf();
@@ -42,7 +42,7 @@ export const TimerEndSheet = ({ interval, onSubmit, onClose }) => {
         tone="warning"
         message={`The timer ran for ${hours} without a break, from ${formatTimestamp(startedAt)}.`}
       />
-      <Row align="flex-start" fill>
+      <FieldRow>
         <FormTimeField
           name="time"
           label="End"
@@ -55,7 +55,7 @@ export const TimerEndSheet = ({ interval, onSubmit, onClose }) => {
           required="Enter a date."
           rules={{ deps: ['time'] }}
         />
-      </Row>
+      </FieldRow>
     </FormSheet>
   );
 };

@@ -6,7 +6,16 @@ import {
   describeDiscountTier,
 } from './pricing';
 
-export const appendUnit = (text, unit) => (unit ? `${text} per ${unit}` : text);
+const SPELLED_UNITS = new Map([
+  ['pcs', 'piece'],
+  ['h', 'hour'],
+]);
+
+export const formatPerUnit = unit =>
+  unit && `per ${SPELLED_UNITS.get(unit) ?? unit}`;
+
+export const appendUnit = (text, unit) =>
+  unit ? `${text} ${formatPerUnit(unit)}` : text;
 
 /** Formats a computed cost or margin. Fractions of a cent are shown only below one currency unit. */
 export const formatDerivedAmount = (amount, format) =>
@@ -38,7 +47,7 @@ export const describeConversion = (product, { unitCost }, format) => {
   const conversion = `You buy one ${buyUnit} and sell it as ${format.formatQuantity(product.unitFactor, sellUnit)}`;
   return unitCost === '0'
     ? `${conversion}.`
-    : `${conversion}. That costs you ${formatDerivedAmount(unitCost, format)} per ${sellUnit}.`;
+    : `${conversion}. That costs you ${formatDerivedAmount(unitCost, format)} ${formatPerUnit(sellUnit)}.`;
 };
 
 const formatShare = (amount, percent, format) =>

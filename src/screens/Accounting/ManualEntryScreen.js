@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { Button, Notice, Row } from '../../components/common';
+import { Button, Notice } from '../../components/common';
 import {
+  FieldRow,
   FormDateField,
   FormScreen,
   FormTextField,
@@ -112,7 +113,7 @@ export const ManualEntryScreen = ({ navigation, route }) => {
         maxLength={NAME_MAX_LENGTH}
         required="Say what this entry is for."
       />
-      <Row fill align="flex-start">
+      <FieldRow>
         <FormDateField
           name="date"
           label="Date"
@@ -120,7 +121,7 @@ export const ManualEntryScreen = ({ navigation, route }) => {
           minDate={firstOpenDate}
         />
         <FormTextField name="reference" label="Voucher number" kind="code" />
-      </Row>
+      </FieldRow>
       <ManualLineFields />
       {entry && (
         <Button

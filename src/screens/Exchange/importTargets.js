@@ -8,7 +8,7 @@ export const IMPORT_TARGETS = {
     introMessage:
       'Choose a CSV file from a spreadsheet, Outlook, Google Contacts or your old program. You see a preview first.',
     updateLabel: 'Update existing contacts',
-    updateHint: 'Matched by name, email and address.',
+    updateHint: 'Matched by name, e-mail and address.',
   },
   products: {
     title: 'Import catalog',

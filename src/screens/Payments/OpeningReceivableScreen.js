@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { Notice, Row, Text } from '../../components/common';
+import { Notice, Text } from '../../components/common';
 import { VatRateField } from '../../components/company/VatRateField';
 import { ContactField } from '../../components/contacts/ContactField';
 import {
+  FieldRow,
   FormDateField,
   FormField,
   FormMoneyField,
@@ -83,7 +84,7 @@ export const OpeningReceivableScreen = ({ navigation }) => {
         maxLength={NUMBER_MAX_LENGTH}
         required="Enter the invoice’s number."
       />
-      <Row gap="md" align="flex-start" fill>
+      <FieldRow>
         <FormDateField
           name="date"
           label="Invoice date"
@@ -96,8 +97,8 @@ export const OpeningReceivableScreen = ({ navigation }) => {
           minDate={form.watch('date')}
           hint="Empty: your usual term."
         />
-      </Row>
-      <Row gap="md" align="flex-start" fill>
+      </FieldRow>
+      <FieldRow>
         <FormMoneyField
           name="amount"
           label="Still owed"
@@ -105,7 +106,7 @@ export const OpeningReceivableScreen = ({ navigation }) => {
           required="Enter the amount."
         />
         <VatRateField name="vatRate" label="Includes VAT of" />
-      </Row>
+      </FieldRow>
     </FormScreen>
   );
 };

@@ -9,7 +9,7 @@ import {
   SegmentedControl,
   Stack,
 } from '../../../components/common';
-import { FormField, FormMoneyField } from '../../../components/forms';
+import { FieldRow, FormField, FormMoneyField } from '../../../components/forms';
 import { buildBalancingInput } from '../../../features/accounting/journalRules';
 
 const MIN_LINE_COUNT = 2;
@@ -41,7 +41,7 @@ const LineCard = ({ index, onAmountChange, onRemove }) => {
             />
           )}
         </Row>
-        <Row fill align="flex-start">
+        <FieldRow>
           <FormField
             as={AccountField}
             name={`${name}.accountId`}
@@ -54,7 +54,7 @@ const LineCard = ({ index, onAmountChange, onRemove }) => {
             positive
             onChange={onAmountChange}
           />
-        </Row>
+        </FieldRow>
       </Stack>
     </Card>
   );

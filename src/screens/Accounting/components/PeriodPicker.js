@@ -1,7 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceChips, IconButton, Row, Text } from '../../../components/common';
-import { FormDateField, FormSheet } from '../../../components/forms';
+import { FieldRow, FormDateField, FormSheet } from '../../../components/forms';
 import { sizes, spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
 import {
@@ -38,7 +38,7 @@ const CustomPeriodSheet = ({ period, onChange, onClose }) => {
       onSubmit={applyPeriod}
       onClose={onClose}
     >
-      <Row fill align="flex-start">
+      <FieldRow>
         <FormDateField name="startDate" label="From" required="Enter a date." />
         <FormDateField
           name="endDate"
@@ -46,7 +46,7 @@ const CustomPeriodSheet = ({ period, onChange, onClose }) => {
           required="Enter a date."
           minDate={isValidDate(startDate) ? startDate : undefined}
         />
-      </Row>
+      </FieldRow>
     </FormSheet>
   );
 };

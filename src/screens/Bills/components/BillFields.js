@@ -3,11 +3,11 @@ import {
   ChoiceChips,
   CollapsibleSection,
   Notice,
-  Row,
 } from '../../../components/common';
 import { ContactField } from '../../../components/contacts/ContactField';
 import {
   FieldFrame,
+  FieldRow,
   FormDateField,
   FormField,
   FormSwitchField,
@@ -124,10 +124,10 @@ export const BillFields = ({ bill }) => {
         onChange={suggestAccount}
       />
       <BillLineFields hasVat={hasVat} canSplit={!isOpeningBalance} />
-      <Row fill align="flex-start">
+      <FieldRow>
         <FormDateField name="date" label="Date" required="Enter a date." />
         <FormTextField name="reference" label="Bill number" kind="code" />
-      </Row>
+      </FieldRow>
       <LockedDateNotice />
       {!bill && <DuplicateNotice bills={bills} />}
       {!bill && !isOpeningBalance && (

@@ -4,7 +4,7 @@ import { AccountField } from '../../../components/accounting/AccountField';
 import { Card } from '../../../components/cards';
 import { Button, Row, Stack, Text } from '../../../components/common';
 import { VatRateField } from '../../../components/company/VatRateField';
-import { FormField, FormMoneyField } from '../../../components/forms';
+import { FieldRow, FormField, FormMoneyField } from '../../../components/forms';
 import { spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
 import {
@@ -64,7 +64,7 @@ const LineCard = ({ name, hasVat, onRemove }) => {
   return (
     <Card>
       <Stack>
-        <Row fill align="flex-start">
+        <FieldRow>
           <FormMoneyField
             name={`${name}.amount`}
             label={hasVat && !isReverseCharge ? 'Amount incl. VAT' : 'Amount'}
@@ -72,7 +72,7 @@ const LineCard = ({ name, hasVat, onRemove }) => {
             positive
           />
           {hasVat && <VatRateField name={`${name}.vatRate`} />}
-        </Row>
+        </FieldRow>
         {hasVat && <VatSummary name={name} isReverseCharge={isReverseCharge} />}
         {!isOpeningBalance && (
           <FormField

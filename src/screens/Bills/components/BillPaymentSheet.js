@@ -57,6 +57,7 @@ export const BillPaymentSheet = ({ bill, onClose }) => {
       form={form}
       title={isRefund ? 'Record refund' : 'Record payment'}
       subtitle={bill.description}
+      submitLabel={isRefund ? 'Save refund' : 'Save payment'}
       onSubmit={savePayment}
       onClose={onClose}
     >

@@ -1,6 +1,10 @@
-import { Notice, Row } from '../../../components/common';
+import { Notice } from '../../../components/common';
 import { UnitField } from '../../../components/company/UnitField';
-import { FormDecimalField, FormMoneyField } from '../../../components/forms';
+import {
+  FieldRow,
+  FormDecimalField,
+  FormMoneyField,
+} from '../../../components/forms';
 import { useFormat } from '../../../context/FormatContext';
 import {
   appendUnit,
@@ -27,7 +31,7 @@ export const PurchaseSection = ({ fields, pricing }) => {
       title="Purchase"
       summary={summary || 'Add your cost to see the margin'}
     >
-      <Row align="flex-start" fill>
+      <FieldRow>
         <FormMoneyField
           name="buyPrice"
           label="Purchase price"
@@ -39,7 +43,7 @@ export const PurchaseSection = ({ fields, pricing }) => {
           placeholder={sellUnit}
           clearLabel="Same as the sales unit"
         />
-      </Row>
+      </FieldRow>
       <FormDecimalField
         name="unitFactor"
         label="Conversion factor"
@@ -53,7 +57,7 @@ export const PurchaseSection = ({ fields, pricing }) => {
           message={describeConversion(fields, pricing, format)}
         />
       )}
-      <Row align="flex-start" fill>
+      <FieldRow>
         <FormDecimalField
           name="buyMin"
           label="Minimum order"
@@ -64,7 +68,7 @@ export const PurchaseSection = ({ fields, pricing }) => {
           label="Order multiple"
           suffix={buyUnit}
         />
-      </Row>
+      </FieldRow>
       <SupplierField supplier={supplier} />
     </ProductSection>
   );

@@ -1,5 +1,5 @@
-import { Row, Text } from '../../../components/common';
-import { FormDecimalField } from '../../../components/forms';
+import { Text } from '../../../components/common';
+import { FieldRow, FormDecimalField } from '../../../components/forms';
 import { useFormat } from '../../../context/FormatContext';
 import { describeSalesQuantity } from '../../../features/catalog/productTexts';
 import { ProductSection } from './ProductSection';
@@ -11,7 +11,7 @@ export const SalesQuantitySection = ({ fields }) => {
       title="Sales quantity"
       summary={describeSalesQuantity(fields, format) || 'Any quantity'}
     >
-      <Row align="flex-start" fill>
+      <FieldRow>
         <FormDecimalField
           name="sellMin"
           label="Minimum sale"
@@ -22,7 +22,7 @@ export const SalesQuantitySection = ({ fields }) => {
           label="Sales multiple"
           suffix={fields.sellUnit}
         />
-      </Row>
+      </FieldRow>
       <Text variant="caption" color="textSecondary">
         A quantity on a document is raised to the minimum, then rounded up to
         the next multiple.

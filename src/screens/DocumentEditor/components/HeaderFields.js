@@ -1,10 +1,10 @@
 import { useController, useWatch } from 'react-hook-form';
 import {
   CollapsibleSection,
-  Row,
   SegmentedControl,
 } from '../../../components/common';
 import {
+  FieldRow,
   FormDateField,
   FormMoneyField,
   FormSelectField,
@@ -41,7 +41,7 @@ export const DateFields = ({ type }) => {
 
   return (
     <>
-      <Row gap="md" align="flex-start" fill>
+      <FieldRow>
         <FormDateField name="date" label="Date" required="Enter a date." />
         {dueDateWording && (
           <FormDateField
@@ -58,9 +58,9 @@ export const DateFields = ({ type }) => {
             )}
           />
         )}
-      </Row>
+      </FieldRow>
       {DOCUMENT_TYPES[type].hasServicePeriod && (
-        <Row gap="md" align="flex-start" fill>
+        <FieldRow>
           <FormDateField name="serviceStartDate" label="Work from" />
           <FormDateField
             name="serviceEndDate"
@@ -70,7 +70,7 @@ export const DateFields = ({ type }) => {
               'This is before the work starts.',
             )}
           />
-        </Row>
+        </FieldRow>
       )}
     </>
   );

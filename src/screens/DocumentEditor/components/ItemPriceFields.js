@@ -6,6 +6,7 @@ import { VatRateField } from '../../../components/company/VatRateField';
 import { FormMoneyField, FormPercentField } from '../../../components/forms';
 import { useFormat } from '../../../context/FormatContext';
 import { choosePrice, explainPrice } from '../../../features/catalog/pricing';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { QUANTITY_DECIMALS, toDecimalOrZero } from '../../../utils/decimal';
 import { joinDetails } from '../../../utils/text';
 
@@ -71,11 +72,14 @@ export const ItemPriceFields = ({
 }) => {
   const { form, product, pricedItem } = itemForm;
   const isFreeLine = !pricedItem.productId;
+  const isTextLarge = useIsTextLarge();
 
   return (
     <>
       <Row gap="md" align="flex-start" wrap>
-        <View style={isFreeLine ? styles.signedPrice : styles.price}>
+        <View
+          style={isFreeLine || isTextLarge ? styles.widePrice : styles.price}
+        >
           <FormMoneyField
             name="unitPrice"
             label="Unit price"
@@ -112,7 +116,7 @@ export const ItemPriceFields = ({
 
 const styles = StyleSheet.create({
   price: { flexGrow: 2, flexBasis: 112 },
-  signedPrice: { flexGrow: 2, flexBasis: '55%' },
+  widePrice: { flexGrow: 2, flexBasis: '55%' },
   cell: { flexGrow: 1, flexBasis: 92 },
   source: { flex: 1 },
 });

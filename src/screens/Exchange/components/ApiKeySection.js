@@ -80,7 +80,7 @@ export const ApiKeySection = () => {
         <Notice
           tone={error.isNetworkError ? 'warning' : 'danger'}
           message={error.message}
-          actionLabel="Try again"
+          actionLabel="Retry"
           onAction={refetch}
         />
       )}

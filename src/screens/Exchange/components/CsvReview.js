@@ -39,7 +39,7 @@ export const CsvReview = ({
 
   const getAction = () => {
     if (previewError) {
-      return { title: 'Try again', onPress: () => onChangeSettings({}) };
+      return { title: 'Retry', onPress: () => onChangeSettings({}) };
     }
     if (tab === 'columns') {
       return {

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { AmountRow } from '../../../components/cards';
-import { Row } from '../../../components/common';
 import {
+  FieldRow,
   FormIntegerField,
   FormSheet,
   FormSwitchField,
@@ -84,7 +84,7 @@ export const NumberRangeSheet = ({ range, onClose }) => {
         kind="code"
         maxLength={NUMBER_PREFIX_MAX_LENGTH}
       />
-      <Row gap="md" align="flex-start" fill>
+      <FieldRow>
         <FormIntegerField
           name="nextValue"
           label="Next number"
@@ -100,7 +100,7 @@ export const NumberRangeSheet = ({ range, onClose }) => {
           max={MAX_WIDTH}
           required="Enter a number."
         />
-      </Row>
+      </FieldRow>
       <FormSwitchField name="includesYear" label="Include the year" />
     </FormSheet>
   );

@@ -1,13 +1,11 @@
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { Card } from '../../../components/cards';
+import { Button, SectionHeader, Stack, Text } from '../../../components/common';
 import {
-  Button,
-  Row,
-  SectionHeader,
-  Stack,
-  Text,
-} from '../../../components/common';
-import { FormIntegerField, FormMoneyField } from '../../../components/forms';
+  FieldRow,
+  FormIntegerField,
+  FormMoneyField,
+} from '../../../components/forms';
 import {
   MAX_LEVEL_COUNT,
   MAX_LEVEL_DAYS,
@@ -28,7 +26,7 @@ const LevelCard = ({ index, onRemove }) => {
           actionLabel="Remove"
           onAction={onRemove}
         />
-        <Row gap="md" align="flex-start" fill>
+        <FieldRow>
           <FormIntegerField
             name={`dunningLevels.${index}.days`}
             label="After due date"
@@ -39,7 +37,7 @@ const LevelCard = ({ index, onRemove }) => {
             rules={{ validate: validateOrder }}
           />
           <FormMoneyField name={`dunningLevels.${index}.fee`} label="Fee" />
-        </Row>
+        </FieldRow>
       </Stack>
     </Card>
   );

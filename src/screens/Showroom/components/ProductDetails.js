@@ -6,6 +6,7 @@ import { useFormat } from '../../../context/FormatContext';
 import {
   describeDiscountTiers,
   describeSalesQuantity,
+  formatPerUnit,
 } from '../../../features/catalog/productTexts';
 import { useCompany } from '../../../features/company/companyHooks';
 import { joinDetails } from '../../../utils/text';
@@ -27,14 +28,16 @@ export const ProductDetails = ({ product, pricing }) => {
   const { taxTreatment, defaultVat } = useCompany();
   const hasVat =
     taxTreatment !== 'exempt' && Number(product.vatRate ?? defaultVat[0]) > 0;
-  const priceTerms = [
-    product.sellUnit && `per ${product.sellUnit}`,
-    hasVat && 'plus VAT',
-  ];
+  const priceTerms = [formatPerUnit(product.sellUnit), hasVat && 'plus VAT'];
 
   return (
     <Stack gap="sm">
-      <Text role="heading" variant="title" color="onBrand">
+      <Text
+        role="heading"
+        variant="title"
+        color="onBrand"
+        maxFontSizeMultiplier={1.1}
+      >
         {product.name}
       </Text>
       {Boolean(product.description) && (

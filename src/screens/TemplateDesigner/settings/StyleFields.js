@@ -1,6 +1,9 @@
 import { Fragment } from 'react';
-import { Row } from '../../../components/common';
-import { FormDecimalField, FormSwitchField } from '../../../components/forms';
+import {
+  FieldRow,
+  FormDecimalField,
+  FormSwitchField,
+} from '../../../components/forms';
 import { FILL_COLOR_OPTIONS } from '../../../constants/printColors';
 import { ALIGNMENT_LABELS } from '../../../features/templates/blockDescriptions';
 import {
@@ -82,10 +85,10 @@ export const StyleFields = ({ styleKeys }) =>
 
 export const SpacingFields = ({ hasWidth }) => (
   <>
-    <Row fill align="flex-start">
+    <FieldRow>
       <LengthField styleKey="spaceBefore" label="Space above" />
       <LengthField styleKey="spaceAfter" label="Space below" />
-    </Row>
+    </FieldRow>
     {hasWidth && FIELDS_BY_STYLE_KEY.width}
     <FormSwitchField
       name="style.keepWithNext"

@@ -1,8 +1,9 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { AmountRow } from '../../../components/cards';
-import { Chip, ChipRow, Notice, Row } from '../../../components/common';
+import { Chip, ChipRow, Notice } from '../../../components/common';
 import {
+  FieldRow,
   FormDateField,
   FormSelectField,
   FormSheet,
@@ -101,7 +102,7 @@ export const PayrollExportSheet = ({ worker, onClose }) => {
           />
         ))}
       </ChipRow>
-      <Row align="flex-start" fill>
+      <FieldRow>
         <FormDateField
           name="startDate"
           label="First day"
@@ -113,7 +114,7 @@ export const PayrollExportSheet = ({ worker, onClose }) => {
           required="Enter a date."
           rules={{ validate: validateEndDate }}
         />
-      </Row>
+      </FieldRow>
       {workers.length > 0 && (
         <FormSelectField
           name="worker"
