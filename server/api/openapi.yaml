@@ -1129,6 +1129,7 @@ components:
             - contactId
             - siteId
             - sourceDocId
+            - tenderId
             - date
             - dueDate
             - serviceStartDate
@@ -1283,6 +1284,10 @@ components:
           $ref: '#/components/schemas/ShortText'
         taxTreatment:
           $ref: '#/components/schemas/TaxTreatment'
+        tenderId:
+          allOf:
+            - $ref: '#/components/schemas/NullableUuid'
+          description: The imported GAEB tender that an offer answers. A copy may keep it.
         type:
           $ref: '#/components/schemas/DocumentType'
         version:

@@ -421,6 +421,9 @@ components:
           allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
         siteId: { $ref: '#/components/schemas/NullableUuid' }
         sourceDocId: { $ref: '#/components/schemas/NullableUuid' }
+        tenderId:
+          description: The imported GAEB tender that an offer answers. A copy may keep it.
+          allOf: [{ $ref: '#/components/schemas/NullableUuid' }]
         date: { $ref: '#/components/schemas/Date' }
         dueDate:
           description: For an offer, the last day of its validity. For a purchase order, the delivery date.
@@ -461,6 +464,7 @@ components:
               contactId,
               siteId,
               sourceDocId,
+              tenderId,
               date,
               dueDate,
               serviceStartDate,

@@ -36,6 +36,7 @@ type Document struct {
 	ContactID        *uuid.UUID   `gorm:"type:uuid"`
 	SiteID           *uuid.UUID   `gorm:"type:uuid"`
 	SourceDocID      *uuid.UUID   `gorm:"type:uuid"`
+	TenderID         *uuid.UUID   `gorm:"type:uuid"`
 	Date             civil.Date   `gorm:"not null"`
 	DueDate          *civil.Date
 	ServiceStartDate *civil.Date

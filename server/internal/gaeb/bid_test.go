@@ -190,6 +190,14 @@ func TestBidRejectsPriceWithFourDecimals(t *testing.T) {
 	assert.Contains(t, problem.Detail, "01.01.010")
 }
 
+func TestCopyOfADeletedOfferHasItsBid(t *testing.T) {
+	offer := importPricedOffer(t)
+	offer.workspace.DeleteRecord(testrecords.GetDocumentPath(offer.Document)).RequireStatus(http.StatusNoContent)
+	offer.ID, offer.Version = uuid.New(), 0
+
+	assert.Equal(t, "1725.50", exportBid(t, offer).totals.GetText("Total"))
+}
+
 func TestOfferWithoutTenderHasNoBid(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 	offer := workspace.CreateDraft(testrecords.Fields{"type": "offer"})

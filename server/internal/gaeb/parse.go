@@ -52,12 +52,10 @@ func parseTender(content []byte, bidder *company.Company) (*parsedTender, error)
 	award := root.Find("Award")
 	info := award.Find("BoQ", "BoQInfo")
 	reader := &bodyReader{
-		language:    locale.New(bidder.Locale, bidder.Currency),
-		numbersByID: map[string]string{},
-		usedNumbers: map[string]bool{},
-	}
-	if len(bidder.DefaultVAT) > 0 {
-		reader.defaultVatRate = bidder.DefaultVAT[0]
+		language:       locale.New(bidder.Locale, bidder.Currency),
+		numbersByID:    map[string]string{},
+		usedNumbers:    map[string]bool{},
+		defaultVatRate: bidder.GetDefaultVatRate(),
 	}
 	reader.tender = Tender{ProjectName: root.GetText("PrjInfo", "NamePrj"), Name: info.GetText("Name")}
 	if reader.tender.Levels, err = parseLevels(info); err != nil {

@@ -49,7 +49,8 @@ func (s *Service) ImportTender(ctx context.Context, companyID uuid.UUID, content
 		return ImportReport{}, err
 	}
 	offer := &document.Document{Base: collection.Base{ID: uuid.New()}, Type: doctype.Offer, Subject: parsed.subject, Positions: parsed.positions}
-	parsed.tender.CompanyID, parsed.tender.DocumentID = companyID, offer.ID
+	parsed.tender.CompanyID, parsed.tender.ID = companyID, uuid.New()
+	offer.TenderID = &parsed.tender.ID
 
 	return changefeed.WriteWithResult(ctx, s.feed, companyID, func(tx *changefeed.Tx) (ImportReport, error) {
 		if err := s.documents.PutIn(tx, offer); err != nil {
@@ -68,14 +69,14 @@ func (s *Service) ImportTender(ctx context.Context, companyID uuid.UUID, content
 	})
 }
 
-// ExportBid returns the X84 of a document that ImportTender created.
+// ExportBid returns the X84 of an offer that ImportTender created, or of its copy.
 func (s *Service) ExportBid(ctx context.Context, companyID, documentID uuid.UUID) (Bid, error) {
 	offer, err := s.documents.Get(ctx, companyID, documentID)
 	if err != nil {
 		return Bid{}, err
 	}
 	var tender Tender
-	err = s.feed.DB(ctx).Where("company_id = ? AND document_id = ?", companyID, documentID).Take(&tender).Error
+	err = s.feed.DB(ctx).Where("company_id = ? AND id = ?", companyID, offer.TenderID).Take(&tender).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Bid{}, apperror.NewConflict("no_tender", "Only an offer that was imported from an X83 file can be exported as a GAEB bid.")
 	}

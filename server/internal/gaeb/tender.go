@@ -7,10 +7,11 @@ import (
 	"github.com/shopspring/decimal"
 )
 
-// Tender is what the bid must repeat of an X83. Its JSON columns are stored, so their tags must stay stable.
+// Tender is what the bid must repeat of an X83. It outlives its offer, which an offline device may
+// have copied. Its JSON columns are stored, so their tags must stay stable.
 type Tender struct {
-	CompanyID  uuid.UUID `gorm:"type:uuid;primaryKey"`
-	DocumentID uuid.UUID `gorm:"type:uuid;primaryKey"`
+	CompanyID uuid.UUID `gorm:"type:uuid;primaryKey"`
+	ID        uuid.UUID `gorm:"type:uuid;primaryKey"`
 	// FormatVersion is the GAEB version of the bid, and a key of versionDates.
 	FormatVersion string  `gorm:"not null"`
 	ProjectName   string  `gorm:"not null"`

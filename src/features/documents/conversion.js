@@ -17,8 +17,14 @@ const pickInheritedFields = source => ({
   fixedPrice: source.fixedPrice,
 });
 
+const copyTenderPosition = position => ({
+  ...omitDocumentLinks(position),
+  ...(position.itemNumber && { itemNumber: position.itemNumber }),
+});
+
 /**
  * Builds an unlinked draft. Prices are kept; time entry references are dropped.
+ * A bid keeps its tender and item numbers, so that it can be revised.
  * Without its order, a partial or final invoice becomes a plain one.
  *
  * @param {Document} source With positions.
@@ -32,7 +38,12 @@ export const buildCopy = (source, { date }) =>
     closingText: source.closingText,
     fault: source.fault,
     workDone: source.workDone,
-    positions: clonePositions(source.positions.map(omitDocumentLinks)),
+    tenderId: source.tenderId,
+    positions: clonePositions(
+      source.positions.map(
+        source.tenderId ? copyTenderPosition : omitDocumentLinks,
+      ),
+    ),
   });
 
 const raiseFixedPrice = (source, addedItems) => {

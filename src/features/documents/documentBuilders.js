@@ -7,6 +7,7 @@ export const buildDocument = fields => ({
   contactId: null,
   siteId: null,
   sourceDocId: null,
+  tenderId: null,
   orderId: null,
   number: null,
   status: 'draft',

@@ -173,11 +173,9 @@ export const archiveDocument = documentId =>
 export const restoreDocument = documentId =>
   restoreRecord('restoreDocument', documentId);
 
-const toFileName = title => title.replace(FILE_NAME_RESERVED_PATTERN, '-');
-
 const sharePdf = ({ title, ...options }) =>
   shareServerFile({
-    name: `${toFileName(title)}.pdf`,
+    name: `${title.replace(FILE_NAME_RESERVED_PATTERN, '-')}.pdf`,
     mimeType: 'application/pdf',
     ...options,
   });
@@ -195,13 +193,13 @@ export const shareDocumentPdf = (document, signatureId) =>
 export const shareDocumentJson = document =>
   shareExport('documents', {
     queryString: `?documentId=${document.id}`,
-    title: toFileName(getDocumentTitle(document)),
+    title: getDocumentTitle(document),
   });
 
 export const shareEInvoice = document =>
   shareServerFile({
     path: `/documents/${document.id}/e-invoice`,
-    name: `${toFileName(getDocumentTitle(document))}.xml`,
+    name: `${getDocumentTitle(document)}.xml`,
     mimeType: 'application/xml',
     isImmutable: true,
   });

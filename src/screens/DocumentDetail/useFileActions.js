@@ -2,14 +2,11 @@ import { useDispatch } from 'react-redux';
 import { BID_ACTION } from '../../components/tenders/BidSheet';
 import { shareEInvoice } from '../../features/documents/documentsThunks';
 import { supportsEInvoice } from '../../features/documents/eInvoice';
-import { useDocumentPositions } from '../../features/records/recordsHooks';
-import { isTenderOffer } from '../../features/tenders/tenderRules';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 /** Returns the menu entries that share a locked document in a format for other systems. */
 export const useFileActions = (document, openSheet) => {
   const dispatch = useDispatch();
-  const positions = useDocumentPositions(document.id);
   const shareXml = useAsyncAction(() => dispatch(shareEInvoice(document)));
 
   return [
@@ -19,7 +16,7 @@ export const useFileActions = (document, openSheet) => {
       disabled: !document.finalizedAt,
       onPress: shareXml,
     },
-    isTenderOffer(document, positions) && {
+    Boolean(document.tenderId) && {
       ...BID_ACTION,
       onPress: () => openSheet('bid'),
     },

@@ -8,7 +8,6 @@ import { useDialog } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { isGroup } from '../../features/positions/positionKinds';
 import { deleteRecord } from '../../features/records/recordsThunks';
-import { isTenderOffer } from '../../features/tenders/tenderRules';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 const buildCollapseAction = ({ positions = [], collapsedGroups }) => {
@@ -77,7 +76,7 @@ export const useEditorMenu = editor => {
 
   return [
     { icon: 'check', label: 'Save and close', onPress: closeDraft },
-    isTenderOffer(document, positions) && {
+    Boolean(document.tenderId) && {
       ...BID_ACTION,
       onPress: () => editor.openSheet('bid', { document }),
     },

@@ -103,6 +103,18 @@ describe('buildCopy', () => {
     });
   });
 
+  it('keeps the tender and the item numbers of a bid', () => {
+    const bid = buildFinalOffer({
+      tenderId: 'tender',
+      positions: [buildLine({ itemNumber: '01.010' })],
+    });
+
+    expect(buildCopy(bid, { date })).toMatchObject({
+      tenderId: 'tender',
+      positions: [{ itemNumber: '01.010' }],
+    });
+  });
+
   it('drops time entry references', () => {
     const invoice = buildFinalInvoice({
       positions: [buildLine({ timeEntryIds: ['entry'] })],

@@ -31,7 +31,7 @@ export const CsvReview = ({
   onImport,
 }) => {
   const { formatQuantity } = useFormat();
-  const [tab, setTab] = useState('columns');
+  const [tab, setTab] = useState(importError ? 'preview' : 'columns');
   const { title, noun } = IMPORT_TARGETS[settings.target];
   const error = previewError ?? importError;
   const rowCount = preview.createdCount + preview.updatedCount;
