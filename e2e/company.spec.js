@@ -4,13 +4,12 @@ import {
   createSession,
   expect,
   fillField,
+  pressButton,
   test,
 } from './support';
 
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
-
 const continueToStep = async (page, title) => {
-  await clickButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 };
 
@@ -25,7 +24,7 @@ test.describe('Company Setup', () => {
     });
     await device.signIn(account);
     await fillField(page, 'Company name', 'Ridge Roofing');
-    await clickButton(page, 'Country');
+    await pressButton(page, /^Country/);
     await page
       .getByRole('dialog')
       .getByRole('button', { name: country })
@@ -44,7 +43,7 @@ test.describe('Company Setup', () => {
     await fillField(page, 'Sort code', '12-34-56');
     await continueToStep(page, 'Your documents');
     await continueToStep(page, 'Bookkeeping');
-    await clickButton(page, 'Finish');
+    await pressButton(page, 'Finish');
 
     await expect(
       page.getByRole('heading', { name: 'Ridge Roofing' }),
@@ -67,7 +66,7 @@ test.describe('Company Setup', () => {
     const api = await startSetup({ page, device }, 'Switzerland');
 
     await fillField(page, 'City', 'Bern');
-    await clickButton(page, 'Finish later');
+    await pressButton(page, 'Finish later');
 
     await expect(
       page.getByRole('heading', { name: 'First steps' }),
@@ -87,14 +86,14 @@ test.describe('Settings', () => {
   const openSetting = async ({ page, device }, title) => {
     await device.signIn();
     await page.getByRole('tab', { name: 'Settings' }).click();
-    await clickButton(page, title);
+    await pressButton(page, title);
   };
 
   test('stores the small-business exemption', async ({ page, device, api }) => {
-    await openSetting({ page, device }, 'Tax and currency');
+    await openSetting({ page, device }, /^Tax and currency/);
 
     await page.getByRole('switch', { name: 'I don’t charge VAT' }).click();
-    await clickButton(page, /^Save$/);
+    await pressButton(page, /^Save$/);
 
     await expect
       .poll(() => api.get('/company'))
@@ -106,14 +105,14 @@ test.describe('Settings', () => {
     device,
     api,
   }) => {
-    await openSetting({ page, device }, 'Document numbers');
-    await clickButton(page, /^Invoice,/);
+    await openSetting({ page, device }, /^Document numbers/);
+    await pressButton(page, /^Invoice,/);
     await fillField(page, 'Prefix', 'RE-');
     await fillField(page, 'Next number', '250');
 
     await Promise.all([
       page.waitForResponse(/\/number-ranges\//),
-      clickButton(page, /^Save$/),
+      pressButton(page, /^Save$/),
     ]);
 
     expect((await createFinalDocument(api)).number).toBe('RE-0250');
@@ -125,11 +124,11 @@ test.describe('Settings', () => {
     api,
   }) => {
     const invoice = await createFinalDocument(api);
-    await openSetting({ page, device }, 'Document numbers');
-    await clickButton(page, /^Invoice,/);
+    await openSetting({ page, device }, /^Document numbers/);
+    await pressButton(page, /^Invoice,/);
 
     await fillField(page, 'Next number', '1');
-    await clickButton(page, /^Save$/);
+    await pressButton(page, /^Save$/);
 
     await expect(
       page.getByText(`${invoice.number} is already used`),

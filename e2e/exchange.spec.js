@@ -1,6 +1,10 @@
-import { createContact, createFinalDocument, expect, test } from './support';
-
-const getButton = (scope, name) => scope.getByRole('button', { name });
+import {
+  createContact,
+  createFinalDocument,
+  expect,
+  getButton,
+  test,
+} from './support';
 
 const pickFile = ({ page, device }, name, content) =>
   device.pickFiles(getButton(page, 'Choose file'), {

@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { shareBillOfQuantities } from '../../features/documents/documentsThunks';
+import { shareBillOfQuantities } from '../../features/documents/documentFileThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ActionMenu } from '../modals';
 

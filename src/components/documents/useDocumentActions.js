@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useToast } from '../../context/ToastContext';
+import { shareDocumentJson, shareDocumentPdf } from '../../features/documents/documentFileThunks';
 import {
   archiveDocument,
   copyDocument,
   restoreDocument,
-  shareDocumentJson,
-  shareDocumentPdf,
 } from '../../features/documents/documentsThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 

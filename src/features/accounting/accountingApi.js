@@ -1,5 +1,5 @@
 import { api, REVISION_TAG } from '../../store/api';
-import { buildQueryString } from './queryString';
+import { buildQueryString } from '../../utils/queryString';
 
 const JOURNAL_PAGE_SIZE = 50;
 

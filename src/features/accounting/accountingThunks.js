@@ -1,10 +1,10 @@
 import { createId } from '../../utils/ids';
+import { buildQueryString } from '../../utils/queryString';
 import { pickChangedFields } from '../../utils/recordFields';
 import { selectCompany } from '../company/companySelectors';
 import { shareServerFile } from '../media/mediaThunks';
 import { deleteRecord, saveRecord } from '../records/recordsThunks';
 import { synchronize } from '../sync/syncThunks';
-import { buildQueryString } from './queryString';
 
 const MIME_TYPES = { csv: 'text/csv', pdf: 'application/pdf' };
 

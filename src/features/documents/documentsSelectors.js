@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { addDays } from '../../utils/dates';
 import { sumDecimals } from '../../utils/decimal';
+import { groupBy } from '../../utils/grouping';
 import { selectCompany } from '../company/companySelectors';
 import { selectRecord, selectRecords } from '../records/recordsSelectors';
 import { calculateDeductionFields, hasVariableDeductions } from './deductions';
@@ -15,11 +16,7 @@ const compareCreatedAtDescending = (left, right) =>
 
 // Dates are sorted without a comparator, since calling one dominates a sort on Hermes.
 export const sortNewestFirst = documents => {
-  const documentsByDate = {};
-  for (const document of documents) {
-    documentsByDate[document.date] ??= [];
-    documentsByDate[document.date].push(document);
-  }
+  const documentsByDate = groupBy(documents, document => document.date);
   return Object.keys(documentsByDate)
     .sort()
     .reverse()

@@ -1,8 +1,6 @@
 import { getToday } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 import { selectCompany } from '../company/companySelectors';
-import { shareExport } from '../exchange/exchangeThunks';
-import { shareServerFile } from '../media/mediaThunks';
 import { revertPositions } from '../positions/positionTree';
 import { archiveRecord, restoreRecord } from '../records/archiveThunks';
 import { selectRecord, selectRecords } from '../records/recordsSelectors';
@@ -11,7 +9,6 @@ import {
   loadDocumentPositions,
   saveRecord,
 } from '../records/recordsThunks';
-import { synchronize } from '../sync/syncThunks';
 import { buildCopy } from './conversion';
 import { calculateDeductionFields, hasVariableDeductions } from './deductions';
 import {
@@ -20,10 +17,7 @@ import {
   getContactDefaults,
 } from './documentBuilders';
 import { selectIsSupplierDelivery } from './documentsSelectors';
-import { getDocumentTitle } from './documentTypes';
 import { extractSignedContent } from './signedContent';
-
-const FILE_NAME_RESERVED_PATTERN = /[\\/:*?"<>|#%\s]+/g;
 
 /** Resolves to the document with its positions. */
 export const loadDocument = documentId => async (dispatch, getState) => {
@@ -172,55 +166,3 @@ export const archiveDocument = documentId =>
 
 export const restoreDocument = documentId =>
   restoreRecord('restoreDocument', documentId);
-
-const sharePdf = ({ title, ...options }) =>
-  shareServerFile({
-    name: `${title.replace(FILE_NAME_RESERVED_PATTERN, '-')}.pdf`,
-    mimeType: 'application/pdf',
-    ...options,
-  });
-
-/** Shares the original, or the signed copy if `signatureId` is given. */
-export const shareDocumentPdf = (document, signatureId) =>
-  sharePdf({
-    path: signatureId
-      ? `/documents/${document.id}/signatures/${signatureId}/pdf`
-      : `/documents/${document.id}/pdf`,
-    title: `${getDocumentTitle(document)}${signatureId ? ' signed' : ''}`,
-    isImmutable: Boolean(document.finalizedAt),
-  });
-
-export const shareDocumentJson = document =>
-  shareExport('documents', {
-    queryString: `?documentId=${document.id}`,
-    title: getDocumentTitle(document),
-  });
-
-export const shareEInvoice = document =>
-  shareServerFile({
-    path: `/documents/${document.id}/e-invoice`,
-    name: `${getDocumentTitle(document)}.xml`,
-    mimeType: 'application/xml',
-    isImmutable: true,
-  });
-
-/** Synchronizes first, since the server prints its stored version of a draft. */
-export const shareBillOfQuantities =
-  (document, { hasPrices }) =>
-  async dispatch => {
-    await dispatch(synchronize());
-    await dispatch(
-      sharePdf({
-        path: `/documents/${document.id}/bill-of-quantities?hasPrices=${hasPrices}`,
-        title: `Bill of quantities ${getDocumentTitle(document)}`,
-      }),
-    );
-  };
-
-/** @param {import('../../services/api/schema').MaterialRow[]} rows */
-export const shareBillOfMaterials = (document, rows) =>
-  sharePdf({
-    path: `/documents/${document.id}/bill-of-materials`,
-    title: `Bill of materials ${getDocumentTitle(document)}`,
-    data: { rows },
-  });

@@ -51,9 +51,9 @@ const applyFixedPrice = (rates, fixedPrice, priceMode) => {
   if (computedTotal.lte(0)) {
     return rates;
   }
-  const allocate = rate =>
+  const allocateShare = rate =>
     roundAmount(getAmount(rate).times(fixedPrice).div(computedTotal));
-  const remainder = new Big(fixedPrice).minus(sumBy(rates, allocate));
+  const remainder = new Big(fixedPrice).minus(sumBy(rates, allocateShare));
   // `rates` ascends by vatRate, so `gte` resolves a tie to the higher rate.
   const largestRate = rates.reduce((largest, rate) =>
     getAmount(rate).gte(getAmount(largest)) ? rate : largest,
@@ -61,7 +61,7 @@ const applyFixedPrice = (rates, fixedPrice, priceMode) => {
   return rates.map(rate =>
     buildRate(
       rate.vatRate,
-      allocate(rate).plus(rate === largestRate ? remainder : 0),
+      allocateShare(rate).plus(rate === largestRate ? remainder : 0),
     ),
   );
 };

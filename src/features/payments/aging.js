@@ -1,4 +1,5 @@
 import { addDays } from '../../utils/dates';
+import { groupBy } from '../../utils/grouping';
 import { sumBalances } from '../documents/documentsSelectors';
 
 const AGE_GROUPS = [
@@ -9,11 +10,7 @@ const AGE_GROUPS = [
 
 /** Earliest first. Avoids a comparator, whose calls dominate a sort on Hermes. */
 export const sortByDueDate = invoices => {
-  const invoicesByDueDate = {};
-  for (const invoice of invoices) {
-    invoicesByDueDate[invoice.dueDate] ??= [];
-    invoicesByDueDate[invoice.dueDate].push(invoice);
-  }
+  const invoicesByDueDate = groupBy(invoices, invoice => invoice.dueDate);
   return Object.keys(invoicesByDueDate)
     .sort()
     .flatMap(dueDate => invoicesByDueDate[dueDate]);

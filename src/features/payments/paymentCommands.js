@@ -2,7 +2,7 @@ import { toDecimal } from '../../utils/decimal';
 import { deriveChanges } from '../documents/balance';
 import { WRITE_OFF_LABELS } from './paymentRules';
 
-const negate = amount => toDecimal(amount).neg();
+const negateAmount = amount => toDecimal(amount).neg();
 
 /** Adds `amount` to the settlement total `field` of a document. */
 export const buildTotalEffect = (documentId, field, amount) => ({
@@ -16,12 +16,12 @@ export const buildTotalEffect = (documentId, field, amount) => ({
 
 const buildWriteOffEffect = (documentId, kind, amount) =>
   kind === 'feeWaiver'
-    ? buildTotalEffect(documentId, 'feeTotal', negate(amount))
+    ? buildTotalEffect(documentId, 'feeTotal', negateAmount(amount))
     : buildTotalEffect(documentId, 'writtenOffTotal', amount);
 
 const buildWriteOffReversalEffects = (documentId, writeOff, reversedAt) => [
   { entityType: 'writeOff', id: writeOff.id, update: () => ({ reversedAt }) },
-  buildWriteOffEffect(documentId, writeOff.kind, negate(writeOff.amount)),
+  buildWriteOffEffect(documentId, writeOff.kind, negateAmount(writeOff.amount)),
 ];
 
 export const paymentCommands = {
@@ -40,7 +40,7 @@ export const paymentCommands = {
       buildWriteOffEffect(
         recordId,
         'badDebt',
-        negate(payment.recoveredAmount ?? '0'),
+        negateAmount(payment.recoveredAmount ?? '0'),
       ),
     ],
   },
@@ -56,7 +56,7 @@ export const paymentCommands = {
       payload: { id, amount, recoveredAmount, writeOffs, reversedAt },
     }) => [
       { entityType: 'payment', id, update: () => ({ reversedAt }) },
-      buildTotalEffect(recordId, 'paidTotal', negate(amount)),
+      buildTotalEffect(recordId, 'paidTotal', negateAmount(amount)),
       buildWriteOffEffect(recordId, 'badDebt', recoveredAmount),
       ...writeOffs.flatMap(writeOff =>
         buildWriteOffReversalEffects(recordId, writeOff, reversedAt),

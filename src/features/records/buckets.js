@@ -1,4 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { groupBy } from '../../utils/grouping';
 
 // A collection is spread over 256 objects by the last two digits of each UUID,
 // so an immutable update copies one small bucket instead of every record.
@@ -18,15 +19,8 @@ export const setInBuckets = (buckets, entries) => {
   return { ...buckets, ...changedBuckets };
 };
 
-const groupByBucket = (items, getId) => {
-  const itemsByKey = {};
-  items.forEach(item => {
-    const key = getBucketKey(getId(item));
-    itemsByKey[key] ??= [];
-    itemsByKey[key].push(item);
-  });
-  return itemsByKey;
-};
+const groupByBucket = (items, getId) =>
+  groupBy(items, item => getBucketKey(getId(item)));
 
 /** Orders IDs so that a run of them touches few buckets. */
 export const sortByBucket = ids =>

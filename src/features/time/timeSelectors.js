@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from '../../utils/grouping';
 import { selectRecords } from '../records/recordsSelectors';
 import { getBillingStatus, isUnbilled } from './timeBilling';
 import { matchesFilter } from './timeList';
@@ -9,14 +10,7 @@ const selectArgument = (_state, argument) => argument;
 const compareStartDescending = (left, right) =>
   left.start > right.start ? -1 : Number(left.start < right.start);
 
-const groupByDate = entries => {
-  const entriesByDate = {};
-  for (const entry of entries) {
-    entriesByDate[entry.date] ??= [];
-    entriesByDate[entry.date].push(entry);
-  }
-  return entriesByDate;
-};
+const groupByDate = entries => groupBy(entries, entry => entry.date);
 
 const listNewestFirst = entriesByDate =>
   Object.keys(entriesByDate)

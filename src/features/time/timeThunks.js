@@ -1,6 +1,7 @@
 import { AppError } from '../../services/api/errors';
 import { getToday } from '../../utils/dates';
 import { createId } from '../../utils/ids';
+import { buildQueryString } from '../../utils/queryString';
 import { pickChangedFields } from '../../utils/recordFields';
 import { selectCompany } from '../company/companySelectors';
 import {
@@ -80,7 +81,7 @@ export const sharePayrollCsv =
     }
     await dispatch(
       shareServerFile({
-        path: `/exports/time-entries?startDate=${startDate}&endDate=${endDate}&worker=${encodeURIComponent(worker ?? '')}`,
+        path: `/exports/time-entries?${buildQueryString({ startDate, endDate, worker })}`,
         name: `Hours-${startDate}-to-${endDate}.csv`,
         mimeType: 'text/csv',
       }),

@@ -19,7 +19,7 @@ import { useToast } from '../../context/ToastContext';
 import { useContactNames } from '../../features/contacts/useContactNames';
 import { groupBySupplier } from '../../features/documents/billOfMaterials';
 import { createPurchaseOrders } from '../../features/documents/conversionThunks';
-import { shareBillOfMaterials } from '../../features/documents/documentsThunks';
+import { shareBillOfMaterials } from '../../features/documents/documentFileThunks';
 import { getDocumentTitle } from '../../features/documents/documentTypes';
 import { calculateTotals } from '../../features/documents/totals';
 import { useAsyncAction } from '../../hooks/useAsyncAction';

@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { BID_ACTION } from '../../components/tenders/BidSheet';
-import { shareEInvoice } from '../../features/documents/documentsThunks';
+import { shareEInvoice } from '../../features/documents/documentFileThunks';
 import { supportsEInvoice } from '../../features/documents/eInvoice';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 

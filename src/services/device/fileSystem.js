@@ -7,7 +7,7 @@ const FILE_SCHEME = 'file://';
 export const convertPathToUri = path =>
   FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
 
-export const convertUriToPath = uri =>
+const convertUriToPath = uri =>
   decodeURIComponent(uri.replace(FILE_SCHEME, ''));
 
 /** On Android, unlink rejects when the path is missing. */

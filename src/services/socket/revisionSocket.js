@@ -19,7 +19,7 @@ export const openRevisionSocket = ({
   let reconnectTimer;
   let failureCount = 0;
 
-  const connect = () => {
+  const openSocket = () => {
     socket = createWebSocket(`${apiUrl.replace(/^http/, 'ws')}/sync/socket`);
     socket.onopen = () => socket.send(JSON.stringify({ token }));
     socket.onmessage = ({ data }) => {
@@ -32,11 +32,14 @@ export const openRevisionSocket = ({
         return;
       }
       failureCount += 1;
-      reconnectTimer = setTimeout(connect, calculateRetryDelayMs(failureCount));
+      reconnectTimer = setTimeout(
+        openSocket,
+        calculateRetryDelayMs(failureCount),
+      );
     };
   };
 
-  connect();
+  openSocket();
 
   return () => {
     clearTimeout(reconnectTimer);
