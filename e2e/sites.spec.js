@@ -123,3 +123,16 @@ test('the pin is manual only when location is denied', async ({
     .poll(() => listItems(api, 'sites'))
     .toMatchObject([{ lat: 51.5007, lng: -0.1246 }]);
 });
+
+test('archiving a site reaches the server', async ({ page, device, api }) => {
+  const site = await createSite(api, {});
+  await device.signIn();
+  await openSite(page, site);
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Archive/);
+
+  await expect
+    .poll(async () => (await api.get(`/sites/${site.id}`)).archivedAt)
+    .not.toBeNull();
+});

@@ -42,6 +42,22 @@ describe('the timer', () => {
     expect(getEntries(store)).toMatchObject([{ breakMin: 30, minutes: 480 }]);
   });
 
+  it('keeps later work when an overlong interval is shortened', async () => {
+    const { store } = await startTimerAt('07:30');
+    jest.setSystemTime(new Date('2027-01-05T07:00'));
+    await pressButton('Pause');
+    await pressButton('Resume');
+    jest.setSystemTime(new Date('2027-01-05T09:00'));
+    await pressButton('Stop timer');
+    await fillField('End', '16:00');
+
+    await pressButton('Save');
+
+    expect(getEntries(store)).toContainEqual(
+      expect.objectContaining({ date: '2027-01-05', minutes: 120 }),
+    );
+  });
+
   const stopAfterThreeDays = async endTime => {
     const result = await startTimerAt('07:30');
     jest.setSystemTime(new Date('2027-01-07T08:00'));

@@ -63,13 +63,18 @@ export const findOverlongInterval = (timer, now) =>
     )
     .sort((left, right) => getDurationMs(right) - getDurationMs(left))[0];
 
-/** Replaces the interval that starts at `replacement.startedAt`. */
-export const replaceInterval = (timer, replacement) => ({
-  ...timer,
-  intervals: timer.intervals.map(interval =>
-    interval.startedAt === replacement.startedAt ? replacement : interval,
-  ),
-});
+/** Replaces the last interval that starts at `replacement.startedAt`; any earlier one is empty. */
+export const replaceInterval = (timer, replacement) => {
+  const replaced = timer.intervals.findLast(
+    interval => interval.startedAt === replacement.startedAt,
+  );
+  return {
+    ...timer,
+    intervals: timer.intervals.map(interval =>
+      interval === replaced ? replacement : interval,
+    ),
+  };
+};
 
 export const resetTimer = ({ details }) => ({ ...IDLE_TIMER, details });
 

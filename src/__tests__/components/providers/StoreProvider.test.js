@@ -1,8 +1,8 @@
 import { renderHookAsync } from '@testing-library/react-native';
 import { useStore } from 'react-redux';
-import { StoreProvider } from '../../components/providers/StoreProvider';
-import { selectAuthStatus } from '../../features/auth/authSelectors';
-import { createFakeDevice, TEST_CONFIG } from '../utils';
+import { StoreProvider } from '../../../components/providers/StoreProvider';
+import { selectAuthStatus } from '../../../features/auth/authSelectors';
+import { createFakeDevice, TEST_CONFIG } from '../../utils';
 
 const renderStore = device =>
   renderHookAsync(useStore, {
