@@ -15,12 +15,16 @@ const {
 } = require('../../src/features/records/recordsSelectors');
 const recordsThunks = require('../../src/features/records/recordsThunks');
 const { startAutomaticSync } = require('../../src/features/sync/automaticSync');
-const { selectSyncError } = require('../../src/features/sync/syncSelectors');
+const {
+  selectFeed,
+  selectSyncError,
+} = require('../../src/features/sync/syncSelectors');
 const { synchronize } = require('../../src/features/sync/syncThunks');
 const { createAppStore } = require('../../src/store');
 
 /** The app's real store on in-memory storage, without its screens. */
 export class HeadlessApp {
+  announcedRevisions = [];
   #options;
 
   constructor({ apiUrl, httpAdapter }) {
@@ -28,9 +32,18 @@ export class HeadlessApp {
       device: { storage: createFakeStorage() },
       config: { apiUrl, deviceName: 'Headless app' },
       httpAdapter,
-      // Unlike a phone's socket, this one throws an error event that has no listener.
-      createWebSocket: url => new WebSocket(url).on('error', () => {}),
+      createWebSocket: url => this.#openSocket(url),
     };
+  }
+
+  #openSocket(url) {
+    const socket = new WebSocket(url);
+    // Unlike a phone's socket, this one throws an error event that has no listener.
+    socket.on('error', () => {});
+    socket.on('message', message =>
+      this.announcedRevisions.push(JSON.parse(message).revision),
+    );
+    return socket;
   }
 
   async signIn({ email, inbox }) {
@@ -76,6 +89,10 @@ export class HeadlessApp {
     return this.store.dispatch(startAutomaticSync());
   }
 
+  getCursor() {
+    return selectFeed(this.store.getState()).cursor;
+  }
+
   getOutbox() {
     return selectOutbox(this.store.getState());
   }
@@ -95,12 +112,16 @@ export class HeadlessApp {
     };
   }
 
+  async loadRecords(entityType) {
+    await this.store.dispatch(recordsThunks.loadCollection(entityType));
+    return selectRecords(this.store.getState(), entityType);
+  }
+
   /** Resolves to the records of all types by ID. */
   async loadAllRecords() {
     const recordsById = {};
     for (const entityType of ENTITY_TYPES) {
-      await this.store.dispatch(recordsThunks.loadCollection(entityType));
-      for (const { id } of selectRecords(this.store.getState(), entityType)) {
+      for (const { id } of await this.loadRecords(entityType)) {
         recordsById[id] = await this.loadRecord(entityType, id);
       }
     }
