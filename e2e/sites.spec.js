@@ -1,6 +1,4 @@
-import path from 'node:path';
 import { createSite } from '../dev/api/siteBuilders';
-import { PROJECT_DIRECTORY } from '../dev/paths';
 import {
   createContact,
   expect,
@@ -9,12 +7,7 @@ import {
   test,
   uploadImage,
 } from './support';
-import { openSite } from './support/siteSteps';
-
-const PHOTO_PATH = path.join(
-  PROJECT_DIRECTORY,
-  'dev/demo/images/site-crack.jpg',
-);
+import { openSite, PHOTO_PATH } from './support/siteSteps';
 
 const listItems = async (api, collection) =>
   (await api.get(`/${collection}`)).items;

@@ -9,6 +9,7 @@ import {
   test,
   updateRecord,
 } from './support';
+import { revokeOtherSessions } from './support/sessionSteps';
 
 const openContactForm = async (page, { name }) => {
   await page.getByRole('tab', { name: 'Contacts' }).click();
@@ -23,13 +24,6 @@ const editContactOffline = async ({ page, device }, contact, valuesByLabel) => {
     await page.getByRole('textbox', { name: label, exact: true }).fill(value);
   }
   await pressButton(page, 'Save');
-};
-
-const revokeOtherSessions = async api => {
-  const { items } = await api.get('/sessions');
-  for (const { id } of items.filter(({ isCurrent }) => !isCurrent)) {
-    await api.delete(`/sessions/${id}`);
-  }
 };
 
 test('a pending change can be discarded from the banner', async ({
