@@ -1,12 +1,13 @@
 import {
   createContact,
+  createDocument,
   createFinalDocument,
   createPayment,
   expect,
   pressButton,
   test,
 } from './support';
-import { openDocument } from './support/documentSteps';
+import { finalizeDraft, openDocument } from './support/documentSteps';
 
 test('a payment of 500 on 1,190 leaves 690 to pay', async ({
   page,
@@ -45,6 +46,28 @@ test('a payment of the remaining 690 settles the invoice', async ({
     .poll(() => api.get(`/documents/${invoice.id}`))
     .toMatchObject({ status: 'paid', balance: '0' });
   await expect(page.getByText('€1,190.00 of €1,190.00 paid')).toBeVisible();
+});
+
+test('cash taken while the number is pending is posted after reconnecting', async ({
+  page,
+  device,
+  api,
+}) => {
+  const draft = await createDocument(api);
+  await device.signIn();
+  await openDocument(page, 'Invoice');
+  await device.setOffline(true);
+  await finalizeDraft(page, 'invoice');
+
+  await pressButton(page, 'Record payment');
+  await page.getByRole('radio', { name: 'Cash', exact: true }).click();
+  await pressButton(page, 'Save payment');
+  await expect(page.getByText('€1,190.00 of €1,190.00 paid')).toBeVisible();
+  await device.setOffline(false);
+
+  await expect
+    .poll(() => api.get(`/documents/${draft.id}`))
+    .toMatchObject({ status: 'paid', balance: '0' });
 });
 
 test('a short payment with cash discount lowers the VAT', async ({

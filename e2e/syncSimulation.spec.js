@@ -68,6 +68,10 @@ test('three apps converge after 1,000 edits over a faulty network', async ({
     }
   });
 
+  await test.step('no delete hides an unseen edit', () => {
+    expect(simulation.editLog.listHiddenMarkers(serverRecords)).toEqual([]);
+  });
+
   await test.step('everything is posted once', async () => {
     await expectConsistentLedger(api);
     const bills = await listAllItems(api, '/bills');

@@ -114,10 +114,26 @@ export class Simulation {
     if (copyId) {
       this.addRecordId('document', copyId);
     }
-    const hasContent =
-      mutation.kind === 'save' || mutation.name === 'recordPayment';
-    return hasContent
+    if (mutation.name === 'recordPayment') {
+      return this.#handleRejectedPayment(app, mutation);
+    }
+    return mutation.kind === 'save'
       ? app.retryMutation(mutation)
       : app.discardMutation(mutation);
+  }
+
+  #handleRejectedPayment(app, mutation) {
+    switch (mutation.rejection.code) {
+      case 'not_finalized':
+        return app.enqueueCommand('finalizeDocument', mutation.recordId);
+      case 'not_found':
+        // Another device deleted the draft before it had its number.
+        this.invoicePaymentIds = this.invoicePaymentIds.filter(
+          id => id !== mutation.payload.id,
+        );
+        return app.discardMutation(mutation);
+      default:
+        return app.retryMutation(mutation);
+    }
   }
 }

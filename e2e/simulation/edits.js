@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildItem, getRelativeDate } from '../../dev/api/builders';
+import { getParentId } from './EditLog';
 
 // An edit takes `(simulation, app)`, and resolves to false if the app has no record to apply it to.
 
@@ -30,6 +31,11 @@ const RECORD_TYPES = {
       status: 'draft',
       date: TODAY,
       positions: [buildItem({ parentId: null, sort: 0 })],
+      grossTotal: '0',
+      paidTotal: '0',
+      creditedTotal: '0',
+      writtenOffTotal: '0',
+      feeTotal: '0',
     }),
   },
   measurement: {
@@ -121,8 +127,23 @@ const changeText = defineEdit({
 const deleteRecord = defineEdit({
   entityTypes: DELETED_TYPES,
   isMatch: isEditable,
-  apply: ({ simulation, app, entityType, record }) => {
-    simulation.editLog.releaseMarkers(record);
+  apply: async ({ simulation: { editLog }, app, entityType, record }) => {
+    const hasPayment = app
+      .getOutbox()
+      .some(
+        ({ name, recordId }) =>
+          name === 'recordPayment' && recordId === record.id,
+      );
+    if (hasPayment) {
+      return false;
+    }
+    for (const childType of ['measurement', 'note']) {
+      const records = await app.loadRecords(childType);
+      editLog.allowHiding(
+        records.filter(child => getParentId(child) === record.id),
+      );
+    }
+    editLog.releaseMarkers(record);
     return app.deleteRecord(entityType, record.id);
   },
 });
@@ -148,7 +169,7 @@ const finalizeInvoice = defineEdit({
 
 const payInvoice = defineEdit({
   entityTypes: ['document'],
-  isMatch: document => document.finalizedAt,
+  isMatch: document => !isEditable(document),
   apply: ({ simulation, app, record }) => {
     const payment = {
       id: randomUUID(),

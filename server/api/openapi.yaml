@@ -63,6 +63,13 @@ components:
       schema:
         maxLength: 200
         type: string
+    SeenCursor:
+      description: The client's cursor in the change feed. If a note, measurement or site of the record changed after it, the deletion fails with `stale_version`.
+      in: query
+      name: seenCursor
+      schema:
+        maxLength: 2000
+        type: string
     SignatureId:
       in: path
       name: signatureId
@@ -4042,6 +4049,7 @@ paths:
       operationId: deleteContact
       parameters:
         - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/SeenCursor'
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
         "204":
@@ -5565,6 +5573,7 @@ paths:
       operationId: deleteProduct
       parameters:
         - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/SeenCursor'
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
         "204":
@@ -5889,6 +5898,7 @@ paths:
       operationId: deleteSite
       parameters:
         - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/SeenCursor'
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
         "204":

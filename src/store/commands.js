@@ -21,6 +21,8 @@ import { siteCommands } from '../features/sites/siteCommands';
  *   record after the user confirmed; true rejects the command.
  * @property {(input: {record: object, payload: object}) => ?{code: string, message: string}} [findRejection]
  *   Called before each first send. Unlike a review, retrying cannot overrule it.
+ * @property {boolean} [needsFinalDocument] The command is held back while its
+ *   document is a draft, and follows the next finalize.
  * @property {boolean} [restoresRecord] The command is sent even if another device
  *   deleted the record. `buildRequest` then receives only its `id`.
  *

@@ -37,6 +37,13 @@ components:
       name: cursor
       in: query
       schema: { type: string, maxLength: 2000 }
+    SeenCursor:
+      name: seenCursor
+      in: query
+      description: >-
+        The client's cursor in the change feed. If a note, measurement or site of the record changed
+        after it, the deletion fails with `stale_version`.
+      schema: { type: string, maxLength: 2000 }
     Search:
       name: search
       in: query

@@ -56,6 +56,7 @@ paths:
       summary: Delete one contact
       parameters:
         - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/SeenCursor'
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
         '204':

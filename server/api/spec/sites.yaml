@@ -56,6 +56,7 @@ paths:
       summary: Delete one site
       parameters:
         - $ref: '#/components/parameters/ExpectedVersion'
+        - $ref: '#/components/parameters/SeenCursor'
         - $ref: '#/components/parameters/IdempotencyKey'
       responses:
         '204':

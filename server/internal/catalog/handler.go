@@ -52,7 +52,8 @@ func (h *Handler) PutProduct(ctx context.Context, request api.PutProductRequestO
 
 // DeleteProduct implements DELETE /products/{id}.
 func (h *Handler) DeleteProduct(ctx context.Context, request api.DeleteProductRequestObject) (api.DeleteProductResponseObject, error) {
-	if err := h.service.Delete(ctx, httpapi.GetCompanyID(ctx), request.ID, request.Params.Version); err != nil {
+	params := request.Params
+	if err := h.service.DeleteParent(ctx, httpapi.GetCompanyID(ctx), request.ID, params.Version, params.SeenCursor); err != nil {
 		return nil, err
 	}
 	return api.DeleteProduct204Response{}, nil

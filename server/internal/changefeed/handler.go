@@ -6,7 +6,6 @@ import (
 	"strconv"
 
 	"corbel/server/api"
-	"corbel/server/internal/apperror"
 	"corbel/server/internal/httpapi"
 )
 
@@ -22,12 +21,16 @@ func NewHandler(feed *Feed) *Handler { return &Handler{feed: feed} }
 
 // ListChanges implements GET /sync/changes.
 func (h *Handler) ListChanges(ctx context.Context, request api.ListChangesRequestObject) (api.ListChangesResponseObject, error) {
-	afterRevision, err := strconv.ParseInt(cmp.Or(request.Params.Cursor, "0"), 10, 64)
-	if err != nil || afterRevision < 0 {
-		return nil, apperror.NewInvalidField("cursor", "Pass the nextCursor of the previous page as the cursor.")
+	companyID := httpapi.GetCompanyID(ctx)
+	afterRevision, err := ParseCursor("cursor", request.Params.Cursor)
+	if err != nil {
+		return nil, err
+	}
+	if err := h.feed.checkRevision(ctx, companyID, afterRevision); err != nil {
+		return nil, err
 	}
 	limit := cmp.Or(request.Params.Limit, defaultPageLimit)
-	page, err := h.feed.ReadPage(ctx, httpapi.GetCompanyID(ctx), afterRevision, limit)
+	page, err := h.feed.ReadPage(ctx, companyID, afterRevision, limit)
 	if err != nil {
 		return nil, err
 	}

@@ -10,6 +10,8 @@ import (
 type CompanyRevision struct {
 	CompanyID uuid.UUID `gorm:"type:uuid;primaryKey"`
 	Revision  int64     `gorm:"not null"`
+	// RestoreOffset is what the last restore from a backup added to every revision.
+	RestoreOffset int64 `gorm:"not null;default:0"`
 }
 
 // Change is the latest change of one record, so the feed grows with records and not with edits.

@@ -70,6 +70,7 @@ type Collection[R Record] struct {
 	feed        *changefeed.Feed
 	options     Options[R]
 	deleteHooks []DeleteHook
+	childTypes  []ChildType
 }
 
 // New returns the collection that options describes.

@@ -74,25 +74,29 @@ func (c *Collection[R]) PutIn(tx *changefeed.Tx, record R) error {
 // Delete deletes a record if it still has expectedVersion.
 func (c *Collection[R]) Delete(ctx context.Context, companyID, id uuid.UUID, expectedVersion int) error {
 	return c.feed.Write(ctx, companyID, func(tx *changefeed.Tx) error {
-		stored, err := c.Find(tx, id)
-		if err != nil {
-			return err
-		}
-		if err := c.checkPreconditions(stored, expectedVersion); err != nil {
-			return err
-		}
-		if c.options.BeforeDelete != nil {
-			if err := c.options.BeforeDelete(tx, stored); err != nil {
-				return err
-			}
-		}
-		for _, hook := range c.deleteHooks {
-			if err := hook(tx, id); err != nil {
-				return err
-			}
-		}
-		return c.Remove(tx, stored)
+		return c.deleteIn(tx, id, expectedVersion)
 	})
+}
+
+func (c *Collection[R]) deleteIn(tx *changefeed.Tx, id uuid.UUID, expectedVersion int) error {
+	stored, err := c.Find(tx, id)
+	if err != nil {
+		return err
+	}
+	if err := c.checkPreconditions(stored, expectedVersion); err != nil {
+		return err
+	}
+	if c.options.BeforeDelete != nil {
+		if err := c.options.BeforeDelete(tx, stored); err != nil {
+			return err
+		}
+	}
+	for _, hook := range c.deleteHooks {
+		if err := hook(tx, id); err != nil {
+			return err
+		}
+	}
+	return c.Remove(tx, stored)
 }
 
 // CheckVersion returns a stale_version error unless stored has expectedVersion.

@@ -50,7 +50,8 @@ func (h *Handler) PutContact(ctx context.Context, request api.PutContactRequestO
 
 // DeleteContact implements DELETE /contacts/{id}.
 func (h *Handler) DeleteContact(ctx context.Context, request api.DeleteContactRequestObject) (api.DeleteContactResponseObject, error) {
-	if err := h.service.Delete(ctx, httpapi.GetCompanyID(ctx), request.ID, request.Params.Version); err != nil {
+	params := request.Params
+	if err := h.service.DeleteParent(ctx, httpapi.GetCompanyID(ctx), request.ID, params.Version, params.SeenCursor); err != nil {
 		return nil, err
 	}
 	return api.DeleteContact204Response{}, nil

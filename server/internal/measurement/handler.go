@@ -4,8 +4,6 @@ import (
 	"bytes"
 	"context"
 
-	"github.com/google/uuid"
-
 	"corbel/server/api"
 	"corbel/server/internal/collection"
 	"corbel/server/internal/httpapi"
@@ -26,10 +24,7 @@ func NewHandler(service *Service) *Handler {
 func (h *Handler) ListMeasurements(ctx context.Context, request api.ListMeasurementsRequestObject) (api.ListMeasurementsResponseObject, error) {
 	params := request.Params
 	query := collection.Query{Limit: params.Limit, Cursor: params.Cursor, Search: params.Search}
-	if params.SiteID != uuid.Nil {
-		query.Filter = collection.FilterByExample(&Measurement{SiteID: &params.SiteID})
-	}
-	page, err := h.service.List(ctx, httpapi.GetCompanyID(ctx), query)
+	page, err := h.service.ListBySite(ctx, httpapi.GetCompanyID(ctx), params.SiteID, query)
 	if err != nil {
 		return nil, err
 	}

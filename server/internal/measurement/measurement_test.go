@@ -77,7 +77,41 @@ func TestPutMeasurementRestoresDeletedSite(t *testing.T) {
 	workspace.Get(testrecords.GetSitePath(site)).RequireStatus(http.StatusOK)
 }
 
-func TestDeleteSiteDeletesOnlyItsMeasurements(t *testing.T) {
+func TestRestoredSiteHasItsMeasurements(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	site := workspace.CreateSite(nil)
+	workspace.CreateMeasurement(fields{"siteId": site.ID})
+	workspace.DeleteRecord(testrecords.GetSitePath(site)).RequireStatus(http.StatusNoContent)
+
+	workspace.CreateMeasurement(fields{"siteId": site.ID})
+
+	assert.Len(t, testserver.Decode[api.MeasurementPage](workspace.Get("/measurements")).Items, 2)
+}
+
+func TestDeleteSiteRejectsUnseenMeasurement(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	site := workspace.CreateSite(nil)
+	cursor := workspace.ReadCursor()
+	workspace.CreateMeasurement(fields{"siteId": site.ID})
+
+	response := workspace.Delete(testrecords.GetSitePath(site) + "?version=1&seenCursor=" + cursor)
+
+	response.RequireProblem(http.StatusConflict, "stale_version")
+}
+
+func TestDeleteSiteIgnoresUnseenMeasurementOfAnotherSite(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	site := workspace.CreateSite(nil)
+	workspace.CreateMeasurement(fields{"siteId": site.ID})
+	cursor := workspace.ReadCursor()
+	workspace.CreateMeasurement(fields{"siteId": workspace.CreateSite(nil).ID})
+
+	response := workspace.Delete(testrecords.GetSitePath(site) + "?version=1&seenCursor=" + cursor)
+
+	response.RequireStatus(http.StatusNoContent)
+}
+
+func TestListMeasurementsOmitsThoseOfDeletedSite(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 	site := workspace.CreateSite(nil)
 	workspace.CreateMeasurement(fields{"siteId": site.ID})

@@ -3,7 +3,10 @@
 package measurement
 
 import (
+	"context"
+
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/collection"
@@ -21,7 +24,7 @@ type Service struct {
 	templates *template.Service
 }
 
-// NewService returns the service. Deleting a site deletes its measurements.
+// NewService returns the service. A deleted site keeps its measurements, which return when it is restored.
 func NewService(feed *changefeed.Feed, companies *company.Service, sites *site.Service, templates *template.Service) *Service {
 	service := &Service{feed: feed, companies: companies, sites: sites, templates: templates}
 	service.Collection = collection.New(feed, collection.Options[*Measurement]{
@@ -30,10 +33,19 @@ func NewService(feed *changefeed.Feed, companies *company.Service, sites *site.S
 		ListSearchTerms: func(measurement *Measurement) []string { return []string{measurement.Label} },
 		BeforePut:       service.prepareMeasurement,
 	})
-	sites.AddDeleteHook(func(tx *changefeed.Tx, siteID uuid.UUID) error {
-		return service.RemoveWhere(tx, "site_id = ?", siteID)
-	})
+	sites.AddChildType(collection.ChildType{EntityType: "measurement", Select: service.Select, ParentColumn: "site_id"})
 	return service
+}
+
+// ListBySite returns the measurements of siteID, or all when it is the nil UUID, without those of deleted sites.
+func (s *Service) ListBySite(ctx context.Context, companyID, siteID uuid.UUID, query collection.Query) (collection.Page[*Measurement], error) {
+	query.Filter = func(statement *gorm.DB) *gorm.DB {
+		if siteID != uuid.Nil {
+			statement = statement.Where("site_id = ?", siteID)
+		}
+		return s.sites.OmitChildrenOfDeleted(statement, companyID, "site_id")
+	}
+	return s.List(ctx, companyID, query)
 }
 
 func (s *Service) prepareMeasurement(tx *changefeed.Tx, measurement, stored *Measurement) error {

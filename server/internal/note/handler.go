@@ -23,8 +23,8 @@ func NewHandler(service *Service) *Handler {
 func (h *Handler) ListNotes(ctx context.Context, request api.ListNotesRequestObject) (api.ListNotesResponseObject, error) {
 	params := request.Params
 	query := collection.Query{Limit: params.Limit, Cursor: params.Cursor, Search: params.Search}
-	query.Filter = collection.FilterByExample(&Note{TargetType: TargetType(params.TargetType), TargetID: params.TargetID})
-	page, err := h.service.List(ctx, httpapi.GetCompanyID(ctx), query)
+	example := &Note{TargetType: TargetType(params.TargetType), TargetID: params.TargetID}
+	page, err := h.service.ListByExample(ctx, httpapi.GetCompanyID(ctx), example, query)
 	if err != nil {
 		return nil, err
 	}

@@ -50,7 +50,7 @@ func TestListNotesFiltersByTarget(t *testing.T) {
 	assert.Equal(t, "Stir well", page.Items[0].Text)
 }
 
-func TestDeleteTargetDeletesOnlyItsNotes(t *testing.T) {
+func TestListNotesOmitsThoseOfDeletedTarget(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 	site := workspace.CreateSite(nil)
 	workspace.PutNote(nil).RequireStatus(http.StatusOK)
@@ -61,4 +61,25 @@ func TestDeleteTargetDeletesOnlyItsNotes(t *testing.T) {
 	page := testserver.Decode[api.NotePage](workspace.Get("/notes"))
 	require.Len(t, page.Items, 1)
 	assert.Equal(t, workspace.Customer.ID, page.Items[0].TargetID)
+}
+
+func TestRestoredTargetHasItsNotes(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	workspace.PutNote(nil).RequireStatus(http.StatusOK)
+	workspace.DeleteRecord("/contacts/" + workspace.Customer.ID.String()).RequireStatus(http.StatusNoContent)
+
+	workspace.PutNote(nil).RequireStatus(http.StatusOK)
+
+	assert.Len(t, testserver.Decode[api.NotePage](workspace.Get("/notes")).Items, 2)
+}
+
+func TestDeleteTargetRejectsUnseenNote(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	product := workspace.CreateProduct(nil)
+	cursor := workspace.ReadCursor()
+	workspace.PutNote(fields{"targetType": "product", "targetId": product.ID}).RequireStatus(http.StatusOK)
+
+	response := workspace.Delete("/products/" + product.ID.String() + "?version=1&seenCursor=" + cursor)
+
+	response.RequireProblem(http.StatusConflict, "stale_version")
 }

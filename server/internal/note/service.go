@@ -2,9 +2,11 @@
 package note
 
 import (
+	"context"
 	"strings"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"corbel/server/internal/apperror"
 	"corbel/server/internal/changefeed"
@@ -14,7 +16,8 @@ import (
 // Target is the collection of one TargetType.
 type Target interface {
 	RequireReferences(tx *changefeed.Tx, field string, ids ...uuid.UUID) error
-	AddDeleteHook(hook collection.DeleteHook)
+	AddChildType(childType collection.ChildType)
+	OmitChildrenOfDeleted(statement *gorm.DB, companyID uuid.UUID, parentColumn string) *gorm.DB
 }
 
 // Service reads and writes notes.
@@ -23,7 +26,7 @@ type Service struct {
 	targets map[TargetType]Target
 }
 
-// NewService returns the service. Deleting a record of a target deletes its notes.
+// NewService returns the service. A deleted target keeps its notes, which return when it is restored.
 func NewService(feed *changefeed.Feed, contacts, products, sites Target) *Service {
 	service := &Service{targets: map[TargetType]Target{TargetContact: contacts, TargetProduct: products, TargetSite: sites}}
 	service.Collection = collection.New(feed, collection.Options[*Note]{
@@ -34,12 +37,21 @@ func NewService(feed *changefeed.Feed, contacts, products, sites Target) *Servic
 		EstimateSize:    func(note *Note) int { return len(note.Text) },
 		BeforePut:       service.prepareNote,
 	})
-	for targetType, target := range service.targets {
-		target.AddDeleteHook(func(tx *changefeed.Tx, id uuid.UUID) error {
-			return service.RemoveWhere(tx, "target_type = ? AND target_id = ?", targetType, id)
-		})
+	for _, target := range service.targets {
+		target.AddChildType(collection.ChildType{EntityType: "note", Select: service.Select, ParentColumn: "target_id"})
 	}
 	return service
+}
+
+// ListByExample returns the notes that match each non-zero field of example, without those of deleted targets.
+func (s *Service) ListByExample(ctx context.Context, companyID uuid.UUID, example *Note, query collection.Query) (collection.Page[*Note], error) {
+	query.Filter = func(statement *gorm.DB) *gorm.DB {
+		for _, target := range s.targets {
+			statement = target.OmitChildrenOfDeleted(statement, companyID, "target_id")
+		}
+		return statement.Where(example)
+	}
+	return s.List(ctx, companyID, query)
 }
 
 func (s *Service) prepareNote(tx *changefeed.Tx, note, stored *Note) error {

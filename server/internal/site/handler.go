@@ -55,7 +55,8 @@ func (h *Handler) PutSite(ctx context.Context, request api.PutSiteRequestObject)
 
 // DeleteSite implements DELETE /sites/{id}.
 func (h *Handler) DeleteSite(ctx context.Context, request api.DeleteSiteRequestObject) (api.DeleteSiteResponseObject, error) {
-	if err := h.service.Delete(ctx, httpapi.GetCompanyID(ctx), request.ID, request.Params.Version); err != nil {
+	params := request.Params
+	if err := h.service.DeleteParent(ctx, httpapi.GetCompanyID(ctx), request.ID, params.Version, params.SeenCursor); err != nil {
 		return nil, err
 	}
 	return api.DeleteSite204Response{}, nil

@@ -36,6 +36,7 @@ func NewService(feed *changefeed.Feed, contacts *contact.Service) *Service {
 		BeforePut:       service.prepareSite,
 		BeforeRestore:   service.requireContact,
 	})
+	contacts.AddChildType(collection.ChildType{EntityType: "site", Select: service.Select, ParentColumn: "contact_id"})
 	contacts.AddDeleteHook(service.detachContact)
 	return service
 }

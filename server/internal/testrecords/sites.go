@@ -33,3 +33,8 @@ func (w *Workspace) PutMeasurement(fields Fields) *testserver.Response {
 func (w *Workspace) CreateMeasurement(fields Fields) api.Measurement {
 	return testserver.Decode[api.Measurement](w.PutMeasurement(fields))
 }
+
+// ReadCursor returns the cursor at the end of a change feed that fits one page.
+func (w *Workspace) ReadCursor() string {
+	return testserver.Decode[api.ChangePage](w.Get("/sync/changes")).NextCursor
+}

@@ -10,7 +10,11 @@ import { Button, Row } from '../common';
 import { useDiscardMutation } from './useDiscardMutation';
 
 // Repeating the request cannot cure these.
-const PERMANENT_REJECTION_CODES = ['signed_content_changed', 'totals_changed'];
+const PERMANENT_REJECTION_CODES = [
+  'feed_reset',
+  'signed_content_changed',
+  'totals_changed',
+];
 
 /** The ways to continue after a mutation failed. */
 export const FailureActions = ({ mutation, onEdit }) => {
@@ -19,6 +23,7 @@ export const FailureActions = ({ mutation, onEdit }) => {
   const discardMutation = useDiscardMutation();
   const sendAgain = useAsyncAction(() => dispatch(retryMutation(mutation.id)));
   const { code, conflicts, copyId } = mutation.rejection ?? {};
+  const isNotice = mutation.kind === 'notice';
 
   const getMainAction = () => {
     if (copyId) {
@@ -50,8 +55,8 @@ export const FailureActions = ({ mutation, onEdit }) => {
       )}
       <Button
         size="small"
-        variant={copyId ? 'text' : 'dangerText'}
-        title={copyId ? 'Dismiss' : 'Discard'}
+        variant={isNotice ? 'text' : 'dangerText'}
+        title={isNotice ? 'Dismiss' : 'Discard'}
         onPress={() => discardMutation(mutation)}
       />
     </Row>

@@ -34,7 +34,7 @@ const describeSyncStatus = ({
       icon: 'sync-problem',
       tone: 'danger',
       title: `${formatCount(failedCount, 'change needs', 'changes need')} your attention`,
-      message: 'Nothing is lost. Choose what to do below.',
+      message: 'Choose what to do below.',
     };
   }
   const message = describePendingChanges(pendingCount);

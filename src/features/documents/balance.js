@@ -9,8 +9,13 @@ import { DOCUMENT_TYPES } from './documentTypes';
  *
  * @param {Document} document
  */
-export const acceptsPayments = ({ type, finalizedAt, sourceDocId }) =>
-  Boolean(finalizedAt) &&
+export const acceptsPayments = ({
+  type,
+  finalizedAt,
+  isNumberPending,
+  sourceDocId,
+}) =>
+  Boolean(finalizedAt || isNumberPending) &&
   (DOCUMENT_TYPES[type].isInvoice || (type === 'creditNote' && !sourceDocId));
 
 const sumSettled = ({ paidTotal, creditedTotal, writtenOffTotal }) =>

@@ -25,9 +25,9 @@ export const documentCommands = {
         version: record.version,
       }),
     getEffects: ({ recordId, payload: { credit } }) => [
-      ...buildEffects(recordId, document => ({
-        isNumberPending: !document.finalizedAt,
-      })),
+      ...buildEffects(recordId, document =>
+        deriveChanges(document, { isNumberPending: !document.finalizedAt }),
+      ),
       ...(credit
         ? buildEffects(credit.invoiceId, invoice =>
             deriveCreditChanges(invoice, credit),

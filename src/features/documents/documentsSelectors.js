@@ -77,12 +77,15 @@ export const selectOpenItems = createSelector([selectDocuments], documents =>
 const selectGraceDays = state =>
   selectCompany(state)?.dunningLevels[0]?.days ?? 0;
 
-/** `(state, today)`: open items past their dueDate plus the days of the first dunning level. */
+/** `(state, today)`: numbered open items past their dueDate plus the days of the first dunning level. */
 export const selectOverdueInvoices = createSelector(
   [selectOpenItems, selectGraceDays, selectArgument],
   (openItems, graceDays, today) => {
     const cutoffDate = addDays(today, -graceDays);
-    return openItems.filter(({ dueDate }) => dueDate && dueDate < cutoffDate);
+    return openItems.filter(
+      ({ dueDate, isNumberPending }) =>
+        !isNumberPending && dueDate && dueDate < cutoffDate,
+    );
   },
 );
 

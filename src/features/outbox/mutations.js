@@ -19,6 +19,7 @@ import { createId } from '../../utils/ids';
  * @property {object} [base] Save and delete: the record as the user saw it before.
  * @property {number} [baseVersion] Delete and command: the version that the user
  *   saw, advanced by this device's own writes.
+ * @property {Record<string, number>} [childVersions] Delete: the same for each child of the record.
  * @property {string} [name] Command: its key in store/commands.js.
  * @property {object} [payload] Command.
  * @property {{path: string, name: string, mimeType: string}} [file] Upload.
@@ -65,10 +66,9 @@ export const buildSave = ({ entityType, recordId, record, changes }) =>
     ),
   });
 
-export const buildDelete = ({ entityType, recordId, record }) =>
+export const buildDelete = ({ record, ...fields }) =>
   buildMutation('delete', {
-    entityType,
-    recordId,
+    ...fields,
     base: record,
     baseVersion: record?.version ?? 0,
   });
@@ -89,6 +89,9 @@ export const rejectMutation = (mutation, rejection) => ({
   ...resetMutation(mutation),
   rejection: { fieldErrors: {}, ...rejection },
 });
+
+export const buildNotice = ({ entityType, recordId }, rejection) =>
+  rejectMutation(buildMutation('notice', { entityType, recordId }), rejection);
 
 /** The values that the fields of `save.changes` had before the save. */
 export const getOverwrittenValues = save =>
@@ -131,3 +134,8 @@ export const isEditOfDeletedRecord = mutation =>
 /** Reports whether it is a command, such as finalize, that confirms what the user saw. */
 export const isContentConfirmation = mutation =>
   mutation.kind === 'command' && Boolean(commands[mutation.name].needsReview);
+
+/** Reports whether it is a command, such as a payment, that must follow its document's finalize. */
+export const needsFinalDocument = mutation =>
+  mutation.kind === 'command' &&
+  Boolean(commands[mutation.name].needsFinalDocument);

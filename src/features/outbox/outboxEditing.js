@@ -1,11 +1,10 @@
-import isEqual from 'fast-deep-equal';
 import {
-  filterFields,
-  getOverwrittenValues,
   isContentConfirmation,
   isSave,
   isSent,
   mergeSaves,
+  needsFinalDocument,
+  resetMutation,
 } from './mutations';
 import {
   collectWithDependents,
@@ -112,7 +111,7 @@ const addDelete = (outbox, deletion) => {
     : appendMutation(remaining, deletion);
 };
 
-export const addMutation = (outbox, mutation) => {
+const addByKind = (outbox, mutation) => {
   switch (mutation.kind) {
     case 'save':
       return addSave(outbox, mutation);
@@ -125,6 +124,30 @@ export const addMutation = (outbox, mutation) => {
   }
 };
 
+/**
+ * Edits of a draft and its next finalize overtake the payments that a failed
+ * finalize left behind. The finalize also lifts their rejection.
+ */
+export const addMutation = (outbox, mutation) => {
+  const canOvertake = isSave(mutation) || mutation.name === 'finalizeDocument';
+  const overtaken = outbox.filter(
+    other =>
+      other.recordId === mutation.recordId &&
+      needsFinalDocument(other) &&
+      !isSent(other),
+  );
+  if (!canOvertake || overtaken.length === 0) {
+    return addByKind(outbox, mutation);
+  }
+  return [
+    ...addByKind(
+      outbox.filter(other => !overtaken.includes(other)),
+      mutation,
+    ),
+    ...(isSave(mutation) ? overtaken : overtaken.map(resetMutation)),
+  ];
+};
+
 export const replaceMutation = (outbox, mutation) =>
   outbox
     .map(other => (other.id === mutation.id ? mutation : other))
@@ -132,68 +155,3 @@ export const replaceMutation = (outbox, mutation) =>
 
 export const removeMutation = (outbox, { id }) =>
   outbox.filter(other => other.id !== id);
-
-/** Maps the later mutations of the same record. `transform` returns null to drop one. */
-const mapSuccessors = (outbox, mutation, transform) => {
-  const mutationIndex = outbox.findIndex(({ id }) => id === mutation.id);
-  return outbox
-    .map((other, index) =>
-      index > mutationIndex && other.recordId === mutation.recordId
-        ? transform(other)
-        : other,
-    )
-    .filter(Boolean);
-};
-
-const rebaseSave = (save, values) => ({
-  ...save,
-  base: { ...save.base, ...values },
-});
-
-/** Removes an unsent or failed mutation, and what makes no sense without it. */
-export const withdrawMutation = (outbox, mutation) => {
-  const adjustSuccessor = successor => {
-    if (mutation.isNew || isContentConfirmation(successor)) {
-      return null;
-    }
-    return isSave(successor)
-      ? rebaseSave(successor, getOverwrittenValues(mutation))
-      : successor;
-  };
-  return removeMutation(
-    isSave(mutation)
-      ? mapSuccessors(outbox, mutation, adjustSuccessor)
-      : outbox,
-    mutation,
-  );
-};
-
-/**
- * Records a success. Later mutations of the record take over the new version
- * and the server's spelling of the sent values, so that this device's own write
- * is not mistaken for another's. A command stays until its result is pulled.
- */
-export const completeMutation = (outbox, mutation, savedRecord) => {
-  const sentVersion = mutation.sentVersions[mutation.recordId];
-  // A repeated request can return a record that another device has changed since.
-  const isOwnVersion = savedRecord?.version === sentVersion + 1;
-
-  const rebased = mapSuccessors(outbox, mutation, successor => {
-    if (isSave(successor) && isOwnVersion) {
-      const wasSent = field =>
-        isEqual(successor.base[field], mutation.request.data[field]);
-      return rebaseSave(successor, filterFields(savedRecord, wasSent));
-    }
-    return !isSave(successor) && successor.baseVersion === sentVersion
-      ? { ...successor, baseVersion: sentVersion + 1 }
-      : successor;
-  });
-
-  return mutation.kind === 'command'
-    ? replaceMutation(rebased, {
-        ...mutation,
-        isAcknowledged: true,
-        failureCount: 0,
-      })
-    : removeMutation(rebased, mutation);
-};

@@ -1,10 +1,12 @@
 import { AppError } from '../../services/api/errors';
 import { getAccountStorage, runWithWriteLock } from '../../store/accountThunks';
+import { loadChildVersions } from '../records/childRecords';
 import { loadConfirmedRecord } from '../records/confirmedRecordThunks';
 import { syncRequested } from '../sync/syncSlice';
 import { applyConflictChoices } from './conflicts';
 import { canDiscard, isEditOfDeletedRecord, resetMutation } from './mutations';
-import { replaceMutation, withdrawMutation } from './outboxEditing';
+import { withdrawMutation } from './outboxCompletion';
+import { replaceMutation } from './outboxEditing';
 import { selectOutbox } from './outboxSelectors';
 import { outboxStored } from './outboxSlice';
 import { restoreEditedRecord } from './recordCopies';
@@ -51,7 +53,8 @@ export const discardMutation = mutationId =>
 
 /**
  * Sends a rejected mutation again. This confirms the current record after
- * `review_required`, and restores an edited record after `not_found`.
+ * `review_required` and its children after `children_changed`, and restores an
+ * edited record after `not_found`.
  */
 export const retryMutation = mutationId =>
   changeMutation(mutationId, mutation => async dispatch => {
@@ -70,6 +73,11 @@ export const retryMutation = mutationId =>
         loadConfirmedRecord(mutation.entityType, mutation.recordId),
       );
       retry.baseVersion = record?.version ?? 0;
+    }
+    if (mutation.rejection.code === 'children_changed') {
+      retry.childVersions = await dispatch(
+        loadChildVersions(mutation.entityType, mutation.recordId),
+      );
     }
     await dispatch(updateOutbox(outbox => replaceMutation(outbox, retry)));
   });

@@ -2,11 +2,10 @@ import { createId } from '../../utils/ids';
 import { clonePositions } from '../positions/positionTree';
 import { ENTITIES } from '../records/entities';
 import {
-  buildMutation,
+  buildNotice,
   buildSave,
   isSave,
   mergeSaves,
-  rejectMutation,
   resetMutation,
 } from './mutations';
 import { addMutation, replaceMutation } from './outboxEditing';
@@ -38,15 +37,11 @@ const moveEditsToCopy = (outbox, { entityType, recordId }, copyId) => {
  */
 export const keepDraftAsCopy = (outbox, save, cause) => {
   const copyId = createId();
-  const { entityType, recordId } = save;
-  const notice = rejectMutation(
-    buildMutation('notice', { entityType, recordId }),
-    {
-      code: 'kept_as_copy',
-      message: `This draft was ${cause} on another device while you were editing it. Your version was kept as a copy.`,
-      copyId,
-    },
-  );
+  const notice = buildNotice(save, {
+    code: 'kept_as_copy',
+    message: `This draft was ${cause} on another device while you were editing it. Your version was kept as a copy.`,
+    copyId,
+  });
   return [...moveEditsToCopy(outbox, save, copyId), notice];
 };
 

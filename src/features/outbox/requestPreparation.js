@@ -2,7 +2,7 @@ import { commands } from '../../store/commands';
 import { createId } from '../../utils/ids';
 import { buildRecordUrl, ENTITIES, isRecordLocked } from '../records/entities';
 import { findConflicts, mergeChanges } from './conflicts';
-import { rejectMutation } from './mutations';
+import { needsFinalDocument, rejectMutation } from './mutations';
 import { removeMutation, replaceMutation } from './outboxEditing';
 import { keepDraftAsCopy } from './recordCopies';
 
@@ -10,6 +10,16 @@ const REVIEW_REQUIRED = {
   code: 'review_required',
   message:
     'It was changed on another device in the meantime. Check it, then try again.',
+};
+const CHILDREN_CHANGED = {
+  code: 'children_changed',
+  message:
+    'Someone has added or changed a note, measurement or site for it on another device. Check it, then try again.',
+};
+const NOT_FINALIZED = {
+  code: 'not_finalized',
+  message:
+    'It is kept until the document has its number. Finalize the draft, and it is sent too.',
 };
 const RECORD_DELETED = {
   code: 'not_found',
@@ -76,17 +86,31 @@ const prepareSave = (outbox, save, record) => {
   });
 };
 
-const prepareDelete = (outbox, deletion, record) => {
+const hasUnseenChild = (deletion, childVersions) =>
+  Object.entries(childVersions).some(
+    ([id, version]) => version > (deletion.childVersions[id] ?? 0),
+  );
+
+const prepareDelete = (outbox, deletion, { record, childVersions, cursor }) => {
   if (!record) {
     return removeMutation(outbox, deletion);
   }
   if (record.version > deletion.baseVersion) {
     return setRejection(outbox, deletion, REVIEW_REQUIRED);
   }
+  if (hasUnseenChild(deletion, childVersions)) {
+    return setRejection(outbox, deletion, CHILDREN_CHANGED);
+  }
   return setRequest(outbox, deletion, {
     method: 'delete',
     url: buildRecordUrl(deletion.entityType, deletion.recordId),
-    params: { version: record.version },
+    params: {
+      version: record.version,
+      // The server checks the children that changed after the last pull.
+      ...(ENTITIES[deletion.entityType].childFields && {
+        seenCursor: cursor ?? '0',
+      }),
+    },
   });
 };
 
@@ -102,6 +126,9 @@ const prepareCommand = (outbox, command, record) => {
       ? setRequest(outbox, command, buildRequest(input))
       : setRejection(outbox, command, RECORD_DELETED);
   }
+  if (needsFinalDocument(command) && !record.finalizedAt) {
+    return setRejection(outbox, command, NOT_FINALIZED);
+  }
   if (record.version > command.baseVersion && needsReview?.(input)) {
     return setRejection(outbox, command, REVIEW_REQUIRED);
   }
@@ -114,15 +141,17 @@ const prepareCommand = (outbox, command, record) => {
 /**
  * Returns the outbox in which `mutation` has its request, or is rejected or
  * replaced because of what another device did to the confirmed `record`.
+ *
+ * @param {{record: ?object, childVersions?: Record<string, number>, cursor: ?string}} target
  */
-export const prepareRequest = (outbox, mutation, record) => {
+export const prepareRequest = (outbox, mutation, target) => {
   switch (mutation.kind) {
     case 'save':
-      return prepareSave(outbox, mutation, record);
+      return prepareSave(outbox, mutation, target.record);
     case 'delete':
-      return prepareDelete(outbox, mutation, record);
+      return prepareDelete(outbox, mutation, target);
     case 'command':
-      return prepareCommand(outbox, mutation, record);
+      return prepareCommand(outbox, mutation, target.record);
     case 'upload':
       return setRequest(outbox, mutation, {
         method: 'post',

@@ -27,6 +27,7 @@ const buildWriteOffReversalEffects = (documentId, writeOff, reversedAt) => [
 export const paymentCommands = {
   recordPayment: {
     entityType: 'document',
+    needsFinalDocument: true,
     describe: ({ payload }) =>
       Number(payload.amount) < 0 ? 'Record refund' : 'Record payment',
     buildRequest: ({ payload: { recoveredAmount, ...payment } }) => ({
@@ -46,6 +47,7 @@ export const paymentCommands = {
   },
   reversePayment: {
     entityType: 'document',
+    needsFinalDocument: true,
     describe: () => 'Reverse payment',
     buildRequest: ({ payload }) => ({
       method: 'post',
@@ -65,6 +67,7 @@ export const paymentCommands = {
   },
   recordWriteOff: {
     entityType: 'document',
+    needsFinalDocument: true,
     describe: ({ payload }) => WRITE_OFF_LABELS[payload.kind],
     buildRequest: ({ payload }) => ({
       method: 'post',
@@ -78,6 +81,7 @@ export const paymentCommands = {
   },
   reverseWriteOff: {
     entityType: 'document',
+    needsFinalDocument: true,
     describe: () => 'Reverse write-off',
     buildRequest: ({ payload }) => ({
       method: 'post',

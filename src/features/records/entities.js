@@ -9,6 +9,8 @@ const getOwnValue = item => item;
  * - `fieldGroups`: fields that are only valid together, and conflict as one value.
  * - `listKeys`: lists that merge item by item, with the function that identifies an item.
  * - `isSoftDeleted`: the server keeps a deleted record, which can be restored.
+ * - `childFields`: by entity type, the field with which a record belongs to this
+ *   one. A delete needs a review if another device has changed such a child.
  * - `hasDetachedPositions`: `positions` is stored and loaded apart from the
  *   record, and an edit that cannot be merged is kept as a copy.
  * - `isLocked`: whether the server rejects every edit of a record.
@@ -33,7 +35,12 @@ export const ENTITIES = {
     isSingleton: true,
     computedFields: ['isSetupComplete'],
   },
-  contact: { path: '/contacts', label: 'Contact', isSoftDeleted: true },
+  contact: {
+    path: '/contacts',
+    label: 'Contact',
+    isSoftDeleted: true,
+    childFields: { note: 'targetId', site: 'contactId' },
+  },
   document: {
     path: '/documents',
     label: 'Document',
@@ -89,6 +96,7 @@ export const ENTITIES = {
     label: 'Catalog item',
     listKeys: { imageUrls: getOwnValue },
     isSoftDeleted: true,
+    childFields: { note: 'targetId' },
   },
   sampleProject: { path: '/sample-projects', label: 'Sample project' },
   signature: { path: '/signatures', label: 'Signature' },
@@ -97,6 +105,7 @@ export const ENTITIES = {
     label: 'Site',
     fieldGroups: { pin: ['lat', 'lng'] },
     isSoftDeleted: true,
+    childFields: { measurement: 'siteId', note: 'targetId' },
   },
   template: { path: '/templates', label: 'Template' },
   timeEntry: {

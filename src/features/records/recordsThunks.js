@@ -1,10 +1,17 @@
 import { AppError } from '../../services/api/errors';
 import { runWithWriteLock } from '../../store/accountThunks';
 import { commands } from '../../store/commands';
-import { buildCommand, buildDelete, buildSave } from '../outbox/mutations';
+import {
+  buildCommand,
+  buildDelete,
+  buildSave,
+  needsFinalDocument,
+} from '../outbox/mutations';
 import { addMutation } from '../outbox/outboxEditing';
+import { selectRecordMutations } from '../outbox/outboxSelectors';
 import { updateOutbox } from '../outbox/outboxThunks';
 import { syncRequested } from '../sync/syncSlice';
+import { loadChildVersions } from './childRecords';
 import { loadConfirmedRecord } from './confirmedRecordThunks';
 import { attachPositions } from './entities';
 import { selectDocumentPositions, selectRecord } from './recordsSelectors';
@@ -54,10 +61,23 @@ export const saveRecord = ({ entityType, id, changes }) =>
     return buildSave({ entityType, recordId: id, record, changes });
   });
 
-export const deleteRecord = ({ entityType, id }) =>
-  enqueueForRecord(entityType, id, record =>
-    buildDelete({ entityType, recordId: id, record }),
-  );
+export const deleteRecord =
+  ({ entityType, id }) =>
+  async (dispatch, getState) => {
+    if (selectRecordMutations(getState(), id).some(needsFinalDocument)) {
+      throw new AppError({
+        code: 'payment_pending',
+        message:
+          'A payment is waiting for this draft. Finalize the draft, or discard the payment under Sync first.',
+      });
+    }
+    const childVersions = await dispatch(loadChildVersions(entityType, id));
+    await dispatch(
+      enqueueForRecord(entityType, id, record =>
+        buildDelete({ entityType, recordId: id, record, childVersions }),
+      ),
+    );
+  };
 
 /** Queues a command that store/commands.js lists. Resolves once it is stored. */
 export const enqueueCommand = ({ name, recordId, payload = {} }) => {

@@ -11,17 +11,19 @@ import {
   rejectMutation,
   resetMutation,
 } from '../outbox/mutations';
-import { completeMutation, replaceMutation } from '../outbox/outboxEditing';
+import { completeMutation } from '../outbox/outboxCompletion';
+import { replaceMutation } from '../outbox/outboxEditing';
 import { findNextMutation } from '../outbox/outboxOrdering';
 import { selectOutbox } from '../outbox/outboxSelectors';
 import { lockAndUpdateOutbox, updateOutbox } from '../outbox/outboxThunks';
 import { prepareRequest } from '../outbox/requestPreparation';
+import { loadChildVersions } from '../records/childRecords';
 import {
   loadConfirmedRecord,
   storeConfirmedRecords,
 } from '../records/confirmedRecordThunks';
 import { pullChanges } from './pullThunks';
-import { selectHasAcknowledgedCommand } from './syncSelectors';
+import { selectFeed, selectHasAcknowledgedCommand } from './syncSelectors';
 
 // Long enough for a photo or a large document on a weak connection.
 const PUSH_TIMEOUT_MS = 120_000;
@@ -34,16 +36,22 @@ const loadTargetRecord =
       ? undefined
       : dispatch(loadConfirmedRecord(entityType, recordId));
 
-const prepareMutation = mutation => async dispatch => {
+const prepareMutation = mutation => async (dispatch, getState) => {
   const record = await dispatch(loadTargetRecord(mutation));
   const sentVersions = { [mutation.recordId]: record?.version ?? 0 };
   for (const { entityType, id } of getEffects(mutation)) {
     sentVersions[id] ??=
       (await dispatch(loadConfirmedRecord(entityType, id)))?.version ?? 0;
   }
+  const target = { record, cursor: selectFeed(getState()).cursor };
+  if (mutation.kind === 'delete') {
+    target.childVersions = await dispatch(
+      loadChildVersions(mutation.entityType, mutation.recordId),
+    );
+  }
   await dispatch(
     updateOutbox(outbox =>
-      prepareRequest(outbox, { ...mutation, sentVersions }, record),
+      prepareRequest(outbox, { ...mutation, sentVersions }, target),
     ),
   );
 };
@@ -81,20 +89,25 @@ const storeSuccess = (mutation, responseBody) => async dispatch => {
   );
 };
 
-/** Pulls, and reports whether the mutation can be prepared again on a changed record. */
-const refreshOutdatedRecord = (mutation, error, signal) => async dispatch => {
-  // Repeating another command on a newer version could, say, issue a second reminder.
-  const isCheckedBeforeSend =
-    mutation.kind !== 'command' ||
-    isContentConfirmation(mutation) ||
-    commands[mutation.name].findRejection;
-  if (!isCheckedBeforeSend || !OUTDATED_RECORD_CODES.includes(error.code)) {
-    return false;
-  }
-  await dispatch(pullChanges(signal));
-  const record = await dispatch(loadTargetRecord(mutation));
-  return (record?.version ?? 0) !== mutation.sentVersions[mutation.recordId];
-};
+/** Pulls, and reports whether the mutation can be prepared again on newer data. */
+const refreshOutdatedRecord =
+  (mutation, error, signal) => async (dispatch, getState) => {
+    // Repeating another command on a newer version could, say, issue a second reminder.
+    const isCheckedBeforeSend =
+      mutation.kind !== 'command' ||
+      isContentConfirmation(mutation) ||
+      commands[mutation.name].findRejection;
+    if (!isCheckedBeforeSend || !OUTDATED_RECORD_CODES.includes(error.code)) {
+      return false;
+    }
+    await dispatch(pullChanges(signal));
+    const record = await dispatch(loadTargetRecord(mutation));
+    const seenCursor = mutation.request.params?.seenCursor;
+    return (
+      (record?.version ?? 0) !== mutation.sentVersions[mutation.recordId] ||
+      (seenCursor !== undefined && seenCursor !== selectFeed(getState()).cursor)
+    );
+  };
 
 const handleRejection = (mutation, error, signal) => async dispatch => {
   const { code, message, fieldErrors } = error;

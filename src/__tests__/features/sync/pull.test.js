@@ -1,6 +1,7 @@
 import { loadCollection } from '../../../features/records/recordsThunks';
 import { selectInitialSyncProgress } from '../../../features/sync/syncSelectors';
 import { createId } from '../../../utils/ids';
+import { buildProblem } from '../../utils/fakeServer';
 import { CONTACT, createClient, failWrite } from './syncHelpers';
 
 describe('an interrupted first sync', () => {
@@ -58,4 +59,26 @@ it('skips entity types that this version does not know', async () => {
   await client.synchronize();
 
   expect(client.getRecords('contact')).toEqual([]);
+});
+
+describe('after the server was restored from a backup', () => {
+  let client;
+  beforeEach(async () => {
+    client = await createClient();
+    client.server.on('get /sync/changes', () => {
+      client.server.off('get /sync/changes');
+      return buildProblem(409, 'feed_reset');
+    });
+    await client.synchronize();
+  });
+
+  it('reads the feed from its start', () => {
+    expect(client.server.requests.at(-1).params.cursor).toBeNull();
+  });
+
+  it('leaves a notice', () => {
+    expect(client.getOutbox()).toMatchObject([
+      { kind: 'notice', rejection: { code: 'feed_reset' } },
+    ]);
+  });
 });

@@ -26,12 +26,21 @@ export const POSITION = {
   text: 'Paint walls',
   qty: '10',
 };
+const UNPAID_TOTALS = {
+  grossTotal: '1190',
+  paidTotal: '0',
+  creditedTotal: '0',
+  writtenOffTotal: '0',
+  feeTotal: '0',
+};
 export const DRAFT = {
   id: createId(),
   type: 'invoice',
   status: 'draft',
   number: null,
   subject: '',
+  ...UNPAID_TOTALS,
+  balance: '0',
   positions: [POSITION],
 };
 export const FINAL_FIELDS = {
@@ -43,11 +52,7 @@ export const INVOICE = {
   id: createId(),
   type: 'invoice',
   ...FINAL_FIELDS,
-  grossTotal: '1190',
-  paidTotal: '0',
-  creditedTotal: '0',
-  writtenOffTotal: '0',
-  feeTotal: '0',
+  ...UNPAID_TOTALS,
   balance: '1190',
   positions: [],
 };

@@ -14,6 +14,9 @@ import { getToday } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 
 const findBadge = document => {
+  if (document.isNumberPending) {
+    return STATUS_BADGES.pendingNumber;
+  }
   if (Number(document.balance) < 0) {
     return { label: 'Credit', tone: 'info' };
   }
@@ -37,7 +40,7 @@ export const OpenItemRow = ({ document, onPress }) => {
     Number(document.balance) < 0
       ? formatShortDate(document.date)
       : (formatDaysLate(document, getToday()) ??
-        `due ${formatShortDate(document.dueDate)}`);
+        (document.dueDate && `due ${formatShortDate(document.dueDate)}`));
 
   return (
     <ListRow
