@@ -5,7 +5,7 @@ import { ENTITY_TYPES } from '../records/entities';
 /** The outbox has new work. */
 export const syncRequested = createAction('sync/requested');
 
-const INITIAL_FEED = {
+export const INITIAL_FEED = {
   cursor: null,
   /** The types that were stored up to the cursor. The feed's other types were skipped. */
   entityTypes: ENTITY_TYPES,
