@@ -1,16 +1,14 @@
 package balance_test
 
 import (
-	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"corbel/server/internal/balance"
 	"corbel/server/internal/doctype"
+	"corbel/server/internal/testcases"
 )
 
 type sharedCase struct {
@@ -28,11 +26,7 @@ type sharedCase struct {
 }
 
 func TestBalanceAndStatusMatchSharedCases(t *testing.T) {
-	content, err := os.ReadFile("../../../testdata/balance.json")
-	require.NoError(t, err)
-	var cases []sharedCase
-	require.NoError(t, json.Unmarshal(content, &cases))
-	require.NotEmpty(t, cases)
+	cases := testcases.Read[sharedCase](t, "balance.json")
 
 	for _, testCase := range cases {
 		t.Run(testCase.Name, func(t *testing.T) {

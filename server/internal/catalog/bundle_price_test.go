@@ -2,15 +2,13 @@ package catalog_test
 
 import (
 	"cmp"
-	"encoding/json"
 	"net/http"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"corbel/server/api"
+	"corbel/server/internal/testcases"
 	"corbel/server/internal/testrecords"
 	"corbel/server/internal/testserver"
 )
@@ -42,11 +40,7 @@ func createCaseProducts(workspace *testrecords.Workspace, testCase bundleCase) m
 
 func TestPutProductPricesBundleAsInSharedCases(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
-	content, err := os.ReadFile("../../../testdata/bundles.json")
-	require.NoError(t, err)
-	var cases []bundleCase
-	require.NoError(t, json.Unmarshal(content, &cases))
-	require.NotEmpty(t, cases)
+	cases := testcases.Read[bundleCase](t, "bundles.json")
 
 	for _, testCase := range cases {
 		bundle := createCaseProducts(workspace, testCase)["bundle"]

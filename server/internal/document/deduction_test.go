@@ -1,11 +1,9 @@
 package document_test
 
 import (
-	"encoding/json"
 	"fmt"
 	"math/rand/v2"
 	"net/http"
-	"os"
 	"testing"
 
 	"github.com/shopspring/decimal"
@@ -13,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"corbel/server/api"
+	"corbel/server/internal/testcases"
 	"corbel/server/internal/testrecords"
 )
 
@@ -41,11 +40,7 @@ func createPartlyInvoicedOrder(workspace *testrecords.Workspace) (order, partial
 }
 
 func TestDeductionsMatchSharedCases(t *testing.T) {
-	content, err := os.ReadFile("../../../testdata/deductions.json")
-	require.NoError(t, err)
-	var cases []deductionCase
-	require.NoError(t, json.Unmarshal(content, &cases))
-	require.NotEmpty(t, cases)
+	cases := testcases.Read[deductionCase](t, "deductions.json")
 	workspace := testrecords.StartWorkspace(t)
 
 	for _, testCase := range cases {

@@ -1,23 +1,20 @@
 package project
 
 import (
-	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
+
+	"corbel/server/internal/testcases"
 )
 
+type hourUnitCase struct {
+	Unit       string
+	IsHourUnit bool
+}
+
 func TestHourUnitPatternMatchesSharedCases(t *testing.T) {
-	content, err := os.ReadFile("../../../testdata/hourUnits.json")
-	require.NoError(t, err)
-	var cases []struct {
-		Unit       string
-		IsHourUnit bool
-	}
-	require.NoError(t, json.Unmarshal(content, &cases))
-	require.NotEmpty(t, cases)
+	cases := testcases.Read[hourUnitCase](t, "hourUnits.json")
 
 	for _, testCase := range cases {
 		assert.Equal(t, testCase.IsHourUnit, hourUnitPattern.MatchString(testCase.Unit), "unit %q", testCase.Unit)

@@ -1,15 +1,14 @@
 package timeentry_test
 
 import (
-	"encoding/json"
 	"net/http"
-	"os"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"corbel/server/api"
+	"corbel/server/internal/testcases"
 	"corbel/server/internal/testrecords"
 	"corbel/server/internal/testserver"
 )
@@ -18,19 +17,17 @@ type fields = testrecords.Fields
 
 func getEntryPath(entry api.TimeEntry) string { return "/time-entries/" + entry.ID.String() }
 
-func TestPutTimeEntryMatchesSharedCases(t *testing.T) {
-	content, err := os.ReadFile("../../../testdata/timeEntries.json")
-	require.NoError(t, err)
-	var cases []struct {
-		Name     string
-		Input    fields
-		Expected struct {
-			Minutes      int
-			InvalidField string
-		}
+type sharedCase struct {
+	Name     string
+	Input    fields
+	Expected struct {
+		Minutes      int
+		InvalidField string
 	}
-	require.NoError(t, json.Unmarshal(content, &cases))
-	require.NotEmpty(t, cases)
+}
+
+func TestPutTimeEntryMatchesSharedCases(t *testing.T) {
+	cases := testcases.Read[sharedCase](t, "timeEntries.json")
 
 	for _, testCase := range cases {
 		t.Run(testCase.Name, func(t *testing.T) {

@@ -2,7 +2,6 @@ package totals_test
 
 import (
 	"encoding/json"
-	"os"
 	"testing"
 
 	"github.com/shopspring/decimal"
@@ -10,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"corbel/server/internal/testcases"
 	"corbel/server/internal/totals"
 )
 
@@ -31,11 +31,7 @@ func encodeResult(t *testing.T, result totals.Result) string {
 }
 
 func TestCalculateMatchesSharedCases(t *testing.T) {
-	content, err := os.ReadFile("../../../testdata/totals.json")
-	require.NoError(t, err)
-	var cases []sharedCase
-	require.NoError(t, json.Unmarshal(content, &cases))
-	require.NotEmpty(t, cases)
+	cases := testcases.Read[sharedCase](t, "totals.json")
 
 	for _, testCase := range cases {
 		t.Run(testCase.Name, func(t *testing.T) {

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useToast } from '../../context/ToastContext';
-import { shareDocumentJson, shareDocumentPdf } from '../../features/documents/documentFileThunks';
+import {
+  shareDocumentJson,
+  shareDocumentPdf,
+} from '../../features/documents/documentFileThunks';
 import {
   archiveDocument,
   copyDocument,
