@@ -39,6 +39,9 @@ export const FailureActions = ({ mutation, onEdit }) => {
           navigation.navigate('SyncConflict', { mutationId: mutation.id }),
       };
     }
+    if (code === 'children_changed') {
+      return { title: 'Delete anyway', onPress: sendAgain };
+    }
     return {
       title: isEditOfDeletedRecord(mutation) ? 'Restore' : 'Try again',
       onPress: sendAgain,

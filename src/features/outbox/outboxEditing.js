@@ -82,16 +82,17 @@ const addCommand = (outbox, command) => {
   return supersedeMutations(outbox, superseded, command);
 };
 
-/** A pending save hides what another device has written to its fields since, so a delete confirms only the save's version. */
-const limitToSeenVersion = (outbox, deletion) => {
-  const versions = outbox
-    .filter(other => other.recordId === deletion.recordId && isSave(other))
-    .map(save => save.base.version);
-  return {
-    ...deletion,
-    baseVersion: Math.min(deletion.baseVersion, ...versions),
-  };
-};
+/**
+ * A pending save hides what another device has written to its fields since, so
+ * the user has seen no later version than that save's.
+ */
+const getSeenVersion = (outbox, { recordId, base }) =>
+  Math.min(
+    base?.version ?? 0,
+    ...outbox
+      .filter(other => other.recordId === recordId && isSave(other))
+      .map(save => save.base.version),
+  );
 
 /** A delete cancels the record's unsent mutations, unless another record relies on them. */
 const addDelete = (outbox, deletion) => {
@@ -114,11 +115,17 @@ const addDelete = (outbox, deletion) => {
 const addByKind = (outbox, mutation) => {
   switch (mutation.kind) {
     case 'save':
-      return addSave(outbox, mutation);
+      return addSave(outbox, {
+        ...mutation,
+        base: { ...mutation.base, version: getSeenVersion(outbox, mutation) },
+      });
     case 'command':
       return addCommand(outbox, mutation);
     case 'delete':
-      return addDelete(outbox, limitToSeenVersion(outbox, mutation));
+      return addDelete(outbox, {
+        ...mutation,
+        baseVersion: getSeenVersion(outbox, mutation),
+      });
     default:
       return appendMutation(outbox, mutation);
   }

@@ -14,12 +14,12 @@ const REVIEW_REQUIRED = {
 const CHILDREN_CHANGED = {
   code: 'children_changed',
   message:
-    'Someone has added or changed a note, measurement or site for it on another device. Check it, then try again.',
+    'It has new work from another device, such as a note. Open it and check before you delete it.',
 };
 const NOT_FINALIZED = {
   code: 'not_finalized',
   message:
-    'It is kept until the document has its number. Finalize the draft, and it is sent too.',
+    'This is kept on your phone, and is sent once you finalize the draft.',
 };
 const RECORD_DELETED = {
   code: 'not_found',

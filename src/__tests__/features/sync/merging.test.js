@@ -138,6 +138,18 @@ it("asks before deleting a record whose local edit hid another device's", async 
   expect(client.getOutbox()[0].rejection.code).toBe('review_required');
 });
 
+it('still asks if the record was edited again after the pull', async () => {
+  await client.saveRecord('note', NOTE.id, { text: 'Knock' });
+  server.updateRecord('note', NOTE.id, { text: 'Gate code 4711' });
+  await client.synchronize();
+  await client.saveRecord('note', NOTE.id, { text: 'Knock twice' });
+
+  await client.dispatch(deleteRecord({ entityType: 'note', id: NOTE.id }));
+  await client.synchronize();
+
+  expect(client.getOutbox()[0].rejection.code).toBe('review_required');
+});
+
 describe('work on a record that another device deleted', () => {
   const restoreAfterEdit = async (entityType, { id }, changes) => {
     await client.saveRecord(entityType, id, changes);
