@@ -116,3 +116,20 @@ test('the DATEV batch of a period is shared with the adviser’s numbers', async
     /;29098;55003;.*\r\n1190,00;"S";;;;;10001;8400;/s,
   );
 });
+
+test('without a German chart, the accountant gets the journal as CSV', async ({
+  page,
+  device,
+  api,
+}) => {
+  const invoice = await createFinalDocument(api);
+  await device.signIn();
+  await pressButton(page, 'Accounting');
+
+  await pressButton(page, 'Share report');
+  const file = await device.receiveSharedFile(
+    getButton(page, /^For your accountant/),
+  );
+
+  expect(file.content.toString()).toContain(invoice.number);
+});

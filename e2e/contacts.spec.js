@@ -26,6 +26,8 @@ test('a new account adds its first contact from the empty state', async ({
   await pressButton(page, 'Add contact');
   await page.getByLabel('Name', { exact: true }).fill('Sample Roofing Ltd');
   await pressButton(page, 'Save');
+  await page.getByRole('heading', { name: 'Sample Roofing Ltd' }).waitFor();
+  await pressButton(page, 'Back');
 
   await expect(page.getByRole('button', { name: ', Customer' })).toHaveText([
     /Sample Roofing Ltd/,

@@ -2,9 +2,11 @@ import {
   buildItem,
   createContact,
   createDocument,
+  createEmailAddress,
   createFinalDocument,
   createProduct,
   expect,
+  fillField,
   pressButton,
   test,
 } from './support';
@@ -196,4 +198,24 @@ test('keeps an opened preview readable after an offline restart', async ({
   await pressButton(page, 'Preview PDF');
 
   await expect(page.getByText('Washable matt finish')).toBeVisible();
+});
+
+test('an address typed for a contact without one is saved to it', async ({
+  page,
+  device,
+  api,
+}) => {
+  const contact = await createContact(api, { email: '' });
+  await createFinalDocument(api, { contactId: contact.id });
+  const email = createEmailAddress();
+  await device.signIn();
+  await openDocument(page, 'INV-0001');
+
+  await pressButton(page, 'Send');
+  await fillField(page, 'To', email);
+  await pressButton(page, 'Send e-mail');
+
+  await expect
+    .poll(() => api.get(`/contacts/${contact.id}`))
+    .toMatchObject({ email });
 });

@@ -5,6 +5,7 @@ import {
   createProduct,
   expect,
   fillField,
+  getField,
   pressButton,
   test,
 } from './support';
@@ -24,6 +25,15 @@ const openCalculatorOfLine = async ({ page, device, api }, site) => {
   await page.getByText('Paint walls').click();
   await pressButton(page, 'Measure');
   return draft;
+};
+
+const startOfferFromMeasurement = async page => {
+  await pressButton(page, 'Measure');
+  await fillField(page, 'Width', '5');
+  await fillField(page, 'Height', '3');
+  await pressButton(page, 'Use as quantity');
+  await pressButton(page, 'Offer');
+  await pressButton(page, /^Harbour Dental/);
 };
 
 const getQuantity = async (api, draft) =>
@@ -103,14 +113,8 @@ test('a result from Home starts a new offer', async ({ page, device, api }) => {
     sellUnit: 'm²',
   });
   await device.signIn();
-  await pressButton(page, 'Measure');
-  await fillField(page, 'Width', '5');
-  await fillField(page, 'Height', '3');
 
-  await pressButton(page, 'Use as quantity');
-  await pressButton(page, 'New document');
-  await pressButton(page, 'Offer');
-  await pressButton(page, /^Harbour Dental/);
+  await startOfferFromMeasurement(page);
   await page.getByRole('checkbox', { name: 'Skim coat' }).click();
   await pressButton(page, 'Add 1 item');
   await pressButton(page, 'Add to offer');
@@ -118,4 +122,36 @@ test('a result from Home starts a new offer', async ({ page, device, api }) => {
   await expect
     .poll(() => api.get('/documents'))
     .toMatchObject({ items: [{ type: 'offer', netTotal: '300' }] });
+});
+
+test('a catalog item created for a measurement is sold in its unit', async ({
+  page,
+  device,
+  api,
+}) => {
+  await createContact(api, { name: 'Harbour Dental' });
+  await device.signIn();
+  await startOfferFromMeasurement(page);
+
+  await pressButton(page, 'New catalog item');
+  await fillField(page, 'Name', 'Slate roof');
+  await pressButton(page, 'Save and add');
+
+  await expect(getField(page, 'Quantity')).toHaveValue('15');
+});
+
+test('an item in another unit says that it did not take the measurement', async ({
+  page,
+  device,
+  api,
+}) => {
+  await createContact(api, { name: 'Harbour Dental' });
+  await createProduct(api, { name: 'Wall paint', sellUnit: 'l' });
+  await device.signIn();
+  await startOfferFromMeasurement(page);
+
+  await page.getByRole('checkbox', { name: 'Wall paint' }).click();
+  await pressButton(page, 'Add 1 item');
+
+  await expect(page.getByText('Wall paint isn’t sold by the m²')).toBeVisible();
 });

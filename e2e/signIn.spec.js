@@ -133,6 +133,8 @@ test('signing out warns of pending changes', async ({ page, device }) => {
   await page.getByRole('button', { name: 'New contact' }).click();
   await page.getByLabel('Name', { exact: true }).fill('Oakwood School');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('heading', { name: 'Oakwood School' }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();

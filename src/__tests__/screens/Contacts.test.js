@@ -44,6 +44,18 @@ it('requires a name that is not blank', async () => {
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
 });
 
+it('opens a new contact after saving it', async () => {
+  await renderContacts();
+  await pressButton('Add contact');
+
+  await fillField('Name', 'Oakwood School');
+  await pressButton('Save');
+
+  expect(
+    screen.getByRole('heading', { name: 'Oakwood School' }),
+  ).toBeOnTheScreen();
+});
+
 it('omits addresses and persons that were left empty', async () => {
   const { store } = await renderContacts([]);
   await pressButton('Add contact');

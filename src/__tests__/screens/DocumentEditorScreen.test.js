@@ -126,6 +126,14 @@ describe('DocumentEditorScreen', () => {
     expect(screen.getByText('Your tax ID is missing.')).toBeOnTheScreen();
   });
 
+  it('points out a missing bank account before finalizing an invoice', async () => {
+    await renderDocument({ ...draft, type: 'invoice' });
+
+    await pressButton('Finalize');
+
+    expect(screen.getByText('Your bank account is missing.')).toBeOnTheScreen();
+  });
+
   it('shows a pending number until the server has answered', async () => {
     await renderDocument(draft);
 

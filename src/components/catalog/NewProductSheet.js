@@ -8,10 +8,10 @@ import { ProductNumberField } from './ProductNumberField';
 // A bundle needs the full form for its components.
 const KINDS = ['material', 'service', 'labor'];
 
-export const NewProductSheet = ({ name, onClose, onCreated }) => {
+export const NewProductSheet = ({ name, unit, onClose, onCreated }) => {
   const company = useCompany();
   const { form, productId, saveProduct } = useProductForm({
-    initialFields: { name },
+    initialFields: { name, ...(unit && { sellUnit: unit }) },
   });
 
   const createProduct = async values => {

@@ -19,6 +19,7 @@ const OpenProductPickerSheet = ({
   contactId,
   isPurchase = false,
   excludedIds,
+  newProductUnit,
   title = 'Add from catalog',
 }) => {
   const format = useFormat();
@@ -100,6 +101,7 @@ const OpenProductPickerSheet = ({
       {newProductName !== null && (
         <NewProductSheet
           name={newProductName}
+          unit={newProductUnit}
           onClose={() => setNewProductName(null)}
           onCreated={product => submitSelection([product])}
         />

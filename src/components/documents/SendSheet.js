@@ -15,6 +15,7 @@ import {
   validateRecipients,
 } from '../../features/documents/recipients';
 import { useRecord } from '../../features/records/recordsHooks';
+import { saveRecord } from '../../features/records/recordsThunks';
 import { useIsOnline } from '../../features/sync/syncHooks';
 import { synchronize } from '../../features/sync/syncThunks';
 import { createId } from '../../utils/ids';
@@ -30,6 +31,7 @@ export const SendSheet = ({ document, onClose }) => {
   const [getIdempotencyKey] = useState(() => lruMemoize(() => createId()));
   const contact = useRecord('contact', document.contactId);
   const knownAddresses = contact ? listEmailAddresses(contact) : [];
+  const canSaveAddress = Boolean(contact) && knownAddresses.length === 0;
   const [signature] = useSignatures(document.id);
   const { data: standardText } = useGetMailTextQuery(document.id, {
     skip: !isOnline,
@@ -40,6 +42,7 @@ export const SendSheet = ({ document, onClose }) => {
       subject: '',
       message: '',
       isSignedCopy: true,
+      savesAddress: true,
       ...standardText,
     },
     resetOptions: { keepDirtyValues: true },
@@ -54,7 +57,12 @@ export const SendSheet = ({ document, onClose }) => {
       shouldValidate: true,
     });
 
-  const submitMail = async ({ subject, message, isSignedCopy }) => {
+  const submitMail = async ({
+    subject,
+    message,
+    isSignedCopy,
+    savesAddress,
+  }) => {
     const signatureId = isSignedCopy ? signature?.id : undefined;
     await sendDocument({
       documentId: document.id,
@@ -69,6 +77,15 @@ export const SendSheet = ({ document, onClose }) => {
       subject,
       message,
     }).unwrap();
+    if (canSaveAddress && savesAddress) {
+      await dispatch(
+        saveRecord({
+          entityType: 'contact',
+          id: contact.id,
+          changes: { email: recipients[0] },
+        }),
+      );
+    }
     dispatch(synchronize());
     showToast('The e-mail is on its way');
     onClose();
@@ -110,6 +127,13 @@ export const SendSheet = ({ document, onClose }) => {
             />
           ))}
         </ChipRow>
+      )}
+      {canSaveAddress && (
+        <FormSwitchField
+          name="savesAddress"
+          label="Save to the contact"
+          hint={recipients[0]}
+        />
       )}
       {signature && (
         <FormSwitchField

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useFormat } from '../../context/FormatContext';
 import { useContactNames } from '../../features/contacts/useContactNames';
@@ -18,7 +18,8 @@ import { PickerSheet } from '../modals';
 const matchesSite = (draft, site) =>
   draft.siteId ? draft.siteId === site.id : draft.contactId === site.contactId;
 
-const DraftPickerSheet = ({ site, ...props }) => {
+/** Calls `onCreate` at once if there is no draft to choose. */
+const DraftPickerSheet = ({ site, onCreate, ...props }) => {
   const { formatRelativeDate } = useFormat();
   const isLoading = useIsCollectionLoading('document');
   const documents = useSelector(selectSortedDocuments);
@@ -31,7 +32,17 @@ const DraftPickerSheet = ({ site, ...props }) => {
         .filter(draft => !site || matchesSite(draft, site)),
     [documents, site],
   );
+  const hasNoDrafts = !isLoading && drafts.length === 0;
 
+  useEffect(() => {
+    if (hasNoDrafts) {
+      onCreate();
+    }
+  }, [hasNoDrafts, onCreate]);
+
+  if (hasNoDrafts) {
+    return null;
+  }
   return (
     <PickerSheet
       subtitle={site?.name}
@@ -50,7 +61,8 @@ const DraftPickerSheet = ({ site, ...props }) => {
         ]),
       })}
       createLabel="New document"
-      empty={isLoading ? <ListSkeleton rowCount={2} /> : null}
+      onCreate={onCreate}
+      empty={<ListSkeleton rowCount={2} />}
       {...props}
     />
   );

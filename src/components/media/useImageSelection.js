@@ -6,7 +6,7 @@ import { useDeniedPermission } from '../../hooks/useDeniedPermission';
 import { AppError } from '../../services/api/errors';
 import { PermissionDeniedError } from '../../services/device/PermissionDeniedError';
 
-const FAILURE_MESSAGE = "That picture couldn't be added. Try another one.";
+const FAILURE_MESSAGE = 'That picture couldn’t be added. Try another one.';
 
 /** Takes or picks images and queues their upload. `onAdd` receives the media URLs. */
 export const useImageSelection = onAdd => {

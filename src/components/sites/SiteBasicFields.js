@@ -41,7 +41,7 @@ export const SiteBasicFields = () => {
         <ChipRow wrap>
           <Chip
             icon="content-copy"
-            label="Use the contact’s address"
+            label="Use contact’s address"
             onPress={copyContactAddress}
           />
         </ChipRow>

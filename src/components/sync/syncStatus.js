@@ -45,7 +45,7 @@ const describeSyncStatus = ({
     return {
       icon: 'sync-problem',
       tone: 'warning',
-      title: "Couldn't sync",
+      title: 'Couldn’t sync',
       message: `${message} Corbel keeps trying.`,
     };
   }

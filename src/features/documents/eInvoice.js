@@ -1,5 +1,6 @@
 import { getBillingAddress } from '../contacts/contactRules';
 import { DOCUMENT_TYPES } from './documentTypes';
+import { listMissingPaymentDetails } from './finalizeChecks';
 
 export const supportsEInvoice = ({ type }) =>
   DOCUMENT_TYPES[type].isInvoice || type === 'creditNote';
@@ -14,10 +15,6 @@ export const listMissingXRechnungDetails = ({ document, company, contact }) => {
   if (!isXRechnungRequested({ document, contact })) {
     return [];
   }
-  const needsBankAccount =
-    document.type !== 'creditNote' &&
-    !company.iban &&
-    !company.bankAccountNumber;
   return [
     !company.address.zip && {
       label: 'Your postcode',
@@ -34,11 +31,7 @@ export const listMissingXRechnungDetails = ({ document, company, contact }) => {
       owner: 'company',
       field: 'email',
     },
-    needsBankAccount && {
-      label: 'Your bank account',
-      owner: 'company',
-      field: 'iban',
-    },
+    ...listMissingPaymentDetails({ document, company }),
     !getBillingAddress(contact)?.zip && {
       label: `Postcode of ${contact.name}`,
       owner: 'contact',

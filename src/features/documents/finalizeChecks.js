@@ -94,6 +94,14 @@ export const listMissingIssuerDetails = company =>
     },
   ].filter(Boolean);
 
+/** @returns {MissingDetail[]} What the customer needs in order to pay `document`. */
+export const listMissingPaymentDetails = ({ document, company }) =>
+  DOCUMENT_TYPES[document.type].isInvoice &&
+  !company.iban &&
+  !company.bankAccountNumber
+    ? [{ label: 'Your bank account', owner: 'company', field: 'iban' }]
+    : [];
+
 /** @returns {MissingDetail[]} */
 export const listMissingLegalDetails = ({ document, company, contact }) =>
   [

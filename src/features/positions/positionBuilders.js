@@ -31,11 +31,14 @@ export const buildItem = fields =>
     ...fields,
   });
 
+export const acceptsMeasurement = (item, { unit }) =>
+  !item.unit || parseLineUnit(item.unit) === parseLineUnit(unit);
+
 /** Adds the measurement's formula to a new item, and its result unless the item has another unit. */
 export const applyMeasurement = (item, { qty, unit, description }) => ({
   ...item,
   description: joinLines([item.description, description]),
-  ...((!item.unit || parseLineUnit(item.unit) === parseLineUnit(unit)) && {
+  ...(acceptsMeasurement(item, { unit }) && {
     qty,
     unit: item.unit || unit,
   }),

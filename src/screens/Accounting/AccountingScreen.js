@@ -18,6 +18,8 @@ import { JournalTab } from './tabs/JournalTab';
 import { ProfitTab } from './tabs/ProfitTab';
 import { TaxTab } from './tabs/TaxTab';
 
+const JOURNAL_REPORT = { type: 'journal', title: 'Journal' };
+
 const TABS = [
   {
     value: 'profit',
@@ -41,7 +43,7 @@ const TABS = [
     value: 'journal',
     label: 'Journal',
     Content: JournalTab,
-    report: { type: 'journal', title: 'Journal' },
+    report: JOURNAL_REPORT,
     searchPlaceholder: 'Search entries',
     fab: <AddEntryButton as={Fab} />,
   },
@@ -85,7 +87,10 @@ export const AccountingScreen = ({ navigation, route }) => {
       actions={
         <>
           {!tab.fab && <AddEntryButton />}
-          <ShareReportButton report={{ ...tab.report, ...reportDates }} />
+          <ShareReportButton
+            report={{ ...tab.report, ...reportDates }}
+            journalReport={{ ...JOURNAL_REPORT, ...period }}
+          />
           <MoreButton />
         </>
       }

@@ -12,6 +12,10 @@ import { FormIntegerField, FormScreen } from '../../components/forms';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { shareDatevBatch } from '../../features/accounting/accountingThunks';
 import {
+  isDatevCurrency,
+  supportsDatev,
+} from '../../features/accounting/datevRules';
+import {
   buildPeriod,
   getPreviousPeriod,
 } from '../../features/accounting/periods';
@@ -20,7 +24,6 @@ import { getToday } from '../../utils/dates';
 import { PeriodPicker } from './components/PeriodPicker';
 
 const TITLE = 'DATEV export';
-const DATEV_CHARTS = ['skr03', 'skr04'];
 
 const ExportForm = ({ company, onOpenSettings }) => {
   const dispatch = useDispatch();
@@ -74,16 +77,15 @@ const ExportForm = ({ company, onOpenSettings }) => {
 
 export const DatevExportScreen = ({ navigation }) => {
   const company = useCompany();
-  const isInEuros = company.currency === 'EUR';
   const openSettings = section =>
     navigation.push('CompanySettings', { section });
 
-  if (isInEuros && DATEV_CHARTS.includes(company.chartTemplate)) {
+  if (supportsDatev(company)) {
     return <ExportForm company={company} onOpenSettings={openSettings} />;
   }
   return (
     <Screen topBar={<TopBar title={TITLE} />}>
-      {isInEuros ? (
+      {isDatevCurrency(company.currency) ? (
         <EmptyState
           illustration="ledger"
           title="DATEV needs a German chart"

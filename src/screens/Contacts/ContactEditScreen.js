@@ -34,18 +34,23 @@ export const ContactEditScreen = ({ navigation, route }) => {
   const form = useForm({ defaultValues });
 
   const saveContact = async values => {
+    const id = contact?.id ?? createId();
     const fields = toContactFields(values);
     await dispatch(
       saveRecord({
         entityType: 'contact',
-        id: contact?.id ?? createId(),
+        id,
         changes: contact
           ? pickChangedFields(toContactFields(defaultValues), fields)
           : fields,
       }),
     );
     showToast('Contact saved');
-    navigation.goBack();
+    if (contactId) {
+      navigation.goBack();
+    } else {
+      navigation.replace('Contact', { contactId: id });
+    }
   };
 
   return (

@@ -1,6 +1,6 @@
 const NETWORK_MESSAGE =
-  "Corbel can't reach the server. Check your connection and try again.";
-const SERVER_MESSAGE = "The server couldn't do that. Try again in a moment.";
+  'Corbel can’t reach the server. Check your connection and try again.';
+const SERVER_MESSAGE = 'The server couldn’t do that. Try again in a moment.';
 const UNEXPECTED_MESSAGE = 'Something went wrong. Try again.';
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 

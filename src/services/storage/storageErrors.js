@@ -3,7 +3,7 @@ import { AppError } from '../api/errors';
 export const throwReadError = cause => {
   throw new AppError({
     code: 'storage_failed',
-    message: "Corbel couldn't read its data on this phone. Try again.",
+    message: 'Corbel couldn’t read its data on this phone. Try again.',
     cause,
   });
 };
@@ -12,7 +12,7 @@ export const throwWriteError = cause => {
   throw new AppError({
     code: 'storage_failed',
     message:
-      "Corbel couldn't save on this phone. Free up some storage and try again.",
+      'Corbel couldn’t save on this phone. Free up some storage and try again.',
     cause,
   });
 };

@@ -68,6 +68,6 @@ it('says when a photo cannot be stored', async () => {
   await pressButton('Take photo');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    /couldn't save on this phone/,
+    /couldn’t save on this phone/,
   );
 });

@@ -60,7 +60,7 @@ describe('OfflineBanner', () => {
     await act(() => store.dispatch(synchronize()));
 
     expect(screen.getByRole('alert')).toHaveTextContent(
-      /couldn't save on this phone/,
+      /couldn’t save on this phone/,
     );
   });
 });

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { AccountSheet } from '../../../components/accounting/AccountSheet';
 import { Fab, IconButton } from '../../../components/common';
 import { ActionMenu } from '../../../components/modals';
+import { isDatevCurrency } from '../../../features/accounting/datevRules';
+import { useCompany } from '../../../features/company/companyHooks';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 
 const ADD_LINKS = [
@@ -19,21 +21,26 @@ const ADD_LINKS = [
   },
 ];
 
-const MORE_LINKS = [
-  { icon: 'receipt-long', label: 'Bills and expenses', route: ['Bills'] },
-  { icon: 'upload-file', label: 'DATEV export', route: ['DatevExport'] },
-  {
-    icon: 'lock',
-    label: 'Lock date',
-    route: ['CompanySettings', { section: 'lockDate' }],
-  },
-  {
-    icon: 'alt-route',
-    label: 'Account assignment',
-    route: ['AccountAssignments'],
-  },
-  { icon: 'start', label: 'Opening balances', route: ['OpeningBalances'] },
-];
+const listMoreLinks = ({ currency }) =>
+  [
+    { icon: 'receipt-long', label: 'Bills and expenses', route: ['Bills'] },
+    isDatevCurrency(currency) && {
+      icon: 'upload-file',
+      label: 'DATEV export',
+      route: ['DatevExport'],
+    },
+    {
+      icon: 'lock',
+      label: 'Lock date',
+      route: ['CompanySettings', { section: 'lockDate' }],
+    },
+    {
+      icon: 'alt-route',
+      label: 'Account assignment',
+      route: ['AccountAssignments'],
+    },
+    { icon: 'start', label: 'Opening balances', route: ['OpeningBalances'] },
+  ].filter(Boolean);
 
 const LinkMenu = ({ as: Trigger, icon, label, links }) => {
   const navigation = useNavigation();
@@ -68,11 +75,14 @@ export const AddAccountFab = () => {
   );
 };
 
-export const MoreButton = () => (
-  <LinkMenu
-    as={IconButton}
-    icon="more-vert"
-    label="More actions"
-    links={MORE_LINKS}
-  />
-);
+export const MoreButton = () => {
+  const company = useCompany();
+  return (
+    <LinkMenu
+      as={IconButton}
+      icon="more-vert"
+      label="More actions"
+      links={listMoreLinks(company)}
+    />
+  );
+};

@@ -6,18 +6,27 @@ import {
   listMissingXRechnungDetails,
   supportsEInvoice,
 } from '../../../features/documents/eInvoice';
-import { listMissingLegalDetails } from '../../../features/documents/finalizeChecks';
+import {
+  listMissingLegalDetails,
+  listMissingPaymentDetails,
+} from '../../../features/documents/finalizeChecks';
 
 /** Lists the details that a draft lacks, and says which e-invoice it will get. */
 export const MissingDetails = ({ document, contact }) => {
   const company = useCompany();
   const records = { document, company, contact };
   const legalDetails = listMissingLegalDetails(records);
-  const details = [...legalDetails, ...listMissingXRechnungDetails(records)];
+  const isXRechnung = isXRechnungRequested(records);
+  const details = [
+    ...legalDetails,
+    ...(isXRechnung
+      ? listMissingXRechnungDetails(records)
+      : listMissingPaymentDetails(records)),
+  ];
 
   if (details.length === 0) {
     return (
-      isXRechnungRequested(records) && (
+      isXRechnung && (
         <Notice tone="success" message="Ready to be sent as an XRechnung." />
       )
     );
@@ -31,13 +40,14 @@ export const MissingDetails = ({ document, contact }) => {
           contactId={contact.id}
         />
       ))}
-      {supportsEInvoice(document) && (
-        <Text variant="caption" color="textSecondary">
-          {legalDetails.length > 0
-            ? 'If you finalize now, it will be a plain PDF without an e-invoice.'
-            : 'If you finalize now, its e-invoice won’t be an XRechnung, which authorities require.'}
-        </Text>
-      )}
+      {supportsEInvoice(document) &&
+        (isXRechnung || legalDetails.length > 0) && (
+          <Text variant="caption" color="textSecondary">
+            {legalDetails.length > 0
+              ? 'If you finalize now, it will be a plain PDF without an e-invoice.'
+              : 'If you finalize now, its e-invoice won’t be an XRechnung, which authorities require.'}
+          </Text>
+        )}
     </>
   );
 };

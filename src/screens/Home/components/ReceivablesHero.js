@@ -40,7 +40,7 @@ export const ReceivablesHero = () => {
               overdue
             </Text>
             <Text variant="caption" color="onBrandMuted">
-              {formatMoney(onTimeTotal)} on time
+              {formatMoney(onTimeTotal)} not overdue
             </Text>
           </View>
         </>

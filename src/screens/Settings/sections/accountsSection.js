@@ -1,13 +1,23 @@
 import { useController } from 'react-hook-form';
 import { ListCard, ListRow } from '../../../components/cards';
 import { Icon } from '../../../components/common';
+import {
+  isDatevChart,
+  isDatevCurrency,
+} from '../../../features/accounting/datevRules';
+import { useCompany } from '../../../features/company/companyHooks';
 import { CHART_TEMPLATE_OPTIONS } from '../../../features/company/companyOptions';
 
 const ChartTemplateFields = () => {
   const { field } = useController({ name: 'chartTemplate' });
+  const { currency, chartTemplate } = useCompany();
+  const options =
+    isDatevCurrency(currency) || isDatevChart(chartTemplate)
+      ? CHART_TEMPLATE_OPTIONS
+      : CHART_TEMPLATE_OPTIONS.filter(({ value }) => !isDatevChart(value));
   return (
     <ListCard>
-      {CHART_TEMPLATE_OPTIONS.map(({ value, label, subtitle }) => (
+      {options.map(({ value, label, subtitle }) => (
         <ListRow
           key={value}
           role="radio"
