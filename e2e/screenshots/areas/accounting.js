@@ -6,6 +6,7 @@ test('accounting', async ({ tour }) => {
     await tour.selectTab(tabName);
     await tour.captureScreen(tabName.toLowerCase());
   }
+  await tour.visitSheet('Share report', 'share');
   await tour.visitSheet(/^INV-/, 'entry');
   await tour.pressButtons('Add to the books');
   await tour.visitScreen(/^Journal entry/, 'manual-entry');
