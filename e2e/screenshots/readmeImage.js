@@ -26,8 +26,8 @@ test('joins five screens for the README', async ({ page }) => {
   const imageTags = await Promise.all(SCREEN_NAMES.map(buildImageTag));
   await page.setContent(`
     <style>
-      main { display: flex; gap: 24px; width: max-content; }
-      img { border: 1px solid #cbd2d9; border-radius: 32px; }
+      main { display: flex; gap: 16px; width: max-content; }
+      img { width: 260px; border: 1px solid #cbd2d9; border-radius: 22px; }
     </style>
     <main>${imageTags.join('')}</main>
   `);

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors } from '../../constants/colors';
 import { sizes, spacing } from '../../constants/spacing';
@@ -5,35 +6,51 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Underlined tabs for a brand background. They scroll when they overflow. */
-export const Tabs = ({ options, value, onChange }) => (
-  <ScrollView
-    horizontal
-    role="tablist"
-    alwaysBounceHorizontal={false}
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    style={styles.bar}
-    contentContainerStyle={styles.content}
-  >
-    {options.map(option => {
-      const isSelected = option.value === value;
-      return (
-        <Touchable
-          key={String(option.value)}
-          role="tab"
-          label={option.label}
-          aria-selected={isSelected}
-          style={[styles.tab, isSelected && styles.selected]}
-          onPress={() => onChange(option.value)}
-        >
-          <Text variant="chip" color={isSelected ? 'onBrand' : 'onBrandMuted'}>
-            {option.label}
-          </Text>
-        </Touchable>
-      );
-    })}
-  </ScrollView>
-);
+export const Tabs = ({ options, value, onChange }) => {
+  const scrollViewRef = useRef(null);
+
+  // A screen can open on a tab that lies beyond the edge.
+  const scrollToTab = ({ nativeEvent: { layout } }) =>
+    scrollViewRef.current?.scrollTo({
+      x: layout.x - spacing.lg,
+      animated: false,
+    });
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="tablist"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.content}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            label={option.label}
+            aria-selected={isSelected}
+            style={[styles.tab, isSelected && styles.selected]}
+            onLayout={isSelected ? scrollToTab : undefined}
+            onPress={() => onChange(option.value)}
+          >
+            <Text
+              variant="chip"
+              color={isSelected ? 'onBrand' : 'onBrandMuted'}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.brand },

@@ -93,7 +93,8 @@ const SignatureForm = ({ document }) => {
               onPress={() => form.setValue('strokes', [])}
             />
             <Button
-              title="Save signature"
+              title="Save"
+              label="Save signature"
               loading={isSubmitting}
               onPress={submit}
             />
