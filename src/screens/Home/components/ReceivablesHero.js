@@ -5,6 +5,7 @@ import { ProgressBar, Text } from '../../../components/common';
 import { spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
 import { selectReceivablesSummary } from '../../../features/documents/documentsSelectors';
+import { useIsCollectionLoading } from '../../../features/records/recordsHooks';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useToday } from '../../../hooks/useToday';
 import { toDecimal } from '../../../utils/decimal';
@@ -16,7 +17,18 @@ export const ReceivablesHero = () => {
   const { openTotal, overdueTotal, onTimeTotal } = useFocusedSelector(state =>
     selectReceivablesSummary(state, today),
   );
+  const isLoading = useIsCollectionLoading('document');
   const hasReceivables = toDecimal(openTotal).gt(0);
+
+  if (isLoading) {
+    return (
+      <HeroFigure
+        label="Waiting to be paid"
+        value="–"
+        caption="Loading your invoices"
+      />
+    );
+  }
 
   return (
     <HeroFigure
