@@ -39,6 +39,7 @@ export const TextField = ({
   multiline = false,
   maxLength = getMaxTextLength(multiline),
   disabled = false,
+  selectTextOnFocus = false,
   suffix,
   accessory,
   trailing,
@@ -56,7 +57,7 @@ export const TextField = ({
     setIsFocused(true);
     scrollToField();
     // iOS applies selectTextOnFocus only to the focus() command, not to autoFocus.
-    if (inputProps.selectTextOnFocus && value) {
+    if (selectTextOnFocus && value) {
       inputRef.current?.setSelection?.(0, value.length);
     }
     onFocus?.(event);
@@ -88,6 +89,10 @@ export const TextField = ({
             readOnly={disabled}
             multiline={multiline}
             maxLength={maxLength}
+            // The platform can select after the first keystroke, which the second would then replace.
+            selectTextOnFocus={
+              selectTextOnFocus && !isFocused && Boolean(value)
+            }
             style={multiline && styles.multiline}
             onChangeText={onChange}
             onFocus={handleFocus}
