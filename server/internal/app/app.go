@@ -2,6 +2,7 @@
 package app
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"net/http"
@@ -15,6 +16,7 @@ import (
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/company"
 	"corbel/server/internal/config"
+	"corbel/server/internal/database"
 	"corbel/server/internal/httpapi"
 	"corbel/server/internal/jobs"
 	"corbel/server/internal/mail"
@@ -70,6 +72,9 @@ func (a *App) buildServices(settings config.Config) (err error) {
 
 	a.Jobs.RegisterPeriodicTask("auth:delete-expired", 5*time.Minute, a.Auth.DeleteExpired)
 	a.Jobs.RegisterPeriodicTask("changefeed:delete-expired-keys", time.Hour, a.Feed.DeleteExpiredKeys)
+	a.Jobs.RegisterPeriodicTask("database:analyze", 15*time.Second, func(ctx context.Context) error {
+		return database.AnalyzeGrownTables(a.Feed.DB(ctx))
+	})
 	return nil
 }
 

@@ -7,6 +7,7 @@ import (
 	"cmp"
 	"context"
 	"encoding/json"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -45,10 +46,18 @@ func runImport[R any](ctx context.Context, feed *changefeed.Feed, companyID uuid
 		})
 		return job.buildReport(), err
 	}
-	return changefeed.WriteWithResult(ctx, feed, companyID, func(tx *changefeed.Tx) (api.CsvImportReport, error) {
+	report, err := changefeed.WriteWithResult(ctx, feed, companyID, func(tx *changefeed.Tx) (api.CsvImportReport, error) {
 		err := importRows(tx)
 		return job.buildReport(), err
 	})
+	if err != nil {
+		return report, err
+	}
+	// The import is committed, so a failure here must not fail the request.
+	if err := database.AnalyzeGrownTables(feed.DB(ctx)); err != nil {
+		slog.WarnContext(ctx, "analyze tables after import", "error", err)
+	}
+	return report, nil
 }
 
 // detectChange calls modify and reports whether it changed record.
