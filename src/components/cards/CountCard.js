@@ -3,8 +3,19 @@ import { spacing } from '../../constants/spacing';
 import { IconTile, Text } from '../common';
 import { Card } from './Card';
 
-export const CountCard = ({ icon, tone, value, label, onPress }) => (
-  <Card label={`${label}: ${value}`} style={styles.card} onPress={onPress}>
+export const CountCard = ({
+  icon,
+  tone,
+  value,
+  label,
+  loading = false,
+  onPress,
+}) => (
+  <Card
+    label={`${label}: ${loading ? 'loading' : value}`}
+    style={styles.card}
+    onPress={onPress}
+  >
     <IconTile icon={icon} tone={tone} size={32} />
     <Text
       variant="title"
@@ -12,7 +23,7 @@ export const CountCard = ({ icon, tone, value, label, onPress }) => (
       adjustsFontSizeToFit
       style={styles.value}
     >
-      {value}
+      {loading ? '–' : value}
     </Text>
     <Text variant="caption" color="textSecondary">
       {label}

@@ -1,9 +1,6 @@
 import { useSelector } from 'react-redux';
-import {
-  useInitialSyncProgress,
-  useSyncSummary,
-} from '../../features/sync/syncHooks';
-import { selectSyncError } from '../../features/sync/syncSelectors';
+import { useSyncSummary } from '../../features/sync/syncHooks';
+import { selectFeed, selectSyncError } from '../../features/sync/syncSelectors';
 import { formatCount } from '../../utils/text';
 
 /** Says why a rejected or stalled mutation was not applied. */
@@ -78,5 +75,5 @@ export const useSyncStatus = () =>
   describeSyncStatus({
     ...useSyncSummary(),
     error: useSelector(selectSyncError),
-    isDownloading: useInitialSyncProgress() !== null,
+    isDownloading: useSelector(state => !selectFeed(state).isComplete),
   });

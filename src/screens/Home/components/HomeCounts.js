@@ -5,6 +5,7 @@ import {
   selectOpenOffers,
   selectOverdueInvoices,
 } from '../../../features/documents/documentsSelectors';
+import { useIsCollectionLoading } from '../../../features/records/recordsHooks';
 import { sumMinutes } from '../../../features/time/timeEntryRules';
 import { useTimerEntries } from '../../../features/time/timeHooks';
 import { selectEntriesByDate } from '../../../features/time/timeSelectors';
@@ -15,6 +16,7 @@ import { formatDuration } from '../../../utils/dates';
 
 const HoursTodayCard = ({ today }) => {
   const navigation = useNavigation();
+  const isLoading = useIsCollectionLoading('timeEntry');
   const savedEntries = useFocusedSelector(selectEntriesByDate)[today] ?? [];
   const timerEntries = useTimerEntries().filter(({ date }) => date === today);
   return (
@@ -23,6 +25,7 @@ const HoursTodayCard = ({ today }) => {
       tone="success"
       value={formatDuration(sumMinutes([...savedEntries, ...timerEntries]))}
       label="Hours today"
+      loading={isLoading}
       onPress={() => navigation.navigate('Time')}
     />
   );
@@ -32,6 +35,7 @@ export const HomeCounts = () => {
   const navigation = useNavigation();
   const today = useToday();
   const openDocumentList = useOpenDocumentList();
+  const isLoading = useIsCollectionLoading('document');
   const openOfferCount = useFocusedSelector(
     state => selectOpenOffers(state, today).length,
   );
@@ -46,6 +50,7 @@ export const HomeCounts = () => {
         tone="info"
         value={openOfferCount}
         label="Open offers"
+        loading={isLoading}
         onPress={() => openDocumentList({ status: 'openOffer' })}
       />
       <CountCard
@@ -53,6 +58,7 @@ export const HomeCounts = () => {
         tone="danger"
         value={overdueCount}
         label="Overdue"
+        loading={isLoading}
         onPress={() => navigation.navigate('Payments', { tab: 'dunning' })}
       />
       <HoursTodayCard today={today} />
