@@ -7,6 +7,8 @@ loadEnvironment();
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
+  // React warns only in mode 'development', which is much slower.
+  metadata: { previewMode: process.env.PREVIEW_MODE ?? 'production' },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '100%',

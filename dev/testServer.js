@@ -8,5 +8,8 @@ loadEnvironment();
 const flags = process.env.GO_TEST_FLAGS?.match(/\S+/g) ?? [];
 const args = process.argv.length > 2 ? process.argv.slice(2) : ['./...'];
 
-const goTest = startProcess('go', ['-C', 'server', 'test', ...flags, ...args]);
+// The packages mostly wait for PostgreSQL, so four fit on two cores. `npm run lint` runs go vet.
+const command = ['-C', 'server', 'test', '-p=4', '-vet=off'];
+
+const goTest = startProcess('go', [...command, ...flags, ...args]);
 process.exitCode = (await goTest.waitForExit()) ?? 1;

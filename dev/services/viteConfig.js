@@ -49,7 +49,7 @@ export const createViteConfig = ({ mode, inboxUrl, outputDirectory }) => ({
   },
   build: {
     outDir: outputDirectory,
-    minify: false,
+    minify: mode === 'production',
     reportCompressedSize: false,
     rolldownOptions: { moduleTypes: MODULE_TYPES },
   },

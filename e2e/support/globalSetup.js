@@ -3,7 +3,10 @@ import path from 'node:path';
 import { createTestStack } from '../../dev/services/testStack';
 
 /** Starts the one server, inbox and preview that all workers share, and returns the teardown. */
-export default async function startServices({ projects: [{ outputDir }] }) {
+export default async function startServices({
+  metadata: { previewMode },
+  projects: [{ outputDir }],
+}) {
   await mkdir(outputDir, { recursive: true });
   const stack = await createTestStack();
   try {
@@ -12,7 +15,7 @@ export default async function startServices({ projects: [{ outputDir }] }) {
     });
     const preview = await stack.startPreview({
       apiUrl: server.url,
-      mode: 'development',
+      mode: previewMode,
     });
     process.env.E2E_API_URL = server.url;
     process.env.E2E_INBOX_URL = stack.inboxUrl;
