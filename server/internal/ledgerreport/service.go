@@ -79,6 +79,10 @@ func readReport[R any](ctx context.Context, s *Service, companyID uuid.UUID, per
 		return report, apperror.NewInvalidField("endDate", "The period can't end before it starts.")
 	}
 	err = database.ReadSnapshot(s.feed.DB(ctx), func(snapshot *gorm.DB) error {
+		// A cached generic plan assumes a short period, and sorts the lines instead of hashing them.
+		if err := database.ForceCustomPlans(snapshot); err != nil {
+			return err
+		}
 		view := source{db: snapshot, owner: owner, period: period}
 		if err := snapshot.Where("company_id = ?", companyID).Order("sort_key").Find(&view.accounts).Error; err != nil {
 			return fmt.Errorf("load accounts: %w", err)
