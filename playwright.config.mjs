@@ -4,11 +4,13 @@ import { getLaunchOptions, PHONE_OPTIONS } from './dev/services/chromium';
 
 loadEnvironment();
 
+// Mode 'development' is slower, because it has React's warnings and the transitions.
+const previewMode = process.env.PREVIEW_MODE ?? 'production';
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
-  // React warns only in mode 'development', which is much slower.
-  metadata: { previewMode: process.env.PREVIEW_MODE ?? 'production' },
+  metadata: { previewMode },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '100%',
@@ -18,6 +20,9 @@ export default defineConfig({
   use: {
     ...PHONE_OPTIONS,
     launchOptions: getLaunchOptions(),
+    contextOptions: {
+      reducedMotion: previewMode === 'production' ? 'reduce' : 'no-preference',
+    },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -2,12 +2,12 @@ import { useImperativeHandle, useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius } from '../../constants/spacing';
+import { startTransition } from './startTransition';
 
 const EXIT_TIMING = {
   toValue: 0,
   duration: 180,
   easing: Easing.out(Easing.quad),
-  useNativeDriver: true,
 };
 
 /**
@@ -24,8 +24,8 @@ export const SheetExitTransition = ({ ref }) => {
       start: sheetHeight => {
         opacity.setValue(1);
         translateY.setValue(-sheetHeight);
-        Animated.timing(opacity, EXIT_TIMING).start();
-        Animated.timing(translateY, EXIT_TIMING).start();
+        startTransition(opacity, EXIT_TIMING);
+        startTransition(translateY, EXIT_TIMING);
       },
     }),
     [opacity, translateY],

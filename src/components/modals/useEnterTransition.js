@@ -1,19 +1,18 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing } from 'react-native';
+import { startTransition } from './startTransition';
 
 /** Returns an animated value that runs from 0 to 1 after mounting. */
 export const useEnterTransition = () => {
   const [progress] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    const animation = Animated.timing(progress, {
+    startTransition(progress, {
       toValue: 1,
       duration: 220,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
     });
-    animation.start();
-    return () => animation.stop();
+    return () => progress.stopAnimation();
   }, [progress]);
 
   return progress;
