@@ -1,4 +1,7 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { memoizeByObject } from './memoize';
+import { processInTimeSlices } from './scheduling';
+import { getSegments, joinSegments, narrowSegment } from './segmentedList';
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
@@ -33,47 +36,39 @@ export const normalizeSearchText = text => {
 };
 
 const splitSearchTerms = query =>
-  normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  [...new Set(normalizeSearchText(query).split(/\s+/))].filter(Boolean);
 
-// Plain loops: without a JIT compiler, a callback per item and term costs more than the comparison.
-const filterByTerms = (items, texts, terms) => {
-  const matches = [];
+/** `offsets` has the start of each of `texts` in `text`, and the end of the last. */
+const joinTexts = texts => {
+  const offsets = [0];
   for (let index = 0; index < texts.length; index++) {
-    let termIndex = 0;
-    while (
-      termIndex < terms.length &&
-      texts[index].includes(terms[termIndex])
-    ) {
-      termIndex++;
-    }
-    if (termIndex === terms.length) {
-      matches.push(items[index]);
-    }
+    offsets.push(offsets[index] + texts[index].length + 1);
   }
-  return matches;
+  // A term contains no whitespace, so it cannot match across two texts.
+  return { text: texts.join(' '), offsets };
 };
 
 /**
- * Returns `items => items.map(getText)`. After an edit, a list differs from the previous one in
- * single items, and walking along that list is much faster than a cache lookup for each item.
+ * Returns those of `indexes` whose text contains `term`. One native `indexOf` skips
+ * all texts up to the next match, where a call for each text is slow without a JIT compiler.
  */
-const createTextMapper = getText => {
-  let previousItems = [];
-  let previousTexts = [];
-  return items => {
-    let previousIndex = 0;
-    const texts = items.map(item => {
-      if (previousItems[previousIndex + 1] === item) {
-        previousIndex++;
+const findMatchingIndexes = ({ text, offsets }, indexes, term) => {
+  const matchingIndexes = [];
+  let matchOffset = -1;
+  for (let index = 0; index < indexes.length; index++) {
+    const textIndex = indexes[index];
+    const startOffset = offsets[textIndex];
+    if (matchOffset < startOffset) {
+      matchOffset = text.indexOf(term, startOffset);
+      if (matchOffset < 0) {
+        break;
       }
-      return previousItems[previousIndex] === item
-        ? previousTexts[previousIndex++]
-        : getText(item);
-    });
-    previousItems = items;
-    previousTexts = texts;
-    return texts;
-  };
+    }
+    if (matchOffset < offsets[textIndex + 1]) {
+      matchingIndexes.push(textIndex);
+    }
+  }
+  return matchingIndexes;
 };
 
 /**
@@ -86,19 +81,42 @@ export const memoizeSearchText = getFields =>
 
 /**
  * Returns `(items, query) => items` that keeps the items whose `getSearchText` contains every
- * word of `query`. The texts are cached for each array, which must be immutable.
- * The function's `indexItems` fills that cache ahead of the first query.
+ * word of `query`. `items` must be immutable. Its texts are indexed for each segment, so narrow
+ * a long list with `filterList`, whose result shares that index.
+ *
+ * The function's `indexItems` builds the index ahead of the first query, and `prepareItems`
+ * does so in time slices.
  */
 export const createTextFilter = getSearchText => {
-  const indexItems = memoizeByObject(createTextMapper(getSearchText));
+  const getJoinedTexts = memoizeByObject(items =>
+    joinTexts(items.map(getSearchText)),
+  );
+  const indexSegment = ({ source }) => getJoinedTexts(source);
 
-  const filterItems = (items, query) => {
-    const terms = splitSearchTerms(query);
-    return terms.length === 0
-      ? items
-      : filterByTerms(items, indexItems(items), terms);
-  };
-  return Object.assign(filterItems, { indexItems });
+  const filterByTerm = (items, term) =>
+    joinSegments(
+      getSegments(items).map(segment =>
+        narrowSegment(
+          segment,
+          findMatchingIndexes(indexSegment(segment), segment.indexes, term),
+        ),
+      ),
+    );
+  // Each list caches the matches of its last term, so a keystroke searches only for the edited word.
+  const getTermFilter = memoizeByObject(items =>
+    lruMemoize(term => filterByTerm(items, term)),
+  );
+
+  const filterItems = (items, query) =>
+    splitSearchTerms(query).reduce(
+      (matches, term) => getTermFilter(matches)(term),
+      items,
+    );
+  return Object.assign(filterItems, {
+    indexItems: items => getSegments(items).forEach(indexSegment),
+    prepareItems: items =>
+      processInTimeSlices(getSegments(items), indexSegment),
+  });
 };
 
 export const createSearchFilter = getFields =>

@@ -19,31 +19,6 @@ export const sortByName = records =>
     .sort()
     .map(key => records[key.slice(key.lastIndexOf(KEY_SEPARATOR) + 1)]);
 
-const findInsertionIndex = (sortedRecords, record) => {
-  const name = getNormalizedName(record);
-  let lowIndex = 0;
-  let highIndex = sortedRecords.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (getNormalizedName(sortedRecords[middleIndex]) > name) {
-      highIndex = middleIndex;
-    } else {
-      lowIndex = middleIndex + 1;
-    }
-  }
-  return lowIndex;
-};
-
-/** Returns `sortedRecords` and `addedRecords` together, in the order of `sortByName`. */
-export const mergeByName = (sortedRecords, addedRecords) => {
-  const mergedRecords = [];
-  let copiedCount = 0;
-  for (const record of sortByName(addedRecords)) {
-    const insertionIndex = findInsertionIndex(sortedRecords, record);
-    while (copiedCount < insertionIndex) {
-      mergedRecords.push(sortedRecords[copiedCount++]);
-    }
-    mergedRecords.push(record);
-  }
-  return mergedRecords.concat(sortedRecords.slice(copiedCount));
-};
+/** Orders records like `sortByName`, and those with equal names by ID. */
+export const getNameSortKey = ({ name, id }) =>
+  [normalizeSearchText(name), id].join(KEY_SEPARATOR);

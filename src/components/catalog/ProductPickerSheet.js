@@ -6,6 +6,7 @@ import {
   selectActiveProducts,
 } from '../../features/catalog/catalogSelectors';
 import { usePricingContext } from '../../features/catalog/usePricingContext';
+import { filterList } from '../../utils/segmentedList';
 import { formatCount } from '../../utils/text';
 import { Button, EmptyState, ListSkeleton } from '../common';
 import { PickerSheet } from '../modals';
@@ -28,7 +29,7 @@ const OpenProductPickerSheet = ({
   const products = useMemo(
     () =>
       excludedIds
-        ? activeProducts.filter(({ id }) => !excludedIds.has(id))
+        ? filterList(activeProducts, ({ id }) => !excludedIds.has(id))
         : activeProducts,
     [activeProducts, excludedIds],
   );

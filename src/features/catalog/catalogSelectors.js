@@ -1,9 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
-import { createNameIndex } from '../../utils/nameIndex';
 import { createSearchFilter } from '../../utils/search';
-import { sortByName } from '../../utils/sorting';
-import { selectRecords } from '../records/recordsSelectors';
+import { filterList, joinLists } from '../../utils/segmentedList';
+import { isActive, isArchived } from '../records/archiveRules';
+import { createSortedCollection } from '../records/sortedCollection';
 
 export const searchProducts = createSearchFilter(product => [
   product.number,
@@ -12,33 +12,35 @@ export const searchProducts = createSearchFilter(product => [
   ...Object.values(product.techData),
 ]);
 
-export const productIndex = createNameIndex(searchProducts);
+export const sortedProducts = createSortedCollection('product', {
+  searchFilter: searchProducts,
+});
 
-const selectProducts = state => selectRecords(state, 'product');
-
-const selectSortedProducts = createSelector(
-  [selectProducts],
-  productIndex.sortRecords,
+const getKindPredicate = weakMapMemoize(
+  kind => product => product.kind === kind,
 );
+const hasImages = product => product.imageUrls.length > 0;
+const hasNoImages = product => product.imageUrls.length === 0;
 
-export const selectActiveProducts = createSelector(
-  [selectSortedProducts],
-  products => products.filter(product => !product.archivedAt),
-);
+export const filterByKind = (products, kind) =>
+  filterList(products, getKindPredicate(kind));
 
-export const selectArchivedProducts = createSelector(
-  [selectSortedProducts],
-  products => products.filter(product => product.archivedAt),
-);
+/** Returns the `matches` of one kind. `matchingKind` is that kind, or else another one that has a match. */
+export const searchCatalog = (products, { kind, query }) => {
+  const matches = searchProducts(filterByKind(products, kind), query);
+  const firstMatch = matches[0] ?? searchProducts(products, query)[0];
+  return { matches, matchingKind: firstMatch?.kind };
+};
+
+export const selectActiveProducts = state =>
+  filterList(sortedProducts.selectRecords(state), isActive);
+
+export const selectArchivedProducts = state =>
+  filterList(sortedProducts.selectRecords(state), isArchived);
 
 export const selectProductsWithImages = createSelector(
-  [selectProducts],
-  products =>
-    sortByName(
-      products.filter(
-        product => product.imageUrls.length > 0 && !product.archivedAt,
-      ),
-    ),
+  [selectActiveProducts],
+  products => filterList(products, hasImages),
   { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
@@ -48,7 +50,10 @@ const SHOWROOM_KIND_ORDER = ['bundle', 'service', 'material', 'labor'];
 export const selectShowroomProducts = createSelector(
   [selectProductsWithImages, selectActiveProducts],
   (productsWithImages, products) =>
-    SHOWROOM_KIND_ORDER.flatMap(kind =>
-      productsWithImages.filter(product => product.kind === kind),
-    ).concat(products.filter(product => product.imageUrls.length === 0)),
+    joinLists([
+      ...SHOWROOM_KIND_ORDER.map(kind =>
+        filterByKind(productsWithImages, kind),
+      ),
+      filterList(products, hasNoImages),
+    ]),
 );

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { createNameIndex } from '../../utils/nameIndex';
 import { createSearchFilter } from '../../utils/search';
+import { filterList } from '../../utils/segmentedList';
 import { selectOpenItems } from '../documents/documentsSelectors';
-import { selectRecords } from '../records/recordsSelectors';
+import { isActive, isArchived } from '../records/archiveRules';
+import { createSortedCollection } from '../records/sortedCollection';
 
 const listPersonFields = ({ name, email, phone }) => [
   name,
@@ -17,22 +18,15 @@ export const searchContacts = createSearchFilter(contact => [
   ...Object.values(contact.attributes),
 ]);
 
-export const contactIndex = createNameIndex(searchContacts);
+export const sortedContacts = createSortedCollection('contact', {
+  searchFilter: searchContacts,
+});
 
-const selectSortedContacts = createSelector(
-  [state => selectRecords(state, 'contact')],
-  contactIndex.sortRecords,
-);
+export const selectActiveContacts = state =>
+  filterList(sortedContacts.selectRecords(state), isActive);
 
-export const selectActiveContacts = createSelector(
-  [selectSortedContacts],
-  contacts => contacts.filter(contact => !contact.archivedAt),
-);
-
-export const selectArchivedContacts = createSelector(
-  [selectSortedContacts],
-  contacts => contacts.filter(contact => contact.archivedAt),
-);
+export const selectArchivedContacts = state =>
+  filterList(sortedContacts.selectRecords(state), isArchived);
 
 export const selectContactOpenItems = createSelector(
   [state => selectOpenItems(state), (_state, contactId) => contactId],

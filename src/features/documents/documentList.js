@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getPeriodEnd, getPeriodStart } from '../../utils/dates';
 import { createTextFilter, memoizeSearchText } from '../../utils/search';
+import { filterList } from '../../utils/segmentedList';
 import { getNormalizedName } from '../../utils/sorting';
 import { selectRecords } from '../records/recordsSelectors';
 import {
@@ -58,7 +59,8 @@ export const selectFilteredDocuments = createSelector(
           (!isArchive || Boolean(document.archivedAt))
         : Boolean(document.archivedAt) === isArchive &&
           (!status || getDisplayStatus(document, today) === status);
-    return documents.filter(
+    return filterList(
+      documents,
       document =>
         (!type || document.type === type) &&
         (!contactId || document.contactId === contactId) &&

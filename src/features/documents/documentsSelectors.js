@@ -4,6 +4,7 @@ import { sumDecimals } from '../../utils/decimal';
 import { groupBy } from '../../utils/grouping';
 import { selectCompany } from '../company/companySelectors';
 import { selectRecord, selectRecords } from '../records/recordsSelectors';
+import { createSortedCollection } from '../records/sortedCollection';
 import { calculateDeductionFields, hasVariableDeductions } from './deductions';
 import { listJobDocuments } from './documentChain';
 
@@ -23,10 +24,14 @@ export const sortNewestFirst = documents => {
     .flatMap(date => documentsByDate[date].sort(compareCreatedAtDescending));
 };
 
-export const selectSortedDocuments = createSelector(
-  [selectDocuments],
-  sortNewestFirst,
-);
+/** In the order of `sortNewestFirst`. */
+export const sortedDocuments = createSortedCollection('document', {
+  getSortKey: ({ date, createdAt, id }) =>
+    [date, Date.parse(createdAt), id].join(' '),
+  isDescending: true,
+});
+
+export const selectSortedDocuments = sortedDocuments.selectRecords;
 
 /** `(state, contactId)`; newest first. */
 export const selectContactDocuments = createSelector(

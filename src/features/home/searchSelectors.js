@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { joinLists } from '../../utils/segmentedList';
 import {
   searchProducts,
   selectActiveProducts,
@@ -33,11 +34,9 @@ export const selectGlobalSearch = createSelector(
     searchDocuments,
     products,
   ) => {
-    const contacts = activeContacts.concat(archivedContacts);
-    searchContacts.indexItems(contacts);
+    const contacts = joinLists([activeContacts, archivedContacts]);
     searchSites.indexItems(sites);
     searchDocuments.indexItems(documents);
-    searchProducts.indexItems(products);
     return query => ({
       contact: searchContacts(contacts, query),
       site: searchSites(sites, query),

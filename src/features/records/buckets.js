@@ -36,13 +36,14 @@ const listBucket = weakMapMemoize((bucket, ...entries) => {
 });
 
 /**
- * Lists the records, with `entries` applied and without the deleted ones, in no
- * particular order. Memoized on each argument, as a whole and for each bucket.
+ * Maps the key of each bucket to its records, with `entries` applied and without
+ * the deleted ones. Memoized on each argument, as a whole and for each bucket.
  */
 export const listBuckets = weakMapMemoize((buckets, ...entries) => {
   const entriesByKey = groupByBucket(entries, ({ id }) => id);
-  const keys = Object.keys({ ...buckets, ...entriesByKey });
-  return [].concat(
-    ...keys.map(key => listBucket(buckets[key], ...(entriesByKey[key] ?? []))),
-  );
+  const recordsByKey = {};
+  for (const key of Object.keys({ ...buckets, ...entriesByKey })) {
+    recordsByKey[key] = listBucket(buckets[key], ...(entriesByKey[key] ?? []));
+  }
+  return recordsByKey;
 });

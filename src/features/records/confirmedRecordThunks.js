@@ -1,6 +1,6 @@
 import { splitIntoBatches } from '../../services/storage/jsonDatabase';
 import { getAccountStorage, runSharedTask } from '../../store/accountThunks';
-import { nameIndexes } from '../../store/nameIndexes';
+import { presortedCollections } from '../../store/presortedCollections';
 import { selectCompanyId } from '../auth/authSelectors';
 import { sortByBucket } from './buckets';
 import { attachPositions, detachPositions, ENTITIES } from './entities';
@@ -9,7 +9,6 @@ import {
   selectConfirmedRecord,
   selectDocumentPositions,
   selectIsCollectionLoaded,
-  selectLoadedRecords,
 } from './recordsSelectors';
 import {
   positionsLoaded,
@@ -21,7 +20,7 @@ import {
 // Each batch awaits the device, which lets touches and rendering run in between.
 const LOAD_BATCH_SIZE = 2000;
 
-/** Reads a collection from storage and fills its name index, once for each session. */
+/** Reads a collection from storage, once for each session. */
 export const loadCollection = entityType => async (dispatch, getState) => {
   if (selectIsCollectionLoaded(getState(), entityType)) {
     return;
@@ -44,9 +43,9 @@ export const loadCollection = entityType => async (dispatch, getState) => {
           false,
         );
       }
-      await nameIndexes[entityType]?.prepareRecords(
-        selectLoadedRecords(getState(), entityType),
-      );
+      if (entityType in presortedCollections) {
+        await dispatch(presortedCollections[entityType].prepareRecords());
+      }
       addEntries([], true);
     }),
   );

@@ -1,4 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { memoizeByObject } from '../../utils/memoize';
+import { joinLists } from '../../utils/segmentedList';
 import { applyEffects, indexEffects } from '../outbox/mutationEffects';
 import { selectOutbox, selectRecordMutations } from '../outbox/outboxSelectors';
 import { getFromBuckets, listBuckets } from './buckets';
@@ -6,7 +8,9 @@ import { isRecordLocked } from './entities';
 
 export { selectSyncState } from '../outbox/outboxSelectors';
 
-const NO_RECORDS = [];
+export const NO_RECORDS = [];
+
+export const selectCacheKey = state => state.records.cacheKey;
 
 const selectBuckets = (state, entityType) => state.records.buckets[entityType];
 
@@ -35,8 +39,8 @@ export const selectRecord = (state, entityType, id) => {
 
 const buildEntry = weakMapMemoize((record, id) => ({ id, record }));
 
-/** Like `selectRecords`, but also lists a collection that is still loading. */
-export const selectLoadedRecords = createSelector(
+/** Maps the key of each bucket to its records with the outbox applied, also while the collection loads. */
+export const selectRecordsByBucket = createSelector(
   [selectBuckets, selectEffectsById],
   (buckets, effectsById = {}) => {
     const entries = Object.entries(effectsById).map(([id, effects]) =>
@@ -46,10 +50,14 @@ export const selectLoadedRecords = createSelector(
   },
 );
 
-/** All records of a type with the outbox applied, unsorted. Empty until the collection is loaded. */
+const joinBuckets = memoizeByObject(recordsByBucket =>
+  joinLists(Object.values(recordsByBucket)),
+);
+
+/** All records of a type with the outbox applied, as an unsorted segmented list. Empty until the collection is loaded. */
 export const selectRecords = (state, entityType) =>
   selectIsCollectionLoaded(state, entityType)
-    ? selectLoadedRecords(state, entityType)
+    ? joinBuckets(selectRecordsByBucket(state, entityType))
     : NO_RECORDS;
 
 /** True while storage is read, or while the first sync may still fill an empty collection. */

@@ -17,6 +17,8 @@ const initialState = {
   isLoaded: {},
   /** Confirmed positions of the opened documents by ID; null while they load. */
   positions: {},
+  /** A new object for each session. Caches outside the store use it as a weak key. */
+  cacheKey: {},
 };
 
 const setRecords = (state, entityType, entries) => ({
@@ -75,11 +77,14 @@ const addLoadedRecords = (state, { entityType, entries, isComplete }) => {
 export const recordsReducer = (state = initialState, { type, payload }) => {
   switch (type) {
     case sessionOpened.type:
-      return addLoadedRecords(state, {
-        entityType: 'company',
-        entries: [{ id: payload.session.companyId, record: payload.company }],
-        isComplete: true,
-      });
+      return addLoadedRecords(
+        { ...state, cacheKey: {} },
+        {
+          entityType: 'company',
+          entries: [{ id: payload.session.companyId, record: payload.company }],
+          isComplete: true,
+        },
+      );
     case recordsConfirmed.type:
       return addConfirmedRecords(state, payload);
     case recordsLoaded.type:

@@ -6,7 +6,7 @@ import { Fab, Screen, TopBar } from '../../components/common';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { SyncStatusButton } from '../../components/sync/SyncStatusButton';
 import {
-  searchProducts,
+  searchCatalog,
   selectActiveProducts,
 } from '../../features/catalog/catalogSelectors';
 import { PRODUCT_KINDS } from '../../features/catalog/productRules';
@@ -29,13 +29,9 @@ export const CatalogScreen = ({ navigation }) => {
   const deferredQuery = useDeferredValue(query);
   const products = useFocusedSelector(selectActiveProducts);
   const isLoading = useIsCollectionLoading('product');
-  const matches = useMemo(
-    () => searchProducts(products, deferredQuery),
-    [products, deferredQuery],
-  );
-  const visibleProducts = useMemo(
-    () => matches.filter(product => product.kind === kind),
-    [matches, kind],
+  const { matches: visibleProducts, matchingKind } = useMemo(
+    () => searchCatalog(products, { kind, query: deferredQuery }),
+    [products, kind, deferredQuery],
   );
   const hasMatches = visibleProducts.length > 0;
 
@@ -76,7 +72,7 @@ export const CatalogScreen = ({ navigation }) => {
           <CatalogEmptyState
             kind={kind}
             query={deferredQuery}
-            matchingKind={matches[0]?.kind}
+            matchingKind={matchingKind}
             addLabel={addLabel}
             onAdd={addProduct}
             onSelectKind={setKind}

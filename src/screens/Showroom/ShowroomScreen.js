@@ -12,6 +12,7 @@ import {
 import { Overlay } from '../../components/modals';
 import { colors } from '../../constants/colors';
 import {
+  filterByKind,
   searchProducts,
   selectShowroomProducts,
 } from '../../features/catalog/catalogSelectors';
@@ -41,10 +42,7 @@ export const ShowroomScreen = ({ navigation }) => {
   const deferredQuery = useDeferredValue(query);
 
   const kindProducts = useMemo(
-    () =>
-      kind === ALL_KINDS
-        ? allProducts
-        : allProducts.filter(product => product.kind === kind),
+    () => (kind === ALL_KINDS ? allProducts : filterByKind(allProducts, kind)),
     [allProducts, kind],
   );
   const products = useMemo(

@@ -1,4 +1,5 @@
 import {
+  searchCatalog,
   searchProducts,
   selectActiveProducts,
   selectShowroomProducts,
@@ -37,6 +38,30 @@ it.each(['m-110', 'PAINT facade', 'matt', 'sheen'])(
     expect(searchProducts(products, query)).toEqual([paint]);
   },
 );
+
+it('names another kind that has matches', () => {
+  expect(searchCatalog(products, { kind: 'service', query: 'paint' })).toEqual({
+    matches: [],
+    matchingKind: 'material',
+  });
+});
+
+it('finds a renamed product by its new name', async () => {
+  const store = await createStore();
+  const selectMatches = state =>
+    searchProducts(selectActiveProducts(state), 'roller');
+  expect(listNames(store, selectMatches)).toEqual([]);
+
+  await store.dispatch(
+    saveRecord({
+      entityType: 'product',
+      id: brush.id,
+      changes: { name: 'Roller' },
+    }),
+  );
+
+  expect(listNames(store, selectMatches)).toEqual(['Roller']);
+});
 
 it('moves a renamed product to its sorted position', async () => {
   const store = await createStore();

@@ -1,0 +1,3 @@
+export const isActive = record => !record.archivedAt;
+
+export const isArchived = record => Boolean(record.archivedAt);
