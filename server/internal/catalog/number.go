@@ -11,7 +11,8 @@ import (
 	"corbel/server/internal/database"
 )
 
-const assignedNumberSyntax = `^p-([0-9]{1,18})$`
+// assignedNumberSyntax is also the predicate of the index products_assigned_number.
+const assignedNumberSyntax = `^p-[0-9]{1,18}$`
 
 var assignedNumberPattern = regexp.MustCompile(assignedNumberSyntax)
 
@@ -24,8 +25,8 @@ type NumberSequence struct {
 func LoadNumberSequence(tx *changefeed.Tx) (*NumberSequence, error) {
 	var sequence NumberSequence
 	err := tx.DB.Model(&Product{}).
-		Select(`coalesce(max(substring(number_key FROM '`+assignedNumberSyntax+`')::bigint), 0)`).
-		Where("company_id = ? AND starts_with(number_key, 'p-')", tx.CompanyID).
+		Select("coalesce(max(substr(number_key, 3)::bigint), 0)").
+		Where("company_id = ? AND number_key ~ '"+assignedNumberSyntax+"'", tx.CompanyID).
 		Scan(&sequence.highestValue).Error
 	if err != nil {
 		return nil, fmt.Errorf("find highest product number: %w", err)
@@ -35,8 +36,8 @@ func LoadNumberSequence(tx *changefeed.Tx) (*NumberSequence, error) {
 
 // ReserveNumber makes the sequence continue after number, if that has the assigned form.
 func (s *NumberSequence) ReserveNumber(number string) {
-	if match := assignedNumberPattern.FindStringSubmatch(strings.ToLower(strings.TrimSpace(number))); match != nil {
-		value, _ := strconv.ParseInt(match[1], 10, 64)
+	if key := strings.ToLower(strings.TrimSpace(number)); assignedNumberPattern.MatchString(key) {
+		value, _ := strconv.ParseInt(strings.TrimPrefix(key, "p-"), 10, 64)
 		s.highestValue = max(s.highestValue, value)
 	}
 }

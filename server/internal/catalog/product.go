@@ -2,6 +2,9 @@
 package catalog
 
 import (
+	"maps"
+	"slices"
+
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
@@ -69,8 +72,8 @@ func (p *Product) listComponentIDs() []uuid.UUID {
 
 func (p *Product) listSearchTerms() []string {
 	terms := []string{p.Number, p.Name}
-	for key, value := range p.TechData {
-		terms = append(terms, key, value)
+	for _, key := range slices.Sorted(maps.Keys(p.TechData)) {
+		terms = append(terms, key, p.TechData[key])
 	}
 	return terms
 }

@@ -41,3 +41,21 @@ func (f *Feed) checkRevision(ctx context.Context, companyID uuid.UUID, revision 
 func (tx *Tx) HasChangeAfter(revision int64, entityType string, idQuery *gorm.DB) (bool, error) {
 	return database.HasRows(selectChanges(tx.DB, tx.CompanyID, revision).Where("entity_type = ? AND entity_id IN (?)", entityType, idQuery))
 }
+
+// ListChangedIDs returns the records of entityType that were written or deleted after afterRevision,
+// and the revision up to which that list is complete.
+func (f *Feed) ListChangedIDs(ctx context.Context, companyID uuid.UUID, entityType string, afterRevision int64) ([]uuid.UUID, int64, error) {
+	var changes []Change
+	if err := selectChanges(f.DB(ctx), companyID, afterRevision).Find(&changes).Error; err != nil {
+		return nil, 0, fmt.Errorf("list changes after revision %d: %w", afterRevision, err)
+	}
+	var ids []uuid.UUID
+	lastRevision := afterRevision
+	for _, change := range changes {
+		lastRevision = max(lastRevision, change.Revision)
+		if change.EntityType == entityType {
+			ids = append(ids, change.EntityID)
+		}
+	}
+	return ids, lastRevision, nil
+}

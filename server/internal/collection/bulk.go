@@ -88,18 +88,17 @@ func encodeColumns[R Record](statement *gorm.Statement, records []R) ([]any, err
 	return arrays, nil
 }
 
-// buildBulkSQL returns an INSERT whose parameters are one text array for each column.
+// buildBulkSQL returns an INSERT whose parameters are one text array for each column. Unlike in a
+// FROM clause, unnest in the select list does not materialize the arrays.
 func buildBulkSQL(statement *gorm.Statement, hasUpdates bool) string {
-	var names, casts, parameters, assignments []string
+	var names, values, assignments []string
 	for index, column := range statement.Schema.DBNames {
 		name := statement.Quote(column)
 		names = append(names, name)
-		casts = append(casts, name+"::"+statement.DataTypeOf(statement.Schema.FieldsByDBName[column]))
-		parameters = append(parameters, fmt.Sprintf("$%d::text[]", index+1))
+		values = append(values, fmt.Sprintf("unnest($%d::text[])::%s", index+1, statement.DataTypeOf(statement.Schema.FieldsByDBName[column])))
 		assignments = append(assignments, name+" = excluded."+name)
 	}
-	sql := fmt.Sprintf("INSERT INTO %s (%s) SELECT %s FROM unnest(%s) AS source (%[2]s)", statement.Quote(statement.Table),
-		strings.Join(names, ", "), strings.Join(casts, ", "), strings.Join(parameters, ", "))
+	sql := fmt.Sprintf("INSERT INTO %s (%s) SELECT %s", statement.Quote(statement.Table), strings.Join(names, ", "), strings.Join(values, ", "))
 	if hasUpdates {
 		sql += " ON CONFLICT (company_id, id) DO UPDATE SET " + strings.Join(assignments, ", ")
 	}

@@ -10,6 +10,7 @@ import (
 
 	"corbel/server/internal/changefeed"
 	"corbel/server/internal/database"
+	"corbel/server/internal/searchindex"
 )
 
 // Base holds the columns that every collection's model embeds. The collection maintains them.
@@ -71,11 +72,16 @@ type Collection[R Record] struct {
 	options     Options[R]
 	deleteHooks []DeleteHook
 	childTypes  []ChildType
+	searchCache *searchindex.Cache
 }
 
 // New returns the collection that options describes.
 func New[R Record](feed *changefeed.Feed, options Options[R]) *Collection[R] {
-	return &Collection[R]{feed: feed, options: options}
+	records := &Collection[R]{feed: feed, options: options}
+	records.searchCache = searchindex.NewCache(feed, searchindex.Source{
+		EntityType: options.EntityType, IsDescending: options.IsDescending, Select: records.SelectIn,
+	})
+	return records
 }
 
 // RegisterFeed makes the change feed return this collection's records as encode represents them.

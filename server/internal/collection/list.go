@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"corbel/server/internal/apperror"
+	"corbel/server/internal/searchindex"
 )
 
 const defaultPageLimit = 100
@@ -32,37 +33,19 @@ type Page[R Record] struct {
 // List returns the records that match query, in the order of their sort keys.
 func (c *Collection[R]) List(ctx context.Context, companyID uuid.UUID, query Query) (Page[R], error) {
 	query.Limit = cmp.Or(query.Limit, defaultPageLimit)
+	after, err := decodeCursor(query.Cursor)
+	if err != nil {
+		return Page[R]{}, apperror.NewInvalidField("cursor", "Pass the nextCursor of the previous page as the cursor.")
+	}
 	if query.Search != "" {
-		return c.searchPage(c.feed.DB(ctx), companyID, query)
+		return c.searchPage(ctx, companyID, query, after)
 	}
-	return c.readPage(c.feed.DB(ctx), companyID, query)
+	return c.readPage(c.SelectIn(c.feed.DB(ctx), companyID), query, after)
 }
 
-func (c *Collection[R]) readPage(db *gorm.DB, companyID uuid.UUID, query Query) (Page[R], error) {
-	candidates, err := c.selectAfterCursor(db, companyID, query.Cursor)
-	if err != nil {
-		return Page[R]{}, err
-	}
-	return c.findMatches(candidates, query)
-}
-
-func (c *Collection[R]) selectAfterCursor(db *gorm.DB, companyID uuid.UUID, cursor string) (*gorm.DB, error) {
-	statement := c.SelectIn(db, companyID)
-	if cursor == "" {
-		return statement, nil
-	}
-	sortKey, id, err := decodeCursor(cursor)
-	if err != nil {
-		return nil, apperror.NewInvalidField("cursor", "Pass the nextCursor of the previous page as the cursor.")
-	}
-	if c.options.IsDescending {
-		return statement.Where("(sort_key, id) < (?, ?)", sortKey, id), nil
-	}
-	return statement.Where("(sort_key, id) > (?, ?)", sortKey, id), nil
-}
-
-func (c *Collection[R]) findMatches(candidates *gorm.DB, query Query) (Page[R], error) {
-	statement := filterByWords(candidates, query.Search)
+// readPage returns the candidates that match query. after is nil for the first page.
+func (c *Collection[R]) readPage(candidates *gorm.DB, query Query, after *searchindex.Key) (Page[R], error) {
+	statement := filterByWords(c.selectAfter(candidates, after), query.Search)
 	if query.Filter != nil {
 		statement = query.Filter(statement)
 	}
@@ -76,6 +59,17 @@ func (c *Collection[R]) findMatches(candidates *gorm.DB, query Query) (Page[R], 
 	return Page[R]{Items: records[:query.Limit], NextCursor: new(encodeCursor(records[query.Limit-1].GetBase()))}, nil
 }
 
+func (c *Collection[R]) selectAfter(statement *gorm.DB, after *searchindex.Key) *gorm.DB {
+	switch {
+	case after == nil:
+		return statement
+	case c.options.IsDescending:
+		return statement.Where("(sort_key, id) < (?, ?)", after.SortKey, after.ID)
+	default:
+		return statement.Where("(sort_key, id) > (?, ?)", after.SortKey, after.ID)
+	}
+}
+
 func (c *Collection[R]) getListOrder() string {
 	if c.options.IsDescending {
 		return "sort_key DESC, id DESC"
@@ -87,12 +81,13 @@ func encodeCursor(last *Base) string {
 	return base64.RawURLEncoding.EncodeToString([]byte(last.ID.String() + " " + last.SortKey))
 }
 
-func decodeCursor(cursor string) (sortKey string, id uuid.UUID, err error) {
+// decodeCursor returns nil for an empty cursor.
+func decodeCursor(cursor string) (*searchindex.Key, error) {
 	decoded, err := base64.RawURLEncoding.DecodeString(cursor)
-	if err != nil {
-		return "", id, err
+	if err != nil || cursor == "" {
+		return nil, err
 	}
 	idText, sortKey, _ := strings.Cut(string(decoded), " ")
-	id, err = uuid.Parse(idText)
-	return sortKey, id, err
+	id, err := uuid.Parse(idText)
+	return &searchindex.Key{SortKey: sortKey, ID: id}, err
 }

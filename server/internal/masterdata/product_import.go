@@ -16,6 +16,7 @@ import (
 	"corbel/server/internal/company"
 	"corbel/server/internal/contact"
 	"corbel/server/internal/csvtable"
+	"corbel/server/internal/database"
 	"corbel/server/internal/plaintext"
 )
 
@@ -98,23 +99,29 @@ func (p *productImport) loadIndexes() error {
 	p.accountIDByNumber = indexByLabel(references.accountNumbers, normalizeName)
 	p.importedIDByNumber, p.rowNumberByID = map[string]uuid.UUID{}, map[uuid.UUID]int{}
 
-	names, err := loadLabels(p.Products.Select(p.tx), "name")
-	if err != nil {
+	if p.numbers, err = catalog.LoadNumberSequence(p.tx); err != nil {
 		return err
 	}
+	hasUnnumberedRow := false
+	for row := range p.table.IterateRows() {
+		number := strings.TrimSpace(p.getCell(row, "number"))
+		p.numbers.ReserveNumber(number)
+		hasUnnumberedRow = hasUnnumberedRow || number == ""
+	}
+	if hasUnnumberedRow {
+		return p.loadNameIndex()
+	}
+	return nil
+}
+
+func (p *productImport) loadNameIndex() error {
+	names, err := loadLabels(p.Products.Select(p.tx), "name")
 	p.storedIDsByName = map[string][]uuid.UUID{}
 	for _, name := range names {
 		key := normalizeName(name.Label)
 		p.storedIDsByName[key] = append(p.storedIDsByName[key], name.ID)
 	}
-
-	if p.numbers, err = catalog.LoadNumberSequence(p.tx); err != nil {
-		return err
-	}
-	for row := range p.table.IterateRows() {
-		p.numbers.ReserveNumber(p.getCell(row, "number"))
-	}
-	return nil
+	return err
 }
 
 func (p *productImport) getCell(row csvtable.Row, fieldKey string) string {
@@ -137,7 +144,7 @@ func (p *productImport) findStoredIDs(row csvtable.Row) []uuid.UUID {
 }
 
 func (p *productImport) loadStoredProducts(rows []csvtable.Row) (map[uuid.UUID]*catalog.Product, error) {
-	var ids []uuid.UUID
+	var ids database.UUIDArray
 	for _, row := range rows {
 		if matches := p.findStoredIDs(row); p.UpdateExisting && len(matches) == 1 {
 			ids = append(ids, matches[0])
@@ -151,7 +158,7 @@ func (p *productImport) loadStoredProducts(rows []csvtable.Row) (map[uuid.UUID]*
 		return nil, err
 	}
 	var products []*catalog.Product
-	if err := p.Products.Select(p.tx).Where("id IN ?", ids).Find(&products).Error; err != nil {
+	if err := p.Products.Select(p.tx).Where("id = ANY(?)", ids).Find(&products).Error; err != nil {
 		return nil, fmt.Errorf("load %d products to update: %w", len(ids), err)
 	}
 	for _, product := range products {
