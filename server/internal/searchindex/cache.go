@@ -18,7 +18,7 @@ import (
 )
 
 const (
-	// maxCacheBytes bounds the indexes of one entity type. 50,000 products take about 9 MB.
+	// maxCacheBytes bounds the indexes of one entity type. 50,000 products take about 10 MB.
 	maxCacheBytes = 64 << 20
 	maxIdleTime   = 10 * time.Minute
 )
@@ -112,6 +112,7 @@ func readEntries(query *gorm.DB) (entries []entry, err error) {
 		if err := rows.Scan(&current.ID, &current.SortKey, &current.searchText); err != nil {
 			return nil, err
 		}
+		current.signature = buildSignature(current.searchText)
 		entries = append(entries, current)
 	}
 	return entries, rows.Err()

@@ -4,13 +4,14 @@ import (
 	"bytes"
 	"math"
 	"slices"
+	"sort"
 	"strings"
 
 	"github.com/google/uuid"
 )
 
 // entryOverheadBytes is the size of an entry without the content of its strings.
-const entryOverheadBytes = 48
+const entryOverheadBytes = 80
 
 // Key is the position of a record in a list.
 type Key struct {
@@ -21,6 +22,11 @@ type Key struct {
 type entry struct {
 	Key
 	searchText string
+	signature  signature
+}
+
+func (e *entry) hasAllWords(words []string) bool {
+	return !slices.ContainsFunc(words, func(word string) bool { return !strings.Contains(e.searchText, word) })
 }
 
 // index is an immutable copy of the search texts of one company's records, in list order.
@@ -48,16 +54,41 @@ func (i index) replaceEntries(removedIDs []uuid.UUID, addedEntries []entry) inde
 	for _, id := range removedIDs {
 		isRemoved[id] = true
 	}
-	keptEntries := slices.DeleteFunc(slices.Clone(i.entries), func(current entry) bool { return isRemoved[current.ID] })
-	i.entries = slices.Concat(keptEntries, addedEntries)
-	slices.SortFunc(i.entries, func(a, b entry) int { return i.compareKeys(a.Key, b.Key) })
+	slices.SortFunc(addedEntries, func(a, b entry) int { return i.compareKeys(a.Key, b.Key) })
+
+	merged, remaining := make([]entry, 0, len(i.entries)+len(addedEntries)), i.entries
+	for _, added := range addedEntries {
+		precedingCount := i.countEntriesUpTo(remaining, added.Key)
+		merged = append(appendKeptEntries(merged, remaining[:precedingCount], isRemoved), added)
+		remaining = remaining[precedingCount:]
+	}
+	i.entries = appendKeptEntries(merged, remaining, isRemoved)
 	return i
 }
 
+func appendKeptEntries(target, entries []entry, isRemoved map[uuid.UUID]bool) []entry {
+	for _, current := range entries {
+		if !isRemoved[current.ID] {
+			target = append(target, current)
+		}
+	}
+	return target
+}
+
+// countEntriesUpTo includes an entry that has key.
+func (i index) countEntriesUpTo(entries []entry, key Key) int {
+	return sort.Search(len(entries), func(entryIndex int) bool { return i.compareKeys(entries[entryIndex].Key, key) > 0 })
+}
+
 func (i index) findIDs(query Query) []uuid.UUID {
+	candidates := i.entries
+	if query.After != nil {
+		candidates = candidates[i.countEntriesUpTo(candidates, *query.After):]
+	}
 	var ids []uuid.UUID
-	for _, candidate := range i.listEntriesAfter(query.After) {
-		if slices.ContainsFunc(query.Words, func(word string) bool { return !strings.Contains(candidate.searchText, word) }) {
+	querySignature := buildSignature(query.Words...)
+	for _, candidate := range candidates {
+		if !candidate.signature.hasAllBits(&querySignature) || !candidate.hasAllWords(query.Words) {
 			continue
 		}
 		if ids = append(ids, candidate.ID); len(ids) == query.Limit {
@@ -65,17 +96,6 @@ func (i index) findIDs(query Query) []uuid.UUID {
 		}
 	}
 	return ids
-}
-
-func (i index) listEntriesAfter(key *Key) []entry {
-	if key == nil {
-		return i.entries
-	}
-	startIndex, isFound := slices.BinarySearchFunc(i.entries, *key, func(current entry, target Key) int { return i.compareKeys(current.Key, target) })
-	if isFound {
-		startIndex++
-	}
-	return i.entries[startIndex:]
 }
 
 func (i index) estimateSize() uint32 {
