@@ -4,8 +4,10 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"runtime"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -61,12 +63,17 @@ func LoadPositions(db *gorm.DB, documents []*Document) error {
 	if err := db.Where("company_id = ? AND document_id = ANY(?)", documents[0].CompanyID, ids).Find(&lists).Error; err != nil {
 		return fmt.Errorf("load positions of %d documents: %w", len(ids), err)
 	}
+	var decoders errgroup.Group
+	decoders.SetLimit(runtime.GOMAXPROCS(0))
 	for _, list := range lists {
-		if err := json.Unmarshal([]byte(list.Positions), &documentsByID[list.DocumentID].Positions); err != nil {
-			return fmt.Errorf("decode positions of document %s: %w", list.DocumentID, err)
-		}
+		decoders.Go(func() error {
+			if err := json.Unmarshal([]byte(list.Positions), &documentsByID[list.DocumentID].Positions); err != nil {
+				return fmt.Errorf("decode positions of document %s: %w", list.DocumentID, err)
+			}
+			return nil
+		})
 	}
-	return nil
+	return decoders.Wait()
 }
 
 func storePositions(tx *changefeed.Tx, document, _ *Document) error {

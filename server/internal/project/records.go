@@ -16,6 +16,9 @@ import (
 	"corbel/server/internal/payment"
 )
 
+// documentColumns are the columns that the accounting reads. A site can have hundreds of documents.
+const documentColumns = "company_id, id, type, source_doc_id, order_id, net_total, paid_total, balance, accepted_at, declined_at, cancelled_at"
+
 // project holds the records of an order, or of a site if orderID is nil.
 type project struct {
 	title   string
@@ -44,8 +47,8 @@ func newOrderProject(order *document.Document) (*project, error) {
 	return &project{title: strings.Join(titleParts, " · "), orderID: &order.ID, siteID: order.SiteID}, nil
 }
 
-func (p *project) listDocumentIDs() []uuid.UUID {
-	ids := make([]uuid.UUID, len(p.documents))
+func (p *project) listDocumentIDs() database.UUIDArray {
+	ids := make(database.UUIDArray, len(p.documents))
 	for index, header := range p.documents {
 		ids[index] = header.ID
 	}
@@ -77,12 +80,12 @@ func (l recordLoader) selectSiteOrders(siteID *uuid.UUID) *gorm.DB {
 }
 
 func (l recordLoader) loadDocuments(target *project) error {
-	query := l.selectFinalDocuments().Order("date, finalized_at")
+	query := l.selectFinalDocuments().Select(documentColumns).Order("date, finalized_at")
 	if target.orderID != nil {
 		return query.Where("id = ? OR order_id = ?", target.orderID, target.orderID).Find(&target.documents).Error
 	}
 	orderIDs := l.selectSiteOrders(target.siteID).Select("id")
-	return query.Where("site_id = ? OR (site_id IS NULL AND order_id IN (?))", target.siteID, orderIDs).Find(&target.documents).Error
+	return query.Where("site_id = ? OR (site_id IS NULL AND order_id = ANY(ARRAY(?)))", target.siteID, orderIDs).Find(&target.documents).Error
 }
 
 // detachSharedSite keeps the hours and bills of a site from counting for each of its several orders.
@@ -103,11 +106,11 @@ func (l recordLoader) loadMinutes(target *project) error {
 	documentIDs := target.listDocumentIDs()
 	query := l.TimeEntries.SelectIn(l.db, l.companyID).Select("COALESCE(SUM(minutes), 0)")
 	if target.orderID == nil {
-		return query.Where("site_id = ? OR (site_id IS NULL AND document_id IN ?)", target.siteID, documentIDs).Scan(&target.minutes).Error
+		return query.Where("site_id = ? OR (site_id IS NULL AND document_id = ANY(?))", target.siteID, documentIDs).Scan(&target.minutes).Error
 	}
-	listedIDs := l.selectFinalDocuments().Where("id IN ? AND jsonb_typeof(time_entry_ids) = 'array'", documentIDs).
+	listedIDs := l.selectFinalDocuments().Where("id = ANY(?) AND jsonb_typeof(time_entry_ids) = 'array'", documentIDs).
 		Select("jsonb_array_elements_text(time_entry_ids)::uuid")
-	return query.Where("document_id IN ? OR (document_id IS NULL AND (site_id = ? OR id IN (?)))", documentIDs, target.siteID, listedIDs).
+	return query.Where("document_id = ANY(?) OR (document_id IS NULL AND (site_id = ? OR id IN (?)))", documentIDs, target.siteID, listedIDs).
 		Scan(&target.minutes).Error
 }
 
@@ -115,16 +118,16 @@ func (l recordLoader) loadBills(target *project) (err error) {
 	if target.materialAccountIDs, err = l.Accounts.ListMaterialAccountIDs(l.db, l.companyID); err != nil {
 		return err
 	}
-	condition := "site_id = ? OR purchase_order_id IN ?"
+	condition := "site_id = ? OR purchase_order_id = ANY(?)"
 	if target.orderID == nil {
-		condition = "site_id = ? OR (site_id IS NULL AND purchase_order_id IN ?)"
+		condition = "site_id = ? OR (site_id IS NULL AND purchase_order_id = ANY(?))"
 	}
 	return l.Bills.SelectIn(l.db, l.companyID).Where(condition, target.siteID, target.listDocumentIDs()).
 		Order("sort_key").Find(&target.bills).Error
 }
 
 func (l recordLoader) loadWriteOffs(target *project) error {
-	return l.db.Where("company_id = ? AND document_id IN ? AND reversed_at IS NULL", l.companyID, target.listDocumentIDs()).
+	return l.db.Where("company_id = ? AND document_id = ANY(?) AND reversed_at IS NULL", l.companyID, target.listDocumentIDs()).
 		Find(&target.writeOffs).Error
 }
 

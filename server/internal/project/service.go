@@ -23,7 +23,7 @@ import (
 )
 
 // costDocumentBatchSize bounds the documents whose positions are in memory at once.
-const costDocumentBatchSize = 50
+const costDocumentBatchSize = 100
 
 // Dependencies are the services whose records a project's accounting reads.
 type Dependencies struct {
