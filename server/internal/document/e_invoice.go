@@ -76,7 +76,7 @@ func (s *Service) renderZUGFeRD(ctx context.Context, document *Document, snapsho
 		invoice, err = s.getStoredEInvoice(document, snapshot)
 		return err
 	})
-	content, err := s.deps.Renderer.RenderDocumentPDF(ctx, document.CompanyID, snapshot.Template, &snapshot.Data)
+	content, err := s.prerenderer.renderPDF(ctx, snapshot)
 	if err := cmp.Or(err, group.Wait()); err != nil {
 		return nil, err
 	}

@@ -102,6 +102,7 @@ func (s *Service) storeSnapshot(f *finalization) error {
 	if err != nil {
 		return err
 	}
+	s.prerenderer.startRendering(f.tx, snapshot)
 	return f.tx.DB.Create(snapshot).Error
 }
 

@@ -137,8 +137,12 @@ func (s *Service) renderPDF(ctx context.Context, document *Document) ([]byte, er
 	if err != nil {
 		return nil, err
 	}
-	if document.IsFinal() && einvoice.IsAvailable(&snapshot.Data) {
+	switch {
+	case !document.IsFinal():
+		return s.deps.Renderer.RenderDocumentPDF(ctx, document.CompanyID, snapshot.Template, &snapshot.Data)
+	case einvoice.IsAvailable(&snapshot.Data):
 		return s.renderZUGFeRD(ctx, document, snapshot)
+	default:
+		return s.prerenderer.renderPDF(ctx, snapshot)
 	}
-	return s.deps.Renderer.RenderDocumentPDF(ctx, document.CompanyID, snapshot.Template, &snapshot.Data)
 }

@@ -47,14 +47,16 @@ type Service struct {
 	*collection.Collection[*Document]
 	deps        Dependencies
 	signatures  *collection.Collection[*Signature]
+	prerenderer *prerenderer
 	creditHooks []CreditHook
 }
 
 // NewService returns the document service.
 func NewService(deps Dependencies) *Service {
 	service := &Service{
-		deps:       deps,
-		signatures: collection.New(deps.Feed, collection.Options[*Signature]{EntityType: "signature", Label: signatureLabel}),
+		deps:        deps,
+		signatures:  collection.New(deps.Feed, collection.Options[*Signature]{EntityType: "signature", Label: signatureLabel}),
+		prerenderer: newPrerenderer(deps.Renderer),
 	}
 	service.Collection = collection.New(deps.Feed, collection.Options[*Document]{
 		EntityType:      "document",
