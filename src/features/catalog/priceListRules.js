@@ -1,6 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { roundAmount, roundQuantity, toDecimal } from '../../utils/decimal';
 
+const CENT_FRACTION_PATTERN = /\.\d{2,}[1-9]/;
+
 const indexPrices = weakMapMemoize(
   entries => new Map(entries.map(entry => [entry.productId, entry.price])),
 );
@@ -28,11 +30,10 @@ const toRaiseFactor = percent => toDecimal(percent).plus(100).div(100);
 
 /** Rounds to cents, or to 4 decimals if `price` has fractions of a cent. */
 const multiplyPrice = (price, factor) => {
-  const decimalPrice = toDecimal(price);
-  const roundPrice = roundAmount(decimalPrice).eq(decimalPrice)
-    ? roundAmount
-    : roundQuantity;
-  return roundPrice(decimalPrice.times(factor)).toFixed();
+  const roundPrice = CENT_FRACTION_PATTERN.test(price)
+    ? roundQuantity
+    : roundAmount;
+  return roundPrice(factor.times(price)).toFixed();
 };
 
 /** `percent` may be negative. */

@@ -3,20 +3,21 @@ import {
   QUANTITY_DECIMALS,
   toDecimal,
   toDecimalString,
+  ZERO,
 } from '../../utils/decimal';
 
 /** @typedef {import('../../services/api/schema').Product} Product */
 
 const roundUpToMultiple = (qty, multiple) =>
-  toDecimal(multiple).gt(0)
+  ZERO.lt(multiple)
     ? qty.div(multiple).round(0, Big.roundUp).times(multiple)
     : qty.round(QUANTITY_DECIMALS, Big.roundUp);
 
 /** A negative `qty` is a return or a rebate, to which neither limit applies. */
 const applyQuantityLimits = (qty, minimum, multiple) =>
   toDecimalString(
-    qty.lt(0)
-      ? roundUpToMultiple(qty, 0)
+    qty.lt(ZERO)
+      ? roundUpToMultiple(qty, ZERO)
       : roundUpToMultiple(qty.lt(minimum) ? toDecimal(minimum) : qty, multiple),
   );
 
@@ -28,6 +29,10 @@ const applyQuantityLimits = (qty, minimum, multiple) =>
 export const roundSalesQuantity = (product, qty) =>
   applyQuantityLimits(toDecimal(qty), product.sellMin, product.sellMultiple);
 
+// Division is by far the slowest operation of big.js, and most products have one unit.
+const convertToBuyUnit = (sellQty, { unitFactor }) =>
+  unitFactor === '1' ? sellQty : sellQty.div(unitFactor);
+
 /**
  * Converts `sellQty`, the sum of the product's lines, to the quantity to order in `buyUnit`.
  *
@@ -35,7 +40,7 @@ export const roundSalesQuantity = (product, qty) =>
  */
 export const calculatePurchaseQuantity = (product, sellQty) =>
   applyQuantityLimits(
-    toDecimal(sellQty).div(product.unitFactor),
+    convertToBuyUnit(toDecimal(sellQty), product),
     product.buyMin,
     product.buyMultiple,
   );

@@ -1,4 +1,5 @@
 import { toDecimal, toDecimalString } from '../../utils/decimal';
+import { memoizeByObject } from '../../utils/memoize';
 import {
   calculateLineCents,
   convertCentsToAmount,
@@ -6,17 +7,9 @@ import {
 } from './lineNet';
 import { isBillable, isOptionalItem } from './positionKinds';
 
-const costCentsByItem = new WeakMap();
-
-const calculateCostCents = item => {
-  if (!costCentsByItem.has(item)) {
-    costCentsByItem.set(
-      item,
-      calculateLineCents({ qty: item.qty, unitPrice: item.unitCost }),
-    );
-  }
-  return costCentsByItem.get(item);
-};
+const calculateCostCents = memoizeByObject(({ qty, unitCost }) =>
+  calculateLineCents({ qty, unitPrice: unitCost }),
+);
 
 /**
  * Calculates what the lines cost the company. Optional lines count in no sum.

@@ -59,13 +59,18 @@ export const extractSubtree = (positions, rootId) => {
     );
 };
 
-/** Omits the fields that are valid only in the document that `position` comes from. */
-export const omitDocumentLinks = ({
+const omitLinkFields = ({
   timeEntryIds,
   sourcePositionId,
   itemNumber,
   ...position
 }) => position;
+
+/** Omits the values that are valid only in the document that `position` comes from. */
+export const omitDocumentLinks = position =>
+  position.timeEntryIds || position.sourcePositionId || position.itemNumber
+    ? omitLinkFields(position)
+    : position;
 
 export const removeSubtree = (positions, rootId) => {
   const removedIds = collectSubtreeIds(positions, rootId);
