@@ -1,7 +1,7 @@
 import { sortedProducts } from '../features/catalog/catalogSelectors';
 import { sortedContacts } from '../features/contacts/contactsSelectors';
 
-/** By entity type, the collections that count as loaded only when they are sorted and searchable. */
+/** By entity type, the collections that are sorted and made searchable while they load. */
 export const presortedCollections = {
   contact: sortedContacts,
   product: sortedProducts,

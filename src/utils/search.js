@@ -3,7 +3,7 @@ import { memoizeByObject } from './memoize';
 import { processInTimeSlices } from './scheduling';
 import { getSegments, joinSegments, narrowSegment } from './segmentedList';
 
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const NON_ASCII_PATTERN = /[\u0080-\uffff]+/g;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
 // Characters that Unicode decomposition leaves unchanged.
@@ -23,37 +23,56 @@ const REPLACEMENT_PATTERN = new RegExp(
   'g',
 );
 
-/** Lowercases `text` and removes its accents. */
-export const normalizeSearchText = text => {
-  if (!NON_ASCII_PATTERN.test(text)) {
-    return text.toLowerCase();
+// Unicode normalization is slow, and the same few accented letters recur in all records.
+const normalizedSequences = new Map();
+
+const normalizeNonAscii = sequence => {
+  if (!normalizedSequences.has(sequence)) {
+    normalizedSequences.set(
+      sequence,
+      sequence
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(COMBINING_MARK_PATTERN, '')
+        .replace(REPLACEMENT_PATTERN, character => REPLACEMENTS[character]),
+    );
   }
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(COMBINING_MARK_PATTERN, '')
-    .replace(REPLACEMENT_PATTERN, character => REPLACEMENTS[character]);
+  return normalizedSequences.get(sequence);
 };
+
+/** Lowercases `text` and removes its accents. */
+export const normalizeSearchText = text =>
+  text.replace(NON_ASCII_PATTERN, normalizeNonAscii).toLowerCase();
 
 const splitSearchTerms = query =>
   [...new Set(normalizeSearchText(query).split(/\s+/))].filter(Boolean);
 
-/** `offsets` has the start of each of `texts` in `text`, and the end of the last. */
+/**
+ * `offsets` has the start of each of `texts` in `text`, and the end of the last.
+ * `sharedText` has words that all of them contain, such as the labels of technical data.
+ */
 const joinTexts = texts => {
   const offsets = [0];
   for (let index = 0; index < texts.length; index++) {
     offsets.push(offsets[index] + texts[index].length + 1);
   }
+  const sharedWords = (texts[0] ?? '')
+    .split(' ')
+    .filter(word => texts.every(text => text.includes(word)));
   // A term contains no whitespace, so it cannot match across two texts.
-  return { text: texts.join(' '), offsets };
+  return { text: texts.join(' '), offsets, sharedText: sharedWords.join(' ') };
 };
 
 /**
  * Returns those of `indexes` whose text contains `term`. One native `indexOf` skips
  * all texts up to the next match, where a call for each text is slow without a JIT compiler.
  */
-const findMatchingIndexes = ({ text, offsets }, indexes, term) => {
-  const matchingIndexes = [];
+const findMatchingIndexes = ({ text, offsets, sharedText }, indexes, term) => {
+  if (sharedText.includes(term)) {
+    return indexes;
+  }
+  const matchingIndexes = indexes.slice();
+  let matchCount = 0;
   let matchOffset = -1;
   for (let index = 0; index < indexes.length; index++) {
     const textIndex = indexes[index];
@@ -65,10 +84,10 @@ const findMatchingIndexes = ({ text, offsets }, indexes, term) => {
       }
     }
     if (matchOffset < offsets[textIndex + 1]) {
-      matchingIndexes.push(textIndex);
+      matchingIndexes[matchCount++] = textIndex;
     }
   }
-  return matchingIndexes;
+  return matchingIndexes.slice(0, matchCount);
 };
 
 /**

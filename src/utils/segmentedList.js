@@ -1,4 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { groupBy } from './grouping';
+import { memoizeByObject } from './memoize';
 
 // A segmented list is an ordinary immutable array whose origin is recorded here.
 // An edit replaces few of its segments, so work that is cached for each segment
@@ -13,15 +15,15 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 const segmentsByList = new WeakMap();
 
+const getWholeSegment = memoizeByObject(list => ({
+  source: list,
+  indexes: list.map((_item, index) => index),
+  items: list,
+}));
+
 /** @returns {Segment[]} */
-export const getSegments = list => {
-  if (!segmentsByList.has(list)) {
-    segmentsByList.set(list, [
-      { source: list, indexes: list.map((_item, index) => index), items: list },
-    ]);
-  }
-  return segmentsByList.get(list);
-};
+export const getSegments = list =>
+  segmentsByList.get(list) ?? [getWholeSegment(list)];
 
 export const joinSegments = segments => {
   const nonEmptySegments = segments.filter(({ items }) => items.length > 0);
@@ -39,10 +41,10 @@ export const narrowSegment = (segment, indexes) => {
     return segment;
   }
   const { source } = segment;
-  const items = [];
+  const items = new Array(indexes.length);
   // A plain loop: without a JIT compiler, a callback costs more than the copy.
   for (let index = 0; index < indexes.length; index++) {
-    items.push(source[indexes[index]]);
+    items[index] = source[indexes[index]];
   }
   return { source, indexes, items };
 };
@@ -67,3 +69,17 @@ export const filterList = weakMapMemoize((list, predicate) =>
     getSegments(list).map(segment => filterSegment(predicate, segment)),
   ),
 );
+
+/**
+ * Returns `(list, key) => items` that finds the items whose `getKey` equals `key`.
+ * In a segmented list it indexes each segment once. It scans any other array.
+ */
+export const createLookup = getKey => {
+  const indexSegment = memoizeByObject(({ items }) => groupBy(items, getKey));
+  return (list, key) =>
+    segmentsByList.has(list)
+      ? getSegments(list).flatMap(
+          segment => indexSegment(segment).get(key) ?? [],
+        )
+      : list.filter(item => getKey(item) === key);
+};

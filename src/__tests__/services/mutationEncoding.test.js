@@ -1,6 +1,7 @@
 import {
   decodeMutation,
   encodeMutation,
+  stringifyMutation,
 } from '../../services/storage/mutationEncoding';
 
 const walls = { id: 'walls', qty: '40' };
@@ -23,7 +24,7 @@ it.each([
   ['a save of a new document', { ...save, base: { version: 0 } }],
   ['a delete', { kind: 'delete', base: save.base }],
 ])('restores %s from its stored text', (_name, mutation) => {
-  const storedText = JSON.stringify(encodeMutation(mutation));
+  const storedText = stringifyMutation(mutation);
 
   expect(decodeMutation(JSON.parse(storedText))).toStrictEqual(mutation);
 });

@@ -14,6 +14,7 @@ const filterContacts = createSearchFilter(contact => [
 it.each([
   ['letter case', 'MÜLLER'],
   ['accents', 'cafe'],
+  ['decomposed accents', 'Mu\u0308ller'],
   ['word order', 'haupt muller'],
   ['the spelling of ß', 'strasse'],
 ])('ignores %s', (_description, query) => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { filterList, joinLists } from '../../utils/segmentedList';
+import { createLookup, filterList, joinLists } from '../../utils/segmentedList';
 
 const isEven = value => value % 2 === 0;
 const isPositive = value => value > 0;
@@ -29,4 +29,12 @@ it('returns the same array for the same list and predicate', () => {
   const list = [1, 2];
 
   expect(filterList(list, isEven)).toBe(filterList(list, isEven));
+});
+
+it('looks up the items of a key in all segments', () => {
+  const listByParity = createLookup(isEven);
+
+  expect(listByParity(joinLists([[1, 2], [3], [4, 6]]), true)).toEqual([
+    2, 4, 6,
+  ]);
 });

@@ -71,7 +71,7 @@ const OverlapNotice = () => {
   const entry = useValidEntry();
   const entriesByDate = useSelector(selectEntriesByDate);
   const other =
-    entry && findOverlappingEntry(entry, entriesByDate[entry.date] ?? []);
+    entry && findOverlappingEntry(entry, entriesByDate.get(entry.date) ?? []);
   return other ? (
     <Notice
       tone="warning"

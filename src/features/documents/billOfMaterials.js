@@ -1,4 +1,11 @@
-import { roundQuantity, toDecimal, toDecimalString } from '../../utils/decimal';
+import {
+  roundQuantity,
+  sumDecimals,
+  toDecimal,
+  toDecimalString,
+  ZERO,
+} from '../../utils/decimal';
+import { groupBy } from '../../utils/grouping';
 import { calculatePurchaseQuantity } from '../catalog/quantities';
 import { buildOutline } from '../positions/outline';
 import { buildItem } from '../positions/positionBuilders';
@@ -23,17 +30,17 @@ const expandItem = item =>
         text: component.name,
         qty: toDecimal(component.qtyPerUnit).times(item.qty),
       }))
-    : [{ ...item, qty: toDecimal(item.qty) }];
+    : [item];
 
-const sumByProduct = demands => {
-  const demandsById = new Map();
-  for (const demand of demands) {
-    const id = demand.productId ?? demand.id;
-    const qty = demand.qty.plus(demandsById.get(id)?.qty ?? 0);
-    demandsById.set(id, { ...demand, id, qty });
-  }
-  return [...demandsById.values()];
-};
+const sumByProduct = demands =>
+  Array.from(
+    groupBy(demands, demand => demand.productId ?? demand.id),
+    ([id, group]) => ({
+      ...group.at(-1),
+      id,
+      qty: sumDecimals(group.map(demand => demand.qty)),
+    }),
+  );
 
 const buildPurchaseItem = (demand, product) =>
   product
@@ -67,7 +74,7 @@ export const buildBillOfMaterials = (positions, getProduct) =>
       .filter(isBillable)
       .flatMap(expandItem),
   )
-    .filter(demand => demand.productKind !== 'labor' && demand.qty.gt(0))
+    .filter(demand => demand.productKind !== 'labor' && demand.qty.gt(ZERO))
     .map(demand => {
       const product = getProduct(demand.productId);
       return {
@@ -81,17 +88,11 @@ export const buildBillOfMaterials = (positions, getProduct) =>
     });
 
 /** @returns {{supplierId: string | null, rows: MaterialRow[]}[]} Rows without a supplier come last. */
-export const groupBySupplier = rows => {
-  const supplierIds = [
-    ...rows.map(row => row.supplierId).filter(Boolean),
-    null,
-  ];
-  const groupsById = new Map(
-    supplierIds.map(supplierId => [supplierId, { supplierId, rows: [] }]),
-  );
-  rows.forEach(row => groupsById.get(row.supplierId).rows.push(row));
-  return [...groupsById.values()].filter(group => group.rows.length > 0);
-};
+export const groupBySupplier = rows =>
+  Array.from(
+    groupBy(rows, row => row.supplierId),
+    ([supplierId, supplierRows]) => ({ supplierId, rows: supplierRows }),
+  ).sort((left, right) => Boolean(right.supplierId) - Boolean(left.supplierId));
 
 /** Builds one draft for each supplier of `rows`. The customer's terms do not carry over. */
 export const buildPurchaseOrders = (source, { rows, date }) =>

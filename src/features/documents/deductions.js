@@ -1,4 +1,6 @@
 import { sumDecimals } from '../../utils/decimal';
+import { createLookup } from '../../utils/segmentedList';
+import { findSource, listFollowUps } from './documentChain';
 import { isEditable } from './documentStatus';
 import { DOCUMENT_TYPES } from './documentTypes';
 import {
@@ -11,12 +13,11 @@ import {
 // `documents` must include the other documents of the same job. One whose
 // number is pending counts as final, because it reaches the server first.
 
+const listByOrderId = createLookup(document => document.orderId);
+
 const listCreditNotes = (invoice, documents) =>
-  documents.filter(
-    document =>
-      document.sourceDocId === invoice.id &&
-      document.type === 'creditNote' &&
-      !isEditable(document),
+  listFollowUps(documents, invoice.id).filter(
+    document => document.type === 'creditNote' && !isEditable(document),
   );
 
 /** What `invoice` bills at each rate, less its credit notes. */
@@ -36,11 +37,9 @@ export const isCancelled = (invoice, documents) =>
 
 /** The finalized invoices of any type that bill an order and are not cancelled, oldest first. */
 export const listActiveInvoices = (orderId, documents) =>
-  documents
+  (orderId ? listByOrderId(documents, orderId) : [])
     .filter(
       document =>
-        Boolean(orderId) &&
-        document.orderId === orderId &&
         DOCUMENT_TYPES[document.type].isInvoice &&
         !isEditable(document) &&
         !isCancelled(document, documents),
@@ -75,7 +74,7 @@ const listInvoiceDeductions = ({ orderId }, documents) =>
 
 /** A credit note that repeats the amounts of its invoice also repeats that invoice's deductions. */
 const listCreditDeductions = (creditNote, documents) => {
-  const invoice = documents.find(({ id }) => id === creditNote.sourceDocId);
+  const invoice = findSource(creditNote, documents);
   if (
     !invoice ||
     !areBreakdownsEqual(creditNote.vatBreakdown, invoice.vatBreakdown)

@@ -1,9 +1,18 @@
+import { createLookup } from '../../utils/segmentedList';
+
+const listById = createLookup(document => document.id);
+
+/** `(documents, sourceId)`: the documents converted directly from that one. */
+export const listFollowUps = createLookup(document => document.sourceDocId);
+
+export const findSource = ({ sourceDocId }, documents) =>
+  sourceDocId ? listById(documents, sourceDocId)[0] : undefined;
+
 /** The sources of `document`, nearest first. Drafts from two devices can form a cycle, which ends the list. */
 export const listAncestors = (document, documents) => {
   const chain = [document];
-  for (const { sourceDocId } of chain) {
-    const source =
-      sourceDocId && documents.find(({ id }) => id === sourceDocId);
+  for (const followUp of chain) {
+    const source = findSource(followUp, documents);
     if (source && !chain.some(({ id }) => id === source.id)) {
       chain.push(source);
     }
@@ -16,9 +25,8 @@ export const listDescendants = (document, documents) => {
   const chain = [document];
   for (const source of chain) {
     chain.push(
-      ...documents.filter(
-        ({ id, sourceDocId }) =>
-          sourceDocId === source.id && id !== document.id,
+      ...listFollowUps(documents, source.id).filter(
+        ({ id }) => id !== document.id,
       ),
     );
   }

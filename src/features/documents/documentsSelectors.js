@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { addDays } from '../../utils/dates';
 import { sumDecimals } from '../../utils/decimal';
-import { groupBy } from '../../utils/grouping';
+import { groupBy, listSortedGroups } from '../../utils/grouping';
 import { selectCompany } from '../company/companySelectors';
 import { selectRecord, selectRecords } from '../records/recordsSelectors';
 import { createSortedCollection } from '../records/sortedCollection';
@@ -15,14 +15,10 @@ const selectArgument = (_state, argument) => argument;
 const compareCreatedAtDescending = (left, right) =>
   Date.parse(right.createdAt) - Date.parse(left.createdAt);
 
-// Dates are sorted without a comparator, since calling one dominates a sort on Hermes.
-export const sortNewestFirst = documents => {
-  const documentsByDate = groupBy(documents, document => document.date);
-  return Object.keys(documentsByDate)
-    .sort()
+export const sortNewestFirst = documents =>
+  listSortedGroups(groupBy(documents, document => document.date))
     .reverse()
-    .flatMap(date => documentsByDate[date].sort(compareCreatedAtDescending));
-};
+    .flatMap(group => group.sort(compareCreatedAtDescending));
 
 /** In the order of `sortNewestFirst`. */
 export const sortedDocuments = createSortedCollection('document', {

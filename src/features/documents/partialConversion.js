@@ -58,7 +58,7 @@ const convertPercentToAmount = (source, { percent, text }) => {
 const buildQuantityFields = (source, { quantities }) => {
   const requiredGroupIds = new Set();
   const positions = [];
-  for (const { position } of buildOutline(source.positions).reverse()) {
+  for (const { position } of [...buildOutline(source.positions)].reverse()) {
     const qty = quantities[position.id] ?? '0';
     if (isBillable(position) && !toDecimal(qty).eq(0)) {
       // The final invoice claims the time entries.

@@ -1,16 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { filterList } from '../../utils/segmentedList';
 import { selectCompany } from '../company/companySelectors';
 import { selectOverdueInvoices } from '../documents/documentsSelectors';
 import { sortByDueDate } from '../payments/aging';
 import { selectRecords } from '../records/recordsSelectors';
 import { buildDunningItems } from './dunningRules';
 
+const isReminder = document => document.type === 'reminder';
+
 const selectLastReminderDates = createSelector(
-  [state => selectRecords(state, 'document')],
-  documents => {
+  [state => filterList(selectRecords(state, 'document'), isReminder)],
+  reminders => {
     const datesByInvoiceId = {};
-    for (const { type, sourceDocId, date } of documents) {
-      if (type === 'reminder' && date > (datesByInvoiceId[sourceDocId] ?? '')) {
+    for (const { sourceDocId, date } of reminders) {
+      if (date > (datesByInvoiceId[sourceDocId] ?? '')) {
         datesByInvoiceId[sourceDocId] = date;
       }
     }

@@ -1,5 +1,5 @@
 import { addDays } from '../../utils/dates';
-import { groupBy } from '../../utils/grouping';
+import { groupBy, listSortedGroups } from '../../utils/grouping';
 import { sumBalances } from '../documents/documentsSelectors';
 
 const AGE_GROUPS = [
@@ -8,13 +8,9 @@ const AGE_GROUPS = [
   { key: 'upTo30', title: '1–30 days late', minDaysLate: 1 },
 ];
 
-/** Earliest first. Avoids a comparator, whose calls dominate a sort on Hermes. */
-export const sortByDueDate = invoices => {
-  const invoicesByDueDate = groupBy(invoices, invoice => invoice.dueDate);
-  return Object.keys(invoicesByDueDate)
-    .sort()
-    .flatMap(dueDate => invoicesByDueDate[dueDate]);
-};
+/** Earliest first. */
+export const sortByDueDate = invoices =>
+  listSortedGroups(groupBy(invoices, invoice => invoice.dueDate)).flat();
 
 /**
  * Groups unpaid `invoices` by the days since their dueDate, oldest first.

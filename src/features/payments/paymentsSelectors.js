@@ -1,6 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDocumentSearch } from '../documents/documentList';
-import { sortNewestFirst } from '../documents/documentsSelectors';
+import {
+  selectSortedDocuments,
+  sortNewestFirst,
+} from '../documents/documentsSelectors';
 import { selectRecords } from '../records/recordsSelectors';
 
 const selectDocuments = state => selectRecords(state, 'document');
@@ -31,7 +34,7 @@ const selectSortedPayments = createSelector(
 export const selectReceivedPayments = createSelector(
   [
     selectSortedPayments,
-    selectDocuments,
+    selectSortedDocuments,
     selectDocumentSearch,
     (_state, query) => query,
   ],

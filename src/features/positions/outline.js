@@ -1,3 +1,5 @@
+import { groupBy } from '../../utils/grouping';
+import { memoizeByObject } from '../../utils/memoize';
 import { calculateLineCents } from './lineNet';
 import { isGroup, isOptionalItem } from './positionKinds';
 
@@ -14,20 +16,6 @@ import { isGroup, isOptionalItem } from './positionKinds';
 
 /** Deeper rows share one indent, and show their level with a shortened number. */
 export const MAX_DISPLAY_DEPTH = 4;
-
-const indexByParentId = positions => {
-  const childrenByParentId = new Map();
-  for (const position of positions) {
-    const parentId = position.parentId ?? null;
-    const siblings = childrenByParentId.get(parentId);
-    if (siblings) {
-      siblings.push(position);
-    } else {
-      childrenByParentId.set(parentId, [position]);
-    }
-  }
-  return childrenByParentId;
-};
 
 export const compareSort = (left, right) =>
   (left.sort ?? 0) - (right.sort ?? 0);
@@ -62,12 +50,16 @@ const sumGroupTotals = rows => {
 
 /**
  * Orders flat positions depth first. Iterative, so nesting depth is unlimited.
+ * The result is cached for each immutable array, and must not be modified.
  *
  * @param {Position[]} positions
  * @returns {OutlineRow[]}
  */
-export const buildOutline = positions => {
-  const childrenByParentId = indexByParentId(positions);
+export const buildOutline = memoizeByObject(positions => {
+  const childrenByParentId = groupBy(
+    positions,
+    position => position.parentId ?? null,
+  );
   const rows = [];
   const stack = buildSiblingRows(
     childrenByParentId.get(null) ?? [],
@@ -85,7 +77,7 @@ export const buildOutline = positions => {
   }
   sumGroupTotals(rows);
   return rows;
-};
+});
 
 /**
  * @param {OutlineRow[]} rows

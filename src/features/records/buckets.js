@@ -1,38 +1,57 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy } from '../../utils/grouping';
 
-// A collection is spread over 256 objects by the last two digits of each UUID,
-// so an immutable update copies one small bucket instead of every record.
+// A collection is a Map of up to 256 buckets, by the last two digits of each UUID.
+// A bucket is a Map of records by ID, so an immutable update copies few records.
 
 const getBucketKey = id => id.slice(-2);
 
-export const getFromBuckets = (buckets, id) => buckets[getBucketKey(id)]?.[id];
+const groupEntriesByBucket = entries =>
+  groupBy(entries, ({ id }) => getBucketKey(id));
+
+const setInBucket = (bucket, entries) => {
+  const nextBucket = new Map(bucket);
+  entries.forEach(({ id, record }) => nextBucket.set(id, record));
+  return nextBucket;
+};
+
+export const getFromBuckets = (buckets, id) =>
+  buckets.get(getBucketKey(id))?.get(id);
 
 /** @param {{id: string, record: object | null}[]} entries */
 export const setInBuckets = (buckets, entries) => {
-  const changedBuckets = {};
-  entries.forEach(({ id, record }) => {
-    const key = getBucketKey(id);
-    changedBuckets[key] ??= { ...buckets[key] };
-    changedBuckets[key][id] = record;
-  });
-  return { ...buckets, ...changedBuckets };
+  const nextBuckets = new Map(buckets);
+  groupEntriesByBucket(entries).forEach((bucketEntries, key) =>
+    nextBuckets.set(key, setInBucket(buckets.get(key), bucketEntries)),
+  );
+  return nextBuckets;
 };
 
-const groupByBucket = (items, getId) =>
-  groupBy(items, item => getBucketKey(getId(item)));
+/** Modifies `buckets`, which must not be in the state yet. */
+export const addToNewBuckets = (buckets, id, record) => {
+  const key = getBucketKey(id);
+  const bucket = buckets.get(key);
+  if (bucket) {
+    bucket.set(id, record);
+  } else {
+    buckets.set(key, new Map([[id, record]]));
+  }
+};
 
-/** Orders IDs so that a run of them touches few buckets. */
-export const sortByBucket = ids =>
-  [].concat(...Object.values(groupByBucket(ids, id => id)));
+/** Where both have an ID, the record of `newerBuckets` is kept. */
+export const mergeBuckets = (olderBuckets, newerBuckets) => {
+  const buckets = new Map(olderBuckets);
+  newerBuckets.forEach((newerBucket, key) => {
+    const bucket = new Map(olderBuckets.get(key));
+    newerBucket.forEach((record, id) => bucket.set(id, record));
+    buckets.set(key, bucket);
+  });
+  return buckets;
+};
 
 const listBucket = weakMapMemoize((bucket, ...entries) => {
-  const overrides = Object.fromEntries(
-    entries.map(({ id, record }) => [id, record]),
-  );
-  return Object.values(
-    entries.length > 0 ? { ...bucket, ...overrides } : bucket,
-  ).filter(Boolean);
+  const records = entries.length > 0 ? setInBucket(bucket, entries) : bucket;
+  return Array.from(records.values()).filter(Boolean);
 });
 
 /**
@@ -40,10 +59,12 @@ const listBucket = weakMapMemoize((bucket, ...entries) => {
  * the deleted ones. Memoized on each argument, as a whole and for each bucket.
  */
 export const listBuckets = weakMapMemoize((buckets, ...entries) => {
-  const entriesByKey = groupByBucket(entries, ({ id }) => id);
   const recordsByKey = {};
-  for (const key of Object.keys({ ...buckets, ...entriesByKey })) {
-    recordsByKey[key] = listBucket(buckets[key], ...(entriesByKey[key] ?? []));
-  }
+  buckets.forEach((bucket, key) => {
+    recordsByKey[key] = listBucket(bucket);
+  });
+  groupEntriesByBucket(entries).forEach((bucketEntries, key) => {
+    recordsByKey[key] = listBucket(buckets.get(key), ...bucketEntries);
+  });
   return recordsByKey;
 });

@@ -2,7 +2,7 @@ import { splitIntoBatches } from '../../services/storage/jsonDatabase';
 import { getAccountStorage, runSharedTask } from '../../store/accountThunks';
 import { presortedCollections } from '../../store/presortedCollections';
 import { selectCompanyId } from '../auth/authSelectors';
-import { sortByBucket } from './buckets';
+import { addToNewBuckets } from './buckets';
 import { attachPositions, detachPositions, ENTITIES } from './entities';
 import {
   selectConfirmedPositions,
@@ -11,14 +11,26 @@ import {
   selectIsCollectionLoaded,
 } from './recordsSelectors';
 import {
+  collectionLoaded,
+  collectionRead,
   positionsLoaded,
   positionsRequested,
+  recordRead,
   recordsConfirmed,
-  recordsLoaded,
 } from './recordsSlice';
 
-// Each batch awaits the device, which lets touches and rendering run in between.
-const LOAD_BATCH_SIZE = 2000;
+// A smaller collection is sorted within the tap that first shows it.
+const MIN_PRESORTED_COUNT = 1000;
+
+const readBuckets = async (storage, entityType, recordIds) => {
+  const buckets = new Map();
+  // Each batch awaits the device, which lets touches and rendering run in between.
+  for (const ids of splitIntoBatches(recordIds)) {
+    const records = await storage.readRecords(entityType, ids);
+    ids.forEach((id, index) => addToNewBuckets(buckets, id, records[index]));
+  }
+  return buckets;
+};
 
 /** Reads a collection from storage, once for each session. */
 export const loadCollection = entityType => async (dispatch, getState) => {
@@ -27,26 +39,23 @@ export const loadCollection = entityType => async (dispatch, getState) => {
   }
   const companyId = selectCompanyId(getState());
   const storage = dispatch(getAccountStorage());
-  const addEntries = (entries, isComplete) => {
-    if (companyId === selectCompanyId(getState())) {
-      dispatch(recordsLoaded({ entityType, entries, isComplete }));
-    }
-  };
+  const dispatchInSession = action =>
+    companyId === selectCompanyId(getState()) && dispatch(action);
 
   await dispatch(
     runSharedTask(`load/${entityType}`, async () => {
-      const ids = sortByBucket(await storage.listRecordIds(entityType));
-      for (const batch of splitIntoBatches(ids, LOAD_BATCH_SIZE)) {
-        const records = await storage.readRecords(entityType, batch);
-        addEntries(
-          batch.map((id, index) => ({ id, record: records[index] })),
-          false,
+      const ids = await storage.listRecordIds(entityType);
+      const buckets = await readBuckets(storage, entityType, ids);
+      dispatchInSession(collectionRead({ entityType, buckets }));
+      if (
+        entityType in presortedCollections &&
+        ids.length >= MIN_PRESORTED_COUNT
+      ) {
+        await dispatchInSession(
+          presortedCollections[entityType].prepareRecords(),
         );
       }
-      if (entityType in presortedCollections) {
-        await dispatch(presortedCollections[entityType].prepareRecords());
-      }
-      addEntries([], true);
+      dispatchInSession(collectionLoaded({ entityType }));
     }),
   );
 };
@@ -82,7 +91,7 @@ export const loadConfirmedRecord =
         entityType,
         [id],
       );
-      dispatch(recordsLoaded({ entityType, entries: [{ id, record }] }));
+      dispatch(recordRead({ entityType, id, record }));
     }
     if (ENTITIES[entityType].hasDetachedPositions) {
       await dispatch(loadPositions(entityType, id));

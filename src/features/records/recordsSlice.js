@@ -1,19 +1,25 @@
 import { createAction } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 import { sessionOpened } from '../auth/authSlice';
-import { getFromBuckets, setInBuckets } from './buckets';
+import { getFromBuckets, mergeBuckets, setInBuckets } from './buckets';
 import { ENTITY_TYPES } from './entities';
 
 /** `{entityType, entries}` from the server. They replace what the state holds. */
 export const recordsConfirmed = createAction('records/confirmed');
-/** `{entityType, entries, isComplete}` from storage. What the state holds is newer. */
-export const recordsLoaded = createAction('records/loaded');
+/** `{entityType, id, record}` from storage. What the state holds is newer. */
+export const recordRead = createAction('records/recordRead');
+/** `{entityType, buckets}` from storage. What the state holds is newer. */
+export const collectionRead = createAction('records/collectionRead');
+/** `{entityType}`. From then on, selectors list the collection. */
+export const collectionLoaded = createAction('records/collectionLoaded');
 export const positionsRequested = createAction('records/positionsRequested');
 export const positionsLoaded = createAction('records/positionsLoaded');
 
 const initialState = {
   /** Confirmed records by entity type. A deleted record is null. */
-  buckets: Object.fromEntries(ENTITY_TYPES.map(entityType => [entityType, {}])),
+  buckets: Object.fromEntries(
+    ENTITY_TYPES.map(entityType => [entityType, new Map()]),
+  ),
   isLoaded: {},
   /** Confirmed positions of the opened documents by ID; null while they load. */
   positions: {},
@@ -21,12 +27,20 @@ const initialState = {
   cacheKey: {},
 };
 
-const setRecords = (state, entityType, entries) => ({
+const updateBuckets = (state, entityType, transform) => ({
   ...state,
   buckets: {
     ...state.buckets,
-    [entityType]: setInBuckets(state.buckets[entityType], entries),
+    [entityType]: transform(state.buckets[entityType]),
   },
+});
+
+const setRecords = (state, entityType, entries) =>
+  updateBuckets(state, entityType, buckets => setInBuckets(buckets, entries));
+
+const markLoaded = (state, entityType) => ({
+  ...state,
+  isLoaded: { ...state.isLoaded, [entityType]: true },
 });
 
 const setPositions = (state, id, positions) => ({
@@ -58,37 +72,34 @@ const addConfirmedRecords = (state, { entityType, entries }) =>
       setRecords(state, entityType, entries),
     );
 
-const addLoadedRecords = (state, { entityType, entries, isComplete }) => {
-  const missingEntries = entries.filter(
-    ({ id, record }) =>
-      record !== undefined &&
-      getFromBuckets(state.buckets[entityType], id) === undefined,
-  );
-  const nextState =
-    missingEntries.length > 0
-      ? setRecords(state, entityType, missingEntries)
-      : state;
-  return isComplete
-    ? { ...nextState, isLoaded: { ...state.isLoaded, [entityType]: true } }
-    : nextState;
-};
+const addStoredRecord = (state, { entityType, id, record }) =>
+  record !== undefined &&
+  getFromBuckets(state.buckets[entityType], id) === undefined
+    ? setRecords(state, entityType, [{ id, record }])
+    : state;
 
 // Written without createSlice: Immer would traverse and freeze every record.
 export const recordsReducer = (state = initialState, { type, payload }) => {
   switch (type) {
     case sessionOpened.type:
-      return addLoadedRecords(
-        { ...state, cacheKey: {} },
+      return addStoredRecord(
+        markLoaded({ ...state, cacheKey: {} }, 'company'),
         {
           entityType: 'company',
-          entries: [{ id: payload.session.companyId, record: payload.company }],
-          isComplete: true,
+          id: payload.session.companyId,
+          record: payload.company,
         },
       );
     case recordsConfirmed.type:
       return addConfirmedRecords(state, payload);
-    case recordsLoaded.type:
-      return addLoadedRecords(state, payload);
+    case recordRead.type:
+      return addStoredRecord(state, payload);
+    case collectionRead.type:
+      return updateBuckets(state, payload.entityType, buckets =>
+        mergeBuckets(payload.buckets, buckets),
+      );
+    case collectionLoaded.type:
+      return markLoaded(state, payload.entityType);
     case positionsRequested.type:
       return setPositions(state, payload.id, null);
     case positionsLoaded.type:

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupBy } from '../../utils/grouping';
+import { groupBy, listSortedGroups } from '../../utils/grouping';
+import { filterList } from '../../utils/segmentedList';
 import { selectRecords } from '../records/recordsSelectors';
 import { getBillingStatus, isUnbilled } from './timeBilling';
 import { matchesFilter } from './timeList';
@@ -13,10 +14,9 @@ const compareStartDescending = (left, right) =>
 const groupByDate = entries => groupBy(entries, entry => entry.date);
 
 const listNewestFirst = entriesByDate =>
-  Object.keys(entriesByDate)
-    .sort()
+  listSortedGroups(entriesByDate)
     .reverse()
-    .flatMap(date => [...entriesByDate[date]].sort(compareStartDescending));
+    .flatMap(entries => [...entries].sort(compareStartDescending));
 
 export const selectEntriesByDate = createSelector(
   [selectTimeEntries],
@@ -35,25 +35,30 @@ const selectUnclaimedEntries = createSelector([selectTimeEntries], entries =>
   ),
 );
 
-const canLeadToBilling = ({ type, cancelledAt, archivedAt }) =>
-  type !== 'creditNote' && !cancelledAt && !archivedAt;
+const canBillTimeEntries = ({ timeEntryIds, type, cancelledAt, archivedAt }) =>
+  timeEntryIds.length > 0 &&
+  type !== 'creditNote' &&
+  !cancelledAt &&
+  !archivedAt;
 
 /** Maps a time entry's ID to the newest active document that has a line for it. */
 export const selectDocumentsByEntryId = createSelector(
-  [state => selectRecords(state, 'document')],
-  documents =>
-    new Map(
-      documents
-        .filter(
-          document =>
-            document.timeEntryIds.length > 0 && canLeadToBilling(document),
-        )
-        .sort(
-          (left, right) =>
-            Date.parse(left.createdAt) - Date.parse(right.createdAt),
-        )
-        .flatMap(document => document.timeEntryIds.map(id => [id, document])),
-    ),
+  [state => filterList(selectRecords(state, 'document'), canBillTimeEntries)],
+  documents => {
+    const documentsByEntryId = new Map();
+    for (const document of documents) {
+      for (const entryId of document.timeEntryIds) {
+        const other = documentsByEntryId.get(entryId);
+        if (
+          !other ||
+          Date.parse(other.createdAt) <= Date.parse(document.createdAt)
+        ) {
+          documentsByEntryId.set(entryId, document);
+        }
+      }
+    }
+    return documentsByEntryId;
+  },
 );
 
 export const selectBillingStatus = (state, entry) =>

@@ -1,5 +1,5 @@
 import { AppError } from '../api/errors';
-import { decodeMutation, encodeMutation } from './mutationEncoding';
+import { decodeMutation, stringifyMutation } from './mutationEncoding';
 
 export const FORMAT_VERSION = 1;
 
@@ -58,11 +58,11 @@ export const createAccountStorage = (openDatabase, companyId) => {
         .filter(mutation => !storedMutations.has(mutation))
         .map(mutation => [
           buildMutationKey(mutation.id),
-          encodeMutation(mutation),
+          stringifyMutation(mutation),
         ]);
-      await account.writeValues({
+      await account.writeJsonTexts({
         ...Object.fromEntries(changedRows),
-        outbox: [...mutationIds],
+        outbox: JSON.stringify([...mutationIds]),
       });
 
       const obsoleteKeys = previousOutbox

@@ -7,9 +7,9 @@ const MAX_BATCH_SIZE = 500;
 const PART_MARKER = '#';
 const HIGH_SURROGATE = /[\uD800-\uDBFF]/;
 
-export const splitIntoBatches = (items, batchSize = MAX_BATCH_SIZE) =>
-  Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
+export const splitIntoBatches = items =>
+  Array.from({ length: Math.ceil(items.length / MAX_BATCH_SIZE) }, (_, index) =>
+    items.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
   );
 
 const splitIntoParts = text => {
@@ -55,8 +55,7 @@ export const createJsonDatabase = database => {
     return values;
   };
 
-  const buildRows = ([key, value]) => {
-    const text = JSON.stringify(value);
+  const buildRows = (key, text) => {
     const parts = text.length > MAX_ROW_LENGTH ? splitIntoParts(text) : [];
     // Surplus parts of a longer previous value are emptied.
     const partCount = Math.max(parts.length, partCounts.get(key) ?? 0);
@@ -72,9 +71,13 @@ export const createJsonDatabase = database => {
     ];
   };
 
-  const writeValues = async valuesByKey =>
+  const writeRows = async (valuesByKey, toJson) =>
     database.setMany(
-      Object.fromEntries(Object.entries(valuesByKey).flatMap(buildRows)),
+      Object.fromEntries(
+        Object.entries(valuesByKey).flatMap(([key, value]) =>
+          buildRows(key, toJson(value)),
+        ),
+      ),
     );
 
   const removeValues = async keys => {
@@ -94,7 +97,11 @@ export const createJsonDatabase = database => {
     /** Resolves to the values in the order of `keys`; undefined for a missing one. */
     readValues: keys => readValues(keys).catch(throwReadError),
     /** Writes all values in one transaction. */
-    writeValues: valuesByKey => writeValues(valuesByKey).catch(throwWriteError),
+    writeValues: valuesByKey =>
+      writeRows(valuesByKey, JSON.stringify).catch(throwWriteError),
+    /** Like `writeValues`, for values that are already serialized. */
+    writeJsonTexts: textsByKey =>
+      writeRows(textsByKey, text => text).catch(throwWriteError),
     removeValues: keys => removeValues(keys).catch(throwWriteError),
     listKeys: () => listKeys().catch(throwReadError),
     clear: () => database.clear().catch(throwWriteError),

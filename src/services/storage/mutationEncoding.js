@@ -1,3 +1,5 @@
+import { memoizeByObject } from '../../utils/memoize';
+
 // A save of a document holds its positions up to three times: in `base`, in `changes` and
 // in its request. In the last two, a position that `base` has too is stored as its index there.
 
@@ -28,6 +30,34 @@ export const encodeMutation = mutation => {
   return mapWrittenPositions(
     mutation,
     position => indexByPosition.get(position) ?? position,
+  );
+};
+
+const stringifyPosition = memoizeByObject(JSON.stringify);
+
+/** Returns the JSON of `object`, with the text `valueJson` as the value of `field`. */
+const stringifyWithField = (object, field, valueJson) => {
+  const members = Object.entries(object)
+    .filter(([, value]) => value !== undefined)
+    .map(
+      ([name, value]) =>
+        `${JSON.stringify(name)}:${name === field ? valueJson : JSON.stringify(value)}`,
+    );
+  // Unlike `join`, concatenation does not copy the long text.
+  return `{${members.reduce((text, member) => `${text},${member}`)}}`;
+};
+
+/** Returns the JSON of `encodeMutation`. Each edit stores `base` again, so the JSON of its positions is cached. */
+export const stringifyMutation = mutation => {
+  const basePositions = getBasePositions(mutation);
+  if (!basePositions) {
+    return JSON.stringify(mutation);
+  }
+  const positionsJson = `[${basePositions.map(stringifyPosition).join(',')}]`;
+  return stringifyWithField(
+    encodeMutation(mutation),
+    'base',
+    stringifyWithField(mutation.base, 'positions', positionsJson),
   );
 };
 

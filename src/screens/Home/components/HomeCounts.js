@@ -17,7 +17,7 @@ import { formatDuration } from '../../../utils/dates';
 const HoursTodayCard = ({ today }) => {
   const navigation = useNavigation();
   const isLoading = useIsCollectionLoading('timeEntry');
-  const savedEntries = useFocusedSelector(selectEntriesByDate)[today] ?? [];
+  const savedEntries = useFocusedSelector(selectEntriesByDate).get(today) ?? [];
   const timerEntries = useTimerEntries().filter(({ date }) => date === today);
   return (
     <CountCard
