@@ -12,12 +12,23 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"corbel/server/internal/database"
 	"corbel/server/migrations"
 )
 
-const defaultServerURL = "postgres://postgres:postgres@localhost:5432/postgres"
+const (
+	defaultServerURL   = "postgres://postgres:postgres@localhost:5432/postgres"
+	connectionPoolSize = 8
+)
+
+// migratedDatabase stays open from test to test, because a new connection must load PostgreSQL's
+// catalog and prepare each statement again.
+type migratedDatabase struct {
+	url string
+	db  *gorm.DB
+}
 
 // databasePool hands out the databases corbel_test_0, corbel_test_1 and so on. A process owns a name
 // through an advisory lock that lasts until it exits, and recreates that database before its first use.
@@ -26,7 +37,7 @@ type databasePool struct {
 	mutex          sync.Mutex
 	lockConnection *pgx.Conn
 	nextIndex      int
-	idleURLs       []string
+	idleDatabases  []migratedDatabase
 }
 
 var databases databasePool
@@ -41,33 +52,41 @@ func CreateEmptyDatabase(tb testing.TB) string {
 	return databaseURL
 }
 
-func leaseMigratedDatabase(tb testing.TB) string {
+func leaseMigratedDatabase(tb testing.TB) migratedDatabase {
 	tb.Helper()
-	databaseURL, isReused := databases.takeIdleURL()
+	leased, isReused := databases.takeIdleDatabase()
 	if !isReused {
-		databaseURL = CreateEmptyDatabase(tb)
-		db, err := database.Open(tb.Context(), databaseURL, 4)
-		require.NoError(tb, err)
-		require.NoError(tb, errors.Join(migrations.Apply(tb.Context(), db), database.Close(db)))
+		leased = createMigratedDatabase(tb)
 	}
-	tb.Cleanup(func() { databases.addIdleURL(databaseURL) })
-	return databaseURL
+	tb.Cleanup(func() { databases.addIdleDatabase(leased) })
+	return leased
 }
 
-func (p *databasePool) takeIdleURL() (databaseURL string, isFound bool) {
-	p.mutex.Lock()
-	defer p.mutex.Unlock()
-	if len(p.idleURLs) == 0 {
-		return "", false
+func createMigratedDatabase(tb testing.TB) migratedDatabase {
+	tb.Helper()
+	databaseURL := CreateEmptyDatabase(tb)
+	db, err := database.Open(tb.Context(), databaseURL, connectionPoolSize)
+	require.NoError(tb, err)
+	if err := migrations.Apply(tb.Context(), db); err != nil {
+		tb.Fatal(errors.Join(err, database.Close(db)))
 	}
-	databaseURL, p.idleURLs = p.idleURLs[0], p.idleURLs[1:]
-	return databaseURL, true
+	return migratedDatabase{url: databaseURL, db: db}
 }
 
-func (p *databasePool) addIdleURL(databaseURL string) {
+func (p *databasePool) takeIdleDatabase() (idle migratedDatabase, isFound bool) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	p.idleURLs = append(p.idleURLs, databaseURL)
+	if len(p.idleDatabases) == 0 {
+		return migratedDatabase{}, false
+	}
+	idle, p.idleDatabases = p.idleDatabases[0], p.idleDatabases[1:]
+	return idle, true
+}
+
+func (p *databasePool) addIdleDatabase(idle migratedDatabase) {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	p.idleDatabases = append(p.idleDatabases, idle)
 }
 
 // createDatabase takes only the host and login from the environment, never the database.
@@ -90,7 +109,12 @@ func (p *databasePool) createDatabase(ctx context.Context) (string, error) {
 	if err != nil {
 		return "", err
 	}
-	for _, statement := range []string{"DROP DATABASE IF EXISTS " + name + " WITH (FORCE)", "CREATE DATABASE " + name} {
+	for _, statement := range []string{
+		"DROP DATABASE IF EXISTS " + name + " WITH (FORCE)",
+		"CREATE DATABASE " + name,
+		// A commit does not wait for the disk. Only a crash of PostgreSQL would show a difference.
+		"ALTER DATABASE " + name + " SET synchronous_commit = off",
+	} {
 		if _, err := p.lockConnection.Exec(ctx, statement); err != nil {
 			return "", fmt.Errorf("%s: %w", statement, err)
 		}

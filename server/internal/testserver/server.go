@@ -8,6 +8,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"strconv"
 	"strings"
 	"testing"
 
@@ -42,9 +43,10 @@ func Start(tb testing.TB, overrides ...func(settings *config.Config)) *Server {
 	inbox := startInbox(tb)
 	smtpHost, smtpPort, err := net.SplitHostPort(inbox.address)
 	require.NoError(tb, err)
+	leased := leaseMigratedDatabase(tb)
 	settings, err := config.Parse(map[string]string{
-		"DATABASE_URL":       leaseMigratedDatabase(tb),
-		"DATABASE_POOL_SIZE": "8",
+		"DATABASE_URL":       leased.url,
+		"DATABASE_POOL_SIZE": strconv.Itoa(connectionPoolSize),
 		"REDIS_URL":          startRedis(tb),
 		"JWT_SECRET":         strings.Repeat("s", 32),
 		"MEDIA_DIR":          tb.TempDir(),
@@ -57,7 +59,11 @@ func Start(tb testing.TB, overrides ...func(settings *config.Config)) *Server {
 	for _, override := range overrides {
 		override(&settings)
 	}
-	server := startInstance(tb, settings, newClock(), inbox)
+	db := leased.db
+	if settings.DatabaseURL != leased.url || settings.DatabasePoolSize != connectionPoolSize {
+		db = openDatabase(tb, settings)
+	}
+	server := startInstance(tb, settings, db, newClock(), inbox)
 	// Only these tables are read without a company ID, so only they carry state from test to test.
 	require.NoError(tb, server.DB.Exec("DELETE FROM outgoing_mails; DELETE FROM sign_in_codes; DELETE FROM users").Error)
 	return server
@@ -65,7 +71,7 @@ func Start(tb testing.TB, overrides ...func(settings *config.Config)) *Server {
 
 // StartSecondInstance runs another instance on the same database, Redis, files, clock and inbox.
 func (s *Server) StartSecondInstance() *Server {
-	return startInstance(s.tb, s.Settings, s.Clock, s.Inbox)
+	return startInstance(s.tb, s.Settings, openDatabase(s.tb, s.Settings), s.Clock, s.Inbox)
 }
 
 // RunPeriodicTasks executes every periodic task once, at the time of the server's clock.
@@ -74,11 +80,16 @@ func (s *Server) RunPeriodicTasks() {
 	require.NoError(s.tb, s.App.Jobs.RunPeriodicTasks(s.tb.Context()))
 }
 
-func startInstance(tb testing.TB, settings config.Config, clock *Clock, inbox *Inbox) *Server {
+func openDatabase(tb testing.TB, settings config.Config) *gorm.DB {
 	tb.Helper()
 	db, err := database.Open(tb.Context(), settings.DatabaseURL, settings.DatabasePoolSize)
 	require.NoError(tb, err)
 	tb.Cleanup(func() { assert.NoError(tb, database.Close(db)) })
+	return db
+}
+
+func startInstance(tb testing.TB, settings config.Config, db *gorm.DB, clock *Clock, inbox *Inbox) *Server {
+	tb.Helper()
 	instance, err := app.New(settings, db, clock.Now)
 	require.NoError(tb, err)
 
