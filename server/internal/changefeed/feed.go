@@ -26,11 +26,12 @@ type Feed struct {
 	db      *gorm.DB
 	now     func() time.Time
 	loaders map[string]Loader
+	limiter writeLimiter
 }
 
 // New returns a feed on db that reads the time from now.
 func New(db *gorm.DB, now func() time.Time) *Feed {
-	return &Feed{db: db, now: now, loaders: map[string]Loader{}}
+	return &Feed{db: db, now: now, loaders: map[string]Loader{}, limiter: writeLimiter{queues: map[uuid.UUID]*writeQueue{}}}
 }
 
 // DB returns the pool for reads outside a transaction. Inside one, use Tx.DB: waiting for a second

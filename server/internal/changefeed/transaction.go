@@ -64,7 +64,7 @@ func (tx *Tx) AfterCommit(callback func()) {
 // it suits jobs and side effects; the mutation that a request asks for goes through Write.
 func (f *Feed) Transact(ctx context.Context, companyID uuid.UUID, write func(tx *Tx) error) error {
 	tx := &Tx{CompanyID: companyID}
-	err := f.DB(ctx).Transaction(func(db *gorm.DB) error {
+	writeUnderLock := func(db *gorm.DB) error {
 		var revision int64
 		if err := db.Raw(lockRevisionSQL, companyID).Scan(&revision).Error; err != nil {
 			return fmt.Errorf("lock revision of company %s: %w", companyID, err)
@@ -74,7 +74,8 @@ func (f *Feed) Transact(ctx context.Context, companyID uuid.UUID, write func(tx 
 			return err
 		}
 		return tx.publishChanges(ctx, revision)
-	})
+	}
+	err := f.limiter.runWrite(ctx, companyID, func() error { return f.DB(ctx).Transaction(writeUnderLock) })
 	if err != nil {
 		return err
 	}
