@@ -1,7 +1,6 @@
 package collection
 
 import (
-	"cmp"
 	"database/sql/driver"
 	"fmt"
 	"reflect"
@@ -9,67 +8,54 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5/pgtype"
-	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"corbel/server/internal/changefeed"
 )
 
-// BulkWriter inserts or replaces many records. PostgreSQL stores one batch while the caller
-// prepares the next, so the caller must call Flush before any other use of the transaction.
-type BulkWriter[R Record] struct {
-	collection   *Collection[R]
-	tx           *changefeed.Tx
-	pendingWrite errgroup.Group
-}
-
-// NewBulkWriter returns a writer that calls none of the hooks in Options.
-func (c *Collection[R]) NewBulkWriter(tx *changefeed.Tx) *BulkWriter[R] {
-	return &BulkWriter[R]{collection: c, tx: tx}
-}
-
-// SaveAll writes one batch with a BulkWriter and waits for it.
+// SaveAll inserts or replaces many records with one statement. It calls none of the hooks in Options.
 func (c *Collection[R]) SaveAll(tx *changefeed.Tx, records []R) error {
-	writer := c.NewBulkWriter(tx)
-	return cmp.Or(writer.WriteBatch(records), writer.Flush())
+	save, err := c.PrepareSaveAll(tx, records)
+	if err != nil {
+		return err
+	}
+	return save()
 }
 
-// WriteBatch starts to store records and raises their versions. A new record has version 0; any
-// other was read in the transaction.
-func (w *BulkWriter[R]) WriteBatch(records []R) error {
+// PrepareSaveAll encodes records, raises their versions and returns the rest of SaveAll. A new record
+// has version 0; any other was read in tx. It does not use the connection, so it can run while
+// another goroutine saves the previous batch.
+func (c *Collection[R]) PrepareSaveAll(tx *changefeed.Tx, records []R) (save func() error, err error) {
 	if len(records) == 0 {
-		return nil
+		return func() error { return nil }, nil
 	}
 	hasUpdates := false
 	for _, record := range records {
 		base := record.GetBase()
 		if base.Version == 0 {
-			base.CompanyID, base.CreatedAt = w.tx.CompanyID, w.tx.Now
+			base.CompanyID, base.CreatedAt = tx.CompanyID, tx.Now
 		}
 		hasUpdates = hasUpdates || base.Version > 0
 		base.Version++
-		w.collection.trackChange(w.tx, record)
+		c.trackChange(tx, record)
 	}
-	statement := w.tx.DB.Model(records[0]).Statement
+	statement := tx.DB.Model(records[0]).Statement
 	if err := statement.Parse(records[0]); err != nil {
-		return err
+		return nil, err
 	}
 	arrays, err := encodeColumns(statement, records)
-	if err := cmp.Or(err, w.Flush()); err != nil {
-		return err
+	if err != nil {
+		return nil, err
 	}
-	w.pendingWrite.Go(func() error {
+	rowCount := len(records)
+	return func() error {
 		// GORM's Exec would expand each slice into a list of parameters; the connection passes arrays.
 		if _, err := statement.ConnPool.ExecContext(statement.Context, buildBulkSQL(statement, hasUpdates), arrays...); err != nil {
-			return fmt.Errorf("save %d rows of %s: %w", len(records), statement.Table, err)
+			return fmt.Errorf("save %d rows of %s: %w", rowCount, statement.Table, err)
 		}
 		return nil
-	})
-	return nil
+	}, nil
 }
-
-// Flush waits for the last batch and returns the first error of any.
-func (w *BulkWriter[R]) Flush() error { return w.pendingWrite.Wait() }
 
 func encodeColumns[R Record](statement *gorm.Statement, records []R) ([]any, error) {
 	arrays := make([]any, len(statement.Schema.DBNames))

@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"corbel/server/api"
 	"corbel/server/internal/catalog"
@@ -24,9 +25,8 @@ import (
 type productImport struct {
 	*importJob[*productRow]
 	*Service
-	tx     *changefeed.Tx
-	owner  *company.Company
-	writer *collection.BulkWriter[*catalog.Product]
+	tx    *changefeed.Tx
+	owner *company.Company
 
 	storedIDByNumber map[string]uuid.UUID
 	// storedIDsByName matches the rows that have no number.
@@ -41,6 +41,8 @@ type productImport struct {
 	pendingSuppliers []*contact.Contact
 	pendingProducts  []*catalog.Product
 	pendingBundles   []parsedProduct
+	// savePreviousBatch stores the suppliers and products of the batch that was parsed last.
+	savePreviousBatch func() error
 }
 
 // parsedProduct is a valid row.
@@ -58,7 +60,7 @@ func (s *Service) ImportProducts(ctx context.Context, companyID uuid.UUID, reque
 		return api.CsvImportReport{}, err
 	}
 	return runImport(ctx, s.Feed, companyID, job, func(tx *changefeed.Tx) error {
-		return (&productImport{importJob: job, Service: s, tx: tx, writer: s.Products.NewBulkWriter(tx)}).importRows()
+		return (&productImport{importJob: job, Service: s, tx: tx, savePreviousBatch: func() error { return nil }}).importRows()
 	})
 }
 
@@ -78,7 +80,7 @@ func (p *productImport) importRows() (err error) {
 			batch = batch[:0]
 		}
 	}
-	if err := p.writer.Flush(); err != nil {
+	if err := p.savePreviousBatch(); err != nil {
 		return err
 	}
 	if !p.IsDryRun && p.report.UpdatedCount > 0 {
@@ -154,9 +156,6 @@ func (p *productImport) loadStoredProducts(rows []csvtable.Row) (map[uuid.UUID]*
 	if len(ids) == 0 {
 		return productByID, nil
 	}
-	if err := p.writer.Flush(); err != nil {
-		return nil, err
-	}
 	var products []*catalog.Product
 	if err := p.Products.Select(p.tx).Where("id = ANY(?)", ids).Find(&products).Error; err != nil {
 		return nil, fmt.Errorf("load %d products to update: %w", len(ids), err)
@@ -167,11 +166,19 @@ func (p *productImport) loadStoredProducts(rows []csvtable.Row) (map[uuid.UUID]*
 	return productByID, nil
 }
 
+// importBatch parses rows while PostgreSQL stores the previous batch.
 func (p *productImport) importBatch(rows []csvtable.Row) error {
 	storedByID, err := p.loadStoredProducts(rows)
 	if err != nil {
 		return err
 	}
+	var previousSave errgroup.Group
+	previousSave.Go(p.savePreviousBatch)
+	return cmp.Or(p.parseBatch(rows, storedByID), previousSave.Wait())
+}
+
+// parseBatch must not query the database, whose connection is busy.
+func (p *productImport) parseBatch(rows []csvtable.Row, storedByID map[uuid.UUID]*catalog.Product) error {
 	p.pendingSuppliers, p.pendingProducts = nil, nil
 	for _, row := range rows {
 		if err := p.recordFailure(row.Number, p.importRow(row, storedByID)); err != nil {
@@ -181,12 +188,10 @@ func (p *productImport) importBatch(rows []csvtable.Row) error {
 	if p.IsDryRun {
 		return nil
 	}
-	if len(p.pendingSuppliers) > 0 {
-		if err := cmp.Or(p.writer.Flush(), p.Contacts.SaveAll(p.tx, p.pendingSuppliers)); err != nil {
-			return err
-		}
-	}
-	return p.writer.WriteBatch(p.pendingProducts)
+	saveSuppliers, suppliersErr := p.Contacts.PrepareSaveAll(p.tx, p.pendingSuppliers)
+	saveProducts, productsErr := p.Products.PrepareSaveAll(p.tx, p.pendingProducts)
+	p.savePreviousBatch = func() error { return cmp.Or(saveSuppliers(), saveProducts()) }
+	return cmp.Or(suppliersErr, productsErr)
 }
 
 func (p *productImport) importRow(row csvtable.Row, storedByID map[uuid.UUID]*catalog.Product) error {
