@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../constants/spacing';
 import { Row, Text } from '../common';
 
+export const CHART_HEIGHT = 168;
+
 const Legend = ({ entries }) => (
   <View style={styles.legend}>
     {entries.map(({ label, color }, index) => (
@@ -17,7 +19,11 @@ const Legend = ({ entries }) => (
 );
 
 /** Calls `renderChart({width, height})` with the parent's width, and adds a legend of several entries. */
-export const ChartFrame = ({ height = 168, legendEntries, renderChart }) => {
+export const ChartFrame = ({
+  height = CHART_HEIGHT,
+  legendEntries,
+  renderChart,
+}) => {
   const [width, setWidth] = useState(0);
   return (
     <View>

@@ -1,17 +1,18 @@
 import { Card, HeroFigure, ListCard } from '../../../components/cards';
-import { BarChart } from '../../../components/charts';
-import { EmptyState } from '../../../components/common';
+import { EmptyState, ListSkeleton } from '../../../components/common';
 import { useFormat } from '../../../context/FormatContext';
 import { RESULT_ACCOUNT_TYPES } from '../../../features/accounting/accountRules';
-import {
-  listIntervalLabels,
-  pickPeriod,
-} from '../../../features/accounting/periods';
+import { pickPeriod } from '../../../features/accounting/periods';
 import { useOpenEntries } from '../accountingNavigation';
 import { BillsLinkRow } from '../components/BillsLinkRow';
 import { PeriodPicker } from '../components/PeriodPicker';
+import { ProfitChart } from '../components/ProfitChart';
 import { ReportBody } from '../components/ReportBody';
 import { AccountRows, StatementCard } from '../components/StatementCard';
+import { useProfitTrend } from '../useProfitTrend';
+
+const isEmpty = report =>
+  report.revenueRows.length === 0 && report.expenseRows.length === 0;
 
 const listSections = report => [
   {
@@ -19,14 +20,12 @@ const listSections = report => [
     accountTypes: 'revenue',
     total: report.revenueTotal,
     rows: report.revenueRows,
-    values: report.intervals.map(interval => interval.revenue),
   },
   {
     label: 'Expenses',
     accountTypes: 'expense',
     total: report.expenseTotal,
     rows: report.expenseRows,
-    values: report.intervals.map(interval => interval.expenses),
   },
 ];
 
@@ -34,16 +33,13 @@ const ProfitReport = ({ report }) => {
   const { formatMoney } = useFormat();
   const period = pickPeriod(report);
   const openEntries = useOpenEntries(period);
-  const sections = listSections(report);
+  const trend = useProfitTrend(report);
   const resultLabel = Number(report.profit) < 0 ? 'Loss' : 'Profit';
 
-  const openBar = ({ categoryIndex, seriesIndex }) => {
-    const { label, accountTypes } = sections[seriesIndex];
-    const interval = pickPeriod(report.intervals[categoryIndex]);
-    openEntries(label, { accountTypes, ...interval });
-  };
-
-  if (sections.every(({ rows }) => rows.length === 0)) {
+  if (isEmpty(report) && trend && !trend.report) {
+    return <ListSkeleton />;
+  }
+  if (isEmpty(report) && (!trend || isEmpty(trend.report))) {
     return (
       <EmptyState
         illustration="ledger"
@@ -65,14 +61,9 @@ const ProfitReport = ({ report }) => {
             })
           }
         />
-        <BarChart
-          label="Revenue and expenses"
-          categories={listIntervalLabels(report)}
-          series={sections}
-          onSelect={openBar}
-        />
+        <ProfitChart report={report} trend={trend} />
       </Card>
-      {sections.map(({ label, accountTypes, total, rows }) => (
+      {listSections(report).map(({ label, accountTypes, total, rows }) => (
         <StatementCard
           key={label}
           title={label}
