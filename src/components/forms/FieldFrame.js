@@ -2,17 +2,23 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radius, sizes, spacing } from '../../constants/spacing';
 import { Text } from '../common';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
+
+const FieldError = ({ label, message }) => {
+  useErrorAnnouncement(label ? `${label}: ${message}` : message);
+  return (
+    <Text role="alert" variant="label" color="danger">
+      {message}
+    </Text>
+  );
+};
 
 /** Puts `label` above a control and `error`, or else `hint`, below it. */
 export const FieldFrame = ({ ref, label, error, hint, style, children }) => (
   <View ref={ref} collapsable={false} style={[styles.frame, style]}>
     {Boolean(label) && <Text variant="label">{label}</Text>}
     {children}
-    {Boolean(error) && (
-      <Text role="alert" aria-live="polite" variant="label" color="danger">
-        {error}
-      </Text>
-    )}
+    {Boolean(error) && <FieldError label={label} message={error} />}
     {!error && Boolean(hint) && (
       <Text variant="caption" color="textSecondary">
         {hint}

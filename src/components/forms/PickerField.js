@@ -28,6 +28,7 @@ export const PickerField = ({
     >
       <Touchable
         label={text ? `${label}: ${text}` : label}
+        accessibilityHint={error || hint || undefined}
         disabled={disabled}
         style={getFieldBoxStyle({ error, disabled })}
         onPress={onPress}
@@ -35,7 +36,6 @@ export const PickerField = ({
         <Text
           variant="field"
           color={text ? 'text' : 'placeholder'}
-          numberOfLines={2}
           style={styles.text}
         >
           {text || placeholder}

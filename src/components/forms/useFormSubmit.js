@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const FALLBACK_MESSAGE = 'This couldn’t be saved. Please try again.';
 
@@ -10,6 +11,7 @@ export const useFormSubmit = (form, onSubmit) => {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [submitError, setSubmitError] = useState(null);
   const isInProgressRef = useRef(false);
+  useErrorAnnouncement(submitError);
 
   const submit = async () => {
     if (isInProgressRef.current) {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { colors } from '../../constants/colors';
@@ -5,7 +6,8 @@ import { fonts } from '../../constants/fonts';
 import { radius, sizes } from '../../constants/spacing';
 import { useFormat } from '../../context/FormatContext';
 import { getToday } from '../../utils/dates';
-import { Button, Icon, Row } from '../common';
+import { Button, Row } from '../common';
+import { CalendarHeader } from './CalendarHeader';
 import { Sheet } from './Sheet';
 
 const CALENDAR_THEME = {
@@ -36,7 +38,29 @@ const CALENDAR_THEME = {
   },
 };
 
-const renderArrow = direction => <Icon name={`chevron-${direction}`} />;
+const MonthCalendar = ({ value, minDate, maxDate, onChange }) => {
+  const { firstWeekday } = useFormat();
+  const [visibleDate, setVisibleDate] = useState(value ?? getToday());
+  return (
+    <>
+      <CalendarHeader date={visibleDate} onChange={setVisibleDate} />
+      <Calendar
+        enableSwipeMonths
+        hideExtraDays
+        style={styles.calendar}
+        headerStyle={styles.libraryHeader}
+        initialDate={visibleDate}
+        minDate={minDate}
+        maxDate={maxDate}
+        firstDay={firstWeekday}
+        markedDates={value ? { [value]: { selected: true } } : undefined}
+        theme={CALENDAR_THEME}
+        onMonthChange={month => setVisibleDate(month.dateString)}
+        onDayPress={day => onChange(day.dateString)}
+      />
+    </>
+  );
+};
 
 /** Picks a calendar date and closes. With `clearable`, it can also pick null. */
 export const CalendarSheet = ({
@@ -49,8 +73,6 @@ export const CalendarSheet = ({
   onChange,
   onClose,
 }) => {
-  const { firstWeekday } = useFormat();
-
   const selectDate = date => {
     onClose();
     onChange(date);
@@ -78,18 +100,11 @@ export const CalendarSheet = ({
       }
       onClose={onClose}
     >
-      <Calendar
-        enableSwipeMonths
-        hideExtraDays
-        style={styles.calendar}
-        initialDate={value ?? undefined}
+      <MonthCalendar
+        value={value}
         minDate={minDate}
         maxDate={maxDate}
-        firstDay={firstWeekday}
-        markedDates={value ? { [value]: { selected: true } } : undefined}
-        theme={CALENDAR_THEME}
-        renderArrow={renderArrow}
-        onDayPress={day => selectDate(day.dateString)}
+        onChange={selectDate}
       />
     </Sheet>
   );
@@ -97,5 +112,11 @@ export const CalendarSheet = ({
 
 const styles = StyleSheet.create({
   // Fits six weeks, so the arrows stay in position from month to month.
-  calendar: { minHeight: 348 },
+  calendar: {
+    minHeight: 6 * sizes.touchTarget,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
+  // It has no accessible name, and replacing it with `customHeader` disables swiping.
+  libraryHeader: { display: 'none' },
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { CollapsibleSection } from '../../../components/common';
 import {
   FormDateField,
@@ -151,6 +152,19 @@ describe('form fields', () => {
     expect(screen.getByLabelText('Field')).toHaveDisplayValue('20/01/2027');
   });
 
+  it('steps the calendar to the next month', async () => {
+    renderForm(<FormDateField name="field" label="Field" />, {
+      defaultValue: '2027-01-31',
+    });
+    await pressButton('Open calendar');
+
+    await pressButton('Next month');
+
+    expect(
+      screen.getByRole('button', { name: /28 February 2027/ }),
+    ).toBeOnTheScreen();
+  });
+
   it('rejects a duplicate key', async () => {
     const defaultValue = [
       { key: 'Color', value: 'White' },
@@ -261,5 +275,30 @@ describe('FormSheet', () => {
     await pressButton('Close');
 
     expect(screen.getByRole('heading')).toHaveTextContent('Discard changes?');
+  });
+});
+
+describe('screen reader announcements', () => {
+  const expectAnnouncement = message =>
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith(message, { queue: true });
+
+  it('announces a field error with the label of the field', async () => {
+    renderForm(<FormTextField required name="field" label="Street" />);
+
+    await pressButton('Save');
+
+    expectAnnouncement('Street: Fill this in.');
+  });
+
+  it('announces a failed save', async () => {
+    renderForm(TEXT_FIELD, {
+      onSubmit: jest.fn().mockRejectedValue(new Error('The phone is full.')),
+    });
+
+    await submitText('Mill Lane');
+
+    expectAnnouncement('The phone is full.');
   });
 });
