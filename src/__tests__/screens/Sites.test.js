@@ -4,6 +4,7 @@ import { buildSite } from '../../features/sites/siteRules';
 import { PermissionDeniedError } from '../../services/device/PermissionDeniedError';
 import { createId } from '../../utils/ids';
 import { createFakeDevice } from '../utils';
+import { CUSTOMER } from '../utils/documentFixtures';
 import { fillField, pressButton } from '../utils/interactions';
 import { renderNavigation } from '../utils/renderNavigation';
 
@@ -72,4 +73,23 @@ it('stops deducting a door once the company ignores openings of its size', async
   await pressButton('Save size');
 
   expect(screen.getByText('15.00 m²')).toBeOnTheScreen();
+});
+
+it('gives a site that is created while measuring its contact', async () => {
+  const { store } = await renderNavigation({
+    tab: 'Home',
+    records: { contact: [CUSTOMER] },
+  });
+  await pressButton('Measure');
+  await pressButton('Site');
+  await pressButton('New site');
+
+  await pressButton('Contact');
+  await pressButton(/^Mill Lane Estates/);
+  await pressButton('Use contact’s address');
+  await pressButton('Save site');
+
+  expect(selectRecords(store.getState(), 'site')).toMatchObject([
+    { name: 'Mill Lane 14', contactId: CUSTOMER.id },
+  ]);
 });

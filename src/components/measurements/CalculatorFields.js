@@ -39,6 +39,7 @@ export const CalculatorFields = ({ calculated }) => {
   const { height: windowHeight } = useWindowDimensions();
   const input = useWatch();
   const { shape, resultType } = input;
+  const isRoof = resultType === 'roof';
   const { fields, unit } = getResultType(input);
   const calculatedRows = input.deductionRows.map(row =>
     calculateDeduction(row, unit, ignoredOpeningArea),
@@ -96,6 +97,7 @@ export const CalculatorFields = ({ calculated }) => {
         rows={input.deductionRows}
         calculatedRows={calculatedRows}
         unit={unit}
+        isRoof={isRoof}
         onChange={rows =>
           setValue('deductionRows', rows, { shouldDirty: true })
         }
@@ -110,7 +112,7 @@ export const CalculatorFields = ({ calculated }) => {
       <FormTextField
         name="label"
         label="Name"
-        placeholder="Living room, north wall"
+        placeholder={isRoof ? 'Main roof' : 'Living room, north wall'}
       />
     </>
   );

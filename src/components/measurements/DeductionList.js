@@ -87,7 +87,13 @@ const IgnoredOpeningRule = () => {
 };
 
 /** `calculatedRows` holds the result of `calculateDeduction` for each of `rows`. */
-export const DeductionList = ({ rows, calculatedRows, unit, onChange }) => {
+export const DeductionList = ({
+  rows,
+  calculatedRows,
+  unit,
+  isRoof,
+  onChange,
+}) => {
   // `rows.length` stands for a new row.
   const [editedIndex, setEditedIndex] = useState(null);
 
@@ -102,7 +108,7 @@ export const DeductionList = ({ rows, calculatedRows, unit, onChange }) => {
     <>
       <SectionHeader title="Deductions" />
       <Row wrap gap="sm">
-        {[DOOR, WINDOW].map(
+        {(isRoof ? [WINDOW] : [DOOR, WINDOW]).map(
           preset =>
             unit !== 'm3' && (
               <AddButton

@@ -5,7 +5,8 @@ import { useRecord } from '../../features/records/recordsHooks';
 import { isBlank } from '../../utils/validation';
 import { Chip, ChipRow } from '../common';
 import { AddressFields } from '../company/AddressFields';
-import { FormTextField } from '../forms';
+import { ContactField } from '../contacts/ContactField';
+import { FormField, FormTextField } from '../forms';
 
 const validateName = (name, { address }) =>
   isBlank(name) &&
@@ -13,7 +14,7 @@ const validateName = (name, { address }) =>
     ? 'Enter a name or a street.'
     : undefined;
 
-export const SiteBasicFields = () => {
+export const SiteBasicFields = ({ showsContact = true }) => {
   const { setValue } = useFormContext();
   const [contactId, street] = useWatch({
     name: ['contactId', 'address.street'],
@@ -30,6 +31,9 @@ export const SiteBasicFields = () => {
 
   return (
     <>
+      {showsContact && (
+        <FormField as={ContactField} name="contactId" clearLabel="No contact" />
+      )}
       <FormTextField
         name="name"
         label="Site name"

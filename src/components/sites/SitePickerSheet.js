@@ -22,7 +22,7 @@ const NewSiteSheet = ({ name, contactId, onClose, onCreated }) => {
       onSubmit={async values => onCreated(await saveSite(values))}
       onClose={onClose}
     >
-      <SiteBasicFields />
+      <SiteBasicFields showsContact={!contactId} />
     </FormSheet>
   );
 };

@@ -1,5 +1,4 @@
-import { ContactField } from '../../components/contacts/ContactField';
-import { FormField, FormScreen } from '../../components/forms';
+import { FormScreen } from '../../components/forms';
 import { SiteBasicFields } from '../../components/sites/SiteBasicFields';
 import { useSiteForm } from '../../components/sites/useSiteForm';
 import { useToast } from '../../context/ToastContext';
@@ -28,7 +27,6 @@ export const SiteEditScreen = ({ navigation, route }) => {
       title={siteId ? 'Edit site' : 'New site'}
       onSubmit={submitSite}
     >
-      <FormField as={ContactField} name="contactId" clearLabel="No contact" />
       <SiteBasicFields />
     </FormScreen>
   );
