@@ -124,13 +124,18 @@ export const createPayment = (api, invoice, overrides) =>
     ...overrides,
   });
 
+/** Posts a file as a multipart form, and returns the response's JSON. */
+export const uploadFile = (api, requestPath, { name, content }) => {
+  const form = new FormData();
+  form.append('file', new Blob([content]), name);
+  return api.post(requestPath, form);
+};
+
 /** Uploads an image file and returns its media URL. */
 export const uploadImage = async (api, filePath) => {
-  const form = new FormData();
-  form.append(
-    'file',
-    new Blob([await readFile(filePath)]),
-    path.basename(filePath),
-  );
-  return (await api.post('/media', form)).url;
+  const { url } = await uploadFile(api, '/media', {
+    name: path.basename(filePath),
+    content: await readFile(filePath),
+  });
+  return url;
 };
