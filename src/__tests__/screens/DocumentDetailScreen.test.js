@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildProduct } from '../../features/catalog/productRules';
+import { addDays, getToday } from '../../utils/dates';
 import {
   buildFinalInvoice,
   buildFinalOffer,
@@ -38,6 +39,25 @@ describe('DocumentDetailScreen', () => {
 
     expect(screen.getByText(/€10\.00 more than is owed/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save payment' })).toBeEnabled();
+  });
+
+  it('leaves optional lines out of the count beside the net total', async () => {
+    const positions = [buildLine(), buildLine({ sort: 1, isOptional: true })];
+
+    await renderDocument(buildFinalOffer({ positions }));
+
+    expect(screen.getByText('Net · 1 line')).toBeOnTheScreen();
+  });
+
+  it('offers a due reminder among the quick actions', async () => {
+    await renderDocument(
+      buildFinalInvoice({ dueDate: addDays(getToday(), -20) }),
+      { company: [{ dunningLevels: [{ level: 1, days: 14, fee: '5' }] }] },
+    );
+
+    await pressButton('Remind');
+
+    expect(screen.getByText('Reminder 1')).toBeOnTheScreen();
   });
 
   it('shows why a delivery failed', async () => {

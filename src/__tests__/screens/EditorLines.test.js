@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildProduct } from '../../features/catalog/productRules';
+import { selectRecord } from '../../features/records/recordsSelectors';
 import { buildLine, buildStoredDraft } from '../utils/documentFixtures';
 import { fillField, pressButton } from '../utils/interactions';
 import { renderDocument } from '../utils/renderDocumentScreens';
+import { TEST_COMPANY } from '../utils/testStore';
 import { buildStoredEntry } from '../utils/timeFixtures';
 
 const primer = buildProduct({
@@ -120,5 +122,53 @@ describe('lines in the editor', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Gutter leaks')).toBeOnTheScreen();
+  });
+});
+
+describe('tracked time on an invoice', () => {
+  const addHours = async () => {
+    await pressButton('Time');
+    await pressButton(/^Continue with/);
+    await fillField('Price per hour', '60');
+    await pressButton('Add hours');
+  };
+  const invoice = buildStoredDraft({
+    type: 'invoice',
+    siteId: 'site',
+    serviceStartDate: '2026-12-01',
+    serviceEndDate: '2026-12-04',
+  });
+  const timeEntry = [
+    buildStoredEntry({
+      siteId: 'site',
+      date: '2026-12-09',
+      activity: 'Masking',
+    }),
+  ];
+
+  it('extends the work period to the added hours', async () => {
+    const { store } = await renderDocument(invoice, { timeEntry });
+
+    await addHours();
+
+    expect(
+      selectRecord(store.getState(), 'document', invoice.id),
+    ).toMatchObject({
+      serviceStartDate: '2026-12-01',
+      serviceEndDate: '2026-12-09',
+    });
+  });
+
+  it('dates the line without an English month name for a German company', async () => {
+    const company = [{ ...TEST_COMPANY, locale: 'de-DE' }];
+    await renderDocument(invoice, { timeEntry, company });
+
+    await addHours();
+
+    await pressButton(/^Masking/);
+    await pressButton('More');
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue(
+      /^09\.12\.2026, /,
+    );
   });
 });

@@ -1,9 +1,12 @@
 import { act } from '@testing-library/react-native';
 import { buildOutline } from '../../features/positions/outline';
 import { copySubtree } from '../../features/positions/positionsThunks';
-import { selectDocumentPositions } from '../../features/records/recordsSelectors';
+import {
+  selectDocumentPositions,
+  selectRecords,
+} from '../../features/records/recordsSelectors';
 import { buildLine, buildStoredDraft } from '../utils/documentFixtures';
-import { pressButton } from '../utils/interactions';
+import { fillField, pressButton } from '../utils/interactions';
 import { TREE } from '../utils/positionFixtures';
 import { renderDocument } from '../utils/renderDocumentScreens';
 
@@ -78,5 +81,37 @@ describe('row actions of the editor', () => {
 
     const { text, timeEntryIds } = listPositions(store).at(-1);
     expect([text, timeEntryIds]).toEqual(['Hours', undefined]);
+  });
+});
+
+describe('saving a free-text line to the catalog', () => {
+  const line = buildLine({ text: 'Gutters', unit: 'm', unitPrice: '32' });
+
+  const openCatalogSheet = async () => {
+    const { store } = await renderDocument({ ...draft, positions: [line] });
+    await runRowAction('Gutters', 'Save to catalog');
+    return store;
+  };
+
+  it('creates a product with the name, unit and price of the line', async () => {
+    const store = await openCatalogSheet();
+
+    await pressButton('Save to catalog');
+
+    expect(selectRecords(store.getState(), 'product')).toMatchObject([
+      { name: 'Gutters', sellUnit: 'm', sellPrice: '32', vatRate: null },
+    ]);
+  });
+
+  it('links the line to the product and keeps its own price', async () => {
+    const store = await openCatalogSheet();
+
+    await fillField('Price excl. VAT', '35');
+    await pressButton('Save to catalog');
+
+    const [product] = selectRecords(store.getState(), 'product');
+    expect(listPositions(store)).toMatchObject([
+      { productId: product.id, unitPrice: '32', isPriceManual: true },
+    ]);
   });
 });

@@ -8,26 +8,33 @@ import { ProductNumberField } from './ProductNumberField';
 // A bundle needs the full form for its components.
 const KINDS = ['material', 'service', 'labor'];
 
-export const NewProductSheet = ({ name, unit, onClose, onCreated }) => {
+export const NewProductSheet = ({
+  initialFields,
+  submitLabel,
+  onClose,
+  onCreated,
+}) => {
   const company = useCompany();
-  const { form, productId, saveProduct } = useProductForm({
-    initialFields: { name, ...(unit && { sellUnit: unit }) },
-  });
+  const { form, productId, saveProduct } = useProductForm({ initialFields });
 
   const createProduct = async values => {
     const product = await saveProduct(values);
-    onCreated(product);
+    await onCreated(product);
   };
 
   return (
     <FormSheet
       form={form}
       title="New catalog item"
-      submitLabel="Save and add"
+      submitLabel={submitLabel}
       onSubmit={createProduct}
       onClose={onClose}
     >
-      <ProductBasicFields isNew kinds={KINDS} />
+      <ProductBasicFields
+        isNew
+        kinds={KINDS}
+        isUnitPreset={Boolean(initialFields.sellUnit)}
+      />
       {company.taxTreatment !== 'exempt' && (
         <VatRateField name="vatRate" nullable />
       )}

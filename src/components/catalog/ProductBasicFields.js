@@ -17,6 +17,7 @@ export const ProductBasicFields = ({
   isNew,
   kinds = Object.keys(PRODUCT_KINDS),
   isPriceComputed = false,
+  isUnitPreset = false,
 }) => {
   const company = useCompany();
   const products = useRecords('product');
@@ -25,7 +26,7 @@ export const ProductBasicFields = ({
 
   const getSuggestions = kind => ({
     number: suggestProductNumber(products, kind),
-    sellUnit: getDefaultUnit(kind, company),
+    ...(!isUnitPreset && { sellUnit: getDefaultUnit(kind, company) }),
   });
 
   const changeKind = kind => {

@@ -101,8 +101,11 @@ const OpenProductPickerSheet = ({
       />
       {newProductName !== null && (
         <NewProductSheet
-          name={newProductName}
-          unit={newProductUnit}
+          initialFields={{
+            name: newProductName,
+            ...(newProductUnit && { sellUnit: newProductUnit }),
+          }}
+          submitLabel="Save and add"
           onClose={() => setNewProductName(null)}
           onCreated={product => submitSelection([product])}
         />

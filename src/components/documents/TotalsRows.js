@@ -1,6 +1,7 @@
 import { useFormat } from '../../context/FormatContext';
 import { getTaxTreatmentLabel } from '../../features/company/taxTreatments';
 import { sumBreakdown } from '../../features/documents/vatBreakdown';
+import { isBillable } from '../../features/positions/positionKinds';
 import { toDecimal } from '../../utils/decimal';
 import { formatCount, joinDetails } from '../../utils/text';
 import { AmountRow } from '../cards';
@@ -27,7 +28,8 @@ const DeductionRows = ({ document }) => {
   );
 };
 
-export const TotalsRows = ({ document }) => {
+/** `positions` is undefined while they load. */
+export const TotalsRows = ({ document, positions }) => {
   const { formatMoney, formatPercent } = useFormat();
   const { adjustmentNet, taxTreatment, vatBreakdown } = document;
   const { netTotal, grossTotal } = sumBreakdown(vatBreakdown);
@@ -47,7 +49,10 @@ export const TotalsRows = ({ document }) => {
         </>
       )}
       <AmountRow
-        label={joinDetails(['Net', formatCount(document.itemCount, 'line')])}
+        label={joinDetails([
+          'Net',
+          positions && formatCount(positions.filter(isBillable).length, 'line'),
+        ])}
         amount={formatMoney(netTotal)}
       />
       {vatBreakdown.map(({ vatRate, vat }) => (

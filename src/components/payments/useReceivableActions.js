@@ -113,6 +113,7 @@ export const useReceivableActions = document => {
 
   return {
     primaryAction: (balance > 0 ? pay : refund) || undefined,
+    dueReminderAction: remind && !remind.disabled && remind,
     menuActions: [
       refund,
       pay,

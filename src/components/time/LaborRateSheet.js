@@ -47,8 +47,14 @@ export const LaborRateSheet = ({
   children,
   ...sheetProps
 }) => {
-  const { formatDate, formatMoney, formatQuantity, formatUnitPrice } =
-    useFormat();
+  const {
+    locale,
+    formatDate,
+    formatDateInput,
+    formatMoney,
+    formatQuantity,
+    formatUnitPrice,
+  } = useFormat();
   const rates = useHourlyRates(contactId);
   // The catalog may finish loading after the sheet opens.
   const form = useForm({
@@ -64,7 +70,8 @@ export const LaborRateSheet = ({
         ...rates.find(({ product }) => product.id === productId),
         unitPrice: toDecimalString(toDecimalOrZero(unitPrice)),
       },
-      formatDate,
+      // The description is printed, and formatDate has English month names.
+      locale.startsWith('en') ? formatDate : formatDateInput,
     );
   const positions = buildPositions(values);
 

@@ -27,7 +27,7 @@ const OpenTimeEntryPickerSheet = ({
   );
 
   const addPositions = async positions => {
-    await onAdd(positions);
+    await onAdd(positions, selection);
     onClose();
   };
 
@@ -53,7 +53,7 @@ const OpenTimeEntryPickerSheet = ({
 };
 
 /**
- * Picks unbilled entries and a rate, then passes their positions to `onAdd`. It lists the entries
+ * Picks unbilled entries and a rate, then calls `onAdd(positions, entries)`. It lists the entries
  * of `siteId`, or else of the contact's sites, and those that have no site.
  */
 export const TimeEntryPickerSheet = ({ visible = true, ...props }) =>

@@ -141,7 +141,7 @@ export const DocumentDetailScreen = ({ document }) => {
             <HistorySection document={document} documents={documents} />
             {hasLines && Boolean(priceSide) && (
               <Card>
-                <TotalsRows document={document} />
+                <TotalsRows document={document} positions={positions} />
               </Card>
             )}
             {hasLines && <SectionHeader title="Lines" />}

@@ -29,11 +29,16 @@ export const useDetailActions = (
   const today = useToday();
   const { type } = document;
   const disabled = !document.finalizedAt;
+  const remind = receivable.dueReminderAction && {
+    ...receivable.dueReminderAction,
+    label: 'Remind',
+    tone: 'danger',
+  };
 
   if (document.isOpening) {
     return {
       primaryAction: receivable.primaryAction,
-      quickActions: [],
+      quickActions: remind ? [remind, openContact] : [],
       menuActions: [...receivable.menuActions, openContact, archive],
     };
   }
@@ -59,6 +64,7 @@ export const useDetailActions = (
     quickActions: [
       preview,
       send,
+      remind,
       flow.sign && { ...flow.sign, label: 'Sign' },
       flow.materials && { ...flow.materials, label: 'Materials' },
       flow.convert,

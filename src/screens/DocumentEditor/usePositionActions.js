@@ -34,17 +34,18 @@ export const usePositionActions = (
   const undoEdit = useAsyncAction(revertEdit);
   const [scrollRequest, setScrollRequest] = useState(null);
 
-  const saveAndReveal = async (nextPositions, positionId) => {
-    await applyChanges({ positions: nextPositions });
+  const saveAndReveal = async (nextPositions, positionId, headerChanges) => {
+    await applyChanges({ ...headerChanges, positions: nextPositions });
     expandGroups(listAncestorIds(nextPositions, positionId));
     setScrollRequest({ positionId });
   };
 
   /** Adds or replaces `changedPositions`. */
-  const savePositions = changedPositions =>
+  const savePositions = (changedPositions, headerChanges) =>
     saveAndReveal(
       changedPositions.reduce(upsertPosition, positions),
       changedPositions[0].id,
+      headerChanges,
     );
 
   const insertTree = async (source, destination) => {

@@ -107,7 +107,7 @@ const PartialConversion = ({ source }) => {
             <PortionFields values={values} wording={wording} />
             {values.mode === 'all' && (
               <Card>
-                <TotalsRows document={draft} />
+                <TotalsRows document={draft} positions={draft.positions} />
               </Card>
             )}
           </>

@@ -9,7 +9,7 @@ const hasBreakdown = ({ fixedPrice, vatBreakdown, deductions }) =>
   fixedPrice !== null || vatBreakdown.length > 1 || deductions.length > 0;
 
 export const EditorFooter = ({ editor }) => {
-  const { document, rows, showsPrices, isLongList } = editor;
+  const { document, positions, rows, showsPrices, isLongList } = editor;
   return (
     <Stack gap="sm">
       {!isLongList && <AddButtons editor={editor} />}
@@ -20,7 +20,7 @@ export const EditorFooter = ({ editor }) => {
       />
       {showsPrices && hasBreakdown(document) && (
         <Card>
-          <TotalsRows document={document} />
+          <TotalsRows document={document} positions={positions} />
         </Card>
       )}
       {rows.length > 0 && (

@@ -79,7 +79,7 @@ export const FinalizeSheet = ({ editor: { document, positions }, onClose }) => {
       <MissingDetails document={document} contact={contact} />
       {DOCUMENT_TYPES[document.type].priceSide && (
         <View>
-          <TotalsRows document={document} />
+          <TotalsRows document={document} positions={positions} />
         </View>
       )}
     </Sheet>

@@ -39,7 +39,7 @@ export const GroupSheet = ({
       <FormTextField
         name="text"
         label="Name"
-        placeholder="Such as Painting or Ground floor"
+        placeholder="Such as Ground floor"
         required="Enter a name."
         autoFocus={isNew}
       />

@@ -1,6 +1,7 @@
 import { QuickActions } from '../../../components/cards';
 import { Button, Row, SectionHeader } from '../../../components/common';
 import { Sheet } from '../../../components/modals';
+import { isFreeTextItem } from '../../../features/positions/freeTextItems';
 import { findStepDestination } from '../../../features/positions/placement';
 import { buildGroup } from '../../../features/positions/positionBuilders';
 import { isGroup } from '../../../features/positions/positionKinds';
@@ -109,6 +110,14 @@ export const PositionMenu = ({ editor, position, onClose }) => {
           },
         }))}
       />
+      {isFreeTextItem(position) && editor.behavior.priceSide === 'sell' && (
+        <Button
+          variant="outline"
+          icon="inventory-2"
+          title="Save to catalog"
+          onPress={() => editor.openSheet('saveToCatalog', { position })}
+        />
+      )}
       {isGroup(position) && (
         <GroupSources editor={editor} group={position} onClose={onClose} />
       )}

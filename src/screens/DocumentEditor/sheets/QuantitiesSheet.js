@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AmountRow } from '../../../components/cards';
 import { Row, Stack, Text } from '../../../components/common';
 import { FormDecimalField, FormSheet } from '../../../components/forms';
+import { MAX_ROW_LINE_COUNT } from '../../../constants/fonts';
 import { useFormat } from '../../../context/FormatContext';
 import { useToast } from '../../../context/ToastContext';
 import { getTypeNoun } from '../../../features/documents/documentTypes';
@@ -89,7 +90,7 @@ export const QuantitiesSheet = ({ editor, items, onClose }) => {
         <Stack key={item.id} gap="sm">
           <Row>
             <View style={styles.label}>
-              <Text variant="bodyMedium" numberOfLines={3}>
+              <Text variant="bodyMedium" numberOfLines={MAX_ROW_LINE_COUNT}>
                 {item.text}
               </Text>
               <Text variant="caption" color="textSecondary">

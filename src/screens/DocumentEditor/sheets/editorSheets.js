@@ -10,6 +10,7 @@ import { PositionSheet } from './PositionSheet';
 import { QuantitiesSheet } from './QuantitiesSheet';
 import { RepairSheet } from './RepairSheet';
 import { SampleSourceSheet } from './SampleSourceSheet';
+import { SaveToCatalogSheet } from './SaveToCatalogSheet';
 import { TimeSourceSheet } from './TimeSourceSheet';
 
 /** Opened by `editor.openSheet(name, props)`. Each receives `editor` and `onClose` as well. */
@@ -26,5 +27,6 @@ export const EDITOR_SHEETS = {
   quantities: QuantitiesSheet,
   repair: RepairSheet,
   sample: SampleSourceSheet,
+  saveToCatalog: SaveToCatalogSheet,
   time: TimeSourceSheet,
 };
