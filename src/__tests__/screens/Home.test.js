@@ -6,6 +6,8 @@ import {
 } from '../../features/sync/syncSlice';
 import { renderNavigation } from '../utils/renderNavigation';
 
+jest.useFakeTimers();
+
 describe('before the first page of the first sync', () => {
   const renderHome = async () => {
     const { store } = await renderNavigation();

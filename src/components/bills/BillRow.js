@@ -14,7 +14,7 @@ export const BillRow = ({ bill }) => {
     <ListRow
       icon="receipt-long"
       title={bill.description}
-      subtitle={joinDetails([supplier?.name, formatShortDate(bill.date)])}
+      subtitle={joinDetails([formatShortDate(bill.date), supplier?.name])}
       amount={formatMoney(bill.grossTotal)}
       badge={getBillBadge(bill, useToday())}
       syncState={useSyncState(bill.id)}

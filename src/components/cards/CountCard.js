@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/spacing';
-import { IconTile, Text } from '../common';
+import { IconTile, Skeleton, Text } from '../common';
 import { Card } from './Card';
 
 export const CountCard = ({
@@ -17,14 +17,18 @@ export const CountCard = ({
     onPress={onPress}
   >
     <IconTile icon={icon} tone={tone} size={32} />
-    <Text
-      variant="title"
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={styles.value}
-    >
-      {loading ? '–' : value}
-    </Text>
+    {loading ? (
+      <Skeleton width="45%" height={20} style={styles.skeleton} />
+    ) : (
+      <Text
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.value}
+      >
+        {value}
+      </Text>
+    )}
     <Text variant="caption" color="textSecondary">
       {label}
     </Text>
@@ -33,5 +37,6 @@ export const CountCard = ({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.md },
+  skeleton: { marginTop: spacing.md, marginBottom: spacing.xs },
   value: { marginTop: spacing.sm },
 });

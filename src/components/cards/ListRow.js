@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
+import { MAX_ROW_LINE_COUNT } from '../../constants/fonts';
 import { sizes, spacing } from '../../constants/spacing';
 import { Badge, Icon, IconTile, Text, Touchable } from '../common';
 
-// A longer title takes the whole width, and the amount and badge wrap below it.
+// A longer text takes the whole width, and the amount and badge wrap below it.
 const MAX_INLINE_TITLE_LENGTH = 40;
+const MAX_INLINE_SUBTITLE_LENGTH = 60;
 
 const SYNC_MARKS = {
   pending: { icon: 'cloud-upload', color: 'warning', label: 'Not sent yet' },
@@ -39,7 +41,9 @@ export const ListRow = ({
   ...touchableProps
 }) => {
   const syncMark = SYNC_MARKS[syncState];
-  const hasLongTitle = title?.length > MAX_INLINE_TITLE_LENGTH;
+  const hasLongText =
+    title?.length > MAX_INLINE_TITLE_LENGTH ||
+    subtitle?.length > MAX_INLINE_SUBTITLE_LENGTH;
   const contentStyle = [
     styles.content,
     dense && styles.dense,
@@ -50,12 +54,12 @@ export const ListRow = ({
     <>
       {thumbnail || (Boolean(icon) && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.body}>
-        <View style={[styles.texts, hasLongTitle && styles.wideTexts]}>
+        <View style={[styles.texts, hasLongText && styles.wideTexts]}>
           <View style={styles.titleRow}>
             <Text
               variant="bodyStrong"
               color={titleColor}
-              numberOfLines={4}
+              numberOfLines={MAX_ROW_LINE_COUNT}
               style={styles.title}
             >
               {title}
@@ -63,13 +67,17 @@ export const ListRow = ({
             {syncMark && <SyncMark {...syncMark} />}
           </View>
           {Boolean(subtitle) && (
-            <Text variant="caption" color="textSecondary" numberOfLines={3}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={MAX_ROW_LINE_COUNT}
+            >
               {subtitle}
             </Text>
           )}
         </View>
         {Boolean(amount || badge) && (
-          <View style={[styles.values, hasLongTitle && styles.wideValues]}>
+          <View style={[styles.values, hasLongText && styles.wideValues]}>
             {Boolean(amount) && (
               <Text variant="bodyStrong" color={amountColor} align="right">
                 {amount}

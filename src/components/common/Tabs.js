@@ -5,6 +5,9 @@ import { sizes, spacing } from '../../constants/spacing';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// Five tabs still fit the narrowest phone.
+const MAX_FONT_SCALE = 1.1;
+
 /** Underlined tabs for a brand background. They scroll when they overflow. */
 export const Tabs = ({ options, value, onChange }) => {
   const scrollViewRef = useRef(null);
@@ -41,6 +44,7 @@ export const Tabs = ({ options, value, onChange }) => {
           >
             <Text
               variant="chip"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               color={isSelected ? 'onBrand' : 'onBrandMuted'}
             >
               {option.label}

@@ -6,6 +6,7 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
+import { MAX_FULL_SIZE_TITLE_LENGTH } from '../../constants/fonts';
 import { sizes, spacing } from '../../constants/spacing';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -15,15 +16,19 @@ import { SearchInput } from './SearchInput';
 import { Tabs } from './Tabs';
 import { Text } from './Text';
 
-const MAX_FULL_SIZE_TITLE_LENGTH = 32;
-
-/** Returns the back handler of a pushed stack screen, and undefined elsewhere. */
+/** Returns the props of the back button on a pushed stack screen, and null elsewhere. */
 const useStackBack = () => {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const state = navigation?.getState();
   const isPushed = state?.type === 'stack' && state.routes[0].key !== route.key;
-  return isPushed ? () => navigation.goBack() : undefined;
+  return isPushed
+    ? {
+        accessibilityHint: 'Hold to close all open screens',
+        onPress: () => navigation.goBack(),
+        onLongPress: () => navigation.popToTop(),
+      }
+    : null;
 };
 
 const Title = ({ text, large }) => {
@@ -43,6 +48,17 @@ const Title = ({ text, large }) => {
     </Text>
   );
 };
+
+const Subtitle = ({ text }) => (
+  <Text
+    variant="caption"
+    color="onBrandMuted"
+    numberOfLines={4}
+    maxFontSizeMultiplier={text.length > MAX_FULL_SIZE_TITLE_LENGTH ? 1 : 1.3}
+  >
+    {text}
+  </Text>
+);
 
 const SearchRow = ({ onClose, ...inputProps }) => {
   useHardwareBack(useIsScreenFocused(), onClose);
@@ -70,9 +86,12 @@ export const TopBar = ({
   children,
 }) => {
   const insets = useSafeAreaInsets();
-  const goBack = useStackBack();
+  const stackBackProps = useStackBack();
   const searchRow = useDisclosure();
-  const handleBack = onBack === undefined ? goBack : onBack;
+  const backProps =
+    onBack === undefined
+      ? stackBackProps
+      : onBack && { onPress: () => onBack() };
 
   const closeSearch = () => {
     search.onChange('');
@@ -99,21 +118,13 @@ export const TopBar = ({
           />
         ) : (
           <View style={styles.row}>
-            {Boolean(handleBack) && (
-              <IconButton
-                icon="arrow-back"
-                label="Back"
-                onPress={() => handleBack()}
-              />
+            {backProps && (
+              <IconButton icon="arrow-back" label="Back" {...backProps} />
             )}
             {Boolean(leading) && <View style={styles.leading}>{leading}</View>}
             <View style={styles.titles}>
               <Title text={title} large={large} />
-              {Boolean(subtitle) && (
-                <Text variant="caption" color="onBrandMuted" numberOfLines={1}>
-                  {subtitle}
-                </Text>
-              )}
+              {Boolean(subtitle) && <Subtitle text={subtitle} />}
             </View>
             {Boolean(search) && (
               <IconButton

@@ -38,6 +38,7 @@ export const UnitField = ({ control, name, label = 'Unit', ...props }) => {
   return (
     <SelectField
       label={label}
+      placeholder="None"
       options={options}
       value={field.value}
       onChange={field.onChange}

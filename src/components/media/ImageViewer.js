@@ -27,7 +27,7 @@ const ViewerPanel = ({ urls, initialIndex = 0, title, onDelete, onClose }) => {
       <IconColorContext value="onBrand">
         <Row gap="sm" style={styles.header}>
           <IconButton icon="close" label="Close" onPress={() => onClose()} />
-          <OverlayTitle color="onBrand" numberOfLines={1} style={styles.title}>
+          <OverlayTitle color="onBrand" numberOfLines={4} style={styles.title}>
             {title}
           </OverlayTitle>
           {onDelete && (

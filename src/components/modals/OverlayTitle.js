@@ -1,6 +1,9 @@
 import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { MAX_FULL_SIZE_TITLE_LENGTH } from '../../constants/fonts';
 import { Text } from '../common';
+
+const LONG_TITLE_PROPS = { variant: 'section', maxFontSizeMultiplier: 1.2 };
 
 /** Takes the screen reader's focus, which would stay on the control that the overlay now covers. */
 export const OverlayTitle = props => {
@@ -19,6 +22,8 @@ export const OverlayTitle = props => {
       role="heading"
       variant="barTitle"
       onLayout={requestFocus}
+      {...(props.children?.length > MAX_FULL_SIZE_TITLE_LENGTH &&
+        LONG_TITLE_PROPS)}
       {...props}
     />
   );

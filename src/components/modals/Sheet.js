@@ -90,10 +90,10 @@ const SheetPanel = ({
           <View style={styles.header}>
             <View style={styles.titles}>
               {Boolean(title) && (
-                <OverlayTitle numberOfLines={2}>{title}</OverlayTitle>
+                <OverlayTitle numberOfLines={4}>{title}</OverlayTitle>
               )}
               {Boolean(subtitle) && (
-                <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                <Text variant="caption" color="textSecondary" numberOfLines={4}>
                   {subtitle}
                 </Text>
               )}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_ROW_LINE_COUNT } from '../../constants/fonts';
 import { spacing } from '../../constants/spacing';
 import { useFormat } from '../../context/FormatContext';
 import { formatLevel } from '../../features/positions/outline';
@@ -46,7 +47,7 @@ export const ItemContent = ({ item, number, depth, net }) => {
   return (
     <View style={isTextLarge ? styles.itemColumn : styles.itemRow}>
       <View style={!isTextLarge && styles.label}>
-        <Text variant="bodyMedium" numberOfLines={6}>
+        <Text variant="bodyMedium" numberOfLines={MAX_ROW_LINE_COUNT}>
           {item.text}
         </Text>
         <Text variant="caption" color="textSecondary">
@@ -64,7 +65,11 @@ export const ItemContent = ({ item, number, depth, net }) => {
 };
 
 export const TextContent = ({ text }) => (
-  <Text color="textSecondary" numberOfLines={6} style={styles.label}>
+  <Text
+    color="textSecondary"
+    numberOfLines={MAX_ROW_LINE_COUNT}
+    style={styles.label}
+  >
     {text}
   </Text>
 );

@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, Text } from '../../components/common';
+import { Button, Illustration, Stack, Text } from '../../components/common';
 import { selectAuthError } from '../../features/auth/authSelectors';
 import { restoreSession } from '../../features/auth/authThunks';
 import { AuthLayout } from './components/AuthLayout';
@@ -10,7 +10,14 @@ export const RestoreFailedScreen = () => {
   return (
     <AuthLayout title="Corbel couldn’t open">
       <Text color="textSecondary">{error.message}</Text>
-      <Button title="Retry" onPress={() => dispatch(restoreSession())} />
+      <Stack align="center">
+        <Illustration name="error" />
+      </Stack>
+      <Button
+        icon="refresh"
+        title="Retry"
+        onPress={() => dispatch(restoreSession())}
+      />
     </AuthLayout>
   );
 };

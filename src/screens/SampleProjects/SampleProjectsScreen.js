@@ -6,6 +6,7 @@ import {
   EmptyState,
   NoMatchesState,
   Screen,
+  Text,
   TopBar,
 } from '../../components/common';
 import {
@@ -73,6 +74,13 @@ export const SampleProjectsScreen = () => {
         renderItem={renderSample}
         isLoading={isLoading}
         onRefresh={() => dispatch(synchronize())}
+        footer={
+          matches.length > 0 && (
+            <Text variant="caption" color="textSecondary" align="center">
+              To add one, choose “Save as sample” in a document’s menu.
+            </Text>
+          )
+        }
         empty={
           samples.length > 0 ? (
             <NoMatchesState query={query} onClear={() => setQuery('')} />

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { CardList, ListRow } from '../../../components/cards';
@@ -174,5 +175,16 @@ describe('ErrorBoundary', () => {
     await pressButton('Retry');
 
     expect(screen.getByText('Home')).toBeOnTheScreen();
+  });
+});
+
+describe('the back button', () => {
+  it('closes all pushed screens on a long press', () => {
+    const navigation = renderScreen(<TopBar title="Invoice" />);
+    act(() => navigation.dispatch(StackActions.push('Subject')));
+
+    fireEvent(screen.getByRole('button', { name: 'Back' }), 'longPress');
+
+    expect(navigation.getCurrentRoute().name).toBe('Previous');
   });
 });

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, Notice, Row, Text } from '../../../components/common';
+import { Button, Notice, Text } from '../../../components/common';
 import { FormSheet, FormTextField } from '../../../components/forms';
 import { Sheet } from '../../../components/modals';
 import { colors } from '../../../constants/colors';
@@ -51,10 +51,10 @@ export const NewApiKeySheet = ({ onClose }) => {
       subtitle={created.key.name}
       onClose={discardSecret}
       footer={
-        <Row fill gap="sm">
-          <Button title="Done" variant="outline" onPress={discardSecret} />
+        <>
           <Button title="Copy or share" onPress={shareSecret} />
-        </Row>
+          <Button title="Done" variant="outline" onPress={discardSecret} />
+        </>
       }
     >
       <Text

@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable, VirtualList } from '../../../components/common';
 import { BottomPaddingContext } from '../../../components/common/Screen';
+import { MAX_ROW_LINE_COUNT } from '../../../constants/fonts';
 import { radius, spacing } from '../../../constants/spacing';
 import { useFormat } from '../../../context/FormatContext';
 import { calculateUnitPricing } from '../../../features/catalog/pricing';
@@ -39,7 +40,11 @@ const Tile = ({ product, isCustomerView, onPress }) => {
         style={styles.image}
       />
       <View>
-        <Text variant="bodyStrong" color="onBrand" numberOfLines={4}>
+        <Text
+          variant="bodyStrong"
+          color="onBrand"
+          numberOfLines={MAX_ROW_LINE_COUNT}
+        >
           {product.name}
         </Text>
         <Text variant="caption" color="onBrandMuted">

@@ -97,12 +97,12 @@ export const BlockRow = ({
         <IconTile icon={BLOCK_TYPES[block.type].icon} size={34} />
         <View style={styles.texts}>
           <View style={styles.titleRow}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             {badge && <Badge {...badge} />}
           </View>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={3}>
             {summary}
           </Text>
         </View>

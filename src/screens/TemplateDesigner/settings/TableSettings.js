@@ -35,7 +35,7 @@ const ColumnFields = () => {
         key={column.id}
         name={`columns.${index}.label`}
         label={label}
-        placeholder="Standard heading"
+        placeholder="Standard"
         maxLength={MAX_HEADING_LENGTH}
         trailing={
           <View style={styles.actions}>

@@ -49,7 +49,7 @@ export const TimerHero = () => {
             variant="caption"
             color="onBrandMuted"
             align="center"
-            numberOfLines={2}
+            numberOfLines={4}
             style={styles.caption}
           >
             {caption}
