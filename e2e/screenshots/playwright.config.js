@@ -6,7 +6,6 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   globalSetup: '../support/globalSetup.js',
-  metadata: { previewMode: 'development' },
   outputDir: '../../test-results',
   timeout: 300_000,
   projects: [

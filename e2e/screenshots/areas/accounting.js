@@ -6,12 +6,20 @@ test('accounting', async ({ tour }) => {
     await tour.selectTab(tabName);
     await tour.captureScreen(tabName.toLowerCase());
   }
+  await tour.selectOption('Dates');
+  await tour.captureScreen('period');
+  await tour.closeSheet();
   await tour.visitSheet('Share report', 'share');
   await tour.visitSheet(/^INV-/, 'entry');
   await tour.pressButtons('Add to the books');
-  await tour.visitScreen(/^Journal entry/, 'manual-entry');
+  await tour.captureScreen('add-menu');
+  await tour.pressButtons(/^Journal entry/);
+  await tour.captureScreen('manual-entry');
+  await tour.visitSheet(/^Account/, 'account-picker');
+  await tour.pressButtons('Back');
   await tour.selectTab('Accounts');
   await tour.captureScreen('accounts');
+  await tour.visitSheet('Add account', 'new-account');
   await tour.visitScreen(/^Bank,/, 'ledger');
   await tour.pressButtons('More actions');
   await tour.captureScreen('menu');
@@ -25,4 +33,5 @@ test('bills', async ({ tour }) => {
   await tour.pressButtons(/^Drywall sander/);
   await tour.captureScreen('bill');
   await tour.visitSheet('Record payment', 'bill-payment');
+  await tour.visitScreen('Correct bill', 'bill-correction');
 });

@@ -9,6 +9,7 @@ test('contacts', async ({ tour }) => {
   await tour.pressButtons('Back', /^Mill Lane Estates/);
   await tour.captureScreen('contact');
   await tour.visitScreen('Edit contact', 'edit');
+  await tour.visitSheet('More actions', 'menu');
   await tour.scrollDown();
   await tour.captureScreen('contact-scrolled');
 });

@@ -4,6 +4,8 @@ test('list and invoice', async ({ tour }) => {
   await tour.selectTab('Documents');
   await tour.captureScreen('list');
   await tour.visitSheet('Type', 'type-filter');
+  await tour.selectTab('Archive');
+  await tour.captureScreen('archive');
 
   await tour.selectTab('Home');
   await tour.pressButtons('Search everything');
@@ -16,6 +18,8 @@ test('list and invoice', async ({ tour }) => {
   await tour.pressButtons('More actions');
   await tour.captureScreen('invoice-menu');
   await tour.visitScreen('Journal entries', 'journal-entries');
+  await tour.visitSheet(['More actions', /^Write off the rest/], 'write-off');
+  await tour.visitSheet(/^Payment received/, 'payment-menu');
   await tour.scrollDown();
   await tour.captureScreen('invoice-scrolled');
 });
@@ -25,6 +29,11 @@ test('offer and order', async ({ tour }) => {
   await tour.openSearchResult('Sports hall', /OFF-/);
   await tour.captureScreen('offer');
   await tour.visitScreen('Sign', 'signature');
+  await tour.visitSheet(
+    ['More actions', 'Bill of quantities'],
+    'bill-of-quantities',
+  );
+  await tour.visitSheet(['Convert', /^Order/], 'optional-lines');
 
   await tour.pressButtons('Back');
   await tour.openSearchResult('Attic flat', /ORD-/);
@@ -32,9 +41,13 @@ test('offer and order', async ({ tour }) => {
   await tour.visitScreen('Materials', 'materials');
   await tour.pressButtons('Convert');
   await tour.captureScreen('convert');
-  await tour.visitScreen(/^Partial invoice/, 'partial-invoice');
+  await tour.pressButtons(/^Partial invoice/);
+  await tour.captureScreen('partial-invoice');
+  await tour.selectOption('Work done');
+  await tour.captureScreen('partial-quantities');
+  await tour.visitSheet(/^Finishing plaster/, 'partial-quantity');
 
-  await tour.pressButtons('Back');
+  await tour.pressButtons('Back', 'Back');
   await tour.openSearchResult('Water damage, flat 4', /^Birch Court Flats/);
   await tour.captureScreen('repair-order');
 });

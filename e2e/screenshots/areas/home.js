@@ -5,6 +5,7 @@ test('home', async ({ tour, page }) => {
   await tour.captureScreen('top');
   await tour.visitSheet('New document', 'new-document');
   await tour.visitSheet('Start timer', 'start-timer');
+  await tour.visitScreen('Measure', 'measure');
   await tour.visitScreen(/^Sync:/, 'sync');
   await tour.visitScreen('See all', 'attention');
   await tour.scrollDown(3);

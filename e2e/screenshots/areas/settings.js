@@ -27,6 +27,20 @@ test('settings', async ({ tour }) => {
       title.toLowerCase().replaceAll(' ', '-'),
     );
   }
-  await tour.pressButtons(/^Sign out/);
+  await tour.visitSheet(/^Small openings/, 'small-openings');
+  await tour.visitSheet([/^Document numbers/, /^Invoice,/], 'number-range');
+  await tour.pressButtons('Back', /^Sign out/);
   await tour.captureScreen('sign-out');
+});
+
+test('API key', async ({ tour }) => {
+  await tour.selectTab('Settings');
+  await tour.pressButtons(/^Integrations/, 'Create key');
+  await tour.fillFields({ Name: 'Web shop' });
+  await tour.captureScreen('new-api-key');
+  await tour.pressButtons('Create key');
+  await tour.getControl('button', 'Done').waitFor();
+  await tour.captureScreen('api-key-secret');
+  await tour.pressButtons('Done');
+  await tour.captureScreen('api-keys');
 });

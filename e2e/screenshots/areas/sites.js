@@ -3,6 +3,7 @@ import { test } from '../support/fixtures';
 test('sites', async ({ tour }) => {
   await tour.pressButtons('Sites');
   await tour.captureScreen('list');
+  await tour.visitScreen('Add site', 'new');
   await tour.pressButtons(/^Mill Lane 14/);
   await tour.captureScreen('site');
   await tour.visitScreen('Edit site', 'edit');
@@ -16,6 +17,7 @@ test('sites', async ({ tour }) => {
   await tour.pressButtons(/^Living room, north wall/);
   await tour.captureScreen('measure');
   await tour.visitSheet('Deduct other', 'deduction');
+  await tour.visitSheet('Save and use as quantity', 'add-to-document');
   await tour.pressButtons('Back');
   await tour.visitSheet(/^Add note/, 'note');
 

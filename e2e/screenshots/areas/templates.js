@@ -1,5 +1,15 @@
 import { test } from '../support/fixtures';
 
+const BLOCK_LABELS = [
+  'Text',
+  'Field',
+  'Picture',
+  'Condition',
+  'Formula',
+  'Table',
+  'Chart',
+];
+
 test('templates', async ({ tour }) => {
   await tour.selectTab('Settings');
   await tour.pressButtons(/^Templates/);
@@ -7,8 +17,15 @@ test('templates', async ({ tour }) => {
   await tour.pressButtons(/^Invoice,/);
   await tour.captureScreen('designer');
   await tour.visitSheet('More actions', 'menu');
-  await tour.pressButtons('Add block');
-  await tour.captureScreen('add-block');
-  await tour.pressButtons('Condition');
-  await tour.captureScreen('condition');
+  await tour.visitSheet(/^Preview with/, 'preview-document');
+  await tour.visitSheet('Add block', 'add-block');
+  for (const label of BLOCK_LABELS) {
+    await tour.visitSheet(['Add block', label], label.toLowerCase());
+  }
+  await tour.visitSheet(
+    ['Add block', 'Text', 'Insert a field'],
+    'field-picker',
+  );
+  await tour.closeSheet();
+  await tour.visitSheet(/^Actions for/, 'block-menu');
 });

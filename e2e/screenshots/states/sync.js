@@ -30,3 +30,15 @@ test('pending changes and a conflict', async ({ tour, device, api }) => {
   await tour.visitScreen('Compare versions', 'conflict');
   await tour.captureScreen('rejected-change');
 });
+
+test('a draft that another device deletes', async ({ tour, device, api }) => {
+  const { id, version } = await createDocument(api, { positions: [] });
+  await device.signIn();
+  await tour.selectTab('Documents');
+  await tour.pressButtons(/^Birch Court Flats/);
+  await tour.captureScreen('empty-draft');
+
+  await api.delete(`/documents/${id}?version=${version}`);
+  await tour.getControl('button', 'Go back').waitFor();
+  await tour.captureScreen('deleted-draft');
+});

@@ -1,34 +1,20 @@
 import { expect } from '@playwright/test';
+import { PHONE_OPTIONS } from '../../../dev/services/chromium';
+import {
+  listTruncatedTexts,
+  listUnlabelledControls,
+  waitUntilDomIsIdle,
+  waitUntilLoaded,
+} from './pageState';
 import { getScreenshotPath } from './paths';
 
-const IDLE_DURATION_MS = 150;
-// A line of an ARIA snapshot that has the role of a control and no name.
-const UNLABELLED_CONTROL =
-  /^\s*- (button|checkbox|combobox|link|radio|searchbox|slider|switch|tab|textbox)(:| \[|$)/;
-
-const waitUntilDomIsIdle = page =>
-  page.evaluate(
-    durationMs =>
-      new Promise(resolve => {
-        const finishWaiting = () => resolve(observer.disconnect());
-        let timer = setTimeout(finishWaiting, durationMs);
-        const observer = new MutationObserver(() => {
-          clearTimeout(timer);
-          timer = setTimeout(finishWaiting, durationMs);
-        });
-        observer.observe(document.body, {
-          subtree: true,
-          childList: true,
-          attributes: true,
-        });
-      }),
-    IDLE_DURATION_MS,
-  );
+// The steps between two captures run in the first viewport.
+const VIEWPORTS = [PHONE_OPTIONS.viewport, { width: 360, height: 640 }];
 
 /** Walks through the app and captures its screens. A string `name` must match exactly. */
 export class Tour {
-  constructor({ page, viewports, fontScale, projectName, areaName }) {
-    Object.assign(this, { page, viewports, fontScale, projectName, areaName });
+  constructor({ page, fontScale, projectName, areaName }) {
+    Object.assign(this, { page, fontScale, projectName, areaName });
   }
 
   getControl(role, name) {
@@ -64,53 +50,54 @@ export class Tour {
   /** Scrolls the content in the lower half of the screen by about `pageCount` heights of it. */
   async scrollDown(pageCount = 1) {
     const { width, height } = this.page.viewportSize();
-    await waitUntilDomIsIdle(this.page);
+    await waitUntilLoaded(this.page);
     await this.page.mouse.move(width / 2, height * 0.65);
     await this.page.mouse.wheel(0, pageCount * height * 0.65);
   }
 
-  applyFontScale() {
-    return this.page.evaluate(
-      fontScale => window.preview.applyFontScale(fontScale),
-      this.fontScale,
-    );
+  async applyFontScale() {
+    if (this.fontScale !== 1) {
+      await this.page.evaluate(
+        fontScale => window.preview.applyFontScale(fontScale),
+        this.fontScale,
+      );
+      await waitUntilDomIsIdle(this.page);
+    }
   }
 
-  /** Saves a screenshot for each viewport, and fails the test if a control has no label. */
+  /** Saves a screenshot for each viewport, and fails the test on a truncated text or an unlabelled control. */
   async captureScreen(name, { isLoading = false } = {}) {
     const { page, projectName, areaName } = this;
-    await waitUntilDomIsIdle(page);
-    if (!isLoading) {
-      await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
-    }
-    for (const viewport of this.viewports) {
+    for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
-      await waitUntilDomIsIdle(page);
+      await (isLoading ? waitUntilDomIsIdle(page) : waitUntilLoaded(page));
       await this.applyFontScale();
-      await waitUntilDomIsIdle(page);
       await page.screenshot({
         path: getScreenshotPath(viewport, projectName, `${areaName}-${name}`),
       });
     }
-    const lines = (await page.locator('body').ariaSnapshot()).split('\n');
+    expect
+      .soft(await listTruncatedTexts(page), `truncated texts on ${name}`)
+      .toEqual([]);
+    await page.setViewportSize(VIEWPORTS[0]);
     expect
       .soft(
-        lines.filter(line => UNLABELLED_CONTROL.test(line)),
+        await listUnlabelledControls(page),
         `controls without a label on ${name}`,
       )
       .toEqual([]);
   }
 
-  /** Captures the screen that a button opens, and goes back. */
-  async visitScreen(buttonName, name) {
-    await this.pressButtons(buttonName);
+  /** Captures the screen that one button or a sequence of them opens, and goes back. */
+  async visitScreen(buttonNames, name) {
+    await this.pressButtons(...[buttonNames].flat());
     await this.captureScreen(name);
     await this.pressButtons('Back');
   }
 
-  /** Captures the sheet that a button opens, and closes it. */
-  async visitSheet(buttonName, name) {
-    await this.pressButtons(buttonName);
+  /** Captures the sheet that one button or a sequence of them opens, and closes it. */
+  async visitSheet(buttonNames, name) {
+    await this.pressButtons(...[buttonNames].flat());
     await this.captureScreen(name);
     await this.closeSheet();
   }

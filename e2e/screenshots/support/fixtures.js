@@ -1,22 +1,17 @@
 import path from 'node:path';
-import { PHONE_OPTIONS } from '../../../dev/services/chromium';
 import { test as baseTest } from '../../support';
 import { Tour } from './Tour';
-
-const SMALL_VIEWPORT = { width: 360, height: 640 };
 
 /** The options of a test that signs in to an account of its own. */
 export const SIGNED_OUT = { storageState: { cookies: [], origins: [] } };
 
 export const test = baseTest.extend({
   fontScale: [1, { option: true }],
-  viewports: [[SMALL_VIEWPORT, PHONE_OPTIONS.viewport], { option: true }],
 
   /** Launches the app. Screenshots are named after the test's file. */
-  tour: async ({ page, device, viewports, fontScale }, use, testInfo) => {
+  tour: async ({ page, device, fontScale }, use, testInfo) => {
     const tour = new Tour({
       page,
-      viewports,
       fontScale,
       projectName: testInfo.project.name,
       areaName: path.basename(testInfo.file, '.js'),
