@@ -7,6 +7,8 @@ import { buildFinalInvoice, CUSTOMER } from '../utils/documentFixtures';
 import { fillField, pressButton, pressByRole } from '../utils/interactions';
 import { renderNavigation } from '../utils/renderNavigation';
 
+jest.useFakeTimers();
+
 const DUNNING_LEVELS = [
   { level: 1, days: 14, fee: '5', templateId: createId() },
 ];
