@@ -25,6 +25,7 @@ const (
 	// multipartOverheadBytes lets a file of exactly the limit through, with its part headers and form fields.
 	multipartOverheadBytes = 64 << 10
 	minYear                = 1900
+	nullCharacterMessage   = "Remove the invisible control character (U+0000)."
 )
 
 var schemaOptions = []openapi3.SchemaValidationOption{
@@ -78,6 +79,11 @@ func validateParameters(c *gin.Context, parameters openapi3.Parameters) error {
 	query := c.Request.URL.Query()
 	maps.DeleteFunc(query, func(_ string, values []string) bool { return len(values) == 1 && values[0] == "" })
 	c.Request.URL.RawQuery = query.Encode()
+	for name := range query {
+		if strings.ContainsRune(query.Get(name), 0) {
+			return newViolation(name, nullCharacterMessage)
+		}
+	}
 
 	input := &openapi3filter.RequestValidationInput{Request: c.Request, QueryParams: query, PathParams: map[string]string{}}
 	for _, pathParameter := range c.Params {
@@ -104,7 +110,7 @@ func decodeBody(content []byte, schema *openapi3.Schema) (any, error) {
 	// PostgreSQL cannot store U+0000, which JSON can only spell with this escape.
 	if bytes.Contains(content, []byte(`\u0000`)) {
 		if path, isFound := findNullCharacter(value); isFound {
-			return nil, newViolation(strings.Join(path, "."), "Remove the invisible control character (U+0000).")
+			return nil, newViolation(strings.Join(path, "."), nullCharacterMessage)
 		}
 	}
 	return value, nil
