@@ -1,4 +1,4 @@
-const TIME_SLICE_MS = 15;
+const TIME_SLICE_MS = 10;
 
 /** Resolves in a later task, which lets touches and rendering run in between. */
 export const yieldToEventLoop = () =>

@@ -1,48 +1,11 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { memoizeByObject } from './memoize';
 import { processInTimeSlices } from './scheduling';
+import { normalizeSearchText } from './searchText';
 import { getSegments, joinSegments, narrowSegment } from './segmentedList';
 
-const NON_ASCII_PATTERN = /[\u0080-\uffff]+/g;
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
-
-// Characters that Unicode decomposition leaves unchanged.
-const REPLACEMENTS = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-  '’': "'",
-};
-const REPLACEMENT_PATTERN = new RegExp(
-  `[${Object.keys(REPLACEMENTS).join('')}]`,
-  'g',
-);
-
-// Unicode normalization is slow, and the same few accented letters recur in all records.
-const normalizedSequences = new Map();
-
-const normalizeNonAscii = sequence => {
-  if (!normalizedSequences.has(sequence)) {
-    normalizedSequences.set(
-      sequence,
-      sequence
-        .normalize('NFKD')
-        .toLowerCase()
-        .replace(COMBINING_MARK_PATTERN, '')
-        .replace(REPLACEMENT_PATTERN, character => REPLACEMENTS[character]),
-    );
-  }
-  return normalizedSequences.get(sequence);
-};
-
-/** Lowercases `text` and removes its accents. */
-export const normalizeSearchText = text =>
-  text.replace(NON_ASCII_PATTERN, normalizeNonAscii).toLowerCase();
+// Each shared word costs a pass over the texts when they are indexed.
+const MAX_SHARED_WORD_COUNT = 20;
 
 const splitSearchTerms = query =>
   [...new Set(normalizeSearchText(query).split(/\s+/))].filter(Boolean);
@@ -57,7 +20,7 @@ const joinTexts = texts => {
     offsets.push(offsets[index] + texts[index].length + 1);
   }
   const sharedWords = (texts[0] ?? '')
-    .split(' ')
+    .split(' ', MAX_SHARED_WORD_COUNT)
     .filter(word => texts.every(text => text.includes(word)));
   // A term contains no whitespace, so it cannot match across two texts.
   return { text: texts.join(' '), offsets, sharedText: sharedWords.join(' ') };

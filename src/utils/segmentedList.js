@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy } from './grouping';
 import { memoizeByObject } from './memoize';
+import { processInTimeSlices } from './scheduling';
 
 // A segmented list is an ordinary immutable array whose origin is recorded here.
 // An edit replaces few of its segments, so work that is cached for each segment
@@ -69,6 +70,14 @@ export const filterList = weakMapMemoize((list, predicate) =>
     getSegments(list).map(segment => filterSegment(predicate, segment)),
   ),
 );
+
+/** Resolves to the result of `filterList`, and fills its cache without delaying a tap. */
+export const filterInTimeSlices = async (list, predicate) => {
+  await processInTimeSlices(getSegments(list), segment =>
+    filterSegment(predicate, segment),
+  );
+  return filterList(list, predicate);
+};
 
 /**
  * Returns `(list, key) => items` that finds the items whose `getKey` equals `key`.

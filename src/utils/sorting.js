@@ -1,5 +1,5 @@
 import { memoizeByObject } from './memoize';
-import { normalizeSearchText } from './search';
+import { normalizeSearchText } from './searchText';
 
 const KEY_SEPARATOR = '\0';
 

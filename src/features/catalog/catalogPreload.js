@@ -1,4 +1,14 @@
+import { filterInTimeSlices } from '../../utils/segmentedList';
 import { loadMediaUri } from '../media/mediaThunks';
+import { isActive } from '../records/archiveRules';
+import { hasImages, sortedProducts } from './catalogSelectors';
+
+/** Does the work of `selectActiveProducts` and `selectProductsWithImages` in time slices. */
+export const prepareProductLists = () => async (_dispatch, getState) => {
+  const products = sortedProducts.selectRecords(getState());
+  const activeProducts = await filterInTimeSlices(products, isActive);
+  await filterInTimeSlices(activeProducts, hasImages);
+};
 
 /**
  * Downloads the missing images of `products`: the thumbnails, then the full sizes.

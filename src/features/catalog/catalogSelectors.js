@@ -19,7 +19,7 @@ export const sortedProducts = createSortedCollection('product', {
 const getKindPredicate = weakMapMemoize(
   kind => product => product.kind === kind,
 );
-const hasImages = product => product.imageUrls.length > 0;
+export const hasImages = product => product.imageUrls.length > 0;
 const hasNoImages = product => product.imageUrls.length === 0;
 
 export const filterByKind = (products, kind) =>

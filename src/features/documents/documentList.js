@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getPeriodEnd, getPeriodStart } from '../../utils/dates';
+import { memoizeByObject } from '../../utils/memoize';
 import { createTextFilter, memoizeSearchText } from '../../utils/search';
 import { filterList } from '../../utils/segmentedList';
 import { getNormalizedName } from '../../utils/sorting';
@@ -69,29 +70,31 @@ export const selectFilteredDocuments = createSelector(
   },
 );
 
-export const getDocumentText = memoizeSearchText(document => [
+const getDocumentText = memoizeSearchText(document => [
   getDocumentTitle(document),
   document.subject,
 ]);
 
-const createNamesSelector = entityType =>
-  createSelector([state => selectRecords(state, entityType)], records => {
-    const namesById = new Map();
-    records.forEach(record =>
-      namesById.set(record.id, getNormalizedName(record)),
-    );
-    return namesById;
-  });
+const indexNormalizedNames = memoizeByObject(records => {
+  const namesById = new Map();
+  records.forEach(record =>
+    namesById.set(record.id, getNormalizedName(record)),
+  );
+  return namesById;
+});
 
 /** Returns `(documents, query) => documents`, matching type, number, subject, contact and site. */
 export const selectDocumentSearch = createSelector(
-  [createNamesSelector('contact'), createNamesSelector('site')],
-  (contactNames, siteNames) =>
+  [
+    state => selectRecords(state, 'contact'),
+    state => selectRecords(state, 'site'),
+  ],
+  (contacts, sites) =>
     createTextFilter(document =>
       [
         getDocumentText(document),
-        contactNames.get(document.contactId),
-        siteNames.get(document.siteId),
+        indexNormalizedNames(contacts).get(document.contactId),
+        indexNormalizedNames(sites).get(document.siteId),
       ].join(' '),
     ),
 );
@@ -101,20 +104,30 @@ export const groupDocumentsByDate = (documents, { today, formatMonth }) => {
   const weekStart = getPeriodStart(today, 'isoWeek');
   const weekEnd = getPeriodEnd(today, 'isoWeek');
   const sections = [];
+  let currentDate;
   let currentPeriod;
-  for (const document of documents) {
-    const { date } = document;
+  let currentItems;
+
+  const advanceToDate = date => {
     const isThisWeek = date >= weekStart && date <= weekEnd;
     const period = isThisWeek ? weekStart : date.slice(0, 'YYYY-MM'.length);
+    currentDate = date;
     if (period !== currentPeriod) {
       currentPeriod = period;
+      currentItems = [];
       sections.push({
         key: date,
         title: isThisWeek ? 'This week' : formatMonth(date),
-        items: [],
+        items: currentItems,
       });
     }
-    sections[sections.length - 1].items.push(document);
+  };
+
+  for (const document of documents) {
+    if (document.date !== currentDate) {
+      advanceToDate(document.date);
+    }
+    currentItems.push(document);
   }
   return sections;
 };

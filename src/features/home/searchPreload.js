@@ -1,8 +1,6 @@
 import { yieldToEventLoop } from '../../utils/scheduling';
-import {
-  selectActiveProducts,
-  sortedProducts,
-} from '../catalog/catalogSelectors';
+import { prepareProductLists } from '../catalog/catalogPreload';
+import { sortedProducts } from '../catalog/catalogSelectors';
 import { sortedContacts } from '../contacts/contactsSelectors';
 import { selectDocumentSearch } from '../documents/documentList';
 import {
@@ -10,30 +8,33 @@ import {
   sortedDocuments,
 } from '../documents/documentsSelectors';
 import { loadCollection } from '../records/recordsThunks';
-import { searchSites, selectSortedSites } from '../sites/sitesSelectors';
+import { sortedSites } from '../sites/sitesSelectors';
+
+/** The text of a document includes the names of its contact and site. */
+const prepareDocumentSearch = () => (_dispatch, getState) =>
+  selectDocumentSearch(getState()).prepareItems(
+    selectSortedDocuments(getState()),
+  );
 
 /** Loads the searchable collections and indexes their new records, in steps that are too short to delay a tap. */
-export const preloadSearch = signal => async (dispatch, getState) => {
-  const steps = [
-    () => dispatch(loadCollection('document')),
-    () => dispatch(sortedDocuments.prepareRecords()),
-    () => dispatch(loadCollection('contact')),
-    () => dispatch(sortedContacts.prepareRecords()),
-    () => dispatch(loadCollection('site')),
-    () => searchSites.prepareItems(selectSortedSites(getState())),
-    () =>
-      selectDocumentSearch(getState()).prepareItems(
-        selectSortedDocuments(getState()),
-      ),
-    () => dispatch(loadCollection('product')),
-    () => dispatch(sortedProducts.prepareRecords()),
-    () => selectActiveProducts(getState()),
+export const preloadSearch = signal => async dispatch => {
+  const thunks = [
+    loadCollection('contact'),
+    sortedContacts.prepareRecords(),
+    loadCollection('site'),
+    sortedSites.prepareRecords(),
+    loadCollection('document'),
+    sortedDocuments.prepareRecords(),
+    prepareDocumentSearch(),
+    loadCollection('product'),
+    sortedProducts.prepareRecords(),
+    prepareProductLists(),
   ];
-  for (const runStep of steps) {
+  for (const thunk of thunks) {
     if (signal.aborted) {
       return;
     }
-    await runStep();
+    await dispatch(thunk);
     await yieldToEventLoop();
   }
 };

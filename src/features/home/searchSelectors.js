@@ -35,7 +35,6 @@ export const selectGlobalSearch = createSelector(
     products,
   ) => {
     const contacts = joinLists([activeContacts, archivedContacts]);
-    searchSites.indexItems(sites);
     searchDocuments.indexItems(documents);
     return query => ({
       contact: searchContacts(contacts, query),

@@ -4,7 +4,9 @@ import { groupBy } from '../../utils/grouping';
 // A collection is a Map of up to 256 buckets, by the last two digits of each UUID.
 // A bucket is a Map of records by ID, so an immutable update copies few records.
 
-const getBucketKey = id => id.slice(-2);
+// A number, since a substring would be allocated and hashed for each lookup.
+const getBucketKey = id =>
+  id.charCodeAt(id.length - 2) * 128 + id.charCodeAt(id.length - 1);
 
 const groupEntriesByBucket = entries =>
   groupBy(entries, ({ id }) => getBucketKey(id));

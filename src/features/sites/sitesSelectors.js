@@ -1,30 +1,37 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { createSearchFilter } from '../../utils/search';
-import { sortByName } from '../../utils/sorting';
+import { filterList } from '../../utils/segmentedList';
+import { getNameSortKey } from '../../utils/sorting';
 import { selectSortedDocuments } from '../documents/documentsSelectors';
-import { selectRecords } from '../records/recordsSelectors';
+import { isActive, isArchived } from '../records/archiveRules';
+import { createSortedCollection } from '../records/sortedCollection';
+
+export const searchSites = createSearchFilter(({ name, address }) => [
+  name,
+  address.street,
+  address.zip,
+  address.city,
+]);
 
 /** By name, with archived sites last. */
-export const selectSortedSites = createSelector(
-  [state => selectRecords(state, 'site')],
-  sites =>
-    sortByName(sites).sort(
-      (first, second) => Boolean(first.archivedAt) - Boolean(second.archivedAt),
-    ),
-);
+export const sortedSites = createSortedCollection('site', {
+  getSortKey: site => `${Number(isArchived(site))} ${getNameSortKey(site)}`,
+  searchFilter: searchSites,
+});
 
-const selectActiveSites = createSelector([selectSortedSites], sites =>
-  sites.filter(site => !site.archivedAt),
-);
+export const selectSortedSites = sortedSites.selectRecords;
+
+const selectActiveSites = state =>
+  filterList(selectSortedSites(state), isActive);
 
 export const selectContactSites = createSelector(
-  [state => selectSortedSites(state), (_state, contactId) => contactId],
+  [selectSortedSites, (_state, contactId) => contactId],
   (sites, contactId) => sites.filter(site => site.contactId === contactId),
 );
 
 /** The active sites that suit a contact: its own, then those of no contact. Without a contact, all. */
 export const selectSelectableSites = createSelector(
-  [state => selectActiveSites(state), (_state, contactId) => contactId],
+  [selectActiveSites, (_state, contactId) => contactId],
   (sites, contactId) =>
     contactId
       ? [
@@ -35,14 +42,7 @@ export const selectSelectableSites = createSelector(
 );
 
 export const selectSiteDocuments = createSelector(
-  [state => selectSortedDocuments(state), (_state, siteId) => siteId],
+  [selectSortedDocuments, (_state, siteId) => siteId],
   (documents, siteId) =>
     documents.filter(document => document.siteId === siteId),
 );
-
-export const searchSites = createSearchFilter(({ name, address }) => [
-  name,
-  address.street,
-  address.zip,
-  address.city,
-]);

@@ -9,9 +9,9 @@ import { SyncStatusButton } from '../../components/sync/SyncStatusButton';
 import { useFormat } from '../../context/FormatContext';
 import {
   groupDocumentsByDate,
-  selectDocumentSearch,
   selectFilteredDocuments,
 } from '../../features/documents/documentList';
+import { useDocumentSearch } from '../../features/documents/documentsHooks';
 import { useIsCollectionLoading } from '../../features/records/recordsHooks';
 import { synchronize } from '../../features/sync/syncThunks';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -42,7 +42,7 @@ const useDocumentSections = (
   const documents = useFocusedSelector(state =>
     selectFilteredDocuments(state, criteria),
   );
-  const searchDocuments = useFocusedSelector(selectDocumentSearch);
+  const searchDocuments = useDocumentSearch(documents);
   return useMemo(
     () =>
       groupDocumentsByDate(searchDocuments(documents, query), {
