@@ -20,8 +20,10 @@ test('accounting', async ({ tour }) => {
   await tour.selectTab('Accounts');
   await tour.captureScreen('accounts');
   await tour.visitSheet('Add account', 'new-account');
-  await tour.visitScreen(/^Bank,/, 'ledger');
-  await tour.pressButtons('More actions');
+  await tour.pressButtons(/^Bank,/);
+  await tour.captureScreen('ledger');
+  await tour.visitSheet('More actions', 'account-menu');
+  await tour.pressButtons('Back', 'More actions');
   await tour.captureScreen('menu');
   await tour.visitScreen(/^DATEV export/, 'datev-other-chart');
 });

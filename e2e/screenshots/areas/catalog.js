@@ -28,6 +28,8 @@ test('showroom', async ({ tour }) => {
   await tour.selectTab('Bundles');
   await tour.pressButtons(/^Two-tone wall/);
   await tour.captureScreen('showroom-item');
+  await tour.pressButtons('Details');
+  await tour.captureScreen('showroom-details');
 });
 
 test('sample projects', async ({ tour }) => {

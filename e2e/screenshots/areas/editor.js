@@ -28,8 +28,11 @@ test('editor', async ({ tour }) => {
   await tour.getControl('checkbox', /^Apprentice/).click();
   await tour.getControl('checkbox', /^Ceilings/).click();
   await tour.captureScreen('add-line');
-  await tour.pressButtons('Add 2 items');
-  await tour.captureScreen('quantities');
+  await tour.visitSheet('Add 2 items', 'quantities');
+  await tour.pressButtons('More actions', 'Show cost and margin');
+  await tour.captureScreen('margin');
+  await tour.pressButtons('More actions', 'Save as sample');
+  await tour.captureScreen('sample-name');
 });
 
 test('tender', async ({ tour }) => {

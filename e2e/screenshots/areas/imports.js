@@ -19,6 +19,7 @@ test('imports', async ({ tour, device }) => {
   await tour.selectTab('Settings');
   await tour.pressButtons(/^Import and export/);
   await tour.visitScreen(/^Import documents/, 'documents');
+  await tour.visitSheet(/^Export documents/, 'export-documents');
   await tour.pressButtons(/^Import GAEB tender/);
   await tour.captureScreen('tender');
   await pickFile(CONTACTS_FILE);
@@ -30,6 +31,7 @@ test('imports', async ({ tour, device }) => {
   await pickFile(CONTACTS_FILE);
   await tour.getControl('button', 'Continue').waitFor();
   await tour.captureScreen('csv-columns');
+  await tour.visitSheet(/^Street/, 'csv-field');
   await tour.pressButtons('Continue');
   await tour.captureScreen('csv-preview');
 });

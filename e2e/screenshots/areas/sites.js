@@ -7,6 +7,7 @@ test('sites', async ({ tour }) => {
   await tour.pressButtons(/^Mill Lane 14/);
   await tour.captureScreen('site');
   await tour.visitScreen('Edit site', 'edit');
+  await tour.visitSheet('More actions', 'menu');
   await tour.visitSheet('Change pin', 'pin');
   await tour.pressButtons('Photo 1');
   await tour.captureScreen('photo');

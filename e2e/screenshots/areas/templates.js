@@ -8,6 +8,8 @@ const BLOCK_LABELS = [
   'Formula',
   'Table',
   'Chart',
+  'Signature',
+  'Box',
 ];
 
 test('templates', async ({ tour }) => {
@@ -28,4 +30,6 @@ test('templates', async ({ tour }) => {
   );
   await tour.closeSheet();
   await tour.visitSheet(/^Actions for/, 'block-menu');
+  await tour.visitSheet([/^Actions for/, 'Move to…'], 'move');
+  await tour.visitSheet(['More actions', 'Paper size'], 'paper-size');
 });

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { PROJECT_DIRECTORY } from '../../../dev/paths';
+import { createDocument } from '../../support';
 import { SIGNED_OUT, test } from '../support/fixtures';
 
 const PRODUCTS_FILE = {
@@ -16,10 +17,12 @@ const PRODUCTS_FILE = {
 
 test.use(SIGNED_OUT);
 
-test('import reports', async ({ tour, device }) => {
+test('import reports', async ({ tour, device, api }) => {
   const pickFile = file =>
     device.pickFiles(tour.getControl('button', 'Choose file'), file);
 
+  await createDocument(api);
+  const exportedDocuments = await api.get('/exports/documents');
   await device.signIn();
   await tour.selectTab('Catalog');
   await tour.pressButtons('Import');
@@ -30,7 +33,16 @@ test('import reports', async ({ tour, device }) => {
   await tour.pressButtons('Done');
 
   await tour.selectTab('Settings');
-  await tour.pressButtons(/^Import and export/, /^Import GAEB tender/);
+  await tour.pressButtons(/^Import and export/, /^Import documents/);
+  await pickFile({
+    name: 'documents.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(JSON.stringify(exportedDocuments)),
+  });
+  await tour.getControl('button', 'Done').waitFor();
+  await tour.captureScreen('documents');
+
+  await tour.pressButtons('Done', /^Import GAEB tender/);
   await pickFile(path.join(PROJECT_DIRECTORY, 'testdata/tender.x83'));
   await tour.getControl('button', 'Open offer').waitFor();
   await tour.captureScreen('tender');

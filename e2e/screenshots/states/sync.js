@@ -1,4 +1,9 @@
-import { createContact, createDocument, updateRecord } from '../../support';
+import {
+  createContact,
+  createDocument,
+  createRecord,
+  updateRecord,
+} from '../../support';
 import { SIGNED_OUT, test } from '../support/fixtures';
 
 test.use(SIGNED_OUT);
@@ -41,4 +46,19 @@ test('a draft that another device deletes', async ({ tour, device, api }) => {
   await api.delete(`/documents/${id}?version=${version}`);
   await tour.getControl('button', 'Go back').waitFor();
   await tour.captureScreen('deleted-draft');
+});
+
+test('a layout that another device replaced', async ({ tour, device, api }) => {
+  await createRecord(api, 'templates', {
+    docType: 'offer',
+    name: 'Offer',
+    isVariant: true,
+    blocks: [{ id: 'greeting', type: 'text', text: 'Thank you.' }],
+  });
+  await device.signIn();
+  await tour.selectTab('Settings');
+  await tour.visitSheet(
+    [/^Templates/, 'Actions for Spare offer'],
+    'spare-layout',
+  );
 });

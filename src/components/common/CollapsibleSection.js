@@ -42,7 +42,7 @@ export const CollapsibleSection = ({
         <View style={styles.titles}>
           <Text variant="section">{title}</Text>
           {Boolean(summary) && !isExpanded && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            <Text variant="caption" color="textSecondary" numberOfLines={4}>
               {summary}
             </Text>
           )}

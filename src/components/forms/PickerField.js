@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { MAX_ROW_LINE_COUNT } from '../../constants/fonts';
 import { spacing } from '../../constants/spacing';
 import { Icon, Text, Touchable } from '../common';
 import { FieldFrame, getFieldBoxStyle } from './FieldFrame';
@@ -36,6 +37,7 @@ export const PickerField = ({
         <Text
           variant="field"
           color={text ? 'text' : 'placeholder'}
+          numberOfLines={MAX_ROW_LINE_COUNT}
           style={styles.text}
         >
           {text || placeholder}
