@@ -8,6 +8,8 @@ const DISABLED_FEATURES = [
   // Each browser context would spend over a second of CPU on preloading these pages.
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
+  // Each browser context would start a second renderer process and never use it.
+  'SpareRendererForSitePerProcess',
   // These call outside hosts.
   'AimEnabled',
   'LensOverlay',
