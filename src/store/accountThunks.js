@@ -1,4 +1,7 @@
-import { selectCompanyId } from '../features/auth/authSelectors';
+import {
+  selectCompanyId,
+  selectSessionKey,
+} from '../features/auth/authSelectors';
 import { AppError } from '../services/api/errors';
 
 export const getAccountStorage =
@@ -25,16 +28,16 @@ export const runWithWriteLock =
     });
   };
 
-/** Runs `task`, or joins the account's running task with the same `name`. */
+/** Runs `task`, or joins the session's running task with the same `name`. */
 export const runSharedTask =
   (name, task) =>
-  (_dispatch, getState, { sharedTasks }) => {
-    const key = `${selectCompanyId(getState())}/${name}`;
-    if (!sharedTasks.has(key)) {
+  (_dispatch, getState, { getSharedTasks }) => {
+    const sharedTasks = getSharedTasks(selectSessionKey(getState()));
+    if (!sharedTasks.has(name)) {
       sharedTasks.set(
-        key,
-        task().finally(() => sharedTasks.delete(key)),
+        name,
+        task().finally(() => sharedTasks.delete(name)),
       );
     }
-    return sharedTasks.get(key);
+    return sharedTasks.get(name);
   };

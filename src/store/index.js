@@ -5,6 +5,7 @@ import { createSyncRunner } from '../features/sync/syncRunner';
 import { createApiClient } from '../services/api/apiClient';
 import { createAppStorage } from '../services/storage/appStorage';
 import { createTaskQueue } from '../services/storage/taskQueue';
+import { memoizeByObject } from '../utils/memoize';
 import { api } from './api';
 import { rootReducer } from './rootReducer';
 
@@ -31,7 +32,7 @@ export const createAppStore = ({
     storage: createAppStorage(device.storage),
     runExclusive: createTaskQueue(),
     syncRunner: createSyncRunner(),
-    sharedTasks: new Map(),
+    getSharedTasks: memoizeByObject(() => new Map()),
   };
 
   const store = configureStore({

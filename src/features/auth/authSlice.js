@@ -7,6 +7,8 @@ const authSlice = createSlice({
     status: 'restoring',
     /** `{email, companyId, token}`; the token is null once the session has expired. */
     session: null,
+    /** A new object for each opened session. Caches and tasks outside the store use it as a weak key. */
+    sessionKey: {},
     error: null,
   },
   reducers: {
@@ -14,6 +16,7 @@ const authSlice = createSlice({
     sessionOpened(state, { payload }) {
       state.status = 'signedIn';
       state.session = payload.session;
+      state.sessionKey = {};
     },
     sessionExpired(state, { payload: session }) {
       state.status = 'signedOut';

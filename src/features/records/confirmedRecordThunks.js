@@ -1,7 +1,7 @@
 import { splitIntoBatches } from '../../services/storage/jsonDatabase';
 import { getAccountStorage, runSharedTask } from '../../store/accountThunks';
 import { presortedCollections } from '../../store/presortedCollections';
-import { selectCompanyId } from '../auth/authSelectors';
+import { selectSessionKey } from '../auth/authSelectors';
 import { addToNewBuckets } from './buckets';
 import { attachPositions, detachPositions, ENTITIES } from './entities';
 import {
@@ -20,7 +20,7 @@ import {
 } from './recordsSlice';
 
 // A smaller collection is sorted within the tap that first shows it.
-const MIN_PRESORTED_COUNT = 1000;
+export const MIN_PRESORTED_COUNT = 1000;
 
 const readBuckets = async (storage, entityType, recordIds) => {
   const buckets = new Map();
@@ -37,10 +37,10 @@ export const loadCollection = entityType => async (dispatch, getState) => {
   if (selectIsCollectionLoaded(getState(), entityType)) {
     return;
   }
-  const companyId = selectCompanyId(getState());
+  const sessionKey = selectSessionKey(getState());
   const storage = dispatch(getAccountStorage());
   const dispatchInSession = action =>
-    companyId === selectCompanyId(getState()) && dispatch(action);
+    sessionKey === selectSessionKey(getState()) && dispatch(action);
 
   await dispatch(
     runSharedTask(`load/${entityType}`, async () => {

@@ -10,8 +10,6 @@ export { selectSyncState } from '../outbox/outboxSelectors';
 
 export const NO_RECORDS = [];
 
-export const selectCacheKey = state => state.records.cacheKey;
-
 const selectBuckets = (state, entityType) => state.records.buckets[entityType];
 
 const selectEffectsById = (state, entityType) =>

@@ -23,8 +23,6 @@ const initialState = {
   isLoaded: {},
   /** Confirmed positions of the opened documents by ID; null while they load. */
   positions: {},
-  /** A new object for each session. Caches outside the store use it as a weak key. */
-  cacheKey: {},
 };
 
 const updateBuckets = (state, entityType, transform) => ({
@@ -82,14 +80,11 @@ const addStoredRecord = (state, { entityType, id, record }) =>
 export const recordsReducer = (state = initialState, { type, payload }) => {
   switch (type) {
     case sessionOpened.type:
-      return addStoredRecord(
-        markLoaded({ ...state, cacheKey: {} }, 'company'),
-        {
-          entityType: 'company',
-          id: payload.session.companyId,
-          record: payload.company,
-        },
-      );
+      return addStoredRecord(markLoaded(state, 'company'), {
+        entityType: 'company',
+        id: payload.session.companyId,
+        record: payload.company,
+      });
     case recordsConfirmed.type:
       return addConfirmedRecords(state, payload);
     case recordRead.type:

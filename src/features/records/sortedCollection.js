@@ -3,9 +3,9 @@ import { memoizeByObject } from '../../utils/memoize';
 import { processInTimeSlices } from '../../utils/scheduling';
 import { createSortedMap } from '../../utils/sortedMap';
 import { getNameSortKey } from '../../utils/sorting';
+import { selectSessionKey } from '../auth/authSelectors';
 import {
   NO_RECORDS,
-  selectCacheKey,
   selectIsCollectionLoaded,
   selectRecordsByBucket,
 } from './recordsSelectors';
@@ -53,7 +53,7 @@ export const createSortedCollection = (
   const getSorter = memoizeByObject(() =>
     createSorter({ getSortKey, isDescending }),
   );
-  const selectSorter = state => getSorter(selectCacheKey(state));
+  const selectSorter = state => getSorter(selectSessionKey(state));
   const selectBuckets = state => selectRecordsByBucket(state, entityType);
 
   const selectLoadedRecords = createSelector(

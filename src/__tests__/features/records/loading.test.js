@@ -1,7 +1,19 @@
-import { selectRecords } from '../../../features/records/recordsSelectors';
+import { signOut, verifySignInCode } from '../../../features/auth/authThunks';
+import {
+  selectActiveContacts,
+  sortedContacts,
+} from '../../../features/contacts/contactsSelectors';
+import { MIN_PRESORTED_COUNT } from '../../../features/records/confirmedRecordThunks';
+import {
+  selectIsCollectionLoaded,
+  selectRecords,
+} from '../../../features/records/recordsSelectors';
 import { recordsConfirmed } from '../../../features/records/recordsSlice';
-import { loadCollection } from '../../../features/records/recordsThunks';
-import { createTestStore, startStore } from '../../utils/testStore';
+import {
+  loadCollection,
+  saveRecord,
+} from '../../../features/records/recordsThunks';
+import { createTestStore, startStore, TEST_EMAIL } from '../../utils/testStore';
 
 // Both IDs belong to one bucket.
 const NOTES = [
@@ -33,3 +45,66 @@ it.each([
     ).toEqual(expected);
   },
 );
+
+describe('while a large collection is sorted in time slices', () => {
+  const CONTACTS = Array.from({ length: MIN_PRESORTED_COUNT }, (_, index) => ({
+    id: `contact-${index}`,
+    name: `Customer ${index}`,
+    addresses: [],
+    persons: [],
+    attributes: {},
+  }));
+
+  const signIn = verifySignInCode({ email: TEST_EMAIL, code: '123456' });
+
+  /** Dispatches `thunk` between reading and sorting the contacts, and resolves to the store. */
+  const interruptLoading = async thunk => {
+    const store = await startStore(
+      await createTestStore({ records: { contact: CONTACTS } }),
+    );
+    const prepareContacts = sortedContacts.prepareRecords();
+    jest
+      .spyOn(sortedContacts, 'prepareRecords')
+      .mockReturnValueOnce(async dispatch => {
+        await dispatch(thunk);
+        await dispatch(prepareContacts);
+      });
+    await store.dispatch(loadCollection('contact'));
+    return store;
+  };
+
+  it('keeps an edit', async () => {
+    const store = await interruptLoading(
+      saveRecord({
+        entityType: 'contact',
+        id: 'contact-7',
+        changes: { name: 'Adler' },
+      }),
+    );
+
+    expect(selectActiveContacts(store.getState())[0].id).toBe('contact-7');
+  });
+
+  it('lists nothing after a sign-out', async () => {
+    const store = await interruptLoading(signOut());
+
+    expect(selectActiveContacts(store.getState())).toEqual([]);
+  });
+
+  it('does not mark it as loaded in a new session of the same account', async () => {
+    const store = await interruptLoading(signIn);
+
+    expect(selectIsCollectionLoaded(store.getState(), 'contact')).toBe(false);
+  });
+
+  it('starts a separate load for a new session', async () => {
+    const store = await interruptLoading(async dispatch => {
+      await dispatch(signIn);
+      await dispatch(loadCollection('contact'));
+    });
+
+    expect(selectActiveContacts(store.getState())).toHaveLength(
+      CONTACTS.length,
+    );
+  });
+});
