@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { memoizeByObject } from '../../utils/memoize';
 import { createSearchFilter } from '../../utils/search';
 import { filterList } from '../../utils/segmentedList';
 import { selectOpenItems } from '../documents/documentsSelectors';
@@ -27,6 +28,11 @@ export const selectActiveContacts = state =>
 
 export const selectArchivedContacts = state =>
   filterList(sortedContacts.selectRecords(state), isArchived);
+
+/** @returns {Map<string, string>} The name of each contact by its ID. */
+export const indexContactNames = memoizeByObject(
+  contacts => new Map(contacts.map(({ id, name }) => [id, name])),
+);
 
 export const selectContactOpenItems = createSelector(
   [state => selectOpenItems(state), (_state, contactId) => contactId],

@@ -1,9 +1,4 @@
-import { memoizeByObject } from '../../utils/memoize';
 import { useRecords } from '../records/recordsHooks';
+import { indexContactNames } from './contactsSelectors';
 
-const indexNames = memoizeByObject(
-  contacts => new Map(contacts.map(({ id, name }) => [id, name])),
-);
-
-/** @returns {Map<string, string>} The name of each contact by its ID. */
-export const useContactNames = () => indexNames(useRecords('contact'));
+export const useContactNames = () => indexContactNames(useRecords('contact'));
