@@ -3,7 +3,7 @@ import { buildQueryString } from '../../utils/queryString';
 
 const JOURNAL_PAGE_SIZE = 50;
 
-export const accountingApi = api.injectEndpoints({
+const accountingApi = api.injectEndpoints({
   endpoints: builder => ({
     /** `name` is the last segment of the report's path, such as 'balance-sheet'. */
     getLedgerReport: builder.query({

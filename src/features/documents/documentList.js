@@ -4,6 +4,7 @@ import { memoizeByObject } from '../../utils/memoize';
 import { createTextFilter, memoizeSearchText } from '../../utils/search';
 import { filterList } from '../../utils/segmentedList';
 import { getNormalizedName } from '../../utils/sorting';
+import { isArchived } from '../records/archiveRules';
 import { selectRecords } from '../records/recordsSelectors';
 import {
   selectOpenItems,
@@ -56,9 +57,8 @@ export const selectFilteredDocuments = createSelector(
     const computedSet = new Set(computedMatches);
     const matchesStatus = document =>
       computedMatches
-        ? computedSet.has(document) &&
-          (!isArchive || Boolean(document.archivedAt))
-        : Boolean(document.archivedAt) === isArchive &&
+        ? computedSet.has(document) && (!isArchive || isArchived(document))
+        : isArchived(document) === isArchive &&
           (!status || getDisplayStatus(document, today) === status);
     return filterList(
       documents,

@@ -1,6 +1,6 @@
 import { api } from '../../store/api';
 
-export const documentsApi = api.injectEndpoints({
+const documentsApi = api.injectEndpoints({
   endpoints: builder => ({
     /** The argument also carries `version`, so that each edit gets its own cache entry. */
     getDocumentPreview: builder.query({

@@ -19,7 +19,7 @@ const listPossibleIds = memoizeByObject(object => {
   return ids;
 });
 
-export const isBlocking = mutation =>
+const isBlocking = mutation =>
   Boolean(mutation.rejection) && mutation.kind !== 'notice';
 
 /** Finds the other records of `outbox` that a mutation names at any depth, media URLs included. */
