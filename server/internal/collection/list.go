@@ -56,7 +56,9 @@ func (c *Collection[R]) readPage(candidates *gorm.DB, query Query, after *search
 	if len(records) <= query.Limit {
 		return Page[R]{Items: records}, nil
 	}
-	return Page[R]{Items: records[:query.Limit], NextCursor: new(encodeCursor(records[query.Limit-1].GetBase()))}, nil
+	last := records[query.Limit-1].GetBase()
+	nextCursor := encodeCursor(searchindex.Key{SortKey: last.SortKey, ID: last.ID})
+	return Page[R]{Items: records[:query.Limit], NextCursor: &nextCursor}, nil
 }
 
 func (c *Collection[R]) selectAfter(statement *gorm.DB, after *searchindex.Key) *gorm.DB {
@@ -77,7 +79,7 @@ func (c *Collection[R]) getListOrder() string {
 	return "sort_key, id"
 }
 
-func encodeCursor(last *Base) string {
+func encodeCursor(last searchindex.Key) string {
 	return base64.RawURLEncoding.EncodeToString([]byte(last.ID.String() + " " + last.SortKey))
 }
 

@@ -42,14 +42,21 @@ func filterByWords(statement *gorm.DB, search string) *gorm.DB {
 
 // searchPage finds the matches in the search index, and reads only their rows.
 func (c *Collection[R]) searchPage(ctx context.Context, companyID uuid.UUID, query Query, after *searchindex.Key) (Page[R], error) {
-	ids, err := c.searchCache.FindIDs(ctx, companyID, searchindex.Query{Words: splitWords(query.Search), After: after, Limit: query.Limit + 1})
-	if err != nil || len(ids) == 0 {
+	keys, err := c.searchCache.FindKeys(ctx, companyID, searchindex.Query{Words: splitWords(query.Search), After: after, Limit: query.Limit + 1})
+	if err != nil || len(keys) == 0 {
 		return Page[R]{}, err
 	}
-	page, err := c.readPage(c.SelectIn(c.feed.DB(ctx), companyID).Where("id = ANY(?)", database.UUIDArray(ids)), query, after)
-	if err != nil || page.NextCursor != nil || len(ids) <= query.Limit {
+	ids := make(database.UUIDArray, len(keys))
+	for index, key := range keys {
+		ids[index] = key.ID
+	}
+	page, err := c.readPage(c.SelectIn(c.feed.DB(ctx), companyID).Where("id = ANY(?)", ids), query, after)
+	if err != nil || len(keys) <= query.Limit {
 		return page, err
 	}
-	// The filter or a concurrent write removed a match, so PostgreSQL must scan for later ones.
+	if page.NextCursor != nil && *page.NextCursor == encodeCursor(keys[query.Limit-1]) {
+		return page, nil
+	}
+	// The filter or a concurrent write removed or moved a match, so PostgreSQL must scan for later ones.
 	return c.readPage(c.SelectIn(c.feed.DB(ctx), companyID), query, after)
 }

@@ -3,12 +3,16 @@ package collection_test
 import (
 	"fmt"
 	"net/http"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"corbel/server/api"
+	"corbel/server/internal/collection"
+	"corbel/server/internal/contact"
 	"corbel/server/internal/testrecords"
 	"corbel/server/internal/testserver"
 )
@@ -88,6 +92,28 @@ func TestFilteredSearchLooksPastMatchesThatFilterRemoves(t *testing.T) {
 	page := testserver.Decode[api.ProductPage](workspace.Get("/products?limit=2&kind=service&search=paint"))
 
 	assert.Equal(t, []api.Product{service}, page.Items)
+}
+
+func TestSearchSkipsNoMatchWhenOthersAreRenamedConcurrently(t *testing.T) {
+	server := testserver.Start(t)
+	client := server.SignIn()
+	_, firstPath := createContact(client, "Adler Roofing")
+	_, secondPath := createContact(client, "Becker Roofing")
+	createContact(client, "Meyer Roofing")
+	renameContacts := sync.OnceFunc(func() {
+		client.Put(firstPath, api.ContactInput{Version: 1, Name: "Young Roofing"}).RequireStatus(http.StatusOK)
+		client.Put(secondPath, api.ContactInput{Version: 1, Name: "Zeller Roofing"}).RequireStatus(http.StatusOK)
+	})
+	// List calls Filter after it has searched the index, and before it reads the rows.
+	query := collection.Query{Limit: 1, Search: "roofing", Filter: func(statement *gorm.DB) *gorm.DB {
+		renameContacts()
+		return statement
+	}}
+
+	page, err := contact.NewService(server.App.Feed).List(t.Context(), client.CompanyID, query)
+
+	require.NoError(t, err)
+	assert.Equal(t, "Meyer Roofing", page.Items[0].Name)
 }
 
 func TestSearchPagesThroughDescendingList(t *testing.T) {

@@ -61,9 +61,9 @@ func NewCache(feed *changefeed.Feed, source Source) *Cache {
 	return &Cache{feed: feed, source: source, indexes: indexes}
 }
 
-// FindIDs returns the matches in list order. It first applies the change feed to the index, so it
+// FindKeys returns the matches in list order. It first applies the change feed to the index, so it
 // sees every committed write, also those of other instances.
-func (c *Cache) FindIDs(ctx context.Context, companyID uuid.UUID, query Query) ([]uuid.UUID, error) {
+func (c *Cache) FindKeys(ctx context.Context, companyID uuid.UUID, query Query) ([]Key, error) {
 	cached, isCached := c.indexes.GetIfPresent(companyID)
 	var current index
 	var err error
@@ -78,7 +78,7 @@ func (c *Cache) FindIDs(ctx context.Context, companyID uuid.UUID, query Query) (
 	if current.revision > cached.revision {
 		c.indexes.Set(companyID, current)
 	}
-	return current.findIDs(query), nil
+	return current.findKeys(query), nil
 }
 
 // buildIndex reads the revision first, so that a concurrent write is applied twice and never missed.

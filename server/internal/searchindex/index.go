@@ -80,22 +80,22 @@ func (i index) countEntriesUpTo(entries []entry, key Key) int {
 	return sort.Search(len(entries), func(entryIndex int) bool { return i.compareKeys(entries[entryIndex].Key, key) > 0 })
 }
 
-func (i index) findIDs(query Query) []uuid.UUID {
+func (i index) findKeys(query Query) []Key {
 	candidates := i.entries
 	if query.After != nil {
 		candidates = candidates[i.countEntriesUpTo(candidates, *query.After):]
 	}
-	var ids []uuid.UUID
+	var keys []Key
 	querySignature := buildSignature(query.Words...)
 	for _, candidate := range candidates {
 		if !candidate.signature.hasAllBits(&querySignature) || !candidate.hasAllWords(query.Words) {
 			continue
 		}
-		if ids = append(ids, candidate.ID); len(ids) == query.Limit {
+		if keys = append(keys, candidate.Key); len(keys) == query.Limit {
 			break
 		}
 	}
-	return ids
+	return keys
 }
 
 func (i index) estimateSize() uint32 {

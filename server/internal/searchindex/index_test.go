@@ -24,17 +24,17 @@ func generateEntry(t *rapid.T) entry {
 	return entry{Key: generateKey(t), searchText: searchText, signature: buildSignature(searchText)}
 }
 
-func scanEntries(order index, entryByID map[uuid.UUID]entry, query Query) (ids []uuid.UUID) {
+func scanEntries(order index, entryByID map[uuid.UUID]entry, query Query) (keys []Key) {
 	for _, current := range slices.SortedFunc(maps.Values(entryByID), func(a, b entry) int { return order.compareKeys(a.Key, b.Key) }) {
 		isAfterCursor := query.After == nil || order.compareKeys(current.Key, *query.After) > 0
-		if isAfterCursor && current.hasAllWords(query.Words) && len(ids) < query.Limit {
-			ids = append(ids, current.ID)
+		if isAfterCursor && current.hasAllWords(query.Words) && len(keys) < query.Limit {
+			keys = append(keys, current.Key)
 		}
 	}
-	return ids
+	return keys
 }
 
-func TestUpdatedIndexFindsSameIDsAsFullScan(t *testing.T) {
+func TestUpdatedIndexFindsSameKeysAsFullScan(t *testing.T) {
 	entriesGenerator := rapid.SliceOfNDistinct(rapid.Custom(generateEntry), 0, 10, func(current entry) uuid.UUID { return current.ID })
 	rapid.Check(t, func(t *rapid.T) {
 		actual, entryByID := index{isDescending: rapid.Bool().Draw(t, "isDescending")}, map[uuid.UUID]entry{}
@@ -52,6 +52,6 @@ func TestUpdatedIndexFindsSameIDsAsFullScan(t *testing.T) {
 			Limit: rapid.IntRange(1, 30).Draw(t, "limit"),
 		}
 
-		assert.Equal(t, scanEntries(actual, entryByID, query), actual.findIDs(query))
+		assert.Equal(t, scanEntries(actual, entryByID, query), actual.findKeys(query))
 	})
 }
