@@ -181,6 +181,24 @@ func TestImportProductsWritesSeveralBatches(t *testing.T) {
 	assert.Equal(t, rowCount, strings.Count(string(client.Get("/exports/products").Body), ",material,,3,"))
 }
 
+func TestImportProductsStoresNothingIfMiddleBatchFails(t *testing.T) {
+	server := testserver.Start(t)
+	client := server.SignIn()
+	require.NoError(t, server.DB.Exec("ALTER TABLE products ADD CONSTRAINT injected_fault CHECK (number <> 'FAULT-2500') NOT VALID").Error)
+	defer func() {
+		require.NoError(t, server.DB.Exec("ALTER TABLE products DROP CONSTRAINT injected_fault").Error)
+	}()
+	rows := []string{"SKU,Name,Supplier"}
+	for index := range 4001 {
+		rows = append(rows, fmt.Sprintf("FAULT-%d,Brush,Harbor Supply", index))
+	}
+
+	client.Upload("/imports/products", []byte(strings.Join(rows, "\n")), nil).RequireStatus(http.StatusInternalServerError)
+
+	assert.Empty(t, listProducts(client))
+	assert.Empty(t, listContacts(client))
+}
+
 func TestDryRunReportsWithoutWriting(t *testing.T) {
 	client := testserver.Start(t).SignIn()
 
