@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { PROJECT_DIRECTORY, STATE_DIRECTORY } from '../../../dev/paths';
 
-export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 
 export const getScreenshotPath = ({ width, height }, projectName, name) =>
   path.join(OUTPUT_DIRECTORY, `${width}x${height}`, projectName, `${name}.png`);

@@ -1,9 +1,8 @@
 export { createFakeDevice } from './fakeDevice';
-export { buildProblem, createFakeServer } from './fakeServer';
+export { buildProblem } from './fakeServer';
 export { renderWithApp } from './renderWithApp';
 export {
   createTestStore,
-  seedRecords,
   startStore,
   TEST_COMPANY,
   TEST_CONFIG,

@@ -2,10 +2,7 @@ import {
   restoreSession,
   verifySignInCode,
 } from '../../features/auth/authThunks';
-import {
-  loadCollection,
-  storeConfirmedRecords,
-} from '../../features/records/confirmedRecordThunks';
+import { loadCollection } from '../../features/records/confirmedRecordThunks';
 import { ENTITY_TYPES } from '../../features/records/entities';
 import { watchConnectivity } from '../../features/sync/automaticSync';
 import { synchronize } from '../../features/sync/syncThunks';
@@ -58,34 +55,24 @@ export const TEST_COMPANY = {
   isSetupComplete: true,
 };
 
-const serversByStore = new Map();
+const startedStores = new Set();
 
 // RTK Query keeps a timer for each cached result, which would outlive the test.
 afterEach(() => {
-  serversByStore.forEach((_server, store) =>
-    store.dispatch(api.util.resetApiState()),
-  );
-  serversByStore.clear();
+  startedStores.forEach(store => store.dispatch(api.util.resetApiState()));
+  startedStores.clear();
 });
 
 const addToServer = (server, records) =>
-  Object.entries(records).flatMap(([entityType, list]) =>
-    list.map(fields => {
-      const record = {
+  Object.entries(records).forEach(([entityType, list]) =>
+    list.forEach(fields =>
+      server.setRecord(entityType, fields.id, {
         createdAt: TIMESTAMP,
         updatedAt: TIMESTAMP,
         ...fields,
         version: fields.version || 1,
-      };
-      server.setRecord(entityType, record.id, record);
-      return { entityType, id: record.id, record };
-    }),
-  );
-
-/** Adds confirmed records, such as `{contact: [...]}`, to a test store and its server. */
-export const seedRecords = (store, records) =>
-  store.dispatch(
-    storeConfirmedRecords(addToServer(serversByStore.get(store), records)),
+      }),
+    ),
   );
 
 /** Starts the app on what `device` has stored, as after a restart. No collection is loaded. */
@@ -96,7 +83,7 @@ export const startStore = async ({ device, server, createWebSocket }) => {
     httpAdapter: server.adapter,
     createWebSocket,
   });
-  serversByStore.set(store, server);
+  startedStores.add(store);
   await store.dispatch(restoreSession());
   return store;
 };

@@ -29,7 +29,6 @@ export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { ListSkeleton, Skeleton } from './Skeleton';
 export { SvgText } from './SvgText';
-export { Tabs } from './Tabs';
 export { Text } from './Text';
 export { TextInput } from './TextInput';
 export { TopBar } from './TopBar';

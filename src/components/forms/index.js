@@ -1,12 +1,5 @@
 export { toKeyValueMap, toKeyValueRows } from '../../utils/keyValueRows';
 export { CodeInput } from './CodeInput';
-export { DateField } from './DateField';
-export {
-  DecimalField,
-  IntegerField,
-  MoneyField,
-  PercentField,
-} from './DecimalField';
 export { FieldFrame } from './FieldFrame';
 export { FieldRow } from './FieldRow';
 export { Form } from './Form';
@@ -25,10 +18,8 @@ export {
 } from './FormField';
 export { FormScreen } from './FormScreen';
 export { FormSheet } from './FormSheet';
-export { KeyValueField } from './KeyValueField';
 export { PickerField } from './PickerField';
 export { SelectField } from './SelectField';
 export { SwitchField } from './SwitchField';
 export { TextField } from './TextField';
-export { TimeField } from './TimeField';
 export { useFormSubmit } from './useFormSubmit';
