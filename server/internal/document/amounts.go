@@ -7,7 +7,6 @@ import (
 	"github.com/shopspring/decimal"
 
 	"corbel/server/internal/apperror"
-	"corbel/server/internal/catalog"
 	"corbel/server/internal/position"
 	"corbel/server/internal/totals"
 )
@@ -68,33 +67,6 @@ func (d *Document) checkLimits(tree position.Tree) error {
 		return apperror.NewInvalidField("positions", "An amount has more than 15 digits. Check the quantities and prices.")
 	}
 	return nil
-}
-
-// calculateLaborShare returns the part of the net total and of the VAT that is labor.
-// A fixed price changes it in proportion.
-func (d *Document) calculateLaborShare() (net, vat decimal.Decimal) {
-	input := totals.Input{IsTaxFree: d.TaxTreatment != TaxStandard}
-	for index := range d.Positions {
-		item := &d.Positions[index]
-		isLabor := catalog.Kind(item.ProductKind) == catalog.KindLabor
-		if !item.IsCharged() || !isLabor && item.UnitLaborPrice.IsZero() {
-			continue
-		}
-		line := buildLine(item)
-		if !isLabor {
-			line.UnitPrice = decimal.Min(item.UnitLaborPrice, item.UnitPrice)
-		}
-		input.Lines = append(input.Lines, line)
-	}
-	labor := totals.Calculate(input)
-
-	adjustedNet, adjustedVat := totals.SumBreakdown(d.VatBreakdown)
-	if computedNet := adjustedNet.Sub(d.AdjustmentNet); !d.AdjustmentNet.IsZero() && computedNet.IsPositive() {
-		input.FixedPrice = new(labor.NetTotal.Mul(adjustedNet).DivRound(computedNet, totals.AmountScale))
-		labor = totals.Calculate(input)
-	}
-	// A rebate line or the rounding of a gross fixed price can push the share past the whole.
-	return decimal.Min(labor.NetTotal, adjustedNet.Abs()), decimal.Min(labor.VatTotal, adjustedVat.Abs())
 }
 
 func buildLine(item *position.Position) totals.Line {

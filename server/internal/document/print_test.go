@@ -113,6 +113,23 @@ func TestPreviewScalesLaborShareWithFixedPrice(t *testing.T) {
 	assert.Contains(t, getPreviewText(workspace, fields{"documentId": draft.ID}), "€642.60")
 }
 
+func TestPreviewCallsLaborShareMinimumIfLineMayHoldMore(t *testing.T) {
+	workspace := testrecords.StartWorkspace(t)
+	for name, testCase := range map[string]struct {
+		otherItem fields
+		expected  string
+	}{
+		"material":                 {fields{"productKind": "material"}, "labor of €1,190.00"},
+		"service":                  {fields{"productKind": "service"}, "labor of at least €1,190.00"},
+		"typed line":               {nil, "labor of at least €1,190.00"},
+		"service with labor price": {fields{"productKind": "service", "unitLaborPrice": "100"}, "labor of €1,309.00"},
+	} {
+		draft := workspace.CreateDraft(fields{"positions": []fields{buildItem(fields{"productKind": "labor"}), buildItem(testCase.otherItem)}})
+
+		assert.Contains(t, getPreviewText(workspace, fields{"documentId": draft.ID}), testCase.expected, name)
+	}
+}
+
 func TestRepairOrderWithoutLinesPrintsItsFault(t *testing.T) {
 	workspace := testrecords.StartWorkspace(t)
 

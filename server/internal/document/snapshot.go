@@ -2,6 +2,7 @@ package document
 
 import (
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -87,6 +88,7 @@ func buildPrintableDocument(document *Document, tree position.Tree) printable.Do
 		Positions:        make([]printable.Position, len(tree)),
 	}
 	data.LaborNet, data.LaborVat = document.calculateLaborShare()
+	data.IsLaborIncomplete = slices.ContainsFunc(document.Positions, document.hasUnknownLaborShare)
 	for _, amount := range document.VatBreakdown {
 		data.VatBreakdown = append(data.VatBreakdown, printable.VatAmount(amount))
 	}

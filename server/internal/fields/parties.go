@@ -3,6 +3,7 @@ package fields
 import (
 	"cmp"
 	"slices"
+	"strings"
 
 	"corbel/server/internal/plaintext"
 	"corbel/server/internal/printable"
@@ -13,13 +14,12 @@ var cityFirstCountries = []string{"AU", "CA", "GB", "IE", "IN", "NZ", "US", "ZA"
 
 func (s *Scope) buildCompanyGroup() Group {
 	company := s.Company
-	senderLine := plaintext.JoinNonEmpty(" · ", company.Name, s.formatAddress(company.Address, " · "))
 	return Group{"Your company", []Field{
 		{"company.name", "Company name", printable.Text(company.Name)},
 		{"company.tagline", "Tagline", printable.Text(company.Tagline)},
 		{"company.ownerName", "Owner", printable.Text(company.OwnerName)},
 		{"company.address", "Company address", printable.Text(s.formatAddress(company.Address, "\n"))},
-		{"company.senderLine", "Name and address in one line", printable.Text(senderLine)},
+		{"company.senderLine", "Name and address in one line", printable.Text(s.formatSenderLine())},
 		{"company.address.street", "Company street", printable.Text(company.Address.Street)},
 		{"company.address.zip", "Company postcode", printable.Text(company.Address.Zip)},
 		{"company.address.city", "Company city", printable.Text(company.Address.City)},
@@ -27,12 +27,29 @@ func (s *Scope) buildCompanyGroup() Group {
 		{"company.email", "Company e-mail", printable.Text(company.Email)},
 		{"company.website", "Website", printable.Text(company.Website)},
 		{"company.taxId", "Company tax ID", printable.Text(company.TaxID)},
+		{"company.taxIdLine", "Company tax ID with its label", addLabel(s.Locale.TaxIDName(), company.TaxID)},
 		{"company.bankName", "Bank", printable.Text(company.BankName)},
 		{"company.iban", "IBAN", printable.Text(company.FormatIBAN())},
 		{"company.bic", "BIC", printable.Text(company.BIC)},
 		{"company.bankAccountNumber", "Account number", printable.Text(company.BankAccountNumber)},
-		{"company.bankCode", "Sort code or routing number", printable.Text(company.BankCode)},
+		{"company.bankCode", "Sort code or routing number", printable.Text(company.FormatBankCode())},
+		{"company.bankCodeLine", "Sort code or routing number with its label", addLabel(s.Locale.BankCodeName(), company.FormatBankCode())},
 	}}
+}
+
+// addLabel returns an empty text for an empty value.
+func addLabel(label, value string) printable.Value {
+	if value == "" {
+		return printable.Text("")
+	}
+	return printable.Text(label + " " + value)
+}
+
+// formatSenderLine prevents a line break inside the postal code.
+func (s *Scope) formatSenderLine() string {
+	address := s.Company.Address
+	address.Zip = strings.ReplaceAll(address.Zip, " ", "\u00a0")
+	return plaintext.JoinNonEmpty(" · ", s.Company.Name, s.formatAddress(address, " · "))
 }
 
 func (s *Scope) buildContactGroup() Group {

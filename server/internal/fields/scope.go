@@ -83,7 +83,7 @@ func newScope(document *printable.Document, report *printable.Report, company *p
 		Document: document,
 		Report:   report,
 		Company:  company,
-		Locale:   locale.New(company.Locale, company.Currency),
+		Locale:   locale.New(company.Locale, company.Currency).WithCountry(company.Address.Country),
 		values:   map[string]printable.Value{},
 	}
 }

@@ -81,8 +81,11 @@ func (s *Scope) FormatLaborNote() string {
 	if !net.IsPositive() || !s.Document.ShowsPrices() {
 		return ""
 	}
-	note := s.Locale.Translate("The total includes labor of ", "Im Gesamtbetrag enthaltene Arbeitskosten: ") +
-		s.Locale.FormatMoney(net.Add(vat))
+	note := s.Locale.Translate("The total includes labor of ", "Im Gesamtbetrag enthaltene Arbeitskosten: ")
+	if s.Document.IsLaborIncomplete {
+		note += s.Locale.Translate("at least ", "mindestens ")
+	}
+	note += s.Locale.FormatMoney(net.Add(vat))
 	if vat.IsZero() {
 		return note + "."
 	}

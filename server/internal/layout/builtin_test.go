@@ -52,6 +52,30 @@ func TestGermanInvoiceUsesGermanLabelsAndFormats(t *testing.T) {
 	assert.Contains(t, joinText(result.Pages...), "USt. 20 %|705,60 €|Zahlbetrag|4.233,60 €")
 }
 
+func TestFooterUsesTermsOfCompanysCountry(t *testing.T) {
+	for _, testCase := range []struct{ country, expected string }{
+		{"GB", "VAT number 123456782"},
+		{"GB", "Sort code 60-16-13"},
+		{"IN", "GSTIN 123456782"},
+		{"IN", "IFSC 601613"},
+	} {
+		t.Run(testCase.expected, func(t *testing.T) {
+			company := buildCompany("en-GB")
+			company.Address.Country, company.TaxID, company.BankCode = testCase.country, "123456782", "601613"
+
+			assert.Contains(t, joinText(renderBuiltIn(t, sample.BuildDocument("invoice", company)).Pages...), testCase.expected)
+		})
+	}
+}
+
+func TestSenderLineKeepsPostalCodeOnOneLine(t *testing.T) {
+	company := buildCompany("en-GB")
+	company.Name = "Pennine Roofing Ltd"
+	company.Address = printable.Address{Street: "Unit 4, Canal Wharf", City: "Hebden Bridge", Zip: "HX7 8NN", Country: "GB"}
+
+	assert.Contains(t, joinText(renderBuiltIn(t, sample.BuildDocument("invoice", company)).Pages...), "· Hebden Bridge|HX7 8NN")
+}
+
 func TestAmericanInvoicePrintsOnLetterPaper(t *testing.T) {
 	page := renderBuiltIn(t, sample.BuildDocument("invoice", buildCompany("en-US"))).Pages[0]
 

@@ -26,8 +26,10 @@ const (
 
 // Locale holds the language and the formats of a company.
 type Locale struct {
-	isGerman         bool
-	region           string
+	isGerman bool
+	region   string
+	// country selects the legal terms. It is the region unless WithCountry sets it.
+	country          string
 	groupSeparator   string
 	decimalSeparator string
 	// upperGroupSize is the size of the digit groups above the thousands: 2 in India, otherwise 3.
@@ -52,6 +54,7 @@ func New(tag, currencyCode string) Locale {
 	return Locale{
 		isGerman:         languageCode == "de",
 		region:           region,
+		country:          region,
 		groupSeparator:   separators[0],
 		decimalSeparator: separators[len(separators)-1],
 		upperGroupSize:   len(strings.Split(sample, separators[0])[1]),
@@ -72,36 +75,6 @@ func (l Locale) Translate(english, german string) string {
 
 // UsesLetterPaper reports whether the region prints on US Letter instead of A4.
 func (l Locale) UsesLetterPaper() bool { return l.isInRegion("US", "CA") }
-
-// TaxName returns what the region calls its tax on sales.
-func (l Locale) TaxName() string {
-	switch l.region {
-	case "US":
-		return "Sales tax"
-	case "CA":
-		return "GST/HST"
-	case "AU", "NZ", "IN", "SG":
-		return "GST"
-	case "CH", "LI":
-		return l.Translate("VAT", "MWST")
-	default:
-		return l.Translate("VAT", "USt.")
-	}
-}
-
-// BankCodeName returns what the region calls the number that identifies a bank.
-func (l Locale) BankCodeName() string {
-	switch l.region {
-	case "US", "CA":
-		return "Routing number"
-	case "GB", "IE":
-		return "Sort code"
-	case "AU":
-		return "BSB"
-	default:
-		return l.Translate("Bank code", "BLZ")
-	}
-}
 
 // FormatCountry returns the name of the country with the ISO 3166-1 code.
 func (l Locale) FormatCountry(code string) string {

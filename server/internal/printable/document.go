@@ -188,6 +188,8 @@ type Document struct {
 	// LaborNet and LaborVat are the labor share of the totals.
 	LaborNet decimal.Decimal `json:"laborNet,omitzero"`
 	LaborVat decimal.Decimal `json:"laborVat,omitzero"`
+	// IsLaborIncomplete is set if a line may hold labor that LaborNet lacks.
+	IsLaborIncomplete bool `json:"isLaborIncomplete,omitempty"`
 
 	Fault       string      `json:"fault,omitempty"`
 	WorkDone    string      `json:"workDone,omitempty"`

@@ -1,6 +1,7 @@
 package printable
 
 import (
+	"regexp"
 	"strings"
 
 	"github.com/shopspring/decimal"
@@ -16,7 +17,10 @@ const (
 	maxReferenceLength = 140
 )
 
-var maxTransferAmount = decimal.RequireFromString("999999999.99")
+var (
+	maxTransferAmount = decimal.RequireFromString("999999999.99")
+	sortCodePattern   = regexp.MustCompile(`^(\d\d)(\d\d)(\d\d)$`)
+)
 
 // BuildPaymentCode returns the EPC069-12 payload of a SEPA transfer that pays the document. It is
 // empty unless the document requests a positive amount in euros and the company has an IBAN.
@@ -57,6 +61,14 @@ func (c *Company) FormatIBAN() string {
 		formatted.WriteRune(character)
 	}
 	return formatted.String()
+}
+
+// FormatBankCode returns the company's bank code, and a British or Irish one in pairs of digits.
+func (c *Company) FormatBankCode() string {
+	if c.Address.Country != "GB" && c.Address.Country != "IE" {
+		return c.BankCode
+	}
+	return sortCodePattern.ReplaceAllString(c.BankCode, "$1-$2-$3")
 }
 
 func compactIdentifier(text string) string {

@@ -87,7 +87,8 @@ func (s *Service) RenderPDF(ctx context.Context, companyID uuid.UUID, selector S
 	if err != nil {
 		return nil, err
 	}
-	report := reportBuilder{Accounting: accounting, Locale: locale.New(issuer.Locale, issuer.Currency)}.buildReport()
+	language := locale.New(issuer.Locale, issuer.Currency).WithCountry(issuer.Address.Country)
+	report := reportBuilder{Accounting: accounting, Locale: language}.buildReport()
 	report.EndDate = issuer.GetToday(s.deps.Feed.Now())
 	return s.deps.Templates.RenderReportPDF(ctx, companyID, report)
 }

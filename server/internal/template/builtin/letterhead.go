@@ -28,10 +28,9 @@ func (b builder) buildHeader() []design.Block {
 }
 
 func (b builder) buildFooter() []design.Block {
-	contact := "{{company.phone}}\n{{company.email}}\n{{company.website}}\n" +
-		b.Translate("Tax ID", "USt-ID/St.-Nr.") + " {{company.taxId}}"
+	contact := "{{company.phone}}\n{{company.email}}\n{{company.website}}\n{{company.taxIdLine}}"
 	bank := "{{company.bankName}}\nIBAN {{company.iban}}\nBIC {{company.bic}}\n" +
-		b.Translate("Account", "Konto") + " {{company.bankAccountNumber}}\n" + b.BankCodeName() + " {{company.bankCode}}"
+		b.Translate("Account", "Konto") + " {{company.bankAccountNumber}}\n{{company.bankCodeLine}}"
 	pageNumber := b.Translate("Page {{page.number}} of {{page.count}}", "Seite {{page.number}} von {{page.count}}")
 	return []design.Block{
 		{Type: design.TypeLine, Style: design.Style{SpaceAfter: 7}},
