@@ -51,6 +51,18 @@ export const getDateRange = entries => {
   return [dates[0], dates.at(-1)];
 };
 
+/** Returns the service period that covers both that of `document` and `entries`. */
+export const extendServicePeriod = (document, entries) => {
+  const dates = [
+    document.serviceStartDate,
+    document.serviceEndDate,
+    ...getDateRange(entries),
+  ]
+    .filter(Boolean)
+    .sort();
+  return { serviceStartDate: dates[0], serviceEndDate: dates.at(-1) };
+};
+
 const describeEntries = (entries, formatDate) => {
   const dates = [...new Set(getDateRange(entries))].map(formatDate);
   return `${dates.join(' – ')}, ${formatHours(sumMinutes(entries))}`;

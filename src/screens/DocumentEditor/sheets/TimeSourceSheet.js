@@ -1,16 +1,5 @@
 import { TimeEntryPickerSheet } from '../../../components/time/TimeEntryPickerSheet';
-import { getDateRange } from '../../../features/time/timeBilling';
-
-const extendServicePeriod = (document, entries) => {
-  const dates = [
-    document.serviceStartDate,
-    document.serviceEndDate,
-    ...getDateRange(entries),
-  ]
-    .filter(Boolean)
-    .sort();
-  return { serviceStartDate: dates[0], serviceEndDate: dates.at(-1) };
-};
+import { extendServicePeriod } from '../../../features/time/timeBilling';
 
 export const TimeSourceSheet = ({
   editor: { document, savePositions },
