@@ -1,10 +1,11 @@
 import moment from 'moment';
 import { ISO_DATE_FORMAT, countDaysBetween, getToday } from './dates';
+import { getLanguage } from './locale';
 
 const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 const getInputPattern = locale => {
-  if (locale.startsWith('de')) {
+  if (getLanguage(locale) === 'de') {
     return 'DD.MM.YYYY';
   }
   return locale === 'en-US' ? 'MM/DD/YYYY' : 'DD/MM/YYYY';

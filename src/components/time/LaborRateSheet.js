@@ -15,6 +15,7 @@ import {
   toDecimalOrZero,
   toDecimalString,
 } from '../../utils/decimal';
+import { getLanguage } from '../../utils/locale';
 import { sortByName } from '../../utils/sorting';
 import { formatCount, joinDetails } from '../../utils/text';
 import { AmountRow } from '../cards';
@@ -71,7 +72,7 @@ export const LaborRateSheet = ({
         unitPrice: toDecimalString(toDecimalOrZero(unitPrice)),
       },
       // The description is printed, and formatDate has English month names.
-      locale.startsWith('en') ? formatDate : formatDateInput,
+      getLanguage(locale) === 'en' ? formatDate : formatDateInput,
     );
   const positions = buildPositions(values);
 

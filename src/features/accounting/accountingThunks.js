@@ -2,6 +2,7 @@ import { createId } from '../../utils/ids';
 import { buildQueryString } from '../../utils/queryString';
 import { pickChangedFields } from '../../utils/recordFields';
 import { selectCompany } from '../company/companySelectors';
+import { selectFileNameTerm } from '../company/fileNames';
 import { shareServerFile } from '../media/mediaThunks';
 import { deleteRecord, saveRecord } from '../records/recordsThunks';
 import { synchronize } from '../sync/syncThunks';
@@ -14,13 +15,24 @@ const shareLedgerFile = file => async dispatch => {
   await dispatch(shareServerFile(file));
 };
 
-/** @param {{title: string, type: string, startDate?: string, endDate: string, accountId?: string}} report */
-export const shareReport = ({ title, ...params }, format) =>
-  shareLedgerFile({
-    path: `/exports/ledger-report?${buildQueryString({ ...params, format })}`,
-    name: `${[...title.split(' '), params.startDate, params.endDate].filter(Boolean).join('_')}.${format}`,
-    mimeType: MIME_TYPES[format],
-  });
+/** @param {{title: string, type: string, startDate?: string, endDate: string, accountId?: string, accountNumber?: string}} report */
+export const shareReport =
+  ({ title, accountNumber, ...params }, format) =>
+  (dispatch, getState) => {
+    const nameParts = [
+      ...selectFileNameTerm(getState(), title).split(' '),
+      accountNumber,
+      params.startDate,
+      params.endDate,
+    ];
+    return dispatch(
+      shareLedgerFile({
+        path: `/exports/ledger-report?${buildQueryString({ ...params, format })}`,
+        name: `${nameParts.filter(Boolean).join('_')}.${format}`,
+        mimeType: MIME_TYPES[format],
+      }),
+    );
+  };
 
 /** Also stores the two numbers in the company, for the next export. */
 export const shareDatevBatch =

@@ -1,26 +1,43 @@
+import { selectFileNameTerm } from '../company/fileNames';
 import { shareExport } from '../exchange/exchangeThunks';
 import { shareServerFile } from '../media/mediaThunks';
 import { synchronize } from '../sync/syncThunks';
-import { getDocumentTitle } from './documentTypes';
+import { DOCUMENT_TYPES, getDocumentTitle } from './documentTypes';
 
 const FILE_NAME_RESERVED_PATTERN = /[\\/:*?"<>|#%\s]+/g;
 
-const sharePdf = ({ title, ...options }) =>
-  shareServerFile({
-    name: `${title.replace(FILE_NAME_RESERVED_PATTERN, '-')}.pdf`,
-    mimeType: 'application/pdf',
-    ...options,
-  });
+const selectFileTitle = (state, { document, prefix, suffix }) =>
+  [
+    prefix && selectFileNameTerm(state, prefix),
+    selectFileNameTerm(state, DOCUMENT_TYPES[document.type].label),
+    document.number,
+    suffix && selectFileNameTerm(state, suffix),
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+const sharePdf = (titleParts, options) => (dispatch, getState) => {
+  const title = selectFileTitle(getState(), titleParts);
+  return dispatch(
+    shareServerFile({
+      name: `${title.replace(FILE_NAME_RESERVED_PATTERN, '-')}.pdf`,
+      mimeType: 'application/pdf',
+      ...options,
+    }),
+  );
+};
 
 /** Shares the original, or the signed copy if `signatureId` is given. */
 export const shareDocumentPdf = (document, signatureId) =>
-  sharePdf({
-    path: signatureId
-      ? `/documents/${document.id}/signatures/${signatureId}/pdf`
-      : `/documents/${document.id}/pdf`,
-    title: `${getDocumentTitle(document)}${signatureId ? ' signed' : ''}`,
-    isImmutable: Boolean(document.finalizedAt),
-  });
+  sharePdf(
+    { document, suffix: signatureId && 'signed' },
+    {
+      path: signatureId
+        ? `/documents/${document.id}/signatures/${signatureId}/pdf`
+        : `/documents/${document.id}/pdf`,
+      isImmutable: Boolean(document.finalizedAt),
+    },
+  );
 
 export const shareDocumentJson = document =>
   shareExport('documents', {
@@ -28,13 +45,15 @@ export const shareDocumentJson = document =>
     title: getDocumentTitle(document),
   });
 
-export const shareEInvoice = document =>
-  shareServerFile({
-    path: `/documents/${document.id}/e-invoice`,
-    name: `${getDocumentTitle(document)}.xml`,
-    mimeType: 'application/xml',
-    isImmutable: true,
-  });
+export const shareEInvoice = document => (dispatch, getState) =>
+  dispatch(
+    shareServerFile({
+      path: `/documents/${document.id}/e-invoice`,
+      name: `${selectFileTitle(getState(), { document })}.xml`,
+      mimeType: 'application/xml',
+      isImmutable: true,
+    }),
+  );
 
 /** Synchronizes first, since the server prints its stored version of a draft. */
 export const shareBillOfQuantities =
@@ -42,17 +61,18 @@ export const shareBillOfQuantities =
   async dispatch => {
     await dispatch(synchronize());
     await dispatch(
-      sharePdf({
-        path: `/documents/${document.id}/bill-of-quantities?hasPrices=${hasPrices}`,
-        title: `Bill of quantities ${getDocumentTitle(document)}`,
-      }),
+      sharePdf(
+        { prefix: 'Bill of quantities', document },
+        {
+          path: `/documents/${document.id}/bill-of-quantities?hasPrices=${hasPrices}`,
+        },
+      ),
     );
   };
 
 /** @param {import('../../services/api/schema').MaterialRow[]} rows */
 export const shareBillOfMaterials = (document, rows) =>
-  sharePdf({
-    path: `/documents/${document.id}/bill-of-materials`,
-    title: `Bill of materials ${getDocumentTitle(document)}`,
-    data: { rows },
-  });
+  sharePdf(
+    { prefix: 'Bill of materials', document },
+    { path: `/documents/${document.id}/bill-of-materials`, data: { rows } },
+  );

@@ -1,4 +1,5 @@
 import { roundAmount, toDecimal, ZERO } from '../../utils/decimal';
+import { getLanguage } from '../../utils/locale';
 import { buildOutline } from '../positions/outline';
 import { buildItem } from '../positions/positionBuilders';
 import { isBillable } from '../positions/positionKinds';
@@ -138,4 +139,4 @@ const LINE_TEXTS = {
 
 /** The standard line text, in the language in which the company's documents print. */
 export const getDefaultLineText = (type, locale) =>
-  LINE_TEXTS[type][locale.startsWith('de') ? 'de' : 'en'];
+  LINE_TEXTS[type][getLanguage(locale)];

@@ -1,4 +1,5 @@
 import { AppError } from '../../services/api/errors';
+import { selectFileNameTerm } from '../company/fileNames';
 import { shareServerFile } from '../media/mediaThunks';
 import { selectOutbox } from '../outbox/outboxSelectors';
 import { selectIsOnline } from '../sync/syncSelectors';
@@ -33,10 +34,11 @@ export const shareMeasurementSheet = site => async (dispatch, getState) => {
         'Some changes to this site haven’t been sent, so the sheet would be incomplete.',
     });
   }
+  const title = selectFileNameTerm(getState(), 'Measurements');
   await dispatch(
     shareServerFile({
       path: `/sites/${site.id}/measurement-sheet`,
-      name: `Measurements ${[...site.name].slice(0, 40).join('')}.pdf`,
+      name: `${title} ${[...site.name].slice(0, 40).join('')}.pdf`,
       mimeType: 'application/pdf',
     }),
   );

@@ -1,4 +1,5 @@
 import { api, REVISION_TAG } from '../../store/api';
+import { selectFileNameTerm } from '../company/fileNames';
 import { shareServerFile } from '../media/mediaThunks';
 
 const REPORT_PATH = '/reports/project-accounting';
@@ -21,9 +22,12 @@ const projectsApi = api.injectEndpoints({
 
 export const { useGetProjectAccountingQuery } = projectsApi;
 
-export const shareProjectAccountingPdf = (project, title) =>
-  shareServerFile({
-    path: `${REPORT_PATH}/pdf?${buildQuery(project)}`,
-    name: `Project accounting ${title}.pdf`,
-    mimeType: 'application/pdf',
-  });
+export const shareProjectAccountingPdf =
+  (project, title) => (dispatch, getState) =>
+    dispatch(
+      shareServerFile({
+        path: `${REPORT_PATH}/pdf?${buildQuery(project)}`,
+        name: `${selectFileNameTerm(getState(), 'Project accounting')} ${title}.pdf`,
+        mimeType: 'application/pdf',
+      }),
+    );

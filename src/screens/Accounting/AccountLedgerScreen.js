@@ -103,7 +103,8 @@ const AccountLedger = ({ account, initialPeriod }) => {
               <ShareReportButton
                 report={{
                   type: 'accountLedger',
-                  title: `Account ${account.number}`,
+                  title: 'Account ledger',
+                  accountNumber: account.number,
                   accountId,
                   ...period,
                 }}

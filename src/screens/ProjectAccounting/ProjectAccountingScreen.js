@@ -71,7 +71,7 @@ export const ProjectAccountingScreen = ({ route: { params: project } }) => {
   const title = order ? getDocumentTitle(order) : site?.name;
 
   const sharePdf = useAsyncAction(() =>
-    dispatch(shareProjectAccountingPdf(project, title)),
+    dispatch(shareProjectAccountingPdf(project, order?.number ?? title)),
   );
 
   return (
