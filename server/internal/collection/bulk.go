@@ -4,6 +4,7 @@ import (
 	"database/sql/driver"
 	"fmt"
 	"reflect"
+	"slices"
 	"strings"
 	"time"
 
@@ -43,48 +44,52 @@ func (c *Collection[R]) PrepareSaveAll(tx *changefeed.Tx, records []R) (save fun
 	if err := statement.Parse(records[0]); err != nil {
 		return nil, err
 	}
-	arrays, err := encodeColumns(statement, records)
+	expressions, parameters, err := encodeColumns(statement, records)
 	if err != nil {
 		return nil, err
 	}
-	rowCount := len(records)
+	sql, rowCount := buildBulkSQL(statement, expressions, hasUpdates), len(records)
 	return func() error {
 		// GORM's Exec would expand each slice into a list of parameters; the connection passes arrays.
-		if _, err := statement.ConnPool.ExecContext(statement.Context, buildBulkSQL(statement, hasUpdates), arrays...); err != nil {
+		if _, err := statement.ConnPool.ExecContext(statement.Context, sql, parameters...); err != nil {
 			return fmt.Errorf("save %d rows of %s: %w", rowCount, statement.Table, err)
 		}
 		return nil
 	}, nil
 }
 
-func encodeColumns[R Record](statement *gorm.Statement, records []R) ([]any, error) {
-	arrays := make([]any, len(statement.Schema.DBNames))
+// encodeColumns returns an SQL expression and its parameter for each column. The parameter is a text
+// array, or one text if all records have the same value, as they do in most columns of an import.
+func encodeColumns[R Record](statement *gorm.Statement, records []R) (expressions []string, parameters []any, err error) {
 	for columnIndex, column := range statement.Schema.DBNames {
 		field, texts := statement.Schema.FieldsByDBName[column], make([]pgtype.Text, len(records))
 		for index, record := range records {
 			value, _ := field.ValueOf(statement.Context, reflect.ValueOf(record))
 			driverValue, err := driver.DefaultParameterConverter.ConvertValue(value)
 			if err != nil {
-				return nil, fmt.Errorf("encode column %s.%s: %w", statement.Table, column, err)
+				return nil, nil, fmt.Errorf("encode column %s.%s: %w", statement.Table, column, err)
 			}
 			texts[index] = encodeAsText(driverValue)
 		}
-		arrays[columnIndex] = pgtype.FlatArray[pgtype.Text](texts)
+		// Unlike in a FROM clause, unnest in the select list does not materialize the array.
+		format, parameter := "unnest($%d::text[])::%s", any(pgtype.FlatArray[pgtype.Text](texts))
+		if !slices.ContainsFunc(texts, func(text pgtype.Text) bool { return text != texts[0] }) {
+			format, parameter = "(SELECT $%d::text::%s)", texts[0]
+		}
+		expressions = append(expressions, fmt.Sprintf(format, columnIndex+1, statement.DataTypeOf(field)))
+		parameters = append(parameters, parameter)
 	}
-	return arrays, nil
+	return expressions, parameters, nil
 }
 
-// buildBulkSQL returns an INSERT whose parameters are one text array for each column. Unlike in a
-// FROM clause, unnest in the select list does not materialize the arrays.
-func buildBulkSQL(statement *gorm.Statement, hasUpdates bool) string {
-	var names, values, assignments []string
-	for index, column := range statement.Schema.DBNames {
+func buildBulkSQL(statement *gorm.Statement, expressions []string, hasUpdates bool) string {
+	var names, assignments []string
+	for _, column := range statement.Schema.DBNames {
 		name := statement.Quote(column)
 		names = append(names, name)
-		values = append(values, fmt.Sprintf("unnest($%d::text[])::%s", index+1, statement.DataTypeOf(statement.Schema.FieldsByDBName[column])))
 		assignments = append(assignments, name+" = excluded."+name)
 	}
-	sql := fmt.Sprintf("INSERT INTO %s (%s) SELECT %s", statement.Quote(statement.Table), strings.Join(names, ", "), strings.Join(values, ", "))
+	sql := fmt.Sprintf("INSERT INTO %s (%s) SELECT %s", statement.Quote(statement.Table), strings.Join(names, ", "), strings.Join(expressions, ", "))
 	if hasUpdates {
 		sql += " ON CONFLICT (company_id, id) DO UPDATE SET " + strings.Join(assignments, ", ")
 	}
