@@ -158,7 +158,7 @@ test('drafts one purchase order for each supplier of an order', async ({
   await openDocument(page, order.number);
 
   await pressButton(page, 'Materials');
-  await pressButton(page, 'Create 2 orders');
+  await pressButton(page, 'Order material');
 
   await expect
     .poll(() => listDocuments(api, 'purchaseOrder'))

@@ -47,4 +47,6 @@ export const tones = {
 export const shadows = {
   card: '0 1px 2px rgba(16, 24, 40, 0.08)',
   floating: '0 4px 10px rgba(15, 50, 54, 0.3)',
+  // Fades out the content that scrolls under a sheet's footer.
+  sheetFooter: `0 -6px 6px ${colors.card}`,
 };

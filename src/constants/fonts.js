@@ -40,5 +40,8 @@ export const MAX_FONT_SCALE = 2;
 /** A longer title of a screen or sheet is set smaller, to leave room for the content. */
 export const MAX_FULL_SIZE_TITLE_LENGTH = 32;
 
+/** Enough for a 60-character name in a bar or header at 130% text size. */
+export const MAX_HEADER_LINE_COUNT = 4;
+
 /** Enough for a 60-character name and its details in a narrow column at 130% text size. */
 export const MAX_ROW_LINE_COUNT = 7;

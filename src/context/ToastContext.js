@@ -21,7 +21,10 @@ export const ToastProvider = ({ children }) => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    // Queued, because a toast often coincides with a screen change that VoiceOver also announces.
+    AccessibilityInfo.announceForAccessibilityWithOptions(toast.message, {
+      queue: true,
+    });
     const durationMs =
       toast.onUndo || toast.tone === 'danger'
         ? LONG_DURATION_MS

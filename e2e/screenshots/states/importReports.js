@@ -41,6 +41,7 @@ test('import reports', async ({ tour, device, api }) => {
   });
   await tour.getControl('button', 'Done').waitFor();
   await tour.captureScreen('documents');
+  await tour.visitScreen(/, Draft$/, 'imported-draft');
 
   await tour.pressButtons('Done', /^Import GAEB tender/);
   await pickFile(path.join(PROJECT_DIRECTORY, 'testdata/tender.x83'));

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { test } from '../support/fixtures';
 
 test('launch', async ({ tour, page, device }) => {
@@ -20,4 +21,27 @@ test('unreadable storage', async ({ tour, page, device }) => {
   await device.restartApp();
   await tour.getControl('button', 'Retry').waitFor();
   await tour.captureScreen('restore-failed');
+});
+
+test('render error', async ({ tour, page, consoleProblems }) => {
+  // From the next click on, formatting a date throws. The Time screen formats dates while it renders.
+  await page.evaluate(() => {
+    const throwError = () => {
+      throw new Error('Simulated render error');
+    };
+    document.addEventListener(
+      'click',
+      () => {
+        window.Date.prototype.getDate = throwError;
+      },
+      { capture: true },
+    );
+  });
+  await tour.pressButtons('Time');
+  await tour.getControl('button', 'Retry').waitFor();
+  await tour.captureScreen('crash');
+
+  for (const problem of consoleProblems.splice(0)) {
+    expect(problem).toContain('Simulated render error');
+  }
 });

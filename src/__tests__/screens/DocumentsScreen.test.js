@@ -44,6 +44,14 @@ describe('DocumentsScreen', () => {
     expect(listNumbers()).toEqual(expected);
   });
 
+  it('leads from the empty archive to the current documents', async () => {
+    await renderDocumentList([buildFinalOffer()], { isArchive: true });
+
+    await pressButton('Show current documents');
+
+    expect(listNumbers()).toEqual(['OFF-0001']);
+  });
+
   it('searches contact name and subject together', async () => {
     await renderDocumentList(documents);
 

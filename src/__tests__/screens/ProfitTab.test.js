@@ -47,3 +47,11 @@ it('shows the empty state if those months are empty too', async () => {
     await screen.findByText('Nothing booked in this period'),
   ).toBeOnTheScreen();
 });
+
+it('leads from the empty state to a new expense', async () => {
+  await openProfitTab('2026-02-05');
+
+  await pressButton('Add bill or expense');
+
+  expect(await screen.findByText('New bill or expense')).toBeOnTheScreen();
+});

@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingVertical: 3,
   },
-  // The amount wraps below a label that would get less than this width.
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
+  // The amount wraps below a label that leaves no room for it on one line.
+  label: { flexGrow: 1, flexShrink: 1 },
 });

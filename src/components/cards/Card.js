@@ -4,9 +4,18 @@ import { colors, shadows } from '../../constants/colors';
 import { radius, spacing } from '../../constants/spacing';
 import { Divider, Touchable } from '../common';
 
-export const Card = ({ padded = true, onPress, label, style, children }) => {
+/** `outlined` is for a white background, where the shadow alone shows no edge. */
+export const Card = ({
+  padded = true,
+  outlined = false,
+  onPress,
+  label,
+  style,
+  children,
+}) => {
   const cardStyle = [
     styles.card,
+    outlined ? styles.outlined : styles.elevated,
     padded ? styles.padded : styles.clipped,
     style,
   ];
@@ -25,8 +34,8 @@ export const Card = ({ padded = true, onPress, label, style, children }) => {
 };
 
 /** A card of a few rows with dividers between them. Long lists use CardList. */
-export const ListCard = ({ style, children }) => (
-  <Card padded={false} style={style}>
+export const ListCard = ({ outlined, style, children }) => (
+  <Card padded={false} outlined={outlined} style={style}>
     {Children.toArray(children).map((child, index) => (
       <Fragment key={child.key}>
         {index > 0 && <Divider inset />}
@@ -37,11 +46,9 @@ export const ListCard = ({ style, children }) => (
 );
 
 const styles = StyleSheet.create({
-  card: {
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
-  },
+  card: { borderRadius: radius.card, backgroundColor: colors.card },
+  elevated: { boxShadow: shadows.card },
+  outlined: { borderWidth: 1, borderColor: colors.border },
   padded: { padding: spacing.lg },
   clipped: { overflow: 'hidden' },
   pressed: { backgroundColor: colors.brandTint },

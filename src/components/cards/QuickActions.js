@@ -6,13 +6,13 @@ import { Card } from './Card';
 const MAX_COLUMN_COUNT = 4;
 
 /** A card of round buttons in rows of equal length. Falsy `actions` are skipped. */
-export const QuickActions = ({ actions }) => {
+export const QuickActions = ({ actions, outlined }) => {
   const visibleActions = actions.filter(Boolean);
   const rowCount = Math.ceil(visibleActions.length / MAX_COLUMN_COUNT);
   const columnCount = Math.ceil(visibleActions.length / rowCount);
 
   return (
-    <Card padded={false} style={styles.card}>
+    <Card padded={false} outlined={outlined} style={styles.card}>
       {visibleActions.map(({ icon, label, tone, disabled, onPress }) => (
         <Touchable
           key={label}

@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_HEADER_LINE_COUNT } from '../../constants/fonts';
 import { sizes, spacing } from '../../constants/spacing';
 import { ScrollIntoViewContext } from '../../context/ScrollIntoViewContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -42,7 +43,11 @@ export const CollapsibleSection = ({
         <View style={styles.titles}>
           <Text variant="section">{title}</Text>
           {Boolean(summary) && !isExpanded && (
-            <Text variant="caption" color="textSecondary" numberOfLines={4}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={MAX_HEADER_LINE_COUNT}
+            >
               {summary}
             </Text>
           )}

@@ -1,7 +1,9 @@
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
+import { Logo } from './Logo';
 import { ErrorState } from './ScreenStates';
+import { TopBar } from './TopBar';
 
 /** Replaces `children` that throw while rendering with a way to mount them again. */
 export class ErrorBoundary extends Component {
@@ -17,6 +19,7 @@ export class ErrorBoundary extends Component {
     }
     return (
       <View style={styles.container}>
+        <TopBar title="Corbel" leading={<Logo size={28} />} />
         <ErrorState
           title="Something went wrong"
           message="Everything you saved is still on this phone."

@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // Five tabs still fit the narrowest phone.
-const MAX_FONT_SCALE = 1.1;
+const MAX_TAB_FONT_SCALE = 1.1;
 
 /** Underlined tabs for a brand background. They scroll when they overflow. */
 export const Tabs = ({ options, value, onChange }) => {
@@ -44,7 +44,7 @@ export const Tabs = ({ options, value, onChange }) => {
           >
             <Text
               variant="chip"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
               color={isSelected ? 'onBrand' : 'onBrandMuted'}
             >
               {option.label}

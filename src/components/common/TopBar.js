@@ -6,7 +6,10 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
-import { MAX_FULL_SIZE_TITLE_LENGTH } from '../../constants/fonts';
+import {
+  MAX_FULL_SIZE_TITLE_LENGTH,
+  MAX_HEADER_LINE_COUNT,
+} from '../../constants/fonts';
 import { sizes, spacing } from '../../constants/spacing';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -53,7 +56,7 @@ const Subtitle = ({ text }) => (
   <Text
     variant="caption"
     color="onBrandMuted"
-    numberOfLines={4}
+    numberOfLines={MAX_HEADER_LINE_COUNT}
     maxFontSizeMultiplier={text.length > MAX_FULL_SIZE_TITLE_LENGTH ? 1 : 1.3}
   >
     {text}

@@ -7,6 +7,7 @@ export const Touchable = ({
   disabled = false,
   style,
   pressedStyle = styles.pressed,
+  disabledStyle = styles.disabled,
   ...props
 }) => (
   <Pressable
@@ -14,7 +15,7 @@ export const Touchable = ({
     aria-label={label}
     disabled={disabled}
     style={({ pressed }) => [
-      disabled && styles.disabled,
+      disabled && disabledStyle,
       style,
       pressed && pressedStyle,
     ]}

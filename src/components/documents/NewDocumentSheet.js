@@ -36,6 +36,7 @@ const TypeSheet = ({ presetSample, onSelect, onClose }) => {
         onClose={onClose}
       >
         <QuickActions
+          outlined
           actions={types.map(type => ({
             icon: DOCUMENT_TYPES[type].icon,
             label: DOCUMENT_TYPES[type].label,

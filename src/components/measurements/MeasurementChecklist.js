@@ -2,7 +2,7 @@ import { ListCard } from '../cards';
 import { EmptyState, Icon, ListSkeleton } from '../common';
 import { MeasurementRow } from './MeasurementRow';
 
-/** Lists the measurements of `useMeasurementSelection`. Once one is selected, those in other units are disabled. */
+/** Lists the measurements of `useMeasurementSelection`, newest first. Once one is selected, those in other units are disabled. */
 export const MeasurementChecklist = ({ selection }) => {
   const { isLoading, measurements, selected, total, toggleMeasurement } =
     selection;
@@ -20,8 +20,8 @@ export const MeasurementChecklist = ({ selection }) => {
     );
   }
   return (
-    <ListCard>
-      {measurements.map(measurement => {
+    <ListCard outlined>
+      {[...measurements].reverse().map(measurement => {
         const isSelected = selected.includes(measurement);
         return (
           <MeasurementRow

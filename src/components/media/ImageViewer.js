@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/colors';
+import { MAX_HEADER_LINE_COUNT } from '../../constants/fonts';
 import { sizes, spacing } from '../../constants/spacing';
 import { IconButton, Row, Text } from '../common';
 import { IconColorContext } from '../common/IconButton';
@@ -27,12 +28,16 @@ const ViewerPanel = ({ urls, initialIndex = 0, title, onDelete, onClose }) => {
       <IconColorContext value="onBrand">
         <Row gap="sm" style={styles.header}>
           <IconButton icon="close" label="Close" onPress={() => onClose()} />
-          <OverlayTitle color="onBrand" numberOfLines={4} style={styles.title}>
+          <OverlayTitle
+            color="onBrand"
+            numberOfLines={MAX_HEADER_LINE_COUNT}
+            style={styles.title}
+          >
             {title}
           </OverlayTitle>
           {onDelete && (
             <IconButton
-              icon="delete"
+              icon="delete-outline"
               label="Delete photo"
               onPress={() => onDelete(urls[index])}
             />

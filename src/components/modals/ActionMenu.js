@@ -2,6 +2,14 @@ import { StyleSheet } from 'react-native';
 import { ListRow } from '../cards';
 import { Sheet } from './Sheet';
 
+const getRowAppearance = ({ disabled, destructive, tone }) => {
+  if (disabled) {
+    // Gray instead of translucent, so that a reason in the subtitle stays legible.
+    return { tone: 'neutral', titleColor: 'placeholder', disabledStyle: null };
+  }
+  return destructive ? { tone: 'danger', titleColor: 'danger' } : { tone };
+};
+
 /** A sheet of `actions` that closes when one is chosen. Falsy entries are skipped. */
 export const ActionMenu = ({
   title = 'Actions',
@@ -20,9 +28,8 @@ export const ActionMenu = ({
         key={action.label}
         dense
         icon={action.icon}
-        tone={action.destructive ? 'danger' : action.tone}
+        {...getRowAppearance(action)}
         title={action.label}
-        titleColor={action.destructive ? 'danger' : 'text'}
         subtitle={action.subtitle}
         label={action.label}
         accessibilityHint={action.subtitle}

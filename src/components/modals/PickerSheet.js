@@ -24,24 +24,30 @@ const getOptionRowProps = ({ subtitle, icon, tone, disabled }) => ({
   disabled,
 });
 
+const CHECKBOX_ICONS = { on: 'check-box', off: 'check-box-outline-blank' };
+const RADIO_ICONS = {
+  on: 'radio-button-checked',
+  off: 'radio-button-unchecked',
+};
+
 const SelectionMark = ({ multiple, isSelected }) => {
-  if (!multiple) {
-    return isSelected && <Icon name="check" />;
-  }
+  const icons = multiple ? CHECKBOX_ICONS : RADIO_ICONS;
   return isSelected ? (
-    <Icon name="check-box" />
+    <Icon name={icons.on} />
   ) : (
-    <Icon name="check-box-outline-blank" color="textSecondary" />
+    <Icon name={icons.off} color="textSecondary" />
   );
 };
 
-const OptionRow = ({ multiple, isSelected, ...props }) => (
+const OptionRow = ({ multiple, isSelected, showsMark = true, ...props }) => (
   <ListRow
     dense
     role={multiple ? 'checkbox' : 'button'}
     aria-checked={multiple ? isSelected : undefined}
     aria-selected={multiple ? undefined : isSelected}
-    accessory={<SelectionMark multiple={multiple} isSelected={isSelected} />}
+    accessory={
+      showsMark && <SelectionMark multiple={multiple} isSelected={isSelected} />
+    }
     {...props}
   />
 );
@@ -86,6 +92,8 @@ const OpenPickerSheet = ({
   );
 
   const selectedValues = multiple ? (value ?? []) : [value];
+  // A picker without a value starts an action, so its rows are plain.
+  const showsMarks = multiple || value !== undefined || Boolean(clearLabel);
   const isVirtualized = searchable || options.length > MAX_SHORT_LIST_LENGTH;
 
   const closeWithValue = (nextValue, option) => {
@@ -112,6 +120,7 @@ const OpenPickerSheet = ({
       title={getLabel(option)}
       multiple={multiple}
       isSelected={selectedValues.includes(getValue(option))}
+      showsMark={showsMarks}
       onPress={() => selectValue(getValue(option), option)}
       {...getRowProps(option)}
     />

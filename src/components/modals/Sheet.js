@@ -1,7 +1,8 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { Animated, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors } from '../../constants/colors';
+import { colors, shadows } from '../../constants/colors';
+import { MAX_HEADER_LINE_COUNT } from '../../constants/fonts';
 import { radius, spacing } from '../../constants/spacing';
 import {
   IconButton,
@@ -90,10 +91,16 @@ const SheetPanel = ({
           <View style={styles.header}>
             <View style={styles.titles}>
               {Boolean(title) && (
-                <OverlayTitle numberOfLines={4}>{title}</OverlayTitle>
+                <OverlayTitle numberOfLines={MAX_HEADER_LINE_COUNT}>
+                  {title}
+                </OverlayTitle>
               )}
               {Boolean(subtitle) && (
-                <Text variant="caption" color="textSecondary" numberOfLines={4}>
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  numberOfLines={MAX_HEADER_LINE_COUNT}
+                >
                   {subtitle}
                 </Text>
               )}
@@ -160,5 +167,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
+    boxShadow: shadows.sheetFooter,
   },
 });

@@ -49,7 +49,11 @@ export const NoteSheet = ({ note, onClose }) => {
       submitLabel="Save note"
       actions={
         !isNew && (
-          <IconButton icon="delete" label="Delete note" onPress={deleteNote} />
+          <IconButton
+            icon="delete-outline"
+            label="Delete note"
+            onPress={deleteNote}
+          />
         )
       }
       onSubmit={saveNote}

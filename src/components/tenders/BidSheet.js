@@ -46,7 +46,7 @@ const BidNotices = ({ query: { currentData, error, refetch } }) => {
         tone="warning"
         message="A client may exclude a bid that is incomplete or differs from the tender."
       />
-      <ListCard>
+      <ListCard outlined>
         {currentData.items.map(notice => (
           <TenderNoticeRow key={notice.title} notice={notice} />
         ))}

@@ -39,7 +39,7 @@ const BilledEntrySheet = ({ entry, onClose }) => {
       }
       onClose={onClose}
     >
-      <ListCard>
+      <ListCard outlined>
         <ListRow
           icon="schedule"
           title={site?.name ?? 'No site'}

@@ -132,11 +132,7 @@ const BillOfMaterials = ({ source }) => {
               />
             ) : (
               <Button
-                title={
-                  groupBySupplier(selectedRows).length > 1
-                    ? `Create ${groupBySupplier(selectedRows).length} orders`
-                    : 'Create order'
-                }
+                title="Order material"
                 disabled={selectedRows.length === 0}
                 onPress={createOrders}
               />

@@ -27,7 +27,7 @@ export const SETUP_STEPS = [
     section: 'documents',
     title: 'Your documents',
     introduction:
-      'Already written invoices elsewhere? Carry on from your last number.',
+      'Choose the language your customers read. If you’ve written invoices elsewhere, carry on from your last number.',
     Footer: SetupNumberRanges,
   },
   {

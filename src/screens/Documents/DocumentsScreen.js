@@ -123,6 +123,7 @@ export const DocumentsScreen = ({ navigation, route }) => {
             isArchive={filter.isArchive}
             onClear={clearFilter}
             onCreate={newDocumentSheet.open}
+            onShowCurrent={() => updateFilter({ isArchive: false })}
           />
         }
       />

@@ -65,7 +65,7 @@ const SampleActions = ({ sample }) => {
     <>
       <IconButton icon="edit" label="Rename sample" onPress={promptForName} />
       <IconButton
-        icon="delete"
+        icon="delete-outline"
         label="Delete sample"
         onPress={confirmDeletion}
       />

@@ -245,6 +245,14 @@ describe('useToast', () => {
     expect(onUndo).toHaveBeenCalledTimes(1);
   });
 
+  it('queues its announcement for screen readers', () => {
+    showToast('Saved');
+
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith('Saved', { queue: true });
+  });
+
   it('removes the toast after its timeout', () => {
     showToast('Saved');
     const toast = screen.getByText('Saved');

@@ -1,10 +1,11 @@
 import { Card, HeroFigure, ListCard } from '../../../components/cards';
-import { EmptyState, ListSkeleton } from '../../../components/common';
+import { ListSkeleton } from '../../../components/common';
 import { useFormat } from '../../../context/FormatContext';
 import { RESULT_ACCOUNT_TYPES } from '../../../features/accounting/accountRules';
 import { pickPeriod } from '../../../features/accounting/periods';
 import { useOpenEntries } from '../accountingNavigation';
 import { BillsLinkRow } from '../components/BillsLinkRow';
+import { EmptyReport } from '../components/EmptyReport';
 import { PeriodPicker } from '../components/PeriodPicker';
 import { ProfitChart } from '../components/ProfitChart';
 import { ReportBody } from '../components/ReportBody';
@@ -41,8 +42,7 @@ const ProfitReport = ({ report }) => {
   }
   if (isEmpty(report) && (!trend || isEmpty(trend.report))) {
     return (
-      <EmptyState
-        illustration="ledger"
+      <EmptyReport
         title="Nothing booked in this period"
         message="Finalize an invoice or add an expense, and your profit shows here."
       />

@@ -1,9 +1,9 @@
 import { Card, HeroFigure } from '../../../components/cards';
-import { EmptyState } from '../../../components/common';
 import { useFormat } from '../../../context/FormatContext';
 import { pickPeriod } from '../../../features/accounting/periods';
 import { toDecimal } from '../../../utils/decimal';
 import { useOpenEntries } from '../accountingNavigation';
+import { EmptyReport } from '../components/EmptyReport';
 import { PeriodPicker } from '../components/PeriodPicker';
 import { ReportBody } from '../components/ReportBody';
 import { StatementCard, StatementRow } from '../components/StatementCard';
@@ -60,8 +60,7 @@ const TaxReport = ({ report: summary }) => {
 
   if (summary.rows.length === 0 && !hasManualEntries) {
     return (
-      <EmptyState
-        illustration="ledger"
+      <EmptyReport
         title="No VAT in this period"
         message="The VAT of your invoices and bills adds up here, ready for your return."
       />

@@ -24,7 +24,7 @@ export const ProductMenu = ({ product, actions }) => {
             onPress: actions.archiveProduct,
           },
           {
-            icon: 'delete-outline',
+            icon: 'delete',
             label: 'Delete',
             destructive: true,
             onPress: actions.deleteProduct,

@@ -26,7 +26,7 @@ export const HeaderCard = ({ document, onPress }) => {
             formatShortDate(document.date),
           dueDateWording &&
             dueDate &&
-            `${dueDateWording.prefix} ${formatShortDate(dueDate)}`,
+            `${dueDateWording.prefix} ${formatShortDate(dueDate).replaceAll(' ', '\u00a0')}`,
         ])}
         chevron
         onPress={onPress}

@@ -102,6 +102,7 @@ export const PositionMenu = ({ editor, position, onClose }) => {
       onClose={onClose}
     >
       <QuickActions
+        outlined
         actions={actions.map(action => ({
           ...action,
           onPress: () => {

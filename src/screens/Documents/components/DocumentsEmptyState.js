@@ -6,6 +6,7 @@ export const DocumentsEmptyState = ({
   isArchive,
   onClear,
   onCreate,
+  onShowCurrent,
 }) => {
   if (isFiltered) {
     return <NoMatchesState query={query} onClear={onClear} />;
@@ -16,6 +17,8 @@ export const DocumentsEmptyState = ({
         illustration="documents"
         title="The archive is empty"
         message="Archive a finished document from its menu to keep your list short."
+        actionLabel="Show current documents"
+        onAction={onShowCurrent}
       />
     );
   }

@@ -104,7 +104,7 @@ export const Calculator = ({ siteId, measurement }) => {
         actions={
           measurement && (
             <IconButton
-              icon="delete"
+              icon="delete-outline"
               label="Delete measurement"
               onPress={deleteMeasurement}
             />

@@ -100,7 +100,11 @@ export const PinSheet = ({ site, onClose }) => {
       submitLabel="Save pin"
       actions={
         lat !== null && (
-          <IconButton icon="delete" label="Remove pin" onPress={removePin} />
+          <IconButton
+            icon="delete-outline"
+            label="Remove pin"
+            onPress={removePin}
+          />
         )
       }
       onSubmit={submitPin}

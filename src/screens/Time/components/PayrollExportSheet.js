@@ -47,7 +47,7 @@ const listPeriods = (today, firstWeekday) => {
 };
 
 const validateEndDate = (endDate, { startDate }) =>
-  endDate < startDate ? 'This can’t be before the first day.' : undefined;
+  endDate < startDate ? 'This can’t be before the start.' : undefined;
 
 export const PayrollExportSheet = ({ worker, onClose }) => {
   const dispatch = useDispatch();
@@ -103,14 +103,10 @@ export const PayrollExportSheet = ({ worker, onClose }) => {
         ))}
       </ChipRow>
       <FieldRow>
-        <FormDateField
-          name="startDate"
-          label="First day"
-          required="Enter a date."
-        />
+        <FormDateField name="startDate" label="From" required="Enter a date." />
         <FormDateField
           name="endDate"
-          label="Last day"
+          label="To"
           required="Enter a date."
           rules={{ validate: validateEndDate }}
         />

@@ -3,6 +3,7 @@ import { Button, Icon, Row, Text, Touchable } from '../../../components/common';
 import { ElapsedTime } from '../../../components/time/ElapsedTime';
 import { TimerSheet } from '../../../components/time/TimerSheet';
 import { useTimerActions } from '../../../components/time/useTimerActions';
+import { MAX_HEADER_LINE_COUNT } from '../../../constants/fonts';
 import { useFormat } from '../../../context/FormatContext';
 import { useRecord } from '../../../features/records/recordsHooks';
 import { useTimer } from '../../../features/time/timeHooks';
@@ -49,7 +50,7 @@ export const TimerHero = () => {
             variant="caption"
             color="onBrandMuted"
             align="center"
-            numberOfLines={4}
+            numberOfLines={MAX_HEADER_LINE_COUNT}
             style={styles.caption}
           >
             {caption}
