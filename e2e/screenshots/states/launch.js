@@ -39,6 +39,8 @@ test('render error', async ({ tour, page, consoleProblems }) => {
   });
   await tour.pressButtons('Time');
   await tour.getControl('button', 'Retry').waitFor();
+  // The unmounted stack navigator leaves the body at the height of the first viewport.
+  await page.addStyleTag({ content: 'body { height: 100% }' });
   await tour.captureScreen('crash');
 
   for (const problem of consoleProblems.splice(0)) {

@@ -1,7 +1,6 @@
 import { Component } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../../constants/colors';
 import { Logo } from './Logo';
+import { Screen } from './Screen';
 import { ErrorState } from './ScreenStates';
 import { TopBar } from './TopBar';
 
@@ -18,18 +17,13 @@ export class ErrorBoundary extends Component {
       return this.props.children;
     }
     return (
-      <View style={styles.container}>
-        <TopBar title="Corbel" leading={<Logo size={28} />} />
+      <Screen topBar={<TopBar title="Corbel" leading={<Logo size={28} />} />}>
         <ErrorState
           title="Something went wrong"
           message="Everything you saved is still on this phone."
           onRetry={() => this.setState({ hasError: false })}
         />
-      </View>
+      </Screen>
     );
   }
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1, backgroundColor: colors.background },
-});

@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, useRoute } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { CardList, ListRow } from '../../../components/cards';
@@ -11,6 +11,7 @@ import {
   TopBar,
 } from '../../../components/common';
 import { DeviceProvider } from '../../../context/DeviceContext';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { pressButton } from '../../utils/interactions';
 import { renderScreen } from '../../utils/renderScreen';
 
@@ -186,5 +187,20 @@ describe('the back button', () => {
     fireEvent(screen.getByRole('button', { name: 'Back' }), 'longPress');
 
     expect(navigation.getCurrentRoute().name).toBe('Previous');
+  });
+
+  it('asks on a long press if a covered screen has unsaved input', async () => {
+    const Subject = () => {
+      useUnsavedChangesGuard(!useRoute().params?.isSaved);
+      return <TopBar title="Contact" />;
+    };
+    const navigation = renderScreen(<Subject />);
+    act(() =>
+      navigation.dispatch(StackActions.push('Subject', { isSaved: true })),
+    );
+
+    fireEvent(screen.getByRole('button', { name: 'Back' }), 'longPress');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 });
