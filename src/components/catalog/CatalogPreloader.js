@@ -25,7 +25,12 @@ export const CatalogPreloader = () => {
     const controller = new AbortController();
     const preload = () =>
       dispatch(preloadSearch(controller.signal)).then(
-        () => setProductsWithImages(selectProductsWithImages(store.getState())),
+        () => {
+          // After an abort, the selector would index the rest of the catalog in one task.
+          if (!controller.signal.aborted) {
+            setProductsWithImages(selectProductsWithImages(store.getState()));
+          }
+        },
         error => dispatch(storageFailed(error)),
       );
     const timer = setTimeout(preload, IDLE_DELAY_MS);
