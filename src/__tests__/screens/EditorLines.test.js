@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildProduct } from '../../features/catalog/productRules';
-import { selectRecord } from '../../features/records/recordsSelectors';
+import {
+  selectDocumentPositions,
+  selectRecord,
+} from '../../features/records/recordsSelectors';
 import { buildLine, buildStoredDraft } from '../utils/documentFixtures';
 import { fillField, pressButton } from '../utils/interactions';
 import { renderDocument } from '../utils/renderDocumentScreens';
@@ -63,6 +66,22 @@ describe('lines in the editor', () => {
     await pressButton('Save');
 
     expect(screen.getByText(/10 l × €7\.00/)).toBeOnTheScreen();
+  });
+
+  it('stores the labor share of a typed line as its labor price', async () => {
+    const draft = buildStoredDraft({
+      positions: [buildLine({ text: 'Walls', unitPrice: '14.50' })],
+    });
+    const { store } = await renderDocument(draft);
+    await pressButton(/^Walls/);
+    await pressButton('More');
+
+    await fillField('Labor share', '70');
+    await pressButton('Save');
+
+    expect(selectDocumentPositions(store.getState(), draft.id)).toEqual([
+      expect.objectContaining({ unitLaborPrice: '10.15' }),
+    ]);
   });
 
   it('credits an invoiced line without catalog rules', async () => {

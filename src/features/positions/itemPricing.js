@@ -4,6 +4,7 @@ import {
   calculatePurchaseQuantity,
   roundSalesQuantity,
 } from '../catalog/quantities';
+import { scaleLaborPrice } from './laborPrice';
 import { buildItem } from './positionBuilders';
 
 /**
@@ -72,7 +73,13 @@ export const applyCurrentPrice = (item, context) => {
     ...item,
     unitCost,
     components,
-    ...(!item.isPriceManual && { unitPrice, unitLaborPrice }),
+    ...(!item.isPriceManual && {
+      unitPrice,
+      unitLaborPrice:
+        product.kind === 'service'
+          ? scaleLaborPrice(item, unitPrice)
+          : unitLaborPrice,
+    }),
     ...(!item.isDiscountManual && { discountPct }),
   };
 };

@@ -1,6 +1,7 @@
-import { roundQuantity, toDecimal, toDecimalString } from '../../utils/decimal';
+import { toDecimal } from '../../utils/decimal';
 import { createId } from '../../utils/ids';
 import { parseLineUnit } from '../measurements/units';
+import { scaleLaborPrice } from './laborPrice';
 
 export const joinLines = lines => lines.filter(Boolean).join('\n');
 
@@ -43,22 +44,6 @@ export const applyMeasurement = (item, { qty, unit, description }) => ({
     unit: item.unit || unit,
   }),
 });
-
-const scaleLaborPrice = (item, unitPrice) => {
-  if (item.productKind === 'labor') {
-    return unitPrice;
-  }
-  const previousPrice = toDecimal(item.unitPrice ?? 0);
-  return previousPrice.eq(0)
-    ? '0'
-    : toDecimalString(
-        roundQuantity(
-          toDecimal(item.unitLaborPrice ?? 0)
-            .times(unitPrice)
-            .div(previousPrice),
-        ),
-      );
-};
 
 /** Applies user input to an item. A changed price or discount is marked as manual. */
 export const applyItemInput = (item, input) => {

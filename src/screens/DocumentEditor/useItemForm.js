@@ -1,10 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { calculatePercentage } from '../../features/catalog/pricing';
 import {
   applyCurrentPrice,
   applyQuantity,
   findPricedProduct,
 } from '../../features/positions/itemPricing';
+import { applyLaborShare } from '../../features/positions/laborPrice';
 import {
   applyItemInput,
   joinLines,
@@ -15,6 +17,9 @@ const DIRTY = { shouldDirty: true };
 
 const hideZero = value => (Number(value ?? 0) === 0 ? '' : value);
 
+const getLaborPercent = ({ unitLaborPrice, unitPrice }) =>
+  hideZero(calculatePercentage(unitLaborPrice ?? 0, unitPrice ?? 0));
+
 const buildFormValues = item => ({
   text: item.text ?? '',
   description: item.description ?? '',
@@ -23,6 +28,7 @@ const buildFormValues = item => ({
   unitPrice: hideZero(item.unitPrice),
   discountPct: hideZero(item.discountPct),
   unitCost: hideZero(item.unitCost),
+  laborPct: getLaborPercent(item),
   vatRate: item.vatRate ?? null,
   isOptional: item.isOptional ?? false,
   isPriceManual: item.isPriceManual ?? false,
@@ -92,14 +98,19 @@ export const useItemForm = (position, { context, isNew }) => {
     setValue('unitPrice', hideZero(position.unitPrice));
   };
 
-  const buildEditedItem = values =>
-    applyItemInput(pricedItem, {
+  const buildEditedItem = ({ laborPct, ...values }) => {
+    const item = applyItemInput(pricedItem, {
       ...values,
       qty: pricedItem.qty,
       unitPrice: values.unitPrice || '0',
       discountPct: values.discountPct || '0',
       unitCost: values.unitCost || '0',
     });
+    // The field shows a rounded share, which must not replace the exact one.
+    return laborPct === getLaborPercent(position)
+      ? item
+      : applyLaborShare(item, laborPct || '0');
+  };
 
   return {
     form,

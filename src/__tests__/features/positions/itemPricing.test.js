@@ -22,6 +22,12 @@ const PRODUCTS = {
     unitFactor: '10',
     discountTiers: [{ minQty: '10', percent: '5' }],
   }),
+  service: buildProduct({
+    id: 'service',
+    kind: 'service',
+    sellPrice: '20',
+    sellUnit: 'm²',
+  }),
   bundle: buildProduct({
     id: 'bundle',
     kind: 'bundle',
@@ -53,6 +59,19 @@ describe('buildCatalogItem', () => {
 });
 
 describe('applyQuantity', () => {
+  it('keeps the labor share that was entered on a service', () => {
+    const item = {
+      ...buildCatalogItem('service', context, {}),
+      unitPrice: '10',
+      unitLaborPrice: '7',
+    };
+
+    expect(applyQuantity(item, '2', context)).toMatchObject({
+      unitPrice: '20',
+      unitLaborPrice: '14',
+    });
+  });
+
   it('chooses the tier from the rounded quantity', () => {
     expect(applyQuantity(buildPrimerItem(), '7', context)).toMatchObject({
       qty: '10',

@@ -5,6 +5,7 @@ import { CollapsibleSection } from '../../../components/common';
 import { UnitField } from '../../../components/company/UnitField';
 import {
   FormMoneyField,
+  FormPercentField,
   FormSheet,
   FormSwitchField,
   FormTextField,
@@ -12,6 +13,7 @@ import {
 import { MarginText } from '../../../components/positions/MarginText';
 import { useFormat } from '../../../context/FormatContext';
 import { useToast } from '../../../context/ToastContext';
+import { acceptsLaborShare } from '../../../features/positions/laborPrice';
 import { calculateLineNet } from '../../../features/positions/lineNet';
 import { formatGroupLabel } from '../../../features/positions/outline';
 import { QUANTITY_DECIMALS, toDecimalOrZero } from '../../../utils/decimal';
@@ -81,6 +83,8 @@ export const ItemSheet = ({
   const parentRow = rows.find(row => row.position.id === parentId);
   const isFromCatalog = Boolean(position.productId);
   const canBeOptional = behavior.hasOptionalItems || position.isOptional;
+  const hasLaborField =
+    showsPrices && !editor.hasPurchaseLines && acceptsLaborShare(position);
 
   const saveItem = async values => {
     await onSave(itemForm.buildEditedItem(values));
@@ -136,16 +140,26 @@ export const ItemSheet = ({
       )}
       <CollapsibleSection
         title="More"
-        summary={
-          canBeOptional
-            ? 'Description, optional line, group'
-            : 'Description, group'
-        }
+        summary={[
+          'Description',
+          hasLaborField && 'labor',
+          canBeOptional && 'optional line',
+          'group',
+        ]
+          .filter(Boolean)
+          .join(', ')}
         initiallyExpanded={position.isOptional}
       >
         {isFromCatalog && <NameField />}
         <FormTextField name="description" label="Description" multiline />
         {isFromCatalog && <UnitField name="unit" />}
+        {hasLaborField && (
+          <FormPercentField
+            name="laborPct"
+            label="Labor share"
+            hint="The invoice states how much of its total is labor."
+          />
+        )}
         {canBeOptional && (
           <FormSwitchField
             name="isOptional"
