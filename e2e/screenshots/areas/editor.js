@@ -23,7 +23,12 @@ test('editor', async ({ tour }) => {
   await tour.visitSheet('Measurement', 'measurement');
   await tour.visitSheet('Sample', 'sample');
 
-  await tour.visitSheet(['Add line', 'Free text line'], 'free-text');
+  await tour.pressButtons('Add line', 'Free text line');
+  await tour.captureScreen('free-text');
+  await tour.pressButtons('More');
+  await tour.scrollDown();
+  await tour.captureScreen('free-text-more');
+  await tour.closeSheet();
   await tour.visitSheet(['Add line', 'New catalog item'], 'new-product');
   await tour.getControl('checkbox', /^Apprentice/).click();
   await tour.getControl('checkbox', /^Ceilings/).click();
